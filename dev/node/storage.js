@@ -1,0 +1,9 @@
+/** AsyncStorage, in memory. */
+export function createMemoryStorage() {
+  const items = new Map();
+  return {
+    getItem: async (key) => items.get(key) ?? null,
+    setItem: async (key, value) => void items.set(key, value),
+    removeItem: async (key) => void items.delete(key),
+  };
+}

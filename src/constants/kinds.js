@@ -1,0 +1,70 @@
+// A `tone` names a colour of the theme.
+
+export const SITE_STATUSES = {
+  active: { label: 'Active', tone: 'success' },
+  paused: { label: 'Paused', tone: 'warning' },
+  completed: { label: 'Completed', tone: 'muted' },
+};
+
+export const CATEGORIES = {
+  mistri: { label: 'Mistri', group: 'Mistri' },
+  skilled: { label: 'Skilled', group: 'Skilled labour' },
+  helper: { label: 'Helper', group: 'Helpers' },
+};
+
+export const MARKS = {
+  full: { letter: 'P', label: 'Present', tone: 'success', halfDays: 2 },
+  half: { letter: 'H', label: 'Half day', tone: 'warning', halfDays: 1 },
+  absent: { letter: 'A', label: 'Absent', tone: 'error', halfDays: 0 },
+};
+
+export const PAYMENT_MODES = {
+  cash: { label: 'Cash' },
+  upi: { label: 'UPI' },
+  bank: { label: 'Bank' },
+};
+
+export const WAGE_KINDS = {
+  settlement: { label: 'Settlement', icon: 'check-decagram-outline' },
+  advance: { label: 'Kharchi', icon: 'hand-coin-outline' },
+  balance: { label: 'Balance paid', icon: 'cash-check' },
+  repayment: { label: 'Repayment', icon: 'cash-refund' },
+};
+
+/** `sign` is 1 for a credit, which raises what the supplier is owed, and −1 for a debit. */
+export const KHATA_TYPES = {
+  bill: { label: 'Bill', sign: 1, icon: 'receipt-text-outline' },
+  refund: { label: 'Refund', sign: 1, icon: 'cash-refund' },
+  payment: { label: 'Payment', sign: -1, icon: 'cash-check' },
+  advance: { label: 'Advance', sign: -1, icon: 'cash-fast' },
+  return: { label: 'Return', sign: -1, icon: 'keyboard-return' },
+  discount: { label: 'Discount', sign: -1, icon: 'sale-outline' },
+};
+
+/** `sign` is what an entry does to stock. A count sets the stock instead. */
+export const STOCK_KINDS = {
+  delivery: { label: 'Delivered', sign: 1, icon: 'truck-outline', tone: 'success' },
+  transferIn: { label: 'Transferred in', sign: 1, icon: 'import', tone: 'success' },
+  count: { label: 'Counted', sign: 0, icon: 'counter', tone: 'primary' },
+  use: { label: 'Used', sign: -1, icon: 'shovel', tone: 'muted' },
+  waste: { label: 'Wasted', sign: -1, icon: 'delete-variant', tone: 'error' },
+  return: { label: 'Returned', sign: -1, icon: 'keyboard-return', tone: 'warning' },
+  transferOut: { label: 'Transferred out', sign: -1, icon: 'export', tone: 'warning' },
+};
+
+export const AGE_BUCKETS = [
+  { label: '0–30 days', upTo: 30 },
+  { label: '31–60 days', upTo: 60 },
+  { label: '61–90 days', upTo: 90 },
+  { label: 'Over 90 days', upTo: Infinity },
+];
+
+export const BUDGET_LEVELS = {
+  none: { label: 'No budget set', tone: 'muted' },
+  ok: { label: 'Within budget', tone: 'success' },
+  amber: { label: 'Near the limit', tone: 'warning' },
+  red: { label: 'Over budget', tone: 'error' },
+};
+
+/** A table above as the options of a picker. */
+export const optionsOf = (table) => Object.entries(table).map(([value, { label }]) => ({ value, label }));

@@ -1,0 +1,54 @@
+import { Mutex } from 'async-mutex';
+import { migrate } from './migrations.js';
+import { createStatements } from './statements.js';
+
+const PRAGMAS = 'PRAGMA foreign_keys = ON; PRAGMA synchronous = FULL; PRAGMA cache_size = -32000';
+
+/**
+ * One connection behind one queue: work runs in the order it was asked for, and a read never
+ * sees half a save.
+ */
+export async function openDatabase(driver, { now, newId }) {
+  const queue = new Mutex();
+  const listeners = new Set();
+  const statements = createStatements(driver, { now, newId });
+  const announceChange = () => listeners.forEach((listener) => listener());
+
+  async function transact(work) {
+    try {
+      await driver.exec('BEGIN IMMEDIATE');
+      const result = await work(statements);
+      await driver.exec('COMMIT');
+      return result;
+    } catch (error) {
+      // After a full disk SQLite has rolled back already, and refuses to do it again.
+      await driver.exec('ROLLBACK').catch(() => {});
+      throw error;
+    }
+  }
+
+  const database = {
+    read: (work) => queue.runExclusive(() => work(statements)),
+    async write(work) {
+      const result = await queue.runExclusive(() => transact(work));
+      announceChange();
+      return result;
+    },
+    /** The bare connection, in its turn: for work on the database as a whole. */
+    withDriver: (work) => queue.runExclusive(() => work(driver)),
+    announceChange,
+    onChange(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+
+  try {
+    await driver.exec(PRAGMAS);
+    await migrate(database);
+  } catch (error) {
+    await driver.close();
+    throw error;
+  }
+  return database;
+}

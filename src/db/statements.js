@@ -1,0 +1,64 @@
+/** Turns each `:name` into a position, so that a driver only ever binds a list. */
+function bind(sql, values) {
+  const list = [];
+  const text = sql.replace(/:([a-z]\w*)/gi, (_, name) => {
+    const value = values[name];
+    if (value === undefined) throw new TypeError(`No value for :${name}`);
+    if (Array.isArray(value)) list.push(JSON.stringify(value));
+    else list.push(typeof value === 'boolean' ? Number(value) : value);
+    return '?';
+  });
+  return [text, list];
+}
+
+/** What a service can say to the database. Table and column names come from code, never from users. */
+export function createStatements(driver, { now, newId }) {
+  const all = (sql, values) => driver.all(...bind(sql, values));
+  const run = (sql, values) => driver.run(...bind(sql, values));
+  const get = async (sql, values) => (await all(sql, values))[0] ?? null;
+  const value = async (sql, values) => Object.values((await get(sql, values)) ?? {})[0] ?? null;
+
+  /** Rows of one shape go in as one statement, however many there are. */
+  async function insertMany(table, rows) {
+    if (!rows.length) return [];
+    const ids = rows.map((row) => row.id ?? newId());
+    const columns = Object.keys(rows[0]).filter((column) => column !== 'id');
+    await run(
+      `INSERT INTO ${table} (createdAt, updatedAt, id, ${columns})
+       SELECT :at, :at, value ->> 0, ${columns.map((_, index) => `value ->> ${index + 1}`)}
+       FROM json_each(:rows)`,
+      {
+        at: now().toISOString(),
+        rows: rows.map((row, index) => [ids[index], ...columns.map((column) => row[column])]),
+      },
+    );
+    return ids;
+  }
+
+  const insert = async (table, row) => (await insertMany(table, [row]))[0];
+
+  async function update(table, id, changes) {
+    const row = { ...changes, updatedAt: now().toISOString() };
+    const settings = Object.keys(row).map((column) => `${column} = :${column}`);
+    await run(`UPDATE ${table} SET ${settings} WHERE id = :id`, { ...row, id });
+    return id;
+  }
+
+  /** Entries take the next sequence numbers, which keep their order within a day. */
+  async function insertEntries(table, rows) {
+    const first = await value(
+      'UPDATE sequence SET value = value + :count RETURNING value - :count + 1',
+      { count: rows.length },
+    );
+    return insertMany(table, rows.map((row, index) => ({ ...row, seq: first + index })));
+  }
+
+  return {
+    exec: (sql) => driver.exec(sql),
+    all, run, get, value, insert, insertMany, insertEntries, update,
+    put: (table, id, row) => (id ? update(table, id, row) : insert(table, row)),
+    putEntry: async (table, id, row) =>
+      id ? update(table, id, row) : (await insertEntries(table, [row]))[0],
+    remove: (table, id) => run(`DELETE FROM ${table} WHERE id = :id`, { id }),
+  };
+}

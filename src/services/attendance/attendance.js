@@ -1,0 +1,132 @@
+import { MARKS } from '../../constants/kinds.js';
+import { daysIn, earlierOf, formatDay } from '../../utils/dates.js';
+import { refuse, warn } from '../../utils/refusal.js';
+import { counted } from '../../utils/text.js';
+import * as field from '../fields.js';
+import { warnIfSettled } from '../wages/periods.js';
+import { RATE_ON_DATE } from '../workers/rates.js';
+import { parseHalfHours, priced, takesOvertime, withStatus } from './marks.js';
+
+// A worker's row for a day. An unmarked row carries the rates that a mark would copy.
+const ROWS = `
+  SELECT worker.id AS workerId, worker.name, category, mark.status,
+    coalesce(otHalfHours, 0) AS otHalfHours, coalesce(amount, 0) AS amount,
+    coalesce(rateSnapshot, dailyRate) AS rateSnapshot,
+    coalesce(otRateSnapshot, otHourlyRate) AS otRateSnapshot,
+    (SELECT name FROM sites WHERE id = mark.siteId AND id <> :siteId) AS elsewhere,
+    active AND worker.id IN (SELECT workerId FROM siteWorkers WHERE siteId = :siteId) AS onCrew
+  FROM workers worker
+  LEFT JOIN attendance mark ON mark.workerId = worker.id AND mark.date = :date
+  ${RATE_ON_DATE}`;
+
+/** The site's crew, and anyone else who has a mark here that day. */
+const sheet = (tx, { siteId, date }) =>
+  tx.all(`${ROWS} WHERE onCrew OR mark.siteId = :siteId ORDER BY nameKey, worker.id`, { siteId, date });
+
+/** The days of a range, since the site began, on which nobody was marked. */
+async function unmarkedDays(tx, { siteId, from, to }) {
+  const days = await tx.all(
+    `SELECT value FROM json_each(:days)
+     WHERE value >= (SELECT startDate FROM sites WHERE id = :siteId)
+       AND NOT EXISTS (SELECT 1 FROM attendance WHERE siteId = :siteId AND date = value)`,
+    { siteId, days: daysIn({ from, to: earlierOf(to, tx.today) }) },
+  );
+  return days.map(({ value }) => value);
+}
+
+async function findRow(tx, input) {
+  const { date } = field.read(input, { date: field.dayUpTo(tx.today) });
+  const day = { siteId: input.siteId, workerId: input.workerId, date };
+  const row = await tx.get(`${ROWS} WHERE worker.id = :workerId`, day);
+  if (!row) refuse('This worker is no longer in the books');
+  if (row.elsewhere && !input.moveHere) {
+    refuse(`${row.name} is already marked at ${row.elsewhere} on ${formatDay(date)}`, null, { elsewhere: row.elsewhere });
+  }
+  const saved = await tx.get(
+    'SELECT id, siteId, workerId, date FROM attendance WHERE workerId = :workerId AND date = :date',
+    day,
+  );
+  return { day, row, saved };
+}
+
+/** Saves a mark unless the row holds it already, and returns the row as it now stands. */
+async function putMark(tx, input, { day, row, saved }, next) {
+  if (row.elsewhere || next.status !== row.status || next.otHalfHours !== row.otHalfHours) {
+    await warnIfSettled(tx, input, [day, saved ?? day]);
+    await tx.put('attendance', saved?.id, { ...day, ...next });
+  }
+  return { ...row, ...next, elsewhere: null };
+}
+
+/** `hours` is for Undo, which puts a status and its overtime back together. */
+async function mark(tx, input) {
+  const { status, hours } = field.read(input, { status: field.oneOf(MARKS), hours: field.optional(parseHalfHours) });
+  const found = await findRow(tx, input);
+  const { row } = found;
+  if (!row.onCrew && (!row.status || row.elsewhere)) {
+    refuse(`${row.name} must be active and assigned to this site to be marked here`);
+  }
+  return putMark(tx, input, found, withStatus({ ...row, otHalfHours: hours ?? row.otHalfHours }, status));
+}
+
+async function setOvertime(tx, input) {
+  const { hours } = field.read(input, { hours: field.optional(parseHalfHours, 0) });
+  const found = await findRow(tx, input);
+  if (!takesOvertime(found.row)) refuse(`Mark ${found.row.name} present or half day before adding overtime`, 'hours');
+  return putMark(tx, input, found, priced({ ...found.row, otHalfHours: hours }));
+}
+
+async function clear(tx, input) {
+  const { saved } = await findRow(tx, input);
+  if (!saved) return;
+  await warnIfSettled(tx, input, [saved]);
+  await tx.remove('attendance', saved.id);
+}
+
+async function warnOfPastDay(tx, input, rows) {
+  const newcomers = await tx.all(
+    `SELECT name FROM workers worker WHERE id IN (SELECT value FROM json_each(:ids))
+       AND NOT EXISTS (SELECT 1 FROM attendance WHERE workerId = worker.id AND date < :date)
+     ORDER BY nameKey`,
+    { ids: rows.map(({ workerId }) => workerId), date: input.date },
+  );
+  const names = newcomers.map(({ name }) => name).join(', ');
+  warn(input, {
+    code: 'pastDay',
+    title: 'Mark a past day?',
+    message:
+      `${counted(rows.length, 'worker')} will be marked present on ${formatDay(input.date)}.` +
+      (names && `\n\nNo earlier mark, so they may have joined later: ${names}.`),
+    action: 'Mark present',
+  });
+}
+
+async function markAll(tx, input) {
+  const { siteId } = input;
+  const { date } = field.read(input, { date: field.dayUpTo(tx.today) });
+  const rows = await sheet(tx, { siteId, date });
+  const unmarked = rows.filter(({ status }) => !status);
+  const marks = unmarked.map((row) => ({ siteId, date, workerId: row.workerId, ...withStatus(row, 'full') }));
+  if (marks.length && date < tx.today) await warnOfPastDay(tx, input, unmarked);
+  await warnIfSettled(tx, input, marks);
+  return {
+    markIds: await tx.insertMany('attendance', marks),
+    skipped: rows.filter(({ elsewhere }) => elsewhere),
+  };
+}
+
+/** Takes back "Mark all present", but leaves any mark that has been changed since. */
+async function undoMarkAll(tx, input) {
+  const removed = await tx.all(
+    `DELETE FROM attendance WHERE id IN (SELECT value FROM json_each(:markIds))
+       AND +siteId = :siteId AND status = 'full' AND otHalfHours = 0
+     RETURNING siteId, workerId, date`,
+    input,
+  );
+  await warnIfSettled(tx, input, removed);
+}
+
+export const attendance = {
+  reads: { sheet, unmarkedDays },
+  saves: { mark, setOvertime, clear, markAll, undoMarkAll },
+};

@@ -1,0 +1,44 @@
+import { dayOf } from '../utils/dates.js';
+import { formatMoney } from '../utils/money.js';
+import { attendance } from './attendance/attendance.js';
+import { expenses } from './expenses.js';
+import { khata } from './khata/khata.js';
+import { suppliers } from './khata/suppliers.js';
+import { sites } from './sites.js';
+import { spend } from './spend.js';
+import { consumption } from './stock/consumption.js';
+import { counts } from './stock/counts.js';
+import { deliveries } from './stock/deliveries.js';
+import { materials } from './stock/materials.js';
+import { returns } from './stock/returns.js';
+import { stock } from './stock/stock.js';
+import { transfers } from './stock/transfers.js';
+import { payday } from './wages/payday.js';
+import { wages } from './wages/payments.js';
+import { settlements } from './wages/settlements.js';
+import { rates } from './workers/rates.js';
+import { workers } from './workers/workers.js';
+
+export const SUBJECTS = {
+  sites, spend, expenses, workers, rates, attendance, wages, settlements, payday,
+  materials, stock, deliveries, consumption, counts, returns, transfers, suppliers, khata,
+};
+
+/**
+ * Binds every subject's `(tx, input)` functions to a database, as `books.subject.name(input)`.
+ * Each save is one transaction.
+ */
+export function createBooks(database, settings, { now, newId }) {
+  const money = (paise) => formatMoney(paise, settings.get().currencySymbol);
+  const bindAll = (functions, inTurn) =>
+    Object.entries(functions).map(([name, work]) => [
+      name,
+      (input = {}) => inTurn((statements) => work({ ...statements, today: dayOf(now()), money, newId }, input)),
+    ]);
+  return Object.fromEntries(
+    Object.entries(SUBJECTS).map(([subject, { reads, saves }]) => [
+      subject,
+      Object.fromEntries([...bindAll(reads, database.read), ...bindAll(saves, database.write)]),
+    ]),
+  );
+}

@@ -1,0 +1,80 @@
+// The rules for typed input. Each takes what a field holds, and returns its value or refuses.
+import { isDay } from '../utils/dates.js';
+import { parseMoney } from '../utils/money.js';
+import { toLatinDigits } from '../utils/numbers.js';
+import { parseQuantity } from '../utils/quantity.js';
+import { Refusal, refuse } from '../utils/refusal.js';
+import { keyOf, tidy } from '../utils/text.js';
+
+function applyRules(input, rules) {
+  const values = {};
+  const errors = {};
+  for (const [field, rule] of Object.entries(rules)) {
+    try {
+      values[field] = rule(input[field]);
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      values[field] = null;
+      errors[field] = error.message;
+    }
+  }
+  return { values, errors };
+}
+
+/** Checks every field before refusing, so that a form shows all its errors at once. */
+export function read(input, rules) {
+  const { values, errors } = applyRules(input, rules);
+  const [first] = Object.values(errors);
+  if (first) throw new Refusal(first, errors);
+  return values;
+}
+
+/** For previews while the user is typing: a field that would be refused reads as null. */
+export const peek = (input, rules) => applyRules(input, rules).values;
+
+const required = (rule, message) => (typed) => (keyOf(typed) ? rule(typed) : refuse(message));
+
+export const optional = (rule, whenEmpty = null) => (typed) => (keyOf(typed) ? rule(typed) : whenEmpty);
+
+const aboveZero = (rule) => (typed) => rule(typed) || refuse('This must be more than zero');
+
+const textUpTo = (most) => (typed) => {
+  const text = tidy(typed);
+  const { length } = [...text];
+  return length <= most ? text : refuse(`Use at most ${most} characters. This has ${length}`);
+};
+
+export const named = (message) => required(textUpTo(60), message);
+export const name = named('Enter a name');
+export const label = optional(textUpTo(60));
+export const note = optional(textUpTo(500));
+
+export const phone = optional((typed) => {
+  const text = toLatinDigits(textUpTo(60)(typed));
+  return /^[\d +\-–().,/]+$/.test(text) ? text : refuse('A phone number takes digits, not letters');
+});
+
+export const money = required(parseMoney, 'Enter an amount');
+export const moneyOrZero = optional(parseMoney, 0);
+export const positiveMoney = aboveZero(money);
+export const quantity = required(parseQuantity, 'Enter a quantity');
+export const positiveQuantity = aboveZero(quantity);
+
+export const chosen = (what) => (id) => id || refuse(`Choose ${what}`);
+export const flag = (whenEmpty) => (value) => Number(Boolean(value ?? whenEmpty));
+
+export const oneOf = (table, whenEmpty) => (typed) => {
+  const value = typed || whenEmpty;
+  return Object.keys(table).includes(value) ? value : refuse('Choose one from the list');
+};
+
+export const dayUpTo = (today) => (day) => {
+  if (!isDay(day)) refuse('Choose a date');
+  return day <= today ? day : refuse('The date cannot be later than today');
+};
+
+export function period(input, today) {
+  const range = read(input, { from: dayUpTo(today), to: dayUpTo(today) });
+  if (range.to < range.from) refuse('The period ends before it starts', 'to');
+  return range;
+}

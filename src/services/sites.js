@@ -1,0 +1,61 @@
+import { SITE_STATUSES } from '../constants/kinds.js';
+import { moneyText, totalBalances } from '../utils/money.js';
+import { warn } from '../utils/refusal.js';
+import { keyOf } from '../utils/text.js';
+import * as field from './fields.js';
+import { supplierBalances } from './khata/balances.js';
+import { findNamesake, mustFind } from './records.js';
+import { siteSpend } from './spend.js';
+import { stockSummaries } from './stock/summaries.js';
+import { workerBalances } from './wages/balances.js';
+
+const list = (tx) => tx.all("SELECT * FROM sites ORDER BY status <> 'active', status DESC, nameKey");
+
+async function cards(tx) {
+  const found = [];
+  for (const site of await list(tx)) found.push({ ...site, spend: await siteSpend(tx, site) });
+  return found;
+}
+
+async function draft(tx, { id }) {
+  if (!id) return { startDate: tx.today, status: 'active' };
+  const site = await mustFind(tx, 'sites', id);
+  return { ...site, budget: site.budget ? moneyText(site.budget) : '' };
+}
+
+/** What is still owed and on hand at a site, which deleting it would forget. */
+async function unfinished(tx, { id: siteId }) {
+  const workers = await workerBalances(tx, { siteId });
+  const suppliers = await supplierBalances(tx, { siteId });
+  return {
+    workers: totalBalances(workers.map(({ due }) => due)),
+    suppliers: totalBalances(suppliers.map(({ balance }) => balance)),
+    stock: (await stockSummaries(tx, { siteId })).filter(({ onHand }) => onHand > 0),
+  };
+}
+
+async function save(tx, input) {
+  const site = field.read(input, {
+    name: field.name,
+    location: field.note,
+    clientName: field.label,
+    budget: field.moneyOrZero,
+    startDate: field.dayUpTo(tx.today),
+    status: field.oneOf(SITE_STATUSES, 'active'),
+  });
+  const nameKey = keyOf(site.name);
+  const renamed = !input.id || (await mustFind(tx, 'sites', input.id)).nameKey !== nameKey;
+  if (renamed && (await findNamesake(tx, 'sites', site.name, input.id))) {
+    warn(input, {
+      code: 'namesake',
+      title: 'Same name',
+      message: `There is already a site called ${site.name}. Two of one name are easy to mix up.`,
+      action: 'Save anyway',
+    });
+  }
+  return tx.put('sites', input.id, { ...site, nameKey });
+}
+
+const remove = (tx, { id }) => tx.remove('sites', id);
+
+export const sites = { reads: { list, cards, draft, unfinished }, saves: { save, remove } };

@@ -1,0 +1,155 @@
+import { PAYMENT_MODES } from '../../constants/kinds.js';
+import { formatDay } from '../../utils/dates.js';
+import { moneyText, withinMoneyLimit } from '../../utils/money.js';
+import { toLatinDigits } from '../../utils/numbers.js';
+import { quantityText, unitWord, withinQuantityLimit } from '../../utils/quantity.js';
+import { refuse, warn } from '../../utils/refusal.js';
+import { keyOf } from '../../utils/text.js';
+import * as field from '../fields.js';
+import { findEdited, mustFind, readPage } from '../records.js';
+import { deliveryFigures, factorQuestion, figureRules } from './deliveryFigures.js';
+import { entryDraft, entryRules, guardStock, putStockEntry } from './entries.js';
+import { sameUnit } from './materials.js';
+import { followDelivery } from './returns.js';
+
+const challanKeyOf = (text) => keyOf(toLatinDigits(text ?? ''));
+
+const paidWith = (tx, id) => tx.get('SELECT * FROM ledgerEntries WHERE paidWithId = :id', { id });
+
+/** A site's deliveries, newest first. `search` looks in suppliers' names and challan numbers. */
+const list = (tx, { siteId, materialId, supplierId, search = '', ...page }) =>
+  readPage(
+    tx,
+    `SELECT entry.id, date, amount, challanNo, challanPhoto, typedQuantity AS quantity, unitRate,
+       delivery.unit, delivery.unitName, material.name AS materialName, supplier.name AS supplierName
+     FROM stockEntries entry INDEXED BY deliveriesInOrder
+     CROSS JOIN deliveries delivery ON delivery.id = entry.id
+     CROSS JOIN materials material ON material.id = materialId
+     CROSS JOIN suppliers supplier ON supplier.id = supplierId
+     WHERE siteId = :siteId AND kind = 'delivery'
+       AND materialId = coalesce(:materialId, materialId)
+       AND supplierId = coalesce(:supplierId, supplierId)
+       AND (instr(supplier.nameKey, :name) OR instr(challanKey, :challan))
+     ORDER BY date DESC, seq DESC`,
+    { siteId, materialId: materialId || null, supplierId: supplierId || null, name: keyOf(search), challan: challanKeyOf(search) },
+    page,
+  );
+
+async function draft(tx, input) {
+  const entry = await entryDraft(tx, input);
+  if (!input.id) return { ...entry, mode: 'cash' };
+  const delivery = await mustFind(tx, 'deliveries', input.id);
+  const material = await mustFind(tx, 'materials', entry.materialId);
+  const payment = await paidWith(tx, input.id);
+  return {
+    ...entry,
+    ...delivery,
+    quantity: quantityText(delivery.typedQuantity),
+    rate: moneyText(delivery.unitRate),
+    per: factorQuestion(delivery, material) ? quantityText(delivery.perNumerator) : '',
+    total: delivery.totalTyped ? entry.amount : '',
+    paidNow: payment ? moneyText(payment.amount) : '',
+    mode: payment?.mode ?? 'cash',
+  };
+}
+
+/** The supplier, unit and rate of a material's last delivery: to this site if it has had one. */
+async function lastTerms(tx, { siteId, materialId }) {
+  const latest = (where) =>
+    tx.get(
+      `SELECT supplierId, unit, unitName, unitRate FROM stockEntries JOIN deliveries USING (id)
+       WHERE ${where} AND kind = 'delivery' AND materialId = :materialId
+       ORDER BY date DESC, seq DESC LIMIT 1`,
+      { siteId, materialId },
+    );
+  const last = (await latest('siteId = :siteId')) ?? (await latest('siteId IN (SELECT id FROM sites)'));
+  const { unit, unitName } = last ?? (await mustFind(tx, 'materials', materialId));
+  return { unit, unitName, rate: last ? moneyText(last.unitRate) : '', supplierId: last?.supplierId ?? null };
+}
+
+/** The last answer to "cft in one truck?" for a supplier and a material. */
+async function lastFactor(tx, { supplierId, materialId, unit, unitName }) {
+  const recent = await tx.all(
+    `SELECT unit, unitName, perNumerator FROM stockEntries JOIN deliveries USING (id)
+     WHERE supplierId = :supplierId AND materialId = :materialId AND kind = 'delivery' AND unit = :unit
+     ORDER BY date DESC, seq DESC LIMIT 20`,
+    { supplierId, materialId, unit },
+  );
+  const last = recent.find((delivery) => sameUnit(delivery, { unit, unitName }));
+  const asked = last && factorQuestion(last, await mustFind(tx, 'materials', materialId));
+  return asked ? quantityText(last.perNumerator) : '';
+}
+
+async function warnOfRepeatedChallan(tx, input, { id, supplierId, materialId }, challanKey) {
+  const twin = await tx.get(
+    `SELECT challanNo, date, site.name FROM deliveries
+     CROSS JOIN stockEntries entry USING (id) JOIN sites site ON site.id = siteId
+     WHERE challanKey = :challanKey AND supplierId = :supplierId AND materialId = :materialId
+       AND entry.id <> :id LIMIT 1`,
+    { id, supplierId, materialId, challanKey },
+  );
+  if (!twin) return;
+  warn(input, {
+    code: 'challan',
+    title: 'Same challan again?',
+    message: `Challan ${twin.challanNo} for this supplier and material is already entered at ${twin.name} on ${formatDay(twin.date)}.`,
+    action: 'Save anyway',
+  });
+}
+
+/** The payment follows the delivery's supplier, but keeps its own date. */
+async function putPaidNow(tx, { id, siteId, supplierId, date }, { paidNow, mode }) {
+  const payment = await paidWith(tx, id);
+  if (paidNow > 0) {
+    await tx.putEntry('ledgerEntries', payment?.id, {
+      siteId, supplierId, date: payment?.date ?? date, type: 'payment', amount: paidNow, mode, paidWithId: id,
+    });
+  } else if (payment) {
+    await tx.remove('ledgerEntries', payment.id);
+  }
+}
+
+async function readDelivery(tx, typedInput) {
+  const material = await findEdited(tx, 'materials', typedInput.materialId);
+  const input = typedInput.unit ? typedInput : { ...typedInput, unit: material?.unit, unitName: material?.unitName };
+  const typed = field.read(input, {
+    ...entryRules(tx),
+    supplierId: field.chosen('a supplier'),
+    ...(material && figureRules(input, material)),
+    challanNo: field.label,
+    paidNow: field.moneyOrZero,
+    mode: field.oneOf(PAYMENT_MODES, 'cash'),
+  });
+  const { factor, stockQuantity, total } = deliveryFigures(input, material);
+  if (stockQuantity === 0) refuse(`That is too little to keep in ${unitWord(material)}`, 'quantity');
+  return { typed, factor, quantity: withinQuantityLimit(stockQuantity, 'quantity'), amount: withinMoneyLimit(total, 'total') };
+}
+
+async function save(tx, input) {
+  const { typed, factor, quantity, amount } = await readDelivery(tx, input);
+  const { materialId, supplierId, date, note, challanNo, unit, unitName } = typed;
+  const before = await findEdited(tx, 'stockEntries', input.id);
+  const entry = { siteId: input.siteId, kind: 'delivery', materialId, supplierId, date, note, quantity, amount };
+  const saved = await putStockEntry(tx, before, entry, input.beforeCount);
+  const challanKey = challanKeyOf(challanNo) || null;
+  await tx.put('deliveries', before?.id, {
+    id: saved.id,
+    challanNo,
+    challanKey,
+    challanPhoto: input.challanPhoto ?? null,
+    typedQuantity: typed.quantity,
+    unit,
+    unitName,
+    unitRate: typed.rate,
+    perNumerator: factor[0],
+    perDenominator: factor[1],
+    totalTyped: typed.total !== null,
+  });
+  if (before) await followDelivery(tx, before, saved);
+  await putPaidNow(tx, saved, typed);
+  await guardStock(tx, input, { saved: [saved], gone: [before] });
+  if (challanKey) await warnOfRepeatedChallan(tx, input, saved, challanKey);
+  return saved.id;
+}
+
+export const deliveries = { reads: { list, draft, lastTerms, lastFactor }, saves: { save } };

@@ -1,0 +1,41 @@
+import { UNITS } from '../../constants/units.js';
+import { refuse } from '../../utils/refusal.js';
+import { keyOf } from '../../utils/text.js';
+import * as field from '../fields.js';
+import { findEdited, hasEntries, mustFind, refuseNamesake } from '../records.js';
+
+/** Only the unit "other" takes a name. */
+export const unitRules = ({ unit }) => ({
+  unit: field.oneOf(UNITS),
+  unitName: unit === 'other' ? field.named('Name the unit, such as litre or drum') : () => null,
+});
+
+export const sameUnit = (a, b) => a.unit === b.unit && (a.unit !== 'other' || keyOf(a.unitName) === keyOf(b.unitName));
+
+const inUse = (tx, id) => hasEntries(tx, 'materialId', id, ['stockEntries']);
+
+export const listMaterials = (tx) =>
+  tx.all('SELECT id, name, unit, unitName FROM materials ORDER BY isPreset DESC, iif(isPreset, id, nameKey)');
+
+async function draft(tx, { id }) {
+  if (!id) return { unit: 'bag' };
+  return { ...(await mustFind(tx, 'materials', id)), unitFixed: await inUse(tx, id) };
+}
+
+async function save(tx, input) {
+  const material = field.read(input, { name: field.name, ...unitRules(input) });
+  const before = await findEdited(tx, 'materials', input.id);
+  await refuseNamesake(tx, 'materials', material.name, input.id);
+  if (before && !sameUnit(before, material) && (await inUse(tx, before.id))) {
+    refuse(`${before.name} has entries, so its unit cannot change`, 'unit');
+  }
+  return tx.put('materials', input.id, { ...material, nameKey: keyOf(material.name) });
+}
+
+async function remove(tx, { id }) {
+  const { name } = await mustFind(tx, 'materials', id);
+  if (await inUse(tx, id)) refuse(`${name} has entries, here or at another site, and cannot be deleted.`);
+  await tx.remove('materials', id);
+}
+
+export const materials = { reads: { list: listMaterials, draft }, saves: { save, remove } };

@@ -1,0 +1,44 @@
+import { refuse } from '../../utils/refusal.js';
+
+/** What a wage payment adds to "paid". */
+export const PAID = "CASE kind WHEN 'repayment' THEN -amount ELSE amount END";
+
+/** Earned, paid and due for each pair of site and worker, narrowed by either or both. */
+export async function workerBalances(tx, { siteId, workerId }) {
+  const account = 'siteId = site.id AND workerId = worker.id';
+  const rows = await tx.all(
+    `SELECT site.id AS siteId, site.name AS siteName, worker.id AS workerId,
+       (SELECT coalesce(sum(amount), 0) FROM attendance WHERE ${account}) AS earned,
+       (SELECT coalesce(sum(${PAID}), 0) FROM wagePayments WHERE ${account}) AS paid
+     FROM sites site, workers worker
+     WHERE ${siteId ? 'site.id = :siteId' : 'TRUE'} AND ${workerId ? 'worker.id = :workerId' : 'TRUE'}
+     ORDER BY site.nameKey`,
+    { siteId, workerId },
+  );
+  return rows.map((row) => ({ ...row, due: row.earned - row.paid }));
+}
+
+/** A worker's account at one site, with the balances that stand at other sites. */
+export async function workerAccount(tx, { siteId, workerId }) {
+  const balances = await workerBalances(tx, { workerId });
+  const here = balances.find((row) => row.siteId === siteId);
+  if (!here) refuse('This worker is no longer in the books');
+  return { ...here, elsewhere: balances.filter((row) => row !== here && row.due !== 0) };
+}
+
+export const earnedIn = (tx, { siteId, workerId, from, to }) =>
+  tx.value(
+    `SELECT coalesce(sum(amount), 0) FROM attendance
+     WHERE workerId = :workerId AND siteId = :siteId AND date BETWEEN :from AND :to`,
+    { siteId, workerId, from, to },
+  );
+
+/** Runs after every change to payments, on the accounts that it touched. */
+export async function guardPaid(tx, accounts, field) {
+  for (const account of accounts.filter(Boolean)) {
+    const [{ paid, siteName }] = await workerBalances(tx, account);
+    if (paid < 0) {
+      refuse(`Repayments at ${siteName} would be ${tx.money(-paid)} more than was paid there`, field);
+    }
+  }
+}

@@ -1,0 +1,60 @@
+import { refuse } from './refusal.js';
+import { tidy } from './text.js';
+
+// Devanagari to Malayalam: each script's zero sits at xx66 or xxE6.
+const INDIAN_DIGIT = /[०-९০-৯੦-੯૦-૯୦-୯௦-௯౦-౯೦-೯൦-൯]/g;
+const CURRENCY = '(?:[₹$€£৳]|rupees?|rs|inr|रुपये|रुपए|रु|रू)';
+// The point in "Rs.500" ends the word; the one in "₹.50" is a decimal point.
+const BEFORE = new RegExp(`^(?:(?:rs|inr|रु|रू) ?\\.|${CURRENCY}) ?`, 'i');
+const AFTER = new RegExp(` ?(?:/ ?[-–=])? ?(?:${CURRENCY}\\.?)?$`, 'i');
+const GROUPED = /^(?:[1-9]\d{0,2}|[1-9]\d*(?:[, ]\d{2,3})+)[, ]\d{3}$/;
+
+export const toLatinDigits = (text) =>
+  text.normalize('NFKC').replace(INDIAN_DIGIT, (digit) => (digit.charCodeAt(0) % 16) - 6);
+
+/** Reads a typed number as an integer count of 10^-places, or refuses with the cause. */
+export function parseScaled(typed, places, tooFine) {
+  const text = tidy(toLatinDigits(String(typed ?? '')))
+    .replace(BEFORE, '')
+    .replace(AFTER, '')
+    .replace(/ ?([.,]) ?/g, '$1');
+  if (/[-−–—]|^\(.*\)$/.test(text)) refuse('Leave out the minus sign: this cannot be below zero');
+  if (/[^\d., ]/.test(text)) refuse('Use digits only, with no letters or signs');
+  if (!/\d/.test(text)) refuse('Enter a number');
+
+  const [whole, fraction = '', ...more] = text.split('.');
+  if (more.length) refuse('There is more than one decimal point');
+  if (/\D/.test(fraction)) refuse('There is a comma or a space after the decimal point');
+  if (/\D/.test(whole) && !GROUPED.test(whole)) {
+    refuse(`A ${whole.includes(',') ? 'comma' : 'space'} is out of place. For decimals use a point, as in 62.50`);
+  }
+  if (fraction.length > places) refuse(tooFine);
+  return Number(whole.replace(/\D/g, '') + fraction.padEnd(places, '0'));
+}
+
+/** a × b ÷ divisor for integers of zero or more, rounded once, half up. Throws on a float. */
+export function multiplyDivide(a, b, divisor) {
+  return Number((2n * BigInt(a) * BigInt(b) + BigInt(divisor)) / (2n * BigInt(divisor)));
+}
+
+/** The grouped whole part and the decimals of a scaled integer, without its sign. */
+export function splitScaled(value, places) {
+  if (!Number.isInteger(value)) throw new TypeError(`Expected an integer, got ${value}`);
+  const digits = String(BigInt(Math.abs(value))).padStart(places + 1, '0');
+  const point = digits.length - places;
+  return [digits.slice(0, point).replace(/\B(?=(\d{2})*\d{3}$)/g, ','), digits.slice(point)];
+}
+
+/** A scaled integer with Indian grouping and no trailing zeros. */
+export function formatScaled(value, places) {
+  const [whole, decimals] = splitScaled(value, places);
+  const fraction = decimals.replace(/0+$/, '');
+  return `${value < 0 ? '−' : ''}${whole}${fraction && `.${fraction}`}`;
+}
+
+export const formatPercent = (part, whole) => `${formatScaled(multiplyDivide(part, 1000, whole), 1)}%`;
+
+/** Days and overtime hours are both counted in halves. */
+export const formatHalves = (halves) => formatScaled(halves * 5, 1);
+
+export const sumOf = (rows, key) => rows.reduce((total, row) => total + row[key], 0);
