@@ -12,7 +12,6 @@ export async function openDatabase(driver, { now, newId }) {
   const queue = new Mutex();
   const listeners = new Set();
   const statements = createStatements(driver, { now, newId });
-  const announceChange = () => listeners.forEach((listener) => listener());
 
   async function transact(work) {
     try {
@@ -31,12 +30,12 @@ export async function openDatabase(driver, { now, newId }) {
     read: (work) => queue.runExclusive(() => work(statements)),
     async write(work) {
       const result = await queue.runExclusive(() => transact(work));
-      announceChange();
+      listeners.forEach((listener) => listener());
       return result;
     },
     /** The bare connection, in its turn: for work on the database as a whole. */
     withDriver: (work) => queue.runExclusive(() => work(driver)),
-    announceChange,
+    close: () => queue.runExclusive(() => driver.close()),
     onChange(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

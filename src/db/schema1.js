@@ -151,4 +151,6 @@ CREATE TABLE backupLog (
   fileName TEXT NOT NULL, ${whole('sizeBytes')},
   result TEXT NOT NULL CHECK (result IN ('ok', 'failed')), error TEXT, ${STAMPS}
 ) STRICT;
+
+CREATE TABLE restoreMarker (settings TEXT NOT NULL) STRICT;
 `;

@@ -50,12 +50,22 @@ export function createStatements(driver, { now, newId }) {
       'UPDATE sequence SET value = value + :count RETURNING value - :count + 1',
       { count: rows.length },
     );
-    return insertMany(table, rows.map((row, index) => ({ ...row, seq: first + index })));
+    return insertMany(
+      table,
+      rows.map((row, index) => ({ ...row, seq: first + index })),
+    );
   }
 
   return {
     exec: (sql) => driver.exec(sql),
-    all, run, get, value, insert, insertMany, insertEntries, update,
+    all,
+    run,
+    get,
+    value,
+    insert,
+    insertMany,
+    insertEntries,
+    update,
     put: (table, id, row) => (id ? update(table, id, row) : insert(table, row)),
     putEntry: async (table, id, row) =>
       id ? update(table, id, row) : (await insertEntries(table, [row]))[0],

@@ -6,6 +6,7 @@ import { khata } from './khata/khata.js';
 import { suppliers } from './khata/suppliers.js';
 import { sites } from './sites.js';
 import { spend } from './spend.js';
+import { spreadsheet } from './spreadsheet.js';
 import { consumption } from './stock/consumption.js';
 import { counts } from './stock/counts.js';
 import { deliveries } from './stock/deliveries.js';
@@ -13,15 +14,36 @@ import { materials } from './stock/materials.js';
 import { returns } from './stock/returns.js';
 import { stock } from './stock/stock.js';
 import { transfers } from './stock/transfers.js';
+import { passbook } from './wages/passbook.js';
 import { payday } from './wages/payday.js';
 import { wages } from './wages/payments.js';
 import { settlements } from './wages/settlements.js';
+import { wageSheets } from './wages/sheets.js';
 import { rates } from './workers/rates.js';
 import { workers } from './workers/workers.js';
 
 export const SUBJECTS = {
-  sites, spend, expenses, workers, rates, attendance, wages, settlements, payday,
-  materials, stock, deliveries, consumption, counts, returns, transfers, suppliers, khata,
+  sites,
+  spend,
+  expenses,
+  workers,
+  rates,
+  attendance,
+  wages,
+  settlements,
+  payday,
+  passbook,
+  wageSheets,
+  materials,
+  stock,
+  deliveries,
+  consumption,
+  counts,
+  returns,
+  transfers,
+  suppliers,
+  khata,
+  spreadsheet,
 };
 
 /**
@@ -33,7 +55,8 @@ export function createBooks(database, settings, { now, newId }) {
   const bindAll = (functions, inTurn) =>
     Object.entries(functions).map(([name, work]) => [
       name,
-      (input = {}) => inTurn((statements) => work({ ...statements, today: dayOf(now()), money, newId }, input)),
+      (input = {}) =>
+        inTurn((statements) => work({ ...statements, today: dayOf(now()), money, newId }, input)),
     ]);
   return Object.fromEntries(
     Object.entries(SUBJECTS).map(([subject, { reads, saves }]) => [

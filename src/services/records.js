@@ -12,11 +12,14 @@ export async function mustFind(tx, table, id) {
 export const findEdited = (tx, table, id) => (id ? mustFind(tx, table, id) : null);
 
 export const findNamesake = (tx, table, name, id) =>
-  tx.get(`SELECT * FROM ${table} WHERE nameKey = :key AND id IS NOT :id`, { key: keyOf(name), id: id ?? null });
+  tx.get(`SELECT * FROM ${table} WHERE nameKey = :key AND id IS NOT :id`, {
+    key: keyOf(name),
+    id: id ?? null,
+  });
 
 export async function refuseNamesake(tx, table, name, id) {
   const existing = await findNamesake(tx, table, name, id);
-  if (existing) refuse(`${existing.name} is already in the books`, 'name', { existing });
+  if (existing) refuse(`${existing.name} is already in the books`, 'name');
 }
 
 export async function hasEntries(tx, column, id, tables) {
@@ -29,14 +32,18 @@ export const bounded = ({ from, to }) => ({ from: from || FIRST_DAY, to: to || L
 
 /** SQL that looks a number up in a table of kinds, so that the table stays its only statement. */
 export const lookUp = (column, table, key) =>
-  `CASE ${column} ${Object.entries(table).map(([kind, row]) => `WHEN '${kind}' THEN ${row[key]}`).join(' ')} END`;
+  `CASE ${column} ${Object.entries(table)
+    .map(([kind, row]) => `WHEN '${kind}' THEN ${row[key]}`)
+    .join(' ')} END`;
 
 export const PAGE_SIZE = 30;
 
 /** One page of a query, and the offset of the next. A `limit` of Infinity gives every row. */
 export async function readPage(tx, sql, values, { offset = 0, limit = PAGE_SIZE }) {
   const found = await tx.all(`${sql} LIMIT :limit OFFSET :offset`, {
-    ...values, offset, limit: limit === Infinity ? -1 : limit + 1,
+    ...values,
+    offset,
+    limit: limit === Infinity ? -1 : limit + 1,
   });
   return { rows: found.slice(0, limit), next: found.length > limit ? offset + limit : null };
 }

@@ -27,9 +27,14 @@ export function weekOf(day) {
   return { from, to: shiftDay(from, 6) };
 }
 
-export const monthOf = (day) => ({ from: `${day.slice(0, 8)}01`, to: dayOf(endOfMonth(parseISO(day))) });
+export const monthOf = (day) => ({
+  from: `${day.slice(0, 8)}01`,
+  to: dayOf(endOfMonth(parseISO(day))),
+});
 
 export const formatDay = (day, pattern = 'd MMM yyyy') => format(parseISO(day), pattern);
+
+export const formatMoment = (isoTime) => format(parseISO(isoTime), 'd MMM yyyy, h:mm aaa');
 
 export function formatPeriod({ from, to }) {
   if (from === to) return formatDay(to);

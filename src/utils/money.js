@@ -37,7 +37,9 @@ export function amountInWords(paise) {
     part(Math.floor((paise % CRORE) / LAKH), 'lakh'),
     part(Math.floor((paise % LAKH) / THOUSAND), 'thousand'),
     paise % THOUSAND > 0 && moneyText(paise % THOUSAND),
-  ].filter(Boolean).join(' ');
+  ]
+    .filter(Boolean)
+    .join(' ');
 }
 
 /** Dues and advances totalled apart, so that one never hides the other. */

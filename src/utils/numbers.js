@@ -26,7 +26,9 @@ export function parseScaled(typed, places, tooFine) {
   if (more.length) refuse('There is more than one decimal point');
   if (/\D/.test(fraction)) refuse('There is a comma or a space after the decimal point');
   if (/\D/.test(whole) && !GROUPED.test(whole)) {
-    refuse(`A ${whole.includes(',') ? 'comma' : 'space'} is out of place. For decimals use a point, as in 62.50`);
+    refuse(
+      `A ${whole.includes(',') ? 'comma' : 'space'} is out of place. For decimals use a point, as in 62.50`,
+    );
   }
   if (fraction.length > places) refuse(tooFine);
   return Number(whole.replace(/\D/g, '') + fraction.padEnd(places, '0'));
@@ -52,9 +54,15 @@ export function formatScaled(value, places) {
   return `${value < 0 ? '−' : ''}${whole}${fraction && `.${fraction}`}`;
 }
 
-export const formatPercent = (part, whole) => `${formatScaled(multiplyDivide(part, 1000, whole), 1)}%`;
+export const formatPercent = (part, whole) =>
+  `${formatScaled(multiplyDivide(part, 1000, whole), 1)}%`;
 
 /** Days and overtime hours are both counted in halves. */
 export const formatHalves = (halves) => formatScaled(halves * 5, 1);
 
 export const sumOf = (rows, key) => rows.reduce((total, row) => total + row[key], 0);
+
+export function formatBytes(bytes) {
+  if (bytes < 1e6) return `${Math.ceil(bytes / 1e3)} kB`;
+  return `${formatScaled(Math.round(bytes / 1e5), 1)} MB`;
+}

@@ -1,5 +1,5 @@
 import { UNITS } from '../constants/units.js';
-import { formatScaled, parseScaled } from './numbers.js';
+import { formatScaled, multiplyDivide, parseScaled } from './numbers.js';
 import { refuse } from './refusal.js';
 
 /** Quantities are integer thousandths. */
@@ -14,6 +14,9 @@ export function withinQuantityLimit(quantity, field) {
 export const parseQuantity = (typed) =>
   withinQuantityLimit(parseScaled(typed, 3, 'A quantity takes at most three decimals'));
 
+/** A `rate` is an amount for a quantity, so it stays unrounded until it prices something. */
+export const valueAt = (rate, quantity) => multiplyDivide(quantity, rate.amount, rate.quantity);
+
 export const quantityText = (quantity) => formatScaled(quantity, 3);
 
 /** The unit of a material or a delivery: singular for exactly one, and otherwise plural. */
@@ -22,4 +25,5 @@ export function unitWord({ unit, unitName }, quantity) {
   return quantity === ONE_UNIT ? UNITS[unit].one : UNITS[unit].many;
 }
 
-export const formatQuantity = (quantity, measure) => `${quantityText(quantity)} ${unitWord(measure, quantity)}`;
+export const formatQuantity = (quantity, measure) =>
+  `${quantityText(quantity)} ${unitWord(measure, quantity)}`;

@@ -1,16 +1,15 @@
 /** Input that the books cannot take. Its message is written for the user. */
 export class Refusal extends Error {
   /** `fields` maps a form's field to the message that belongs under it. */
-  constructor(message, fields = {}, details = {}) {
+  constructor(message, fields = {}) {
     super(message);
     this.name = 'Refusal';
     this.fields = fields;
-    this.details = details;
   }
 }
 
-export function refuse(message, field, details) {
-  throw new Refusal(message, field ? { [field]: message } : {}, details);
+export function refuse(message, field) {
+  throw new Refusal(message, field ? { [field]: message } : {});
 }
 
 /** A save that goes through once it is sent again with `code` among its `confirmed`. */

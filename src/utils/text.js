@@ -3,15 +3,25 @@ const INVISIBLE = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufe
 const SPACES = /[\s\u0000-\u001f\u007f]+/g;
 
 export const tidy = (text) =>
-  String(text ?? '').normalize('NFC').replace(INVISIBLE, '').replace(SPACES, ' ').trim();
+  String(text ?? '')
+    .normalize('NFC')
+    .replace(INVISIBLE, '')
+    .replace(SPACES, ' ')
+    .trim();
 
 /** The form in which names are compared and searched. */
 export const keyOf = (text) =>
-  tidy(text).normalize('NFKC').toLowerCase().replace(/[‘’]/g, "'").replace(/\u200c|\u200d/g, '');
+  tidy(text)
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[‘’]/g, "'")
+    .replace(/\u200c|\u200d/g, '');
 
-export const matches = (search, ...texts) => texts.some((text) => keyOf(text).includes(keyOf(search)));
+export const matches = (search, ...texts) =>
+  texts.some((text) => keyOf(text).includes(keyOf(search)));
 
-export const counted = (count, one, many = `${one}s`) => `${count} ${String(count) === '1' ? one : many}`;
+export const counted = (count, one, many = `${one}s`) =>
+  `${count} ${String(count) === '1' ? one : many}`;
 
 /** The parts of a caption that exist, with a dot between them. */
 export const dotted = (...parts) => parts.filter(Boolean).join(' · ');

@@ -5,7 +5,7 @@ import { counted } from '../../utils/text.js';
 import * as field from '../fields.js';
 import { warnIfSettled } from '../wages/periods.js';
 import { RATE_ON_DATE } from '../workers/rates.js';
-import { parseHalfHours, priced, takesOvertime, withStatus } from './marks.js';
+import { markedElsewhere, parseHalfHours, takesOvertime, withStatus } from './marks.js';
 
 // A worker's row for a day. An unmarked row carries the rates that a mark would copy.
 const ROWS = `
@@ -21,7 +21,10 @@ const ROWS = `
 
 /** The site's crew, and anyone else who has a mark here that day. */
 const sheet = (tx, { siteId, date }) =>
-  tx.all(`${ROWS} WHERE onCrew OR mark.siteId = :siteId ORDER BY nameKey, worker.id`, { siteId, date });
+  tx.all(`${ROWS} WHERE onCrew OR mark.siteId = :siteId ORDER BY nameKey, worker.id`, {
+    siteId,
+    date,
+  });
 
 /** The days of a range, since the site began, on which nobody was marked. */
 async function unmarkedDays(tx, { siteId, from, to }) {
@@ -39,9 +42,7 @@ async function findRow(tx, input) {
   const day = { siteId: input.siteId, workerId: input.workerId, date };
   const row = await tx.get(`${ROWS} WHERE worker.id = :workerId`, day);
   if (!row) refuse('This worker is no longer in the books');
-  if (row.elsewhere && !input.moveHere) {
-    refuse(`${row.name} is already marked at ${row.elsewhere} on ${formatDay(date)}`, null, { elsewhere: row.elsewhere });
-  }
+  if (row.elsewhere && !input.moveHere) refuse(markedElsewhere(row, date));
   const saved = await tx.get(
     'SELECT id, siteId, workerId, date FROM attendance WHERE workerId = :workerId AND date = :date',
     day,
@@ -49,31 +50,26 @@ async function findRow(tx, input) {
   return { day, row, saved };
 }
 
-/** Saves a mark unless the row holds it already, and returns the row as it now stands. */
-async function putMark(tx, input, { day, row, saved }, next) {
+/** Sets a day's `status`, its overtime `hours` or both, and returns the row as it then stands. */
+async function mark(tx, input) {
+  const typed = field.read(input, {
+    status: field.optional(field.oneOf(MARKS)),
+    hours: field.optional(parseHalfHours),
+  });
+  const { day, row, saved } = await findRow(tx, input);
+  const status = typed.status ?? row.status;
+  if ((!typed.status || typed.hours > 0) && !takesOvertime(status)) {
+    refuse(`Mark ${row.name} present or half day before adding overtime`, 'hours');
+  }
+  if (!row.onCrew && (!row.status || row.elsewhere)) {
+    refuse(`${row.name} must be active and assigned to this site to be marked here`);
+  }
+  const next = withStatus({ ...row, otHalfHours: typed.hours ?? row.otHalfHours }, status);
   if (row.elsewhere || next.status !== row.status || next.otHalfHours !== row.otHalfHours) {
     await warnIfSettled(tx, input, [day, saved ?? day]);
     await tx.put('attendance', saved?.id, { ...day, ...next });
   }
   return { ...row, ...next, elsewhere: null };
-}
-
-/** `hours` is for Undo, which puts a status and its overtime back together. */
-async function mark(tx, input) {
-  const { status, hours } = field.read(input, { status: field.oneOf(MARKS), hours: field.optional(parseHalfHours) });
-  const found = await findRow(tx, input);
-  const { row } = found;
-  if (!row.onCrew && (!row.status || row.elsewhere)) {
-    refuse(`${row.name} must be active and assigned to this site to be marked here`);
-  }
-  return putMark(tx, input, found, withStatus({ ...row, otHalfHours: hours ?? row.otHalfHours }, status));
-}
-
-async function setOvertime(tx, input) {
-  const { hours } = field.read(input, { hours: field.optional(parseHalfHours, 0) });
-  const found = await findRow(tx, input);
-  if (!takesOvertime(found.row)) refuse(`Mark ${found.row.name} present or half day before adding overtime`, 'hours');
-  return putMark(tx, input, found, priced({ ...found.row, otHalfHours: hours }));
 }
 
 async function clear(tx, input) {
@@ -106,7 +102,12 @@ async function markAll(tx, input) {
   const { date } = field.read(input, { date: field.dayUpTo(tx.today) });
   const rows = await sheet(tx, { siteId, date });
   const unmarked = rows.filter(({ status }) => !status);
-  const marks = unmarked.map((row) => ({ siteId, date, workerId: row.workerId, ...withStatus(row, 'full') }));
+  const marks = unmarked.map((row) => ({
+    siteId,
+    date,
+    workerId: row.workerId,
+    ...withStatus(row, 'full'),
+  }));
   if (marks.length && date < tx.today) await warnOfPastDay(tx, input, unmarked);
   await warnIfSettled(tx, input, marks);
   return {
@@ -128,5 +129,5 @@ async function undoMarkAll(tx, input) {
 
 export const attendance = {
   reads: { sheet, unmarkedDays },
-  saves: { mark, setOvertime, clear, markAll, undoMarkAll },
+  saves: { mark, clear, markAll, undoMarkAll },
 };

@@ -1,5 +1,6 @@
 // What a mark is worth. The day sheet paints a tap with these before the service has saved it.
 import { MARKS } from '../../constants/kinds.js';
+import { formatDay } from '../../utils/dates.js';
 import { multiplyDivide, parseScaled } from '../../utils/numbers.js';
 import { refuse } from '../../utils/refusal.js';
 
@@ -7,14 +8,23 @@ export const MOST_HALF_HOURS = 24;
 
 export function priced({ status, otHalfHours, rateSnapshot, otRateSnapshot }) {
   const doubled = MARKS[status].halfDays * rateSnapshot + otHalfHours * otRateSnapshot;
-  return { status, otHalfHours, rateSnapshot, otRateSnapshot, amount: multiplyDivide(doubled, 1, 2) };
+  return {
+    status,
+    otHalfHours,
+    rateSnapshot,
+    otRateSnapshot,
+    amount: multiplyDivide(doubled, 1, 2),
+  };
 }
 
 /** The mark that a row of the sheet holds after a tap on one of its letters. */
 export const withStatus = (row, status) =>
   priced({ ...row, status, otHalfHours: status === 'absent' ? 0 : row.otHalfHours });
 
-export const takesOvertime = ({ status }) => status === 'full' || status === 'half';
+export const takesOvertime = (status) => status === 'full' || status === 'half';
+
+export const markedElsewhere = ({ name, status, elsewhere }, date) =>
+  `${name} is already marked ${MARKS[status].label.toLowerCase()} at ${elsewhere} on ${formatDay(date)}.`;
 
 export function parseHalfHours(typed) {
   const inHalves = 'Overtime goes in half hours, such as 1.5 or 2';

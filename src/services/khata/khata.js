@@ -1,11 +1,12 @@
 import { KHATA_TYPES, PAYMENT_MODES } from '../../constants/kinds.js';
 import { moneyText } from '../../utils/money.js';
+import { sumOf } from '../../utils/numbers.js';
 import { refuse } from '../../utils/refusal.js';
 import * as field from '../fields.js';
 import { findEdited, mustFind } from '../records.js';
 import { ageing } from './ageing.js';
 import { supplierAccount, supplierBalances } from './balances.js';
-import { ledger } from './ledger.js';
+import { ledger, statement } from './ledger.js';
 
 const { bill, payment, advance, discount, refund } = KHATA_TYPES;
 
@@ -20,20 +21,28 @@ const detailRules = (tx) => ({
 
 function refuseIfFromStock(entry) {
   if (!entry?.stockEntryId) return;
-  refuse(entry.type === 'bill' ? 'This bill changes only through its delivery' : 'Change this return in the material’s register');
+  refuse(
+    entry.type === 'bill'
+      ? 'This bill changes only through its delivery'
+      : 'Change this return in the material’s register',
+  );
+}
+
+/** An account as it would stand without the entry being edited. */
+async function standingWithout(tx, account, edited) {
+  const { name, balance } = await supplierAccount(tx, account);
+  return {
+    supplierName: name,
+    balanceBefore: balance - (edited ? KHATA_TYPES[edited.type].sign * edited.amount : 0),
+  };
 }
 
 async function draft(tx, { id, siteId, supplierId, type }) {
-  if (!id) return { siteId, supplierId, type, date: tx.today, mode: 'cash', inSpend: true };
-  const saved = await mustFind(tx, 'ledgerEntries', id);
-  return { ...saved, amount: moneyText(saved.amount), inSpend: saved.inSpend === 1 };
-}
-
-/** The balance without the entry that a form holds. */
-async function balanceWithout(tx, { id, siteId, supplierId }) {
-  const { balance } = await supplierAccount(tx, { siteId, supplierId });
   const saved = await findEdited(tx, 'ledgerEntries', id);
-  return balance - (saved ? KHATA_TYPES[saved.type].sign * saved.amount : 0);
+  const entry = saved
+    ? { ...saved, amount: moneyText(saved.amount), inSpend: saved.inSpend === 1 }
+    : { siteId, supplierId, type, date: tx.today, mode: 'cash', inSpend: true };
+  return { ...entry, ...(await standingWithout(tx, entry, saved)) };
 }
 
 /** The balance that a form will leave, and the discount that "leave the rest" would add. */
@@ -55,7 +64,8 @@ async function save(tx, input) {
   const before = await findEdited(tx, 'ledgerEntries', input.id);
   refuseIfFromStock(before);
   const entry = { ...typed, siteId: input.siteId };
-  const forgiven = input.discountRest ? outcomeOf(await balanceWithout(tx, input), input).discount : 0;
+  const { balanceBefore } = await standingWithout(tx, entry, before);
+  const { discount: forgiven } = outcomeOf(balanceBefore, input);
   const id = await tx.putEntry('ledgerEntries', input.id, {
     ...entry,
     mode: movesMoney(entry.type) ? mode : null,
@@ -63,22 +73,54 @@ async function save(tx, input) {
     paidWithId: before?.supplierId === entry.supplierId ? before.paidWithId : null,
   });
   if (forgiven) {
-    await tx.putEntry('ledgerEntries', null, { ...entry, type: 'discount', amount: forgiven, note: null });
+    await tx.putEntry('ledgerEntries', null, {
+      ...entry,
+      type: 'discount',
+      amount: forgiven,
+      note: null,
+    });
   }
   return id;
 }
 
-/** One payment in parts. `amounts` holds a typed amount by site id, and errors are named the same way. */
-async function payAcrossSites(tx, { supplierId, amounts, ...input }) {
-  const siteIds = Object.keys(amounts);
-  const { date, mode, note, ...parts } = field.read(
-    { ...input, ...amounts },
-    { ...detailRules(tx), ...Object.fromEntries(siteIds.map((siteId) => [siteId, field.moneyOrZero])) },
-  );
-  const entries = siteIds
-    .filter((siteId) => parts[siteId] > 0)
-    .map((siteId) => ({ siteId, supplierId, type: 'payment', amount: parts[siteId], date, mode, note }));
-  if (!entries.length) refuse('Enter an amount for at least one site', siteIds[0]);
+async function allSites(tx, { supplierId }) {
+  const accounts = await supplierBalances(tx, { supplierId });
+  return { accounts, total: sumOf(accounts, 'balance') };
+}
+
+// A payment across sites has one field for each site, named by the site's id.
+const partRules = (accounts) =>
+  Object.fromEntries(accounts.map(({ siteId }) => [siteId, field.moneyOrZero]));
+
+/** What a split payment comes to as typed so far, and the balance that it leaves at each site. */
+export function splitOutcome(accounts, typed) {
+  const parts = field.peek(typed, partRules(accounts));
+  return {
+    paid: Object.values(parts).reduce((total, part) => total + (part ?? 0), 0),
+    after: Object.fromEntries(
+      accounts.map(({ siteId, balance }) => [siteId, balance - (parts[siteId] ?? 0)]),
+    ),
+  };
+}
+
+async function payAcrossSites(tx, input) {
+  const { accounts } = await allSites(tx, input);
+  const { date, mode, note, ...parts } = field.read(input, {
+    ...partRules(accounts),
+    ...detailRules(tx),
+  });
+  const entries = accounts
+    .map(({ siteId, supplierId }) => ({
+      siteId,
+      supplierId,
+      type: 'payment',
+      amount: parts[siteId],
+      date,
+      mode,
+      note,
+    }))
+    .filter(({ amount }) => amount > 0);
+  if (!entries.length) refuse('Enter an amount for at least one site');
   return tx.insertEntries('ledgerEntries', entries);
 }
 
@@ -87,9 +129,7 @@ async function remove(tx, { id }) {
   await tx.remove('ledgerEntries', id);
 }
 
-const allSites = (tx, { supplierId }) => supplierBalances(tx, { supplierId });
-
 export const khata = {
-  reads: { account: supplierAccount, allSites, ledger, ageing, draft, balanceWithout },
+  reads: { allSites, ledger, statement, ageing, draft },
   saves: { save, payAcrossSites, remove },
 };

@@ -1,5 +1,5 @@
 import { KHATA_TYPES } from '../../constants/kinds.js';
-import { bounded, readPage } from '../records.js';
+import { bounded, mustFind, readPage } from '../records.js';
 import { IS_CREDIT, KHATA, NET_OWED } from './balances.js';
 
 const ENTRIES = `
@@ -43,4 +43,13 @@ export async function ledger(tx, { siteId, supplierId, from, to, ...page }) {
     balance -= KHATA_TYPES[row.type].sign * row.amount;
   }
   return { rows, next, broughtForward, debits, credits, closing };
+}
+
+export async function statement(tx, { siteId, supplierId, from, to }) {
+  return {
+    site: await mustFind(tx, 'sites', siteId),
+    supplier: await mustFind(tx, 'suppliers', supplierId),
+    period: { from, to: to ?? tx.today },
+    ledger: await ledger(tx, { siteId, supplierId, from, to, limit: Infinity }),
+  };
 }

@@ -20,14 +20,27 @@ async function draft(tx, { id, siteId }) {
   const supplier = await mustFind(tx, 'suppliers', id);
   if (!siteId) return supplier;
   const { opening } = await supplierAccount(tx, { siteId, supplierId: id });
-  return { ...supplier, siteId, opening: opening ? moneyText(opening) : '', isAdvance: opening < 0 };
+  return {
+    ...supplier,
+    siteId,
+    opening: opening ? moneyText(opening) : '',
+    isAdvance: opening < 0,
+  };
 }
 
 async function setOpening(tx, { siteId, supplierId, isAdvance, ...input }) {
   const { opening } = field.read(input, { opening: field.moneyOrZero });
-  const id = await tx.value(`SELECT id FROM openingBalances WHERE ${KHATA}`, { siteId, supplierId });
+  const id = await tx.value(`SELECT id FROM openingBalances WHERE ${KHATA}`, {
+    siteId,
+    supplierId,
+  });
   if (opening === 0) await tx.remove('openingBalances', id);
-  else await tx.put('openingBalances', id, { siteId, supplierId, amount: isAdvance ? -opening : opening });
+  else
+    await tx.put('openingBalances', id, {
+      siteId,
+      supplierId,
+      amount: isAdvance ? -opening : opening,
+    });
 }
 
 /** With a `siteId`, it also sets that site's opening balance. */
@@ -40,7 +53,12 @@ async function save(tx, input) {
   });
   await findEdited(tx, 'suppliers', input.id);
   await refuseNamesake(tx, 'suppliers', name, input.id);
-  const supplierId = await tx.put('suppliers', input.id, { name, nameKey: keyOf(name), phone, materialsSupplied });
+  const supplierId = await tx.put('suppliers', input.id, {
+    name,
+    nameKey: keyOf(name),
+    phone,
+    materialsSupplied,
+  });
   if (input.siteId) await setOpening(tx, { ...input, supplierId });
   return supplierId;
 }
@@ -48,7 +66,9 @@ async function save(tx, input) {
 async function remove(tx, { id }) {
   const { name } = await mustFind(tx, 'suppliers', id);
   if (await hasEntries(tx, 'supplierId', id, ['ledgerEntries', 'openingBalances'])) {
-    refuse(`${name} has khata entries or an opening balance, here or at another site, and cannot be deleted.`);
+    refuse(
+      `${name} has khata entries or an opening balance, here or at another site, and cannot be deleted.`,
+    );
   }
   await tx.remove('suppliers', id);
 }

@@ -3,7 +3,15 @@ import { formatQuantity } from '../../utils/quantity.js';
 import { warn } from '../../utils/refusal.js';
 import * as field from '../fields.js';
 import { findEdited, mustFind } from '../records.js';
-import { countOn, entryDraft, entryRules, gatherDay, guardStock, levelsAhead, sameDay } from './entries.js';
+import {
+  countOn,
+  entryDraft,
+  entryRules,
+  gatherDay,
+  guardStock,
+  levelsAhead,
+  sameDay,
+} from './entries.js';
 import { NET_QUANTITY, PLACE, REGISTER } from './levels.js';
 import { stockSummary } from './summaries.js';
 

@@ -31,7 +31,13 @@ const list = (tx, { siteId, materialId, supplierId, search = '', ...page }) =>
        AND supplierId = coalesce(:supplierId, supplierId)
        AND (instr(supplier.nameKey, :name) OR instr(challanKey, :challan))
      ORDER BY date DESC, seq DESC`,
-    { siteId, materialId: materialId || null, supplierId: supplierId || null, name: keyOf(search), challan: challanKeyOf(search) },
+    {
+      siteId,
+      materialId: materialId || null,
+      supplierId: supplierId || null,
+      name: keyOf(search),
+      challan: challanKeyOf(search),
+    },
     page,
   );
 
@@ -62,9 +68,15 @@ async function lastTerms(tx, { siteId, materialId }) {
        ORDER BY date DESC, seq DESC LIMIT 1`,
       { siteId, materialId },
     );
-  const last = (await latest('siteId = :siteId')) ?? (await latest('siteId IN (SELECT id FROM sites)'));
+  const last =
+    (await latest('siteId = :siteId')) ?? (await latest('siteId IN (SELECT id FROM sites)'));
   const { unit, unitName } = last ?? (await mustFind(tx, 'materials', materialId));
-  return { unit, unitName, rate: last ? moneyText(last.unitRate) : '', supplierId: last?.supplierId ?? null };
+  return {
+    unit,
+    unitName,
+    rate: last ? moneyText(last.unitRate) : '',
+    supplierId: last?.supplierId ?? null,
+  };
 }
 
 /** The last answer to "cft in one truck?" for a supplier and a material. */
@@ -102,7 +114,13 @@ async function putPaidNow(tx, { id, siteId, supplierId, date }, { paidNow, mode 
   const payment = await paidWith(tx, id);
   if (paidNow > 0) {
     await tx.putEntry('ledgerEntries', payment?.id, {
-      siteId, supplierId, date: payment?.date ?? date, type: 'payment', amount: paidNow, mode, paidWithId: id,
+      siteId,
+      supplierId,
+      date: payment?.date ?? date,
+      type: 'payment',
+      amount: paidNow,
+      mode,
+      paidWithId: id,
     });
   } else if (payment) {
     await tx.remove('ledgerEntries', payment.id);
@@ -111,7 +129,9 @@ async function putPaidNow(tx, { id, siteId, supplierId, date }, { paidNow, mode 
 
 async function readDelivery(tx, typedInput) {
   const material = await findEdited(tx, 'materials', typedInput.materialId);
-  const input = typedInput.unit ? typedInput : { ...typedInput, unit: material?.unit, unitName: material?.unitName };
+  const input = typedInput.unit
+    ? typedInput
+    : { ...typedInput, unit: material?.unit, unitName: material?.unitName };
   const typed = field.read(input, {
     ...entryRules(tx),
     supplierId: field.chosen('a supplier'),
@@ -121,15 +141,30 @@ async function readDelivery(tx, typedInput) {
     mode: field.oneOf(PAYMENT_MODES, 'cash'),
   });
   const { factor, stockQuantity, total } = deliveryFigures(input, material);
-  if (stockQuantity === 0) refuse(`That is too little to keep in ${unitWord(material)}`, 'quantity');
-  return { typed, factor, quantity: withinQuantityLimit(stockQuantity, 'quantity'), amount: withinMoneyLimit(total, 'total') };
+  if (stockQuantity === 0)
+    refuse(`That is too little to keep in ${unitWord(material)}`, 'quantity');
+  return {
+    typed,
+    factor,
+    quantity: withinQuantityLimit(stockQuantity, 'quantity'),
+    amount: withinMoneyLimit(total, 'total'),
+  };
 }
 
 async function save(tx, input) {
   const { typed, factor, quantity, amount } = await readDelivery(tx, input);
   const { materialId, supplierId, date, note, challanNo, unit, unitName } = typed;
   const before = await findEdited(tx, 'stockEntries', input.id);
-  const entry = { siteId: input.siteId, kind: 'delivery', materialId, supplierId, date, note, quantity, amount };
+  const entry = {
+    siteId: input.siteId,
+    kind: 'delivery',
+    materialId,
+    supplierId,
+    date,
+    note,
+    quantity,
+    amount,
+  };
   const saved = await putStockEntry(tx, before, entry, input.beforeCount);
   const challanKey = challanKeyOf(challanNo) || null;
   await tx.put('deliveries', before?.id, {

@@ -11,7 +11,9 @@ const knownFactor = (measure, material) =>
 
 /** "cft in one truck?", or null where the units convert by themselves. */
 export const factorQuestion = (measure, material) =>
-  knownFactor(measure, material) ? null : `${unitWord(material)} in one ${unitWord(measure, ONE_UNIT)}?`;
+  knownFactor(measure, material)
+    ? null
+    : `${unitWord(material)} in one ${unitWord(measure, ONE_UNIT)}?`;
 
 export function figureRules(input, material) {
   const measure = field.peek(input, unitRules(input));
@@ -21,15 +23,20 @@ export function figureRules(input, material) {
     quantity: field.positiveQuantity,
     rate: field.money,
     total: field.optional(field.money),
-    per: (typed) => question && (field.optional(field.positiveQuantity)(typed) ?? refuse(`How many ${question}`)),
+    per: (typed) =>
+      question && (field.optional(field.positiveQuantity)(typed) ?? refuse(`How many ${question}`)),
   };
 }
 
 /** Each figure is null while a field that it needs cannot be read. An empty total is worked out. */
 export function deliveryFigures(input, material) {
-  const { quantity, rate, total, per, ...measure } = field.peek(input, figureRules(input, material));
+  const { quantity, rate, total, per, ...measure } = field.peek(
+    input,
+    figureRules(input, material),
+  );
   const factor = knownFactor(measure, material) ?? (per && [per, ONE_UNIT]);
-  const workedOut = quantity === null || rate === null ? null : multiplyDivide(quantity, rate, ONE_UNIT);
+  const workedOut =
+    quantity === null || rate === null ? null : multiplyDivide(quantity, rate, ONE_UNIT);
   return {
     factor,
     stockQuantity: quantity && factor && multiplyDivide(quantity, ...factor),

@@ -19,14 +19,22 @@ export const entryRules = (tx) => ({
 export async function entryDraft(tx, { id, siteId, materialId }) {
   if (!id) return { siteId, materialId, date: tx.today };
   const saved = await mustFind(tx, 'stockEntries', id);
-  return { ...saved, quantity: quantityText(saved.quantity), amount: saved.amount === null ? '' : moneyText(saved.amount) };
+  return {
+    ...saved,
+    quantity: quantityText(saved.quantity),
+    amount: saved.amount === null ? '' : moneyText(saved.amount),
+  };
 }
 
 const sameRegister = (a, b) => a?.siteId === b.siteId && a.materialId === b.materialId;
 export const sameDay = (a, b) => sameRegister(a, b) && a.date === b.date;
 
 export const countOn = (tx, { siteId, materialId, date }) =>
-  tx.get(`SELECT * FROM stockEntries WHERE ${REGISTER} AND date = :date AND kind = 'count'`, { siteId, materialId, date });
+  tx.get(`SELECT * FROM stockEntries WHERE ${REGISTER} AND date = :date AND kind = 'count'`, {
+    siteId,
+    materialId,
+    date,
+  });
 
 async function placeFor(tx, entry, before, beforeCount) {
   if (!(await countOn(tx, entry))) return PLACE.beforeCount;
@@ -43,8 +51,16 @@ export async function putStockEntry(tx, before, entry, beforeCount) {
   const type = KHATA_TYPE_OF[entry.kind];
   if (type) {
     const { siteId, supplierId, date, amount } = entry;
-    const postedId = before && (await tx.value('SELECT id FROM ledgerEntries WHERE stockEntryId = :id', { id }));
-    await tx.putEntry('ledgerEntries', postedId, { siteId, supplierId, date, amount, type, stockEntryId: id });
+    const postedId =
+      before && (await tx.value('SELECT id FROM ledgerEntries WHERE stockEntryId = :id', { id }));
+    await tx.putEntry('ledgerEntries', postedId, {
+      siteId,
+      supplierId,
+      date,
+      amount,
+      type,
+      stockEntryId: id,
+    });
   }
   return { ...entry, id, place };
 }
@@ -60,7 +76,9 @@ async function guardLevel(tx, entry, goingOut) {
   }
   const site = await mustFind(tx, 'sites', entry.siteId);
   const missing = formatQuantity(-first.level, material);
-  refuse(`${material.name} at ${site.name} would fall short by ${missing} on ${formatDay(first.date)}. Correct what went out first.`);
+  refuse(
+    `${material.name} at ${site.name} would fall short by ${missing} on ${formatDay(first.date)}. Correct what went out first.`,
+  );
 }
 
 async function warnOfValue(tx, input, { siteId, materialId }) {
@@ -97,7 +115,9 @@ export async function guardStock(tx, input, { saved = [], gone = [] }) {
 export async function levelsAhead(tx, entry, edited) {
   const from = sameRegister(edited, entry) ? earlierOf(edited.date, entry.date) : entry.date;
   const checkpoints = await checkpointsFrom(tx, { ...entry, date: from }, edited?.id);
-  const passed = checkpoints.filter(({ date, place }) => date < entry.date || (date === entry.date && place <= entry.place));
+  const passed = checkpoints.filter(
+    ({ date, place }) => date < entry.date || (date === entry.date && place <= entry.place),
+  );
   const later = checkpoints.slice(passed.length);
   const nextCount = later.findIndex(({ place }) => place === PLACE.count);
   return [passed.at(-1), ...(nextCount < 0 ? later : later.slice(0, nextCount))];
@@ -109,11 +129,13 @@ export async function position(tx, { id, siteId, toSiteId, materialId, date, bef
   const edited = await findEdited(tx, 'stockEntries', id);
   const place = await placeFor(tx, entry, edited, beforeCount);
   const available = lowestLevel(await levelsAhead(tx, { ...entry, place }, edited));
-  if (await countOn(tx, entry)) return { available, hasCount: true, beforeCount: place === PLACE.beforeCount };
+  if (await countOn(tx, entry))
+    return { available, hasCount: true, beforeCount: place === PLACE.beforeCount };
 
   // A transfer also meets a count at the site that it goes to.
   const arrival = { ...entry, siteId: toSiteId };
-  if (!toSiteId || !(await countOn(tx, arrival))) return { available, hasCount: false, beforeCount: false };
+  if (!toSiteId || !(await countOn(tx, arrival)))
+    return { available, hasCount: false, beforeCount: false };
   const arrived = edited && (await halvesOf(tx, edited)).find(({ kind }) => kind === 'transferIn');
   const arrivalPlace = await placeFor(tx, arrival, arrived, beforeCount);
   return { available, hasCount: true, beforeCount: arrivalPlace === PLACE.beforeCount };
@@ -121,7 +143,9 @@ export async function position(tx, { id, siteId, toSiteId, materialId, date, bef
 
 /** An entry, or what is left of a transfer's two halves. */
 export const halvesOf = (tx, entry) =>
-  entry.transferId ? tx.all('SELECT * FROM stockEntries WHERE transferId = :transferId ORDER BY seq', entry) : [entry];
+  entry.transferId
+    ? tx.all('SELECT * FROM stockEntries WHERE transferId = :transferId ORDER BY seq', entry)
+    : [entry];
 
 /** Puts a day's entries back in the order entered, ahead of any count. */
 export const gatherDay = (tx, { siteId, materialId, date }) =>

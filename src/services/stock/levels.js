@@ -41,4 +41,5 @@ export async function checkpointsFrom(tx, { siteId, materialId, date }, withoutI
   });
 }
 
-export const lowestLevel = (checkpoints) => checkpoints.reduce((least, { level }) => Math.min(least, level), Infinity);
+export const lowestLevel = (checkpoints) =>
+  checkpoints.reduce((least, { level }) => Math.min(least, level), Infinity);

@@ -10,12 +10,15 @@ export const unitRules = ({ unit }) => ({
   unitName: unit === 'other' ? field.named('Name the unit, such as litre or drum') : () => null,
 });
 
-export const sameUnit = (a, b) => a.unit === b.unit && (a.unit !== 'other' || keyOf(a.unitName) === keyOf(b.unitName));
+export const sameUnit = (a, b) =>
+  a.unit === b.unit && (a.unit !== 'other' || keyOf(a.unitName) === keyOf(b.unitName));
 
 const inUse = (tx, id) => hasEntries(tx, 'materialId', id, ['stockEntries']);
 
 export const listMaterials = (tx) =>
-  tx.all('SELECT id, name, unit, unitName FROM materials ORDER BY isPreset DESC, iif(isPreset, id, nameKey)');
+  tx.all(
+    'SELECT id, name, unit, unitName FROM materials ORDER BY isPreset DESC, iif(isPreset, id, nameKey)',
+  );
 
 async function draft(tx, { id }) {
   if (!id) return { unit: 'bag' };
@@ -34,7 +37,8 @@ async function save(tx, input) {
 
 async function remove(tx, { id }) {
   const { name } = await mustFind(tx, 'materials', id);
-  if (await inUse(tx, id)) refuse(`${name} has entries, here or at another site, and cannot be deleted.`);
+  if (await inUse(tx, id))
+    refuse(`${name} has entries, here or at another site, and cannot be deleted.`);
   await tx.remove('materials', id);
 }
 

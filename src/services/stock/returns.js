@@ -1,5 +1,4 @@
-import { multiplyDivide } from '../../utils/numbers.js';
-import { formatQuantity } from '../../utils/quantity.js';
+import { formatQuantity, valueAt } from '../../utils/quantity.js';
 import { refuse } from '../../utils/refusal.js';
 import * as field from '../fields.js';
 import { findEdited, mustFind } from '../records.js';
@@ -7,11 +6,17 @@ import { entryDraft, entryRules, guardStock, putStockEntry } from './entries.js'
 
 /** "Received less" is a return that takes these from its delivery. */
 const inheritedFrom = ({ id, siteId, supplierId, materialId, date, place }) => ({
-  deliveryId: id, siteId, supplierId, materialId, date, place,
+  deliveryId: id,
+  siteId,
+  supplierId,
+  materialId,
+  date,
+  place,
 });
 
 async function draft(tx, input) {
-  if (input.deliveryId && !input.id) return inheritedFrom(await mustFind(tx, 'stockEntries', input.deliveryId));
+  if (input.deliveryId && !input.id)
+    return inheritedFrom(await mustFind(tx, 'stockEntries', input.deliveryId));
   return entryDraft(tx, input);
 }
 
@@ -34,20 +39,27 @@ async function offers(tx, { siteId, materialId, deliveryId = null }) {
   return rows.map(({ id, name, ...rate }) => ({ id, name, rate }));
 }
 
+const ofDelivery = (tx, { deliveryId }) =>
+  tx.all('SELECT * FROM stockEntries WHERE deliveryId = :deliveryId ORDER BY seq', { deliveryId });
+
 async function refuseAboveDelivery(tx, delivery) {
-  const missing = await tx.value('SELECT sum(quantity) FROM stockEntries WHERE deliveryId = :id', delivery);
+  const missing = await tx.value(
+    'SELECT sum(quantity) FROM stockEntries WHERE deliveryId = :id',
+    delivery,
+  );
   if (missing <= delivery.quantity) return;
   const material = await mustFind(tx, 'materials', delivery.materialId);
-  const [less, whole] = [missing, delivery.quantity].map((quantity) => formatQuantity(quantity, material));
+  const [less, whole] = [missing, delivery.quantity].map((quantity) =>
+    formatQuantity(quantity, material),
+  );
   refuse(`${less} received less is more than the delivery of ${whole}`, 'quantity');
 }
 
 /** Takes an edited delivery's "received less" along. A value worked out from its rate follows too. */
 export async function followDelivery(tx, before, delivery) {
-  const shortfalls = await tx.all('SELECT * FROM stockEntries WHERE deliveryId = :id', delivery);
-  for (const entry of shortfalls) {
-    const shareOf = ({ amount, quantity }) => multiplyDivide(entry.quantity, amount, quantity);
-    const amount = entry.amount === shareOf(before) ? shareOf(delivery) : entry.amount;
+  for (const entry of await ofDelivery(tx, { deliveryId: delivery.id })) {
+    const wasWorkedOut = entry.amount === valueAt(before, entry.quantity);
+    const amount = wasWorkedOut ? valueAt(delivery, entry.quantity) : entry.amount;
     await putStockEntry(tx, entry, { ...inheritedFrom(delivery), kind: 'return', amount });
   }
   await refuseAboveDelivery(tx, delivery);
@@ -61,10 +73,15 @@ async function save(tx, input) {
     { ...entryRules(tx), supplierId: field.chosen('a supplier'), amount: field.money },
   );
   const before = await findEdited(tx, 'stockEntries', input.id);
-  const saved = await putStockEntry(tx, before, { ...typed, ...inherited, kind: 'return' }, input.beforeCount);
+  const saved = await putStockEntry(
+    tx,
+    before,
+    { ...typed, ...inherited, kind: 'return' },
+    input.beforeCount,
+  );
   if (delivery) await refuseAboveDelivery(tx, delivery);
   await guardStock(tx, input, { saved: [saved], gone: [before] });
   return saved.id;
 }
 
-export const returns = { reads: { draft, offers }, saves: { save } };
+export const returns = { reads: { draft, offers, ofDelivery }, saves: { save } };

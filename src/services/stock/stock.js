@@ -37,7 +37,10 @@ async function register(tx, { siteId, materialId, ...page }) {
 /** An empty level, or zero, turns the warning off. */
 async function setLowLevel(tx, { siteId, materialId, ...input }) {
   const { quantity } = field.read(input, { quantity: field.optional(field.quantity, 0) });
-  const id = await tx.value(`SELECT id FROM lowStockLevels WHERE ${REGISTER}`, { siteId, materialId });
+  const id = await tx.value(`SELECT id FROM lowStockLevels WHERE ${REGISTER}`, {
+    siteId,
+    materialId,
+  });
   if (quantity === 0) await tx.remove('lowStockLevels', id);
   else await tx.put('lowStockLevels', id, { siteId, materialId, quantity });
 }

@@ -1,15 +1,21 @@
 import { STOCK_KINDS } from '../../constants/kinds.js';
 import { shiftDay } from '../../utils/dates.js';
-import { multiplyDivide, sumOf } from '../../utils/numbers.js';
+import { moneyText } from '../../utils/money.js';
+import { sumOf } from '../../utils/numbers.js';
+import { valueAt } from '../../utils/quantity.js';
 import { refuse } from '../../utils/refusal.js';
+import * as field from '../fields.js';
 import { NET_QUANTITY, PLACE } from './levels.js';
 import { listMaterials } from './materials.js';
 
 const PACE_DAYS = 14;
 const LOW_UNDER_DAYS = 3;
 
-/** A `rate` is an amount for a quantity, so it stays unrounded until it prices something. */
-export const valueAt = (rate, quantity) => multiplyDivide(quantity, rate.amount, rate.quantity);
+/** A typed quantity's value as a field's text, or nothing without a quantity and a rate. */
+export function suggestValue(rate, typed) {
+  const { quantity } = field.peek({ quantity: typed }, { quantity: field.quantity });
+  return rate && quantity ? moneyText(valueAt(rate, quantity)) : '';
+}
 
 const MATERIALS = 'materialId IN (SELECT value FROM json_each(:materialIds))';
 
@@ -43,7 +49,11 @@ const GAPS = `
   FROM gaps GROUP BY materialId`;
 
 function summarise(material, totals, gaps, lowLevel) {
-  const total = (key, ...kinds) => sumOf(totals.filter(({ kind }) => kinds.includes(kind)), key);
+  const total = (key, ...kinds) =>
+    sumOf(
+      totals.filter(({ kind }) => kinds.includes(kind)),
+      key,
+    );
   const { opening = 0, short = 0, surplus = 0 } = gaps ?? {};
   const moved = totals.reduce((net, row) => net + STOCK_KINDS[row.kind].sign * row.quantity, 0);
   const onHand = opening + moved - short + surplus;
@@ -85,10 +95,18 @@ export async function stockSummaries(tx, { siteId, materialId }) {
   };
   const totals = await tx.all(TOTALS, scope);
   const gaps = await tx.all(GAPS, scope);
-  const levels = await tx.all('SELECT materialId, quantity FROM lowStockLevels WHERE siteId = :siteId', scope);
+  const levels = await tx.all(
+    'SELECT materialId, quantity FROM lowStockLevels WHERE siteId = :siteId',
+    scope,
+  );
   return materials.map((material) => {
     const own = (row) => row.materialId === material.id;
-    return summarise(material, totals.filter(own), gaps.find(own), levels.find(own)?.quantity ?? null);
+    return summarise(
+      material,
+      totals.filter(own),
+      gaps.find(own),
+      levels.find(own)?.quantity ?? null,
+    );
   });
 }
 

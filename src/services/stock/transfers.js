@@ -3,7 +3,8 @@ import * as field from '../fields.js';
 import { mustFind } from '../records.js';
 import { entryDraft, entryRules, guardStock, halvesOf, putStockEntry } from './entries.js';
 
-const savedHalves = async (tx, id) => (id ? halvesOf(tx, await mustFind(tx, 'stockEntries', id)) : []);
+const savedHalves = async (tx, id) =>
+  id ? halvesOf(tx, await mustFind(tx, 'stockEntries', id)) : [];
 
 /** Either half opens the whole transfer, from `siteId` to `toSiteId`. A deleted site is null. */
 async function draft(tx, input) {
@@ -34,7 +35,9 @@ async function save(tx, input) {
       ];
   const saved = [];
   for (const [index, half] of halves.entries()) {
-    saved.push(await putStockEntry(tx, gone[index], { ...typed, ...half, transferId }, input.beforeCount));
+    saved.push(
+      await putStockEntry(tx, gone[index], { ...typed, ...half, transferId }, input.beforeCount),
+    );
   }
   await guardStock(tx, input, { saved, gone });
   return saved.at(-1).id;

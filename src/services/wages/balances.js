@@ -38,7 +38,10 @@ export async function guardPaid(tx, accounts, field) {
   for (const account of accounts.filter(Boolean)) {
     const [{ paid, siteName }] = await workerBalances(tx, account);
     if (paid < 0) {
-      refuse(`Repayments at ${siteName} would be ${tx.money(-paid)} more than was paid there`, field);
+      refuse(
+        `Repayments at ${siteName} would be ${tx.money(-paid)} more than was paid there`,
+        field,
+      );
     }
   }
 }

@@ -32,7 +32,11 @@ const standing = (whichWorkers) => `
 
 /** Where each worker, or one, stands on a date: earned − kharchi + broughtForward = balance. */
 export async function paydayRows(tx, { siteId, to, workerId }) {
-  const rows = await tx.all(standing(workerId ? 'id = :workerId' : 'TRUE'), { siteId, to, workerId });
+  const rows = await tx.all(standing(workerId ? 'id = :workerId' : 'TRUE'), {
+    siteId,
+    to,
+    workerId,
+  });
   // A crew is mostly settled to one day, so each day is stepped once.
   const ends = new Set(rows.map(({ settledTo }) => settledTo).filter(Boolean));
   const dayAfter = new Map([...ends].map((day) => [day, shiftDay(day, 1)]));
@@ -66,18 +70,53 @@ const advancesElsewhere = (tx, siteId, workerIds) =>
 async function sheet(tx, input) {
   const { siteId } = input;
   const { to } = field.read(input, { to: field.dayUpTo(tx.today) });
-  const rows = (await paydayRows(tx, { siteId, to })).filter((row) => row.marked || row.payable > 0);
-  const advances = await advancesElsewhere(tx, siteId, rows.map(({ workerId }) => workerId));
+  const rows = (await paydayRows(tx, { siteId, to })).filter(
+    (row) => row.marked || row.payable > 0,
+  );
+  const advances = await advancesElsewhere(
+    tx,
+    siteId,
+    rows.map(({ workerId }) => workerId),
+  );
   return {
     total: sumOf(rows, 'payable'),
-    rows: rows.map((row) => ({ ...row, elsewhere: advances.filter(({ workerId }) => workerId === row.workerId) })),
+    rows: rows.map((row) => ({
+      ...row,
+      elsewhere: advances.filter(({ workerId }) => workerId === row.workerId),
+    })),
   };
 }
 
-/** A row of the sheet as `payAll` takes it, with the figures that the user saw. */
-export const prefilledPayment = ({ workerId, from, balance, payable }) => ({
-  workerId, from, balance, amount: moneyText(payable), mode: 'cash',
-});
+export const readPayment = (typed) =>
+  field.read(typed, { amount: field.money, mode: field.oneOf(PAYMENT_MODES) });
+
+/** A row is paid in full and in cash, unless the user has changed that. */
+export const chosenPayment = (
+  row,
+  { amount = row.payable, mode = 'cash', leftOut = false } = {},
+) => ({ amount, mode, leftOut });
+
+/** The totals of a sheet with the user's `changes` by worker, and its `payments` as `payAll` takes them. */
+export function planPayday(rows, changes = {}) {
+  const chosen = rows
+    .map((row) => ({
+      workerId: row.workerId,
+      from: row.from,
+      balance: row.balance,
+      ...chosenPayment(row, changes[row.workerId]),
+    }))
+    .filter(({ leftOut }) => !leftOut);
+  const totalIn = (mode) =>
+    sumOf(
+      chosen.filter((payment) => payment.mode === mode),
+      'amount',
+    );
+  return {
+    payments: chosen.map((payment) => ({ ...payment, amount: moneyText(payment.amount) })),
+    total: sumOf(chosen, 'amount'),
+    byMode: Object.fromEntries(Object.keys(PAYMENT_MODES).map((mode) => [mode, totalIn(mode)])),
+  };
+}
 
 async function payAll(tx, { siteId, to, payments }) {
   const open = new Map((await sheet(tx, { siteId, to })).rows.map((row) => [row.workerId, row]));
@@ -88,15 +127,14 @@ async function payAll(tx, { siteId, to, payments }) {
     if (!open.delete(workerId) || row.from !== payment.from || row.balance !== payment.balance) {
       refuse('The figures have changed since this sheet was drawn. Check them and pay again.');
     }
-    const paid = field.read(payment, { amount: field.money, mode: field.oneOf(PAYMENT_MODES) });
+    const paid = readPayment(payment);
     if (!row.marked && paid.amount === 0) return [];
     const period = row.marked
       ? { kind: 'settlement', periodStart: row.from, periodEnd: to, earned: row.earned }
       : { kind: 'balance', periodStart: null, periodEnd: null, earned: null };
     return { siteId, workerId, date: tx.today, ...paid, ...period };
   });
-  await tx.insertEntries('wagePayments', entries);
-  return { count: entries.length, total: sumOf(entries, 'amount') };
+  return tx.insertEntries('wagePayments', entries);
 }
 
 export const payday = { reads: { sheet }, saves: { payAll } };

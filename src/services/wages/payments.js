@@ -8,7 +8,11 @@ import { guardPaid, workerAccount } from './balances.js';
 
 const { advance, balance, repayment } = WAGE_KINDS;
 
-const entryRules = (tx) => ({ date: field.dayUpTo(tx.today), amount: field.positiveMoney, note: field.note });
+const entryRules = (tx) => ({
+  date: field.dayUpTo(tx.today),
+  amount: field.positiveMoney,
+  note: field.note,
+});
 
 /** A payment, or both halves of a moved advance: the repayment there, then the advance here. */
 const halvesOf = (tx, payment) =>
@@ -26,14 +30,20 @@ async function refuseAboveAdvance(tx, account, amount, alreadyMoved = 0) {
   const { due, siteName } = await workerAccount(tx, account);
   const most = Math.max(alreadyMoved, alreadyMoved - due);
   if (amount <= most) return;
-  refuse(most ? `The advance at ${siteName} is only ${tx.money(most)}` : `There is no advance at ${siteName}`, 'amount');
+  refuse(
+    most
+      ? `The advance at ${siteName} is only ${tx.money(most)}`
+      : `There is no advance at ${siteName}`,
+    'amount',
+  );
 }
 
 async function editMove(tx, input, before) {
   const changes = field.read(input, entryRules(tx));
   const halves = await halvesOf(tx, before);
   const [source] = halves;
-  if (source.kind === 'repayment') await refuseAboveAdvance(tx, source, changes.amount, source.amount);
+  if (source.kind === 'repayment')
+    await refuseAboveAdvance(tx, source, changes.amount, source.amount);
   for (const half of halves) await tx.update('wagePayments', half.id, changes);
   await guardPaid(tx, halves, 'amount');
   return before.id;
@@ -72,4 +82,7 @@ async function remove(tx, { id }) {
   await guardPaid(tx, halves);
 }
 
-export const wages = { reads: { account: workerAccount, draft }, saves: { save, moveAdvance, remove } };
+export const wages = {
+  reads: { account: workerAccount, draft },
+  saves: { save, moveAdvance, remove },
+};

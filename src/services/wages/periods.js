@@ -15,9 +15,10 @@ export async function warnIfSettled(tx, input, days) {
   );
   if (!settled.length) return;
   const [first] = settled;
-  const whose = settled.length === 1
-    ? `${first.name}’s wages for ${formatPeriod(first)}`
-    : `That day’s wages for ${counted(settled.length, 'worker')}`;
+  const whose =
+    settled.length === 1
+      ? `${first.name}’s wages for ${formatPeriod(first)}`
+      : `That day’s wages for ${counted(settled.length, 'worker')}`;
   warn(input, {
     code: 'settled',
     title: 'Already settled',

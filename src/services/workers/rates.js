@@ -41,7 +41,9 @@ async function correctedMarks(tx, { workerId, from, dailyRate, otHourlyRate }) {
 
 async function previewCorrection(tx, input) {
   const typed = field.peek(input, { ...RATE_RULES, from: field.dayUpTo(tx.today) });
-  const days = Object.values(typed).includes(null) ? [] : await correctedMarks(tx, { ...typed, workerId: input.workerId });
+  const days = Object.values(typed).includes(null)
+    ? []
+    : await correctedMarks(tx, { ...typed, workerId: input.workerId });
   return { days, difference: sumOf(days, 'amount') - sumOf(days, 'was') };
 }
 
@@ -72,4 +74,7 @@ async function remove(tx, { id }) {
   await tx.remove('workerRates', id);
 }
 
-export const rates = { reads: { history, previewCorrection }, saves: { change: changeRates, remove } };
+export const rates = {
+  reads: { history, previewCorrection },
+  saves: { change: changeRates, remove },
+};

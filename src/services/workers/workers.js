@@ -2,7 +2,7 @@ import { CATEGORIES } from '../../constants/kinds.js';
 import { moneyText } from '../../utils/money.js';
 import { multiplyDivide } from '../../utils/numbers.js';
 import { refuse, warn } from '../../utils/refusal.js';
-import { keyOf } from '../../utils/text.js';
+import { keyOf, matches } from '../../utils/text.js';
 import * as field from '../fields.js';
 import { findNamesake, hasEntries, mustFind } from '../records.js';
 import { changeRates, RATE_ON_DATE, RATE_RULES } from './rates.js';
@@ -16,20 +16,35 @@ const list = (tx, { siteId }) =>
     { siteId, date: tx.today },
   );
 
-export async function getWorker(tx, { id }) {
+export const searchWorkers = (found, search) =>
+  found.filter(
+    ({ name, trade, category, phone }) => !search || matches(search, name, trade, category, phone),
+  );
+
+async function getWorker(tx, { id }) {
   const worker = await mustFind(tx, 'workers', id);
   const rates = await tx.get(
     `SELECT dailyRate, otHourlyRate FROM workers worker ${RATE_ON_DATE} WHERE worker.id = :id`,
     { id, date: tx.today },
   );
   const sites = await tx.all('SELECT siteId FROM siteWorkers WHERE workerId = :id', { id });
-  return { ...worker, ...rates, active: worker.active === 1, siteIds: sites.map(({ siteId }) => siteId) };
+  return {
+    ...worker,
+    ...rates,
+    active: worker.active === 1,
+    siteIds: sites.map(({ siteId }) => siteId),
+  };
 }
 
 async function draft(tx, { id, siteId }) {
   if (!id) return { category: 'mistri', active: true, siteIds: [siteId] };
   const worker = await getWorker(tx, { id });
-  return { ...worker, dailyRate: moneyText(worker.dailyRate), otHourlyRate: moneyText(worker.otHourlyRate), from: tx.today };
+  return {
+    ...worker,
+    dailyRate: moneyText(worker.dailyRate),
+    otHourlyRate: moneyText(worker.otHourlyRate),
+    from: tx.today,
+  };
 }
 
 /** Daily rate ÷ hours as a field's text, or nothing while the daily rate cannot be read. */
@@ -72,7 +87,14 @@ async function save(tx, input) {
       action: 'Save anyway',
     });
   }
-  const workerId = await tx.put('workers', input.id, { name, nameKey, phone, category, trade, active });
+  const workerId = await tx.put('workers', input.id, {
+    name,
+    nameKey,
+    phone,
+    category,
+    trade,
+    active,
+  });
   if (!before || ratesDiffer(input, before)) {
     await changeRates(tx, { ...input, workerId, from: input.from ?? tx.today });
   }

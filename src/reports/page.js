@@ -1,0 +1,89 @@
+import escapeHtml from 'escape-html';
+import { formatDay, formatPeriod } from '../utils/dates.js';
+
+class Markup {
+  constructor(text) {
+    this.text = text;
+  }
+}
+
+function render(value) {
+  if (value instanceof Markup) return value.text;
+  if (Array.isArray(value)) return value.map(render).join('');
+  return value === false ? '' : escapeHtml(value ?? '');
+}
+
+/** A template whose values are always text, unless they were made by this same tag. */
+export const markup = (strings, ...values) =>
+  new Markup(strings.reduce((text, next, index) => text + render(values[index - 1]) + next));
+
+export const periodWords = ({ from, to }) =>
+  from ? formatPeriod({ from, to }) : `Up to ${formatDay(to)}`;
+
+const STYLE = markup`
+  body { margin: 0; font: 10pt/1.35 Hind, 'Noto Sans', 'Noto Sans Devanagari', sans-serif; color: #111; }
+  header { display: flex; justify-content: space-between; gap: 16pt; border-bottom: 2pt solid #1565c0; padding-bottom: 6pt; }
+  header div:last-child { text-align: right; }
+  h1 { margin: 0; font-size: 16pt; }
+  h2 { margin: 14pt 0 4pt; font-size: 11pt; break-after: avoid; }
+  h1, p, .text { overflow-wrap: anywhere; }
+  p { margin: 0; }
+  small { display: block; color: #444; font-size: 85%; }
+  .figures { display: flex; gap: 6pt; margin: 10pt 0; }
+  .figures div { flex: 1; border: 0.5pt solid #999; border-radius: 4pt; padding: 5pt 7pt; }
+  table { width: calc(100% - 1pt); border-collapse: collapse; }
+  thead { display: table-header-group; }
+  tr, footer { break-inside: avoid; }
+  th, td { border: 0.5pt solid #999; padding: 3pt 5pt; text-align: left; vertical-align: top; }
+  th, .total td { background: #e3f2fd; font-weight: 700; print-color-adjust: exact; }
+  .number { text-align: right; white-space: nowrap; }
+  .date { white-space: nowrap; }
+  .muster { font-size: 7.5pt; }
+  .muster th, .muster td { padding: 2pt 2.5pt; vertical-align: middle; }
+  .muster tbody td { height: 28pt; }
+  .muster .text { min-width: 64pt; }
+  .muster .day { padding: 1pt; min-width: 9pt; text-align: center; }
+  .muster .sign { width: 62pt; min-width: 62pt; }
+  footer { margin-top: 10pt; }
+  .signatures { display: flex; justify-content: space-between; margin: 44pt 0 10pt; }
+  .signatures p { width: 40%; border-top: 0.5pt solid #111; }
+`;
+
+/** An A4 document. `title` names its file, and `figures` are [label, value] pairs. */
+export function page({
+  title,
+  heading,
+  subheading,
+  site,
+  period,
+  figures,
+  body,
+  signatures = [],
+  footnote,
+  landscape = false,
+}) {
+  const { text } = markup`<!DOCTYPE html>
+<html lang="en"><head><meta charset="utf-8"><title>${title}</title>
+<style>@page { size: A4 ${landscape ? 'landscape' : 'portrait'}; margin: ${landscape ? 10 : 14}mm; } ${STYLE}</style></head>
+<body>
+<header>
+  <div><h1>${heading}</h1><p>${subheading}</p></div>
+  <div><p><b>${site.name}</b></p><p class="date">${periodWords(period)}</p></div>
+</header>
+<section class="figures">${figures.map(([label, value]) => markup`<div><small>${label}</small><b>${value}</b></div>`)}</section>
+${body}
+<footer>
+  ${signatures.length > 0 && markup`<div class="signatures">${signatures.map((who) => markup`<p>${who}</p>`)}</div>`}
+  <small>${footnote}</small>
+</footer>
+</body></html>`;
+  return { title, html: text, landscape };
+}
+
+export const numberCells = (...values) =>
+  values.map((value) => markup`<td class="number">${value}</td>`);
+export const numberHeads = (...labels) =>
+  labels.map((label) => markup`<th class="number">${label}</th>`);
+export const dateCell = (day) => markup`<td class="date">${formatDay(day)}</td>`;
+export const textCell = (text, detail) =>
+  markup`<td class="text">${text}<small>${detail}</small></td>`;

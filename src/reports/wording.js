@@ -1,0 +1,58 @@
+// How entries are described, on screen and on paper alike.
+import { PAYMENT_MODES, WAGE_KINDS } from '../constants/kinds.js';
+import { formatPeriod } from '../utils/dates.js';
+import { formatHalves } from '../utils/numbers.js';
+import { formatQuantity, valueAt } from '../utils/quantity.js';
+import { counted, dotted } from '../utils/text.js';
+
+export const otherSite = ({ otherSiteName }) => otherSiteName ?? 'a deleted site';
+
+export const challanWords = ({ challanNo }) => challanNo && `Challan ${challanNo}`;
+
+/** "100 bags × ₹380" for a delivery, and the quantity alone for a return. */
+const quantityAtRate = (entry, money) =>
+  formatQuantity(entry.quantity, entry) +
+  (entry.unitRate === null ? '' : ` × ${money(entry.unitRate)}`);
+
+export const worthWords = (rate, quantity, money) =>
+  rate ? money(valueAt(rate, quantity)) : 'No rate yet';
+
+export const openingLabel = ({ from }) => (from ? 'Brought forward' : 'Opening balance');
+
+export const khataDetail = (entry, money) =>
+  dotted(
+    challanWords(entry),
+    entry.materialName && `${entry.materialName}, ${quantityAtRate(entry, money)}`,
+    PAYMENT_MODES[entry.mode]?.label,
+    entry.paidWithId && 'paid on delivery',
+    entry.note,
+  );
+
+export function wagePaymentName(payment) {
+  if (!payment.moveId) return WAGE_KINDS[payment.kind].label;
+  return `Advance ${payment.kind === 'advance' ? 'brought from' : 'moved to'} ${otherSite(payment)}`;
+}
+
+export const wagePaymentDetail = (payment, money) =>
+  dotted(
+    payment.from && `${formatPeriod(payment)}, earned ${money(payment.earned)}`,
+    PAYMENT_MODES[payment.mode]?.label,
+    payment.note,
+  );
+
+export const moreOrLess = (paise, money) =>
+  `${money(Math.abs(paise))} ${paise < 0 ? 'less' : 'more'}`;
+
+export const settlementChange = ({ earned, earnedNow }, money) =>
+  earned !== null &&
+  earned !== earnedNow &&
+  `These days now come to ${money(earnedNow)}: ${moreOrLess(earnedNow - earned, money)}`;
+
+export const ratesWords = ({ dailyRate, otHourlyRate }, money) =>
+  `${money(dailyRate)} a day · overtime ${money(otHourlyRate)} an hour`;
+
+export const workedWords = ({ halfDays, otHalfHours }) =>
+  dotted(
+    counted(formatHalves(halfDays), 'day'),
+    otHalfHours > 0 && `${formatHalves(otHalfHours)} h overtime`,
+  );

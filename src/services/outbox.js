@@ -1,0 +1,45 @@
+import sanitize from 'sanitize-filename';
+import { tidy } from '../utils/text.js';
+import { emptyFolder, foldersOf } from './folders.js';
+
+const A4 = { short: 595, long: 842 };
+// A file name takes 255 bytes, and a character takes up to four.
+const LONGEST_NAME = 60;
+
+export function fileName(title, extension) {
+  const safe = sanitize(title.replace(/[%#[\]^{}`]/g, ' '), { replacement: '-' });
+  return `${tidy([...safe].slice(0, LONGEST_NAME).join(''))}.${extension}`;
+}
+
+const pageOf = ({ landscape }) =>
+  landscape ? { width: A4.long, height: A4.short } : { width: A4.short, height: A4.long };
+
+/** Hands documents to the printer or the share sheet. */
+export function createOutbox({ files, printer, sharing, zip }) {
+  const { outbox } = foldersOf(files);
+
+  // The last file stays until the next is made: the app it went to may still be reading it.
+  async function send(name, mimeType, make) {
+    await emptyFolder(files, outbox);
+    const uri = `${outbox}/${encodeURI(name)}`;
+    await make(uri);
+    await sharing.shareFile(uri, mimeType);
+  }
+
+  return {
+    print: (document) => printer.print(document.html, pageOf(document)),
+    sharePdf: (document) =>
+      send(fileName(document.title, 'pdf'), 'application/pdf', async (uri) =>
+        files.move(await printer.toPdf(document.html, pageOf(document)), uri),
+      ),
+    shareTables: (title, tables) =>
+      send(fileName(title, 'zip'), 'application/zip', async (uri) => {
+        const folder = `${outbox}/tables`;
+        await files.makeFolder(folder);
+        for (const [name, csv] of Object.entries(tables))
+          await files.writeText(`${folder}/${name}`, csv);
+        await zip.pack(folder, uri);
+      }),
+    shareText: (text) => sharing.shareText(text),
+  };
+}

@@ -1,0 +1,54 @@
+import { MARKS } from '../../constants/kinds.js';
+import { sumOf } from '../../utils/numbers.js';
+import { bounded, readPage } from '../records.js';
+import { PAID } from './balances.js';
+
+export const ACCOUNT = 'siteId = :siteId AND workerId = :workerId';
+
+export const totalMarks = (marks) => ({
+  halfDays: marks.reduce((total, { status }) => total + MARKS[status].halfDays, 0),
+  otHalfHours: sumOf(marks, 'otHalfHours'),
+  earned: sumOf(marks, 'amount'),
+});
+
+/** A worker's marks at a site in a range, oldest first. */
+export async function markedDays(tx, { siteId, workerId, from, to }) {
+  const marks = await tx.all(
+    `SELECT date, status, otHalfHours, rateSnapshot, otRateSnapshot, amount FROM attendance
+     WHERE ${ACCOUNT} AND date BETWEEN :from AND :to ORDER BY date`,
+    { siteId, workerId, from, to },
+  );
+  return { marks, ...totalMarks(marks) };
+}
+
+const earned = (when) =>
+  `(SELECT coalesce(sum(amount), 0) FROM attendance WHERE ${ACCOUNT} AND date ${when})`;
+
+/** A page of a worker's payments, newest first, each with what was due after it on its day. */
+export async function paymentsPage(tx, { siteId, workerId, from, to, ...page }) {
+  const account = { siteId, workerId };
+  const { rows, next } = await readPage(
+    tx,
+    `SELECT id, date, seq, kind, amount, ${PAID} AS paid, mode, note, moveId, earned,
+       periodStart AS "from", periodEnd AS "to",
+       (SELECT name FROM sites WHERE id = otherSiteId) AS otherSiteName,
+       ${earned('BETWEEN periodStart AND periodEnd')} AS earnedNow,
+       ${earned('<= payment.date')} AS earnedToDate
+     FROM wagePayments payment WHERE ${ACCOUNT} AND date BETWEEN :from AND :to
+     ORDER BY date DESC, seq DESC`,
+    { ...account, ...bounded({ from, to }) },
+    page,
+  );
+  if (!rows.length) return { rows, next };
+  let paid = await tx.value(
+    `SELECT sum(${PAID}) FROM wagePayments WHERE ${ACCOUNT} AND (date, seq) <= (:date, :seq)`,
+    { ...rows[0], ...account },
+  );
+  for (const row of rows) {
+    row.balance = row.earnedToDate - paid;
+    paid -= row.paid;
+  }
+  return { rows, next };
+}
+
+export const passbook = { reads: { markedDays, payments: paymentsPage }, saves: {} };
