@@ -24,7 +24,9 @@ async function list(tx, { siteId, ...page }) {
 }
 
 async function recentCategories(tx) {
-  const recent = await tx.all('SELECT category FROM expenses GROUP BY category ORDER BY max(seq) DESC LIMIT 20');
+  const recent = await tx.all(
+    'SELECT category FROM expenses GROUP BY category ORDER BY max(seq) DESC LIMIT 20',
+  );
   return [...recent.map(({ category }) => category), ...USUAL_CATEGORIES]
     .filter((name, index, all) => all.findIndex((other) => keyOf(other) === keyOf(name)) === index)
     .slice(0, 6);

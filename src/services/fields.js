@@ -34,7 +34,10 @@ export const peek = (input, rules) => applyRules(input, rules).values;
 
 const required = (rule, message) => (typed) => (keyOf(typed) ? rule(typed) : refuse(message));
 
-export const optional = (rule, whenEmpty = null) => (typed) => (keyOf(typed) ? rule(typed) : whenEmpty);
+export const optional =
+  (rule, whenEmpty = null) =>
+  (typed) =>
+    keyOf(typed) ? rule(typed) : whenEmpty;
 
 const aboveZero = (rule) => (typed) => rule(typed) || refuse('This must be more than zero');
 

@@ -20,7 +20,9 @@ export const PREFERENCE_RULES = {
     const symbol = field.named('Enter a symbol, such as ₹ or Rs')(typed);
     if ([...symbol].length > 4) refuse('Use at most 4 characters');
     // Beside an amount, these would read as part of it.
-    return /[\d०-९,\-−–]|^\.+$/.test(symbol) ? refuse('A symbol cannot hold digits, commas or a minus sign') : symbol;
+    return /[\d०-९,\-−–]|^\.+$/.test(symbol)
+      ? refuse('A symbol cannot hold digits, commas or a minus sign')
+      : symbol;
   },
   hoursPerDay(typed) {
     const wholeHours = 'Enter whole hours, from 1 to 24';
@@ -45,6 +47,7 @@ export async function openSettings(storage) {
     store,
     get: store.getState,
     set,
-    savePreferences: async (typed) => set(field.read({ ...store.getState(), ...typed }, PREFERENCE_RULES)),
+    savePreferences: async (typed) =>
+      set(field.read({ ...store.getState(), ...typed }, PREFERENCE_RULES)),
   };
 }

@@ -9,7 +9,8 @@ import { siteSpend } from './spend.js';
 import { stockSummaries } from './stock/summaries.js';
 import { workerBalances } from './wages/balances.js';
 
-const list = (tx) => tx.all("SELECT * FROM sites ORDER BY status <> 'active', status DESC, nameKey");
+const list = (tx) =>
+  tx.all("SELECT * FROM sites ORDER BY status <> 'active', status DESC, nameKey");
 
 async function cards(tx) {
   const found = [];

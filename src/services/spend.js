@@ -44,7 +44,9 @@ async function headcount(tx, siteId) {
      WHERE ${IN_RANGE} AND status <> 'absent' GROUP BY date`,
     { siteId, ...range },
   );
-  return daysIn(range).map((date) => counts.find((day) => day.date === date) ?? { date, present: 0 });
+  return daysIn(range).map(
+    (date) => counts.find((day) => day.date === date) ?? { date, present: 0 },
+  );
 }
 
 const ENTRY_TABLES = ['attendance', 'wagePayments', 'stockEntries', 'ledgerEntries', 'expenses'];

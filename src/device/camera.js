@@ -1,0 +1,25 @@
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import * as ImagePicker from 'expo-image-picker';
+
+const OPTIONS = {
+  mediaTypes: ['images'],
+  // Without this iOS hands over HEIC.
+  preferredAssetRepresentationMode: 'compatible',
+};
+
+const pictureIn = (result) => result?.assets?.[0] ?? null;
+
+export const camera = {
+  askPermission: async () => (await ImagePicker.requestCameraPermissionsAsync()).granted,
+  take: async () => pictureIn(await ImagePicker.launchCameraAsync(OPTIONS)),
+  choose: async () => pictureIn(await ImagePicker.launchImageLibraryAsync(OPTIONS)),
+  pending: async () => pictureIn(await ImagePicker.getPendingResultAsync()),
+  async resize(uri, size, compress) {
+    const context = ImageManipulator.manipulate(uri);
+    const image = await context.resize(size).renderAsync();
+    const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress });
+    context.release();
+    image.release();
+    return saved.uri;
+  },
+};

@@ -1,0 +1,39 @@
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
+
+const withoutSlash = (uri) => uri.replace(/\/$/, '');
+
+/** SQLite and the zip library take plain paths, with nothing percent-encoded. */
+export const pathOf = (uri) => decodeURIComponent(uri.replace('file://', ''));
+
+function removeIfThere(entry) {
+  if (entry.exists) entry.delete();
+}
+
+export const files = {
+  documents: withoutSlash(Paths.document.uri),
+  cache: withoutSlash(Paths.cache.uri),
+  freeSpace: async () => Paths.availableDiskSpace,
+  size: async (uri) => new File(uri).size,
+  async list(uri) {
+    const folder = new Directory(uri);
+    return folder.exists ? folder.list().map(({ name }) => name) : [];
+  },
+  makeFolder: async (uri) => new Directory(uri).create({ intermediates: true, idempotent: true }),
+  copy: async (from, to) => new File(from).copy(new File(to)),
+  move: async (from, to) => new File(from).move(new File(to)),
+  remove: async (uri) => removeIfThere(new File(uri)),
+  removeFolder: async (uri) => removeIfThere(new Directory(uri)),
+  readText: async (uri) => new File(uri).text(),
+  writeText: async (uri, text) => new File(uri).write(text),
+  async readStart(uri, length) {
+    const handle = new File(uri).open(FileMode.ReadOnly);
+    try {
+      return handle.readBytes(length);
+    } finally {
+      handle.close();
+    }
+  },
+  imageSource: async (uri) => ({ uri }),
+  // Any type: chat apps and drives label a zip in several ways.
+  pick: async () => (await File.pickFileAsync({ mimeTypes: '*/*' })).result?.uri ?? null,
+};

@@ -1,0 +1,32 @@
+// What a backup holds. docs/backup.md describes it.
+
+export const APP_ID = 'app.sahul.ledger';
+export const PARTS = {
+  manifest: 'manifest.json',
+  settings: 'settings.json',
+  database: 'sahul.db',
+  photos: 'photos',
+};
+
+/** The lock and the drive connection belong to the phone, so they stay out. */
+export const portableSettings = ({ currencySymbol, hoursPerDay, activeSiteId = null }) => ({
+  currencySymbol,
+  hoursPerDay,
+  activeSiteId,
+});
+
+export async function countRecords(tx) {
+  const tables = await tx.all(
+    "SELECT name FROM sqlite_schema WHERE type = 'table' AND name NOT GLOB '*[^A-Za-z]*' ORDER BY name",
+  );
+  return tx.get(
+    `SELECT ${tables.map(({ name }) => `(SELECT count(*) FROM "${name}") AS "${name}"`)}`,
+  );
+}
+
+/** When the first site, worker or supplier was entered. Null for an empty ledger. */
+export const booksBegan = (tx) =>
+  tx.value(
+    `SELECT min(createdAt) FROM (SELECT createdAt FROM sites
+       UNION ALL SELECT createdAt FROM workers UNION ALL SELECT createdAt FROM suppliers)`,
+  );
