@@ -4,7 +4,10 @@ import { parseArgs } from 'node:util';
 import { openNodeDriver } from './node/sqlite.js';
 import { createPlayer, parseSteps } from './replay/player.js';
 
-const { values, positionals } = parseArgs({ options: { db: { type: 'string' } }, allowPositionals: true });
+const { values, positionals } = parseArgs({
+  options: { db: { type: 'string' } },
+  allowPositionals: true,
+});
 if (positionals.length !== 1) {
   console.error('Usage: node dev/replay.js FILE [--db PATH]');
   process.exit(2);

@@ -56,7 +56,7 @@ export const AGE_BUCKETS = [
   { label: '0–30 days', upTo: 30 },
   { label: '31–60 days', upTo: 60 },
   { label: '61–90 days', upTo: 90 },
-  { label: 'Over 90 days', upTo: Infinity },
+  { label: 'over 90 days', upTo: Infinity },
 ];
 
 export const BUDGET_LEVELS = {
@@ -67,4 +67,5 @@ export const BUDGET_LEVELS = {
 };
 
 /** A table above as the options of a picker. */
-export const optionsOf = (table) => Object.entries(table).map(([value, { label }]) => ({ value, label }));
+export const optionsOf = (table) =>
+  Object.entries(table).map(([value, { label }]) => ({ value, label }));

@@ -14,7 +14,8 @@ for (const file of readdirSync(folder).filter((name) => name.endsWith('.jsonl'))
       const where = `${file}:${index + 1} ${JSON.stringify(step)} gave ${JSON.stringify(answer)}`;
       if ('refused' in step) assert.ok(answer.refused?.includes(step.refused), where);
       else assert.equal(answer.refused, undefined, where);
-      for (const [key, value] of Object.entries(step.expect ?? {})) assert.deepEqual(answer[key], value, where);
+      for (const [key, value] of Object.entries(step.expect ?? {}))
+        assert.deepEqual(answer[key], value, where);
     }
   });
 }

@@ -1,0 +1,61 @@
+import iconFont from '@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf';
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { PaperProvider } from 'react-native-paper';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import regularFont from './assets/fonts/Hind-Regular.ttf';
+import strongFont from './assets/fonts/Hind-SemiBold.ttf';
+import { crashGuard, CrashScreen } from './src/components/Crash.js';
+import { Overlays } from './src/components/Overlays.js';
+import { FONT } from './src/constants/theme.js';
+import { LedgerProvider } from './src/contexts/ledger.js';
+import { TodayProvider } from './src/contexts/today.js';
+import { ThemeContext, useSystemTheme } from './src/hooks/makeStyles.js';
+import { useOpenedLedger } from './src/hooks/useOpenedLedger.js';
+import { Root } from './src/navigation/Root.js';
+import { LockGate } from './src/screens/lock/LockGate.js';
+
+const FONT_FILES = {
+  [FONT.regular]: regularFont,
+  [FONT.strong]: strongFont,
+  MaterialDesignIcons: iconFont,
+};
+
+const CrashGuard = crashGuard(CrashScreen);
+
+function OpenedApp({ device }) {
+  const ledger = useOpenedLedger(device);
+  const [fontsLoaded, fontFailure] = useFonts(FONT_FILES);
+  if (!ledger || !(fontsLoaded || fontFailure)) return null;
+  return (
+    <LedgerProvider ledger={ledger}>
+      <TodayProvider>
+        <LockGate>
+          <Overlays>
+            <Root />
+          </Overlays>
+        </LockGate>
+      </TodayProvider>
+    </LedgerProvider>
+  );
+}
+
+export function App({ device }) {
+  const theme = useSystemTheme();
+  useEffect(() => {
+    device.paintBackground(theme.colors.background);
+  }, [device, theme]);
+  return (
+    <SafeAreaProvider>
+      <ThemeContext value={theme}>
+        <PaperProvider theme={theme}>
+          <StatusBar style="auto" />
+          <CrashGuard>
+            <OpenedApp device={device} />
+          </CrashGuard>
+        </PaperProvider>
+      </ThemeContext>
+    </SafeAreaProvider>
+  );
+}

@@ -1,0 +1,34 @@
+import { basics } from '../../src/device/basics.js';
+import { createFakeDrive } from '../cloudDrive.fake.js';
+import { createFiles } from '../standIns/files.js';
+import { createZip } from '../standIns/zip.js';
+import { behaviourOf } from './behaviour.js';
+import { createPrinter, createSharing } from './output.js';
+import { createCamera, pickDate, pickFile } from './pickers.js';
+import { createBrowserSqlite } from './sqlite.js';
+import { driveStore, phoneStore } from './stores.js';
+
+const files = createFiles(phoneStore, {
+  freeSpace: () => (behaviourOf('disk') === 'full' ? 0 : 2 ** 34),
+});
+
+export const device = {
+  ...basics,
+  sqlite: createBrowserSqlite(files),
+  files: { ...files, pick: () => pickFile(files) },
+  zip: createZip(files),
+  camera: createCamera(files),
+  printer: createPrinter(files),
+  sharing: createSharing(files),
+  lock: {
+    hasPasscode: async () => behaviourOf('passcode') === 'set',
+    authenticate: async () => behaviourOf('unlock'),
+  },
+  pickDate,
+  cloudDrive: createFakeDrive({
+    ...basics,
+    files,
+    store: driveStore,
+    behaviour: () => behaviourOf('drive'),
+  }),
+};

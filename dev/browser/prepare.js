@@ -1,0 +1,47 @@
+import { deleteDatabaseAsync } from 'expo-sqlite';
+import { DATABASE_NAME } from '../../src/device/sqliteDriver.js';
+import { openLedger } from '../../src/services/ledger.js';
+import { fillWithSample, SAMPLES } from '../samples/index.js';
+import { addSamplePhotos } from './samplePhotos.js';
+import { phoneStore } from './stores.js';
+
+const WIPE_FLAG = 'standIn.wipe';
+
+/** As a reinstall would. It happens on the next load, when nothing has the database open. */
+export function wipeAndLoad(search = '') {
+  localStorage.setItem(WIPE_FLAG, 'yes');
+  location.assign(location.pathname + search);
+}
+
+async function wipe() {
+  await deleteDatabaseAsync(DATABASE_NAME);
+  await phoneStore.clear();
+  for (const key of Object.keys(localStorage))
+    if (key.startsWith('sahul.')) localStorage.removeItem(key);
+  localStorage.removeItem(WIPE_FLAG);
+}
+
+/** Only one tab can have the database open, so a tab holds this lock for as long as it lives. */
+const becomeOnlyTab = () =>
+  new Promise((resolve) => navigator.locks.request('sahul', () => new Promise(() => resolve())));
+
+/** Readies the browser for the app, and reports anything slow through `say`. */
+export async function prepare(device, say) {
+  const waiting = setTimeout(
+    () => say('Sahul is open in another tab. Close that tab to use it here.'),
+    1000,
+  );
+  await becomeOnlyTab();
+  clearTimeout(waiting);
+  if (localStorage.getItem(WIPE_FLAG)) await wipe();
+
+  const query = new URLSearchParams(location.search);
+  const sample = SAMPLES[query.get('sample')];
+  if (!sample) return;
+  say('Writing the sample books…');
+  const ledger = await openLedger(device);
+  if (await fillWithSample(ledger, sample, Number(query.get('seed') ?? 1))) {
+    await addSamplePhotos(ledger, Number(query.get('photos') ?? 6));
+  }
+  await ledger.close();
+}

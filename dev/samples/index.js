@@ -1,0 +1,100 @@
+// Invented books. They are written straight into the tables: tapping in a year would take minutes.
+import { booksBegan } from '../../src/services/backup/format.js';
+import { dayOf, daysIn, momentOf, shiftDay } from '../../src/utils/dates.js';
+import { keyOf } from '../../src/utils/text.js';
+import { createDice } from './dice.js';
+import { addLabour } from './labour.js';
+import { addMaterials, addSuppliers } from './materials.js';
+
+const site = (name, location, crew, budgetLakh, pace) => ({
+  name,
+  location,
+  crew,
+  budgetLakh,
+  pace,
+});
+
+/** `pace` is how many uses of each material a working day sees. */
+export const SAMPLES = {
+  usual: {
+    days: 365,
+    sites: [
+      site('Lakeview Flats', 'Ring Road', 22, 190, 0.5),
+      site('Neem Villa', 'Sector 14', 15, 110, 0.35),
+      site('Ward 9 School', 'Station Road', 8, 90, 0.25),
+    ],
+  },
+  large: {
+    days: 730,
+    sites: [
+      site('Lakeview Flats', 'Ring Road', 150, 2800, 4),
+      site('Neem Villa', 'Sector 14', 45, 700, 1),
+      site('Ward 9 School', 'Station Road', 30, 520, 0.6),
+    ],
+  },
+};
+
+const EXPENSES = ['Transport', 'Tools', 'Tea and food', 'Diesel', 'Water tanker'];
+
+const addExpenses = (tx, { dice, siteId, days, pace }) =>
+  tx.insertEntries(
+    'expenses',
+    days.flatMap(({ date }) =>
+      dice.times(pace, () => ({
+        siteId,
+        date,
+        category: dice.pick(EXPENSES),
+        amount: dice.between(4, 60) * 50_00,
+      })),
+    ),
+  );
+
+/** The first worker took an advance at the last site, which "Bring advance here" can fetch. */
+async function addStrandedAdvance(tx, date) {
+  const account = await tx.get(
+    `SELECT (SELECT id FROM workers ORDER BY rowid LIMIT 1) AS workerId,
+       (SELECT id FROM sites ORDER BY rowid DESC LIMIT 1) AS siteId`,
+  );
+  await tx.putEntry('wagePayments', null, {
+    ...account,
+    date,
+    kind: 'advance',
+    amount: 600_00,
+    mode: 'cash',
+  });
+}
+
+/** Fills an empty ledger, and says whether it did. One with any data is left alone. */
+export async function fillWithSample({ store, device }, sample, seed = 1) {
+  const today = dayOf(device.now());
+  const startDate = shiftDay(today, -sample.days);
+  const days = daysIn({ from: startDate, to: today }).map((date) => ({
+    date,
+    weekday: momentOf(date).getDay(),
+  }));
+  const dice = createDice(seed);
+
+  return store.getState().database?.write(async (tx) => {
+    if (await booksBegan(tx)) return false;
+    const suppliers = await addSuppliers(tx);
+    let firstWorker = 0;
+    for (const { name, location, crew, budgetLakh, pace } of sample.sites) {
+      const budget = budgetLakh * 1_00_000_00;
+      const siteId = await tx.insert('sites', {
+        name,
+        nameKey: keyOf(name),
+        location,
+        budget,
+        startDate,
+        status: 'active',
+      });
+      const plan = { dice, siteId, days, today, pace, newId: device.newId };
+      await addLabour(tx, { ...plan, crew, firstWorker });
+      await addMaterials(tx, { ...plan, suppliers });
+      await addExpenses(tx, plan);
+      firstWorker += crew;
+    }
+    await addStrandedAdvance(tx, today);
+    return true;
+  });
+}

@@ -1,0 +1,109 @@
+import { priced } from '../../src/services/attendance/marks.js';
+import { FIRST_DAY } from '../../src/utils/dates.js';
+import { keyOf } from '../../src/utils/text.js';
+
+const GIVEN =
+  'Gopal Salim Ramesh Bina Tapan Lakshmi Imran Murugan Harpreet Suresh Anita Joseph Mohan Farida Dinesh Kavita Birju'.split(
+    ' ',
+  );
+const FAMILY =
+  'Yadav Ansari Mondal Patil Naik Singh Das Khan Oraon Reddy Sahu Paswan Mahto Gowda'.split(' ');
+const IN_HINDI = { 4: 'रमेश कुमार', 9: 'रेखा देवी' };
+
+const ROLES = [
+  { category: 'mistri', trades: ['Mason', 'Tile layer'], rate: 850 },
+  { category: 'helper', trades: [null], rate: 450 },
+  { category: 'skilled', trades: ['Carpenter', 'Bar-bender', 'Plumber'], rate: 650 },
+  { category: 'helper', trades: [null], rate: 450 },
+];
+
+function inventWorker({ dice, newId }, number) {
+  const { category, trades, rate } = ROLES[number % ROLES.length];
+  const name =
+    IN_HINDI[number] ?? `${GIVEN[number % GIVEN.length]} ${FAMILY[number % FAMILY.length]}`;
+  const worker = {
+    id: newId(),
+    name,
+    nameKey: keyOf(name),
+    category,
+    trade: dice.pick(trades),
+    active: 1,
+  };
+  return { worker, dailyRate: (rate + dice.between(0, 3) * 50) * 100 };
+}
+
+/** Marks up to yesterday, kharchi on some Wednesdays, and a settlement every Saturday. */
+function workHistory({ dice, siteId, days, today }, workerId, rates) {
+  const marks = [];
+  const payments = [];
+  const pay = (date, kind, amount, period) =>
+    payments.push({
+      siteId,
+      workerId,
+      date,
+      kind,
+      amount,
+      mode: 'cash',
+      periodStart: null,
+      periodEnd: null,
+      earned: null,
+      ...period,
+    });
+  let week = null;
+  let due = 0;
+  for (const { date, weekday } of days.filter((day) => day.date < today)) {
+    week ??= { periodStart: date, earned: 0 };
+    if (weekday === 0) continue;
+    const { dailyRate, otHourlyRate } = rates.findLast(({ fromDate }) => fromDate <= date);
+    const status = dice.chance(0.86) ? 'full' : dice.pick(['half', 'absent', 'absent']);
+    const otHalfHours = status === 'full' && dice.chance(0.1) ? dice.between(2, 6) : 0;
+    const mark = priced({
+      status,
+      otHalfHours,
+      rateSnapshot: dailyRate,
+      otRateSnapshot: otHourlyRate,
+    });
+    marks.push({ siteId, workerId, date, ...mark });
+    week.earned += mark.amount;
+    due += mark.amount;
+    if (weekday === 3 && dice.chance(0.3)) {
+      const kharchi = dice.between(1, 4) * 500_00;
+      pay(date, 'advance', kharchi);
+      due -= kharchi;
+    }
+    if (weekday === 6) {
+      pay(date, 'settlement', Math.max(0, due), { ...week, periodEnd: date });
+      due = Math.min(0, due);
+      week = null;
+    }
+  }
+  return { marks, payments };
+}
+
+// Real books are written a day at a time, which decides how their rows lie on disk.
+const inDayOrder = (rows) => rows.sort((a, b) => (a.date > b.date) - (a.date < b.date));
+
+export async function addLabour(tx, plan) {
+  const { siteId, days, crew, firstWorker } = plan;
+  const raisedOn = days[Math.floor(days.length * 0.6)].date;
+  const people = Array.from({ length: crew }, (_, index) => {
+    const { worker, dailyRate } = inventWorker(plan, firstWorker + index);
+    const rateFrom = (fromDate, daily) => ({
+      workerId: worker.id,
+      fromDate,
+      dailyRate: daily,
+      otHourlyRate: Math.round(daily / 8000) * 1000,
+    });
+    const rates = [rateFrom(FIRST_DAY, dailyRate), rateFrom(raisedOn, dailyRate + 50_00)];
+    return { worker, rates, ...workHistory(plan, worker.id, rates) };
+  });
+  const all = (key) => people.flatMap((person) => person[key]);
+  await tx.insertMany('workers', all('worker'));
+  await tx.insertMany('workerRates', all('rates'));
+  await tx.insertMany(
+    'siteWorkers',
+    all('worker').map(({ id }) => ({ siteId, workerId: id })),
+  );
+  await tx.insertMany('attendance', inDayOrder(all('marks')));
+  await tx.insertEntries('wagePayments', inDayOrder(all('payments')));
+}

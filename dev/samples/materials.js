@@ -1,0 +1,172 @@
+import { KHATA_TYPES } from '../../src/constants/kinds.js';
+import { PLACE } from '../../src/services/stock/levels.js';
+import { listMaterials } from '../../src/services/stock/materials.js';
+import { ONE_UNIT } from '../../src/utils/quantity.js';
+import { keyOf } from '../../src/utils/text.js';
+
+const SUPPLIERS = [
+  ['Kaveri Traders', 'Cement, steel, bricks, sand, gravel'],
+  ['M/s Rao & Sons', 'Cement'],
+  ['शर्मा स्टील', 'Steel'],
+  ['Janta Brick Works', 'Bricks'],
+  ['Narmada Sand Depot', 'Sand'],
+  ['Hill Stone Crushers', 'Gravel'],
+  ['Balaji Earthmovers', 'JCB and mixer hire'],
+  ['New India Hardware', 'Fittings and tools'],
+];
+
+// For each preset: its price in rupees, a typical use, and the supplier who deals in nothing else.
+const TERMS = {
+  Cement: {
+    price: 380,
+    use: 20,
+    specialist: 1,
+    purposes: ['Slab', 'Plaster', 'Brickwork', 'Columns'],
+  },
+  Steel: { price: 62, use: 160, specialist: 2, purposes: ['Slab', 'Columns', 'Lintels'] },
+  Bricks: { price: 9, use: 700, specialist: 3, purposes: ['Brickwork', 'Boundary wall'] },
+  Sand: { price: 55, use: 80, specialist: 4, purposes: ['Plaster', 'Slab', 'Brickwork'] },
+  Gravel: { price: 48, use: 70, specialist: 5, purposes: ['Slab', 'Footings'] },
+};
+
+export const addSuppliers = (tx) =>
+  tx.insertMany(
+    'suppliers',
+    SUPPLIERS.map(([name, materialsSupplied]) => ({
+      name,
+      nameKey: keyOf(name),
+      materialsSupplied,
+    })),
+  );
+
+/** Collects a site's stock and khata rows, and tracks what each supplier is owed. */
+function createJournal({ siteId, newId }) {
+  const journal = { stock: [], deliveries: [], khata: [], owed: new Map() };
+  journal.post = (entry) => {
+    journal.khata.push({
+      siteId,
+      mode: null,
+      note: null,
+      inSpend: 0,
+      stockEntryId: null,
+      ...entry,
+    });
+    journal.owed.set(
+      entry.supplierId,
+      (journal.owed.get(entry.supplierId) ?? 0) + KHATA_TYPES[entry.type].sign * entry.amount,
+    );
+  };
+  journal.enter = ({ units, ...entry }, khataType) => {
+    const { date, supplierId = null, amount = null, purpose = null } = entry;
+    const row = {
+      id: newId(),
+      siteId,
+      place: PLACE.beforeCount,
+      ...entry,
+      supplierId,
+      amount,
+      purpose,
+    };
+    journal.stock.push({
+      ...row,
+      quantity: units * ONE_UNIT,
+      purposeKey: purpose && keyOf(purpose),
+    });
+    if (khataType)
+      journal.post({ date, supplierId, amount, type: khataType, stockEntryId: row.id });
+    return row.id;
+  };
+  return journal;
+}
+
+function deliver({ dice, suppliers }, journal, pile, date) {
+  const { price, use, specialist } = TERMS[pile.name];
+  const supplierId = suppliers[dice.chance(0.8) ? 0 : specialist];
+  const unitRate = Math.round((price * dice.between(96, 106)) / 50) * 50;
+  const units = use * dice.between(2, 4);
+  const shared = { date, materialId: pile.id, supplierId };
+  const id = journal.enter(
+    { ...shared, kind: 'delivery', units, amount: units * unitRate },
+    'bill',
+  );
+  const challanNo = String(1000 + journal.deliveries.length);
+  journal.deliveries.push({
+    id,
+    challanNo,
+    challanKey: challanNo,
+    typedQuantity: units * ONE_UNIT,
+    unit: pile.unit,
+    unitRate,
+    perNumerator: 1,
+    perDenominator: 1,
+  });
+  pile.onHand += units;
+  if (dice.chance(0.5))
+    journal.post({
+      date,
+      supplierId,
+      type: 'payment',
+      amount: dice.between(5, 12) * 1000_00,
+      mode: 'upi',
+    });
+  if (dice.chance(0.02)) {
+    journal.enter(
+      { ...shared, kind: 'return', units: use / 10, amount: (use / 10) * unitRate },
+      'return',
+    );
+    pile.onHand -= use / 10;
+  }
+}
+
+function workOn(plan, journal, pile, date) {
+  const { dice, pace } = plan;
+  const { use, purposes } = TERMS[pile.name];
+  const shared = { date, materialId: pile.id };
+  dice.times(pace, () => {
+    if (pile.onHand < use * 2) deliver(plan, journal, pile, date);
+    const wasted = dice.chance(0.04);
+    const units = Math.ceil((use * dice.between(5, 15)) / (wasted ? 100 : 10));
+    journal.enter({
+      ...shared,
+      kind: wasted ? 'waste' : 'use',
+      units,
+      purpose: wasted ? 'Rain damage' : dice.pick(purposes),
+    });
+    pile.onHand -= units;
+  });
+  if (date.endsWith('-28') && pile.onHand > 0) {
+    pile.onHand = Math.max(0, pile.onHand - Math.round((use * dice.between(0, 3)) / 10));
+    journal.enter({ ...shared, kind: 'count', place: PLACE.count, units: pile.onHand });
+  }
+}
+
+export async function addMaterials(tx, plan) {
+  const { dice, siteId, days, suppliers } = plan;
+  const journal = createJournal(plan);
+  const piles = (await listMaterials(tx)).map((material) => ({ ...material, onHand: 0 }));
+  for (const { date, weekday } of days) {
+    if (weekday !== 0) for (const pile of piles) workOn(plan, journal, pile, date);
+    if (dice.chance(0.05)) {
+      const [supplierId, note] = dice.pick([
+        [suppliers[6], 'JCB hire'],
+        [suppliers[7], 'Binding wire and nails'],
+      ]);
+      journal.post({
+        date,
+        supplierId,
+        note,
+        type: 'bill',
+        amount: dice.between(4, 24) * 500_00,
+        inSpend: 1,
+      });
+    }
+    for (const [supplierId, owed] of date.endsWith('-10') ? journal.owed : []) {
+      const amount = Math.floor((owed * 0.7) / 1000_00) * 1000_00;
+      if (amount > 0) journal.post({ date, supplierId, type: 'payment', amount, mode: 'bank' });
+    }
+  }
+  await tx.insert('openingBalances', { siteId, supplierId: suppliers[1], amount: 18_500_00 });
+  await tx.insertEntries('stockEntries', journal.stock);
+  await tx.insertMany('deliveries', journal.deliveries);
+  await tx.insertEntries('ledgerEntries', journal.khata);
+}

@@ -1,0 +1,39 @@
+import { View } from 'react-native';
+import { BUDGET_LEVELS } from '../constants/kinds.js';
+import { radius, size } from '../constants/theme.js';
+import { useMoney } from '../contexts/ledger.js';
+import { makeStyles, useColors } from '../hooks/makeStyles.js';
+import { Row, Stack } from './Layout.js';
+import { Text } from './Text.js';
+
+const useStyles = makeStyles((colors) => ({
+  track: {
+    flexDirection: 'row',
+    height: size.bar,
+    borderRadius: radius.round,
+    overflow: 'hidden',
+    backgroundColor: colors.line,
+  },
+}));
+
+export function BudgetBar({ spend: { spent, budget, percent, level } }) {
+  const styles = useStyles();
+  const colors = useColors();
+  const money = useMoney();
+  const { label, tone } = BUDGET_LEVELS[level];
+  if (level === 'none') return <Text variant="caption">{`${money(spent)} spent · ${label}`}</Text>;
+  return (
+    <Stack>
+      <Row between wrap>
+        <Text variant="heading" tone={tone}>{`${percent}% used`}</Text>
+        <Text variant="label" tone={tone}>
+          {label}
+        </Text>
+      </Row>
+      <View style={styles.track}>
+        <View style={{ width: `${Math.min(100, percent)}%`, backgroundColor: colors[tone] }} />
+      </View>
+      <Text variant="caption">{`${money(spent)} spent of ${money(budget)}`}</Text>
+    </Stack>
+  );
+}

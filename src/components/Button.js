@@ -1,0 +1,68 @@
+import { radius, size, space } from '../constants/theme.js';
+import { makeStyles } from '../hooks/makeStyles.js';
+import { Icon } from './Icon.js';
+import { Tap } from './Tap.js';
+import { Text } from './Text.js';
+
+const useStyles = makeStyles((colors) => ({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    borderRadius: radius.dialog,
+  },
+  contained: { backgroundColor: colors.primary },
+  danger: { backgroundColor: colors.error },
+  tonal: { backgroundColor: colors.tint },
+  outlined: { borderWidth: size.hairline, borderColor: colors.outline },
+  grow: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.sm },
+  label: { flexShrink: 1 },
+  round: { width: size.target, alignItems: 'center' },
+  floating: {
+    position: 'absolute',
+    right: space.md,
+    bottom: space.md,
+    width: size.field,
+    height: size.field,
+    alignItems: 'center',
+    borderRadius: radius.round,
+    backgroundColor: colors.primary,
+    boxShadow: `0 2px 6px ${colors.backdrop}`,
+  },
+}));
+
+/** Material's four buttons. Paper's own is 40 dp high and cuts its label short, amounts included. */
+export function Button({ label, icon, mode = 'text', danger, grow, ...props }) {
+  const styles = useStyles();
+  const filled = mode === 'contained';
+  const accent = danger ? 'error' : 'primary';
+  const tone = filled ? 'onPrimary' : accent;
+  return (
+    <Tap
+      {...props}
+      style={[styles.button, styles[mode], filled && danger && styles.danger, grow && styles.grow]}
+    >
+      {icon && <Icon name={icon} tone={tone} size={size.smallIcon} />}
+      <Text variant="label" tone={tone} align="center" style={styles.label}>
+        {label}
+      </Text>
+    </Tap>
+  );
+}
+
+export function IconButton({ icon, label, tone, ...props }) {
+  return (
+    <Tap aria-label={label} {...props} style={useStyles().round}>
+      <Icon name={icon} tone={tone} />
+    </Tap>
+  );
+}
+
+export function AddButton({ label, onPress }) {
+  return (
+    <Tap aria-label={label} onPress={onPress} style={useStyles().floating}>
+      <Icon name="plus" tone="onPrimary" />
+    </Tap>
+  );
+}

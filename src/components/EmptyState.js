@@ -1,0 +1,23 @@
+import { size, space } from '../constants/theme.js';
+import { makeStyles } from '../hooks/makeStyles.js';
+import { Button } from './Button.js';
+import { Icon } from './Icon.js';
+import { Card } from './Layout.js';
+import { Text } from './Text.js';
+
+const useStyles = makeStyles(() => ({ card: { alignItems: 'center', paddingVertical: space.lg } }));
+
+export function EmptyState({ icon, message, action, onPress, children }) {
+  return (
+    <Card style={useStyles().card}>
+      <Icon name={icon} tone="primary" size={size.target} />
+      <Text align="center">{message}</Text>
+      {action && <Button mode="contained" label={action} onPress={onPress} />}
+      {children}
+    </Card>
+  );
+}
+
+export const NoMatches = () => (
+  <EmptyState icon="magnify" message="Nothing matches. Try fewer letters." />
+);

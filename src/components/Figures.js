@@ -1,0 +1,77 @@
+import { View } from 'react-native';
+import { space } from '../constants/theme.js';
+import { useMoney } from '../contexts/ledger.js';
+import { makeStyles } from '../hooks/makeStyles.js';
+import { balanceWords } from '../utils/money.js';
+import { Card, Row } from './Layout.js';
+import { Text } from './Text.js';
+
+const useStyles = makeStyles(() => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  // A card takes half a row, or a whole one when its figure needs it.
+  figure: {
+    flexGrow: 1,
+    minWidth: '48%',
+    maxWidth: '100%',
+    justifyContent: 'center',
+    gap: 0,
+    padding: space.sm,
+  },
+  value: { marginLeft: 'auto' },
+  label: { flexShrink: 1 },
+}));
+
+export const FigureGrid = ({ children }) => <View style={useStyles().grid}>{children}</View>;
+
+export function FigureCard({ label, value, tone, tinted }) {
+  return (
+    <Card
+      accessible
+      role="group"
+      aria-label={`${label}: ${value}`}
+      tinted={tinted}
+      style={useStyles().figure}
+    >
+      <Text variant={value.length > 10 ? 'title' : 'figure'} tone={tone} align="center">
+        {value}
+      </Text>
+      <Text variant="caption" align="center">
+        {label}
+      </Text>
+    </Card>
+  );
+}
+
+/** A label with its figure at the right. The figure drops to a line of its own before it is cut. */
+export function FigureLine({ label, value, tone, strong }) {
+  const styles = useStyles();
+  return (
+    <Row wrap>
+      <Text variant={strong ? 'heading' : 'caption'} style={styles.label}>
+        {label}
+      </Text>
+      <Text variant={strong ? 'heading' : 'label'} tone={tone} style={styles.value}>
+        {value}
+      </Text>
+    </Row>
+  );
+}
+
+/** [label, value, tone] lines, close together. A false line is left out. */
+export function FigureLines({ lines }) {
+  return (
+    <View>
+      {lines.filter(Boolean).map(([label, value, tone], index) => (
+        <FigureLine key={index} label={label} value={value} tone={tone} />
+      ))}
+    </View>
+  );
+}
+
+const BALANCE_TONES = { 1: 'text', 0: 'muted', '-1': 'success' };
+
+/** The `value` and `tone` of a balance, for any of the above. */
+export function useBalance() {
+  const money = useMoney();
+  return (paise) => ({ value: balanceWords(paise, money), tone: BALANCE_TONES[Math.sign(paise)] });
+}

@@ -1,0 +1,16 @@
+import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons';
+import { size as sizes } from '../constants/theme.js';
+import { useColors } from '../hooks/makeStyles.js';
+
+/** Always decoration: the control around it carries the name. */
+export function Icon({ name, tone = 'muted', color, size }) {
+  const colors = useColors();
+  return (
+    <MaterialDesignIcons
+      aria-hidden
+      name={name}
+      size={size ?? sizes.icon}
+      color={color ?? colors[tone]}
+    />
+  );
+}

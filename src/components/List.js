@@ -1,0 +1,71 @@
+import { FlatList, View } from 'react-native';
+import { size, space } from '../constants/theme.js';
+import { makeStyles } from '../hooks/makeStyles.js';
+import { FigureLine } from './Figures.js';
+import { Tap } from './Tap.js';
+import { Text } from './Text.js';
+
+const useStyles = makeStyles((colors) => ({
+  // The last row can scroll clear of a floating button.
+  content: { paddingHorizontal: space.md, paddingBottom: size.field + space.xl },
+  header: { gap: space.sm, paddingVertical: space.sm },
+  row: { paddingVertical: space.sm, borderBottomWidth: size.hairline, borderColor: colors.line },
+  group: { paddingTop: space.sm },
+}));
+
+const Gap = () => <View style={useStyles().group} />;
+
+const idOf = ({ id }) => id;
+
+/** A virtualised list that draws about a screenful first. `empty` shows once `rows` is known to be. */
+export function List({
+  rows,
+  renderRow,
+  keyOf = idOf,
+  header,
+  footer,
+  empty,
+  onEnd,
+  spaced,
+  firstRows = 8,
+}) {
+  const styles = useStyles();
+  return (
+    <FlatList
+      data={rows}
+      keyExtractor={keyOf}
+      renderItem={({ item, index }) => renderRow(item, index)}
+      ListHeaderComponent={<View style={styles.header}>{header}</View>}
+      ListFooterComponent={footer || null}
+      ListEmptyComponent={(rows && empty) || null}
+      ItemSeparatorComponent={spaced ? Gap : null}
+      onEndReached={onEnd}
+      contentContainerStyle={styles.content}
+      keyboardShouldPersistTaps="handled"
+      initialNumToRender={firstRows}
+      maxToRenderPerBatch={6}
+      windowSize={5}
+    />
+  );
+}
+
+export const ListRow = (props) => <Tap {...props} style={useStyles().row} />;
+
+/** The usual row: a name and an amount, over a line of detail. */
+export function EntryRow({ title, value, tone, caption, children, onPress }) {
+  return (
+    <ListRow onPress={onPress}>
+      <FigureLine strong label={title} value={value} tone={tone} />
+      {Boolean(caption) && <Text variant="caption">{caption}</Text>}
+      {children}
+    </ListRow>
+  );
+}
+
+export function GroupHeading({ children }) {
+  return (
+    <Text variant="label" tone="primary" role="heading" aria-level={2} style={useStyles().group}>
+      {children}
+    </Text>
+  );
+}

@@ -1,0 +1,65 @@
+import { View } from 'react-native';
+import { radius, size, space } from '../constants/theme.js';
+import { makeStyles } from '../hooks/makeStyles.js';
+import { Tap } from './Tap.js';
+import { Text } from './Text.js';
+
+const useStyles = makeStyles((colors) => ({
+  bar: {
+    flexDirection: 'row',
+    borderRadius: radius.card,
+    borderWidth: size.hairline,
+    borderColor: colors.line,
+    backgroundColor: colors.card,
+  },
+  segment: {
+    flex: 1,
+    borderRadius: radius.card,
+    borderWidth: size.outline,
+    borderColor: 'transparent',
+  },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  chip: {
+    minWidth: size.target,
+    maxWidth: '100%',
+    paddingHorizontal: space.md - space.xs,
+    borderRadius: radius.control,
+    borderWidth: size.outline,
+    borderColor: colors.line,
+  },
+  chosen: { borderColor: colors.primary, backgroundColor: colors.tint },
+}));
+
+/** One of a few `{ value, label }` options: as equal parts of a bar, or as `chips` that wrap. */
+export function Segments({ label, options, value, onChange, chips }) {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label} style={chips ? styles.chips : styles.bar}>
+      {options.map((option) => {
+        const chosen = option.value === value;
+        return (
+          <Tap
+            key={String(option.value)}
+            role="radio"
+            aria-checked={chosen}
+            onPress={() => onChange(option.value)}
+            style={[chips ? styles.chip : styles.segment, chosen && styles.chosen]}
+          >
+            <Text variant="label" align="center" tone={chosen ? 'onTint' : 'muted'}>
+              {option.label}
+            </Text>
+          </Tap>
+        );
+      })}
+    </View>
+  );
+}
+
+/** Earlier answers to a text field, a tap away. */
+export function Suggestions({ texts = [], ...choice }) {
+  return (
+    texts.length > 0 && (
+      <Segments chips options={texts.map((text) => ({ value: text, label: text }))} {...choice} />
+    )
+  );
+}

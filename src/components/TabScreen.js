@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { SITE_STATUSES } from '../constants/kinds.js';
+import { space } from '../constants/theme.js';
+import { useSites } from '../contexts/site.js';
+import { useAttempt } from '../hooks/useAction.js';
+import { useMenu } from '../hooks/useMenu.js';
+import { Badge } from './Badge.js';
+import { Icon } from './Icon.js';
+import { Frame } from './Screen.js';
+import { Tap } from './Tap.js';
+import { Text } from './Text.js';
+
+const styles = StyleSheet.create({
+  switcher: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    gap: space.xs,
+    paddingLeft: space.md - space.xs,
+  },
+  name: { flexShrink: 1 },
+});
+
+function SiteSwitcher() {
+  const navigation = useNavigation();
+  const { site, sites, switchTo } = useSites();
+  const menu = useMenu();
+  const attempt = useAttempt();
+  const open = () =>
+    menu('Switch site', [
+      ...sites
+        .filter(({ status }) => status === 'active')
+        .map(({ id, name }) => ({
+          icon: id === site.id ? 'radiobox-marked' : 'radiobox-blank',
+          label: name,
+          onPress: () => attempt(() => switchTo(id), 'Could not switch'),
+        })),
+      {
+        icon: 'office-building-cog-outline',
+        label: 'Manage sites',
+        onPress: () => navigation.navigate('Sites'),
+      },
+    ]);
+  return (
+    <Tap aria-label={`${site.name}, switch site`} onPress={open} style={styles.switcher}>
+      <Text variant="title" numberOfLines={1} style={styles.name}>
+        {site.name}
+      </Text>
+      <Icon name="menu-down" tone="text" />
+      {site.status !== 'active' && <Badge {...SITE_STATUSES[site.status]} />}
+    </Tap>
+  );
+}
+
+/** One of the five tabs, headed by the site switcher. */
+export function TabScreen({ actions, ...frame }) {
+  return (
+    <Frame
+      overTabs
+      header={
+        <>
+          <SiteSwitcher />
+          {actions}
+        </>
+      }
+      {...frame}
+    />
+  );
+}

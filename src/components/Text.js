@@ -1,0 +1,25 @@
+import { Text as NativeText } from 'react-native';
+import { typeScale } from '../constants/theme.js';
+import { makeStyles } from '../hooks/makeStyles.js';
+
+const TONES = ['text', 'muted', 'primary', 'success', 'warning', 'error', 'onPrimary', 'onTint'];
+
+const useStyles = makeStyles((colors) => ({
+  ...typeScale,
+  ...Object.fromEntries(TONES.map((tone) => [tone, { color: colors[tone] }])),
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+  fill: { flex: 1 },
+}));
+
+/** `fill` takes the rest of a row and wraps there, which leaves its neighbours whole. */
+export function Text({ variant = 'body', tone, align, fill, style, ...props }) {
+  const styles = useStyles();
+  const colour = styles[tone ?? (variant === 'caption' ? 'muted' : 'text')];
+  return (
+    <NativeText
+      {...props}
+      style={[styles[variant], colour, styles[align], fill && styles.fill, style]}
+    />
+  );
+}

@@ -1,0 +1,20 @@
+import { StyleSheet } from 'react-native';
+import { space } from '../../constants/theme.js';
+import { Text } from '../Text.js';
+
+const styles = StyleSheet.create({ note: { paddingHorizontal: space.xs, paddingTop: space.xs } });
+
+/** What stands under a field: its error, or else its hint. */
+export function FieldNote({ error, hint }) {
+  if (!error && !hint) return null;
+  return (
+    <Text
+      variant="caption"
+      tone={error ? 'error' : 'muted'}
+      role={error ? 'alert' : undefined}
+      style={styles.note}
+    >
+      {error || hint}
+    </Text>
+  );
+}

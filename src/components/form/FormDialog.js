@@ -1,0 +1,21 @@
+import { Button } from '../Button.js';
+import { Dialog } from '../Dialog.js';
+import { FieldNote } from './FieldNote.js';
+
+/** A small form in the dialog. It closes with what `save` returns. */
+export function FormDialog({ title, action = 'Save', form, save, close, children }) {
+  async function submit() {
+    const { saved, result } = await form.submit(save);
+    if (saved) close(result);
+  }
+  return (
+    <Dialog
+      title={title}
+      onCancel={close}
+      actions={<Button mode="contained" label={action} onPress={submit} />}
+    >
+      {children}
+      <FieldNote error={form.message} />
+    </Dialog>
+  );
+}

@@ -1,0 +1,112 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useRef, useState } from 'react';
+import { useOverlays } from '../../contexts/overlays.js';
+import { useSite } from '../../contexts/site.js';
+import { useAction } from '../../hooks/useAction.js';
+import { useAsk } from '../../hooks/useAsk.js';
+import { useReadOnce } from '../../hooks/useRead.js';
+import { Button, IconButton } from '../Button.js';
+import { Page, Row } from '../Layout.js';
+import { Screen } from '../Screen.js';
+import { FieldNote } from './FieldNote.js';
+
+const DISCARD = {
+  title: 'Discard changes?',
+  message: 'What you entered has not been saved.',
+  action: 'Discard',
+  cancel: 'Keep editing',
+  danger: true,
+};
+
+/** Makes a screen of a form. Its `draft` is read once, from the subject's service and the route. */
+export function withDraft(subject, Form) {
+  return function DraftLoader({ route }) {
+    'use no memo';
+    // The form keeps the site that it opened at, even if saving it changes the current one.
+    const [siteId] = useState(useSite()?.id);
+    const draft = useReadOnce(`${subject}.draft`, { siteId, ...route.params });
+    return draft && <Form draft={draft} params={route.params ?? {}} />;
+  };
+}
+
+/** Asks before a changed form is left. The function it returns leaves without asking. */
+export function useLeave(isChanged) {
+  const navigation = useNavigation();
+  const ask = useAsk();
+  const finished = useRef(false);
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', async (event) => {
+        if (!isChanged || finished.current) return;
+        event.preventDefault();
+        if (await ask(DISCARD)) navigation.dispatch(event.data.action);
+      }),
+    [navigation, ask, isChanged],
+  );
+  return (go = navigation.goBack) => {
+    finished.current = true;
+    go();
+  };
+}
+
+/**
+ * One screen for adding and editing. `removal` is `{ what, message, remove }` for a saved record,
+ * plus `withItsPage` when the screen beneath shows that record. `secondary` is another way to save.
+ */
+export function FormScreen({
+  form,
+  save,
+  savedMessage,
+  saveLabel = 'Save',
+  secondary,
+  removal,
+  actions,
+  children,
+  ...screen
+}) {
+  const navigation = useNavigation();
+  const leave = useLeave(form.isChanged);
+  const { notify } = useOverlays();
+  const ask = useAsk();
+  const [act] = useAction();
+
+  async function submit() {
+    if (!(await form.submit(save)).saved) return;
+    leave();
+    if (savedMessage) notify(savedMessage);
+  }
+
+  async function remove() {
+    const { what, message = 'Every figure will follow. This cannot be undone.' } = removal;
+    if (!(await ask({ title: `Delete this ${what}?`, message, action: 'Delete', danger: true })))
+      return;
+    if (
+      (await act((confirmed) => removal.remove({ id: form.values.id, confirmed }), 'Not deleted'))
+        .saved
+    )
+      leave(() => navigation.pop(removal.withItsPage ? 2 : 1));
+  }
+
+  const deletion = removal && form.values.id && (
+    <IconButton
+      icon="trash-can-outline"
+      tone="error"
+      label={`Delete ${removal.what}`}
+      onPress={remove}
+    />
+  );
+  const footer = (
+    <>
+      <FieldNote error={form.message} />
+      <Row>
+        {secondary}
+        <Button grow mode="contained" label={saveLabel} onPress={submit} />
+      </Row>
+    </>
+  );
+  return (
+    <Screen {...screen} actions={actions ? actions(leave) : deletion} footer={footer}>
+      <Page>{children}</Page>
+    </Screen>
+  );
+}

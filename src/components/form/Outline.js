@@ -1,0 +1,62 @@
+import { View } from 'react-native';
+import { FONT, radius, size, space, typeScale } from '../../constants/theme.js';
+import { makeStyles } from '../../hooks/makeStyles.js';
+import { Icon } from '../Icon.js';
+import { Tap } from '../Tap.js';
+import { Text } from '../Text.js';
+import { FieldNote } from './FieldNote.js';
+
+const useStyles = makeStyles((colors) => ({
+  half: { flex: 1 },
+  box: {
+    marginTop: size.dot,
+    justifyContent: 'center',
+    borderRadius: radius.control,
+    borderWidth: size.hairline,
+    borderColor: colors.outline,
+  },
+  wrong: { borderColor: colors.error },
+  label: {
+    position: 'absolute',
+    top: -typeScale.tag.lineHeight / 2,
+    left: space.sm,
+    paddingHorizontal: size.dot,
+    fontFamily: FONT.regular,
+    backgroundColor: colors.card,
+  },
+  opener: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: space.md - size.outline,
+    paddingRight: space.sm,
+  },
+}));
+
+/** The outline and label of a text field, around a control that is not typed into. */
+export function Outline({ label, error, hint, half, children }) {
+  const styles = useStyles();
+  return (
+    <View style={half && styles.half}>
+      <View style={[styles.box, error && styles.wrong]}>
+        {children}
+        <Text aria-hidden variant="tag" tone={error ? 'error' : 'muted'} style={styles.label}>
+          {label}
+        </Text>
+      </View>
+      <FieldNote error={error} hint={hint} />
+    </View>
+  );
+}
+
+/** A field whose value is chosen somewhere else. */
+export function OpenerField({ text, icon, onPress, ...outline }) {
+  const styles = useStyles();
+  return (
+    <Outline {...outline}>
+      <Tap aria-label={`${outline.label}: ${text}`} onPress={onPress} style={styles.opener}>
+        <Text fill>{text}</Text>
+        <Icon name={icon} size={size.smallIcon} />
+      </Tap>
+    </Outline>
+  );
+}

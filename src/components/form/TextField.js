@@ -1,0 +1,71 @@
+import { useEffect, useRef } from 'react';
+import { View } from 'react-native';
+import { TextInput } from 'react-native-paper';
+import { radius } from '../../constants/theme.js';
+import { useSetting } from '../../contexts/ledger.js';
+import { makeStyles } from '../../hooks/makeStyles.js';
+import * as field from '../../services/fields.js';
+import { amountInWords } from '../../utils/money.js';
+import { dotted } from '../../utils/text.js';
+import { FieldNote } from './FieldNote.js';
+
+const useStyles = makeStyles((colors) => ({
+  input: { backgroundColor: colors.card },
+  outline: { borderRadius: radius.control },
+  half: { flex: 1 },
+}));
+
+/** `half` shares a row with one other field. A `focusRequest` brings the field into sight. */
+export function TextField({
+  label,
+  unit,
+  value,
+  onChange,
+  error,
+  hint,
+  focusRequest,
+  half,
+  ...props
+}) {
+  const styles = useStyles();
+  const input = useRef(null);
+  useEffect(() => {
+    if (focusRequest) input.current.focus();
+  }, [focusRequest]);
+  return (
+    <View style={half && styles.half}>
+      <TextInput
+        ref={input}
+        mode="outlined"
+        label={unit ? `${label} (${unit})` : label}
+        aria-label={label}
+        value={value ?? ''}
+        onChangeText={onChange}
+        error={Boolean(error)}
+        outlineStyle={styles.outline}
+        style={styles.input}
+        {...props}
+      />
+      <FieldNote error={error} hint={hint} />
+    </View>
+  );
+}
+
+export const NameField = (props) => (
+  <TextField autoCapitalize="words" autoCorrect={false} {...props} />
+);
+
+export const NumberField = (props) => (
+  <TextField inputMode="decimal" selectTextOnFocus {...props} />
+);
+
+export function MoneyField({ hint, ...props }) {
+  const { amount } = field.peek({ amount: props.value }, { amount: field.money });
+  return (
+    <NumberField
+      unit={useSetting('currencySymbol')}
+      hint={dotted(amountInWords(amount ?? 0), hint)}
+      {...props}
+    />
+  );
+}

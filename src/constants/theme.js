@@ -1,0 +1,127 @@
+import { configureFonts, MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+
+export const space = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32 };
+export const radius = { control: 8, card: 12, dialog: 24, round: 999 };
+export const size = {
+  hairline: 1,
+  outline: 2,
+  dot: 6,
+  bar: 10,
+  smallIcon: 18,
+  icon: 24,
+  target: 48,
+  field: 56,
+  row: 64,
+  emblem: 72,
+};
+
+export const FONT = { regular: 'Hind-Regular', strong: 'Hind-SemiBold' };
+
+const face = (fontFamily, fontSize, lineHeight) => ({ fontFamily, fontSize, lineHeight });
+
+export const typeScale = {
+  figure: face(FONT.strong, 24, 34),
+  title: face(FONT.strong, 19, 28),
+  heading: face(FONT.strong, 16, 24),
+  body: face(FONT.regular, 16, 24),
+  label: face(FONT.strong, 14, 21),
+  caption: face(FONT.regular, 14, 21),
+  tag: face(FONT.strong, 12, 18),
+};
+
+// Each weight is a family of its own, so no style may ask for a heavier one.
+const paperFonts = Object.fromEntries(
+  Object.entries(configureFonts()).map(([variant, font]) => [
+    variant,
+    {
+      ...font,
+      letterSpacing: 0,
+      fontWeight: 'normal',
+      fontFamily: font.fontWeight === '400' ? FONT.regular : FONT.strong,
+    },
+  ]),
+);
+
+function themeOf(base, palette) {
+  const { text, muted, card, background, tint, onTint, line, raised } = palette;
+  return {
+    ...base,
+    fonts: paperFonts,
+    colors: {
+      ...base.colors,
+      ...palette,
+      surface: background,
+      surfaceVariant: card,
+      onSurface: text,
+      onBackground: text,
+      onSurfaceVariant: muted,
+      primaryContainer: tint,
+      onPrimaryContainer: onTint,
+      secondaryContainer: tint,
+      onSecondaryContainer: onTint,
+      outlineVariant: line,
+      elevation: {
+        level0: 'transparent',
+        level1: card,
+        level2: card,
+        level3: raised,
+        level4: raised,
+        level5: raised,
+      },
+    },
+  };
+}
+
+export const THEMES = {
+  light: themeOf(MD3LightTheme, {
+    primary: '#1565C0',
+    onPrimary: '#FFFFFF',
+    inversePrimary: '#90CAF9',
+    success: '#2E7D32',
+    warning: '#A85400',
+    error: '#C62828',
+    text: '#1A1A1A',
+    muted: '#555A60',
+    outline: '#7A8087',
+    line: '#DFE3E8',
+    background: '#FEFEFE',
+    card: '#F8F9FA',
+    raised: '#FFFFFF',
+    tint: '#E3F2FD',
+    onTint: '#0D47A1',
+    warningTint: '#FFF3E0',
+    backdrop: '#00000080',
+  }),
+  dark: themeOf(MD3DarkTheme, {
+    primary: '#90CAF9',
+    onPrimary: '#0B1F33',
+    inversePrimary: '#0D47A1',
+    success: '#81C784',
+    warning: '#FFB74D',
+    error: '#EF9A9A',
+    text: '#EDEDED',
+    muted: '#BDC1C6',
+    outline: '#8F949A',
+    line: '#424242',
+    background: '#121212',
+    card: '#2D2D2D',
+    raised: '#2D2D2D',
+    tint: '#16344F',
+    onTint: '#E3F2FD',
+    warningTint: '#3B2A10',
+    backdrop: '#000000B3',
+  }),
+};
+
+export function navigationThemeOf({ dark, colors }) {
+  const { primary, background, text, line, error } = colors;
+  const [regular, strong] = Object.values(FONT).map((fontFamily) => ({
+    fontFamily,
+    fontWeight: 'normal',
+  }));
+  return {
+    dark,
+    colors: { primary, background, text, card: background, border: line, notification: error },
+    fonts: { regular, medium: strong, bold: strong, heavy: strong },
+  };
+}

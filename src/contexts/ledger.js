@@ -1,0 +1,31 @@
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+import { formatMoney } from '../utils/money.js';
+import { guardedContext } from './guardedContext.js';
+
+const [LedgerContext, useLedger] = guardedContext('ledger');
+export { useLedger };
+
+// The database is the only cache: a read lives as long as its screen, and goes stale on a save.
+const QUERY_DEFAULTS = { networkMode: 'always', retry: false, staleTime: Infinity, gcTime: 0 };
+
+export function LedgerProvider({ ledger, children }) {
+  const [client] = useState(() => new QueryClient({ defaultOptions: { queries: QUERY_DEFAULTS } }));
+  const database = useStore(ledger.store, (state) => state.database);
+  useEffect(() => database?.onChange(() => client.invalidateQueries()), [database, client]);
+  return (
+    <LedgerContext value={ledger}>
+      <QueryClientProvider client={client}>{children}</QueryClientProvider>
+    </LedgerContext>
+  );
+}
+
+export const useBooks = () => useStore(useLedger().store, (state) => state.books);
+
+export const useSetting = (name) => useStore(useLedger().settings.store, (state) => state[name]);
+
+export function useMoney() {
+  const symbol = useSetting('currencySymbol');
+  return (paise) => formatMoney(paise, symbol);
+}

@@ -1,0 +1,7 @@
+import { guardedContext } from './guardedContext.js';
+
+/**
+ * `present(render)` shows the app's one dialog and resolves to what its `close` is given.
+ * `notify(message, action)` shows the one snackbar.
+ */
+export const [OverlayContext, useOverlays] = guardedContext('overlay');

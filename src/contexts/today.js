@@ -1,0 +1,34 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+import { dayOf } from '../utils/dates.js';
+import { guardedContext } from './guardedContext.js';
+import { useLedger } from './ledger.js';
+
+const [TodayContext, useToday] = guardedContext('today');
+export { useToday };
+
+const LOOK_EVERY_MS = 1000;
+
+/** Follows the phone's calendar day, through midnight, sleep and a changed clock. */
+export function TodayProvider({ children }) {
+  const { now } = useLedger().device;
+  const client = useQueryClient();
+  const [today, setToday] = useState(() => dayOf(now()));
+
+  useEffect(() => {
+    function look() {
+      if (dayOf(now()) === today) return;
+      setToday(dayOf(now()));
+      client.invalidateQueries();
+    }
+    const timer = setInterval(look, LOOK_EVERY_MS);
+    const subscription = AppState.addEventListener('change', look);
+    return () => {
+      clearInterval(timer);
+      subscription.remove();
+    };
+  }, [now, client, today]);
+
+  return <TodayContext value={today}>{children}</TodayContext>;
+}

@@ -1,0 +1,41 @@
+import { useRef, useState } from 'react';
+import { Refusal, saveWithConsent } from '../utils/refusal.js';
+import { useAsk } from './useAsk.js';
+
+export const explain = (error) =>
+  error instanceof Refusal
+    ? error.message
+    : `Please try again. The phone reported: ${error.message}`;
+
+/** Runs `work(confirmed)`, asks about its warnings, and tells the user when it fails. */
+export function useAttempt() {
+  const ask = useAsk();
+  return (work, failureTitle = 'Not saved') =>
+    saveWithConsent(work, ask).catch((error) => {
+      ask({ title: failureTitle, message: explain(error) });
+      return { saved: false };
+    });
+}
+
+/** `once(work)` does nothing while earlier work is running, so a double tap acts once. */
+export function useOnce() {
+  const running = useRef(false);
+  const [busy, setBusy] = useState(false);
+  function once(work) {
+    if (running.current) return Promise.resolve({ saved: false });
+    running.current = true;
+    setBusy(true);
+    return work().finally(() => {
+      running.current = false;
+      setBusy(false);
+    });
+  }
+  return [once, busy];
+}
+
+/** An attempt that a double tap starts once. */
+export function useAction() {
+  const attempt = useAttempt();
+  const [once, busy] = useOnce();
+  return [(work, failureTitle) => once(() => attempt(work, failureTitle)), busy];
+}

@@ -1,0 +1,51 @@
+import { useEffect, useEffectEvent } from 'react';
+import { AppState } from 'react-native';
+import { useLedger } from '../contexts/ledger.js';
+import { useAttempt } from './useAction.js';
+import { useAsk } from './useAsk.js';
+
+// Long enough for the first screen to be drawn and tapped.
+const SETTLE_MS = 2500;
+
+const DRIVE_QUESTIONS = {
+  auth: {
+    title: 'Reconnect your drive',
+    message: 'The drive refused access, so copies have stopped.',
+    action: 'Reconnect',
+    cancel: 'Later',
+  },
+  expired: {
+    title: 'A copy is due',
+    message: 'Choose your drive folder, so that the latest backup can be handed to it.',
+    action: 'Choose folder',
+    cancel: 'Later',
+  },
+};
+
+/** What happens by itself each time the app is opened or returned to: the daily backup and its copy. */
+export function useUpkeep() {
+  const { backups, photos } = useLedger();
+  const ask = useAsk();
+  const attempt = useAttempt();
+
+  const run = useEffectEvent(async () => {
+    const { cloud } = backups;
+    const known = cloud.store.getState().needs;
+    await Promise.allSettled([backups.onOpen(), photos.sweep()]);
+    const { needs } = cloud.store.getState();
+    if (!needs || needs === known || !(await ask(DRIVE_QUESTIONS[needs]))) return;
+    await attempt(async () => (await cloud.connect()) && cloud.uploadLatest(), 'Not connected');
+  });
+
+  useEffect(() => {
+    let timer = setTimeout(() => run(), SETTLE_MS);
+    const subscription = AppState.addEventListener('change', (state) => {
+      clearTimeout(timer);
+      if (state === 'active') timer = setTimeout(() => run(), SETTLE_MS);
+    });
+    return () => {
+      clearTimeout(timer);
+      subscription.remove();
+    };
+  }, []);
+}

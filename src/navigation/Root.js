@@ -1,0 +1,65 @@
+import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { use } from 'react';
+import { useStore } from 'zustand';
+import { navigationThemeOf } from '../constants/theme.js';
+import { useLedger } from '../contexts/ledger.js';
+import { SiteProvider, useSite } from '../contexts/site.js';
+import { ThemeContext } from '../hooks/makeStyles.js';
+import { useUpkeep } from '../hooks/useUpkeep.js';
+import { RestoreScreen } from '../screens/backup/RestoreScreen.js';
+import { UnopenedScreen } from '../screens/backup/UnopenedScreen.js';
+import { screenLayout } from './screenLayout.js';
+import { GENERAL_SCREENS, SITE_SCREENS } from './screens.js';
+
+const Stack = createStackNavigator();
+
+const UNOPENED_SCREENS = { Unopened: UnopenedScreen, Restore: RestoreScreen };
+const STACK_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
+
+function Navigator({ screens, ...container }) {
+  return (
+    <NavigationContainer
+      theme={navigationThemeOf(use(ThemeContext))}
+      documentTitle={{ enabled: false }}
+      {...container}
+    >
+      <Stack.Navigator screenOptions={STACK_OPTIONS} screenLayout={screenLayout}>
+        {Object.entries(screens).map(([name, component]) => (
+          <Stack.Screen key={name} name={name} component={component} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
+
+function OpenBooks() {
+  const { photos } = useLedger();
+  const navigation = useNavigationContainerRef();
+  const hasSite = Boolean(useSite());
+  useUpkeep();
+
+  async function resumeDelivery() {
+    const resumed = await photos.interruptedDraft();
+    if (resumed && hasSite) navigation.navigate('DeliveryForm', { id: resumed.id, resumed });
+  }
+
+  return (
+    <Navigator
+      ref={navigation}
+      onReady={resumeDelivery}
+      screens={{ ...(hasSite && SITE_SCREENS), ...GENERAL_SCREENS }}
+    />
+  );
+}
+
+/** Each edition of the books starts from its first screen, so nothing outlives a restore. */
+export function Root() {
+  const { edition, failure } = useStore(useLedger().store);
+  if (failure) return <Navigator key={edition} screens={UNOPENED_SCREENS} />;
+  return (
+    <SiteProvider key={edition}>
+      <OpenBooks />
+    </SiteProvider>
+  );
+}

@@ -1,0 +1,36 @@
+import { Button, IconButton } from '../../components/Button.js';
+import { Screen } from '../../components/Screen.js';
+import { TabScreen } from '../../components/TabScreen.js';
+import { useSite } from '../../contexts/site.js';
+import { useToday } from '../../contexts/today.js';
+import { DaySheet } from './DaySheet.js';
+
+export function AttendanceScreen({ navigation }) {
+  const today = useToday();
+  const actions = (
+    <>
+      <Button label="Payday" onPress={() => navigation.navigate('Payday')} />
+      <IconButton
+        icon="account-plus-outline"
+        tone="primary"
+        label="Add workers to this site"
+        onPress={() => navigation.navigate('AssignWorkers')}
+      />
+    </>
+  );
+  // Keyed by today, so that a sheet left open overnight starts the new day on the new day.
+  return (
+    <TabScreen actions={actions}>
+      <DaySheet key={today} startDate={today} />
+    </TabScreen>
+  );
+}
+
+/** One day's sheet, opened from a worker's calendar. */
+export function DayScreen({ route }) {
+  return (
+    <Screen title="Attendance" subtitle={useSite().name}>
+      <DaySheet startDate={route.params.date} />
+    </Screen>
+  );
+}

@@ -1,0 +1,96 @@
+import { useNavigation } from '@react-navigation/native';
+import { useBooks } from '../../contexts/ledger.js';
+import { useOverlays } from '../../contexts/overlays.js';
+import { useAttempt } from '../../hooks/useAction.js';
+import { useAsk } from '../../hooks/useAsk.js';
+import { useMenu } from '../../hooks/useMenu.js';
+import { markedElsewhere, withStatus } from '../../services/attendance/marks.js';
+import { formatHalves } from '../../utils/numbers.js';
+import { counted } from '../../utils/text.js';
+import { OvertimeDialog } from './OvertimeDialog.js';
+
+/** What the controls of a day sheet do. `day` is `{ siteId, date }`. */
+export function useDayActions(day, paintWhile) {
+  const navigation = useNavigation();
+  const { attendance } = useBooks();
+  const { present, notify } = useOverlays();
+  const attempt = useAttempt();
+  const ask = useAsk();
+  const menu = useMenu();
+
+  const save = (work, input) => attempt((confirmed) => work({ ...day, ...input, confirmed }));
+  const offerUndo = (message, work, input) =>
+    notify(message, { label: 'Undo', onPress: () => save(work, input) });
+  const agreesToMove = (row) =>
+    ask({
+      title: 'Marked at another site',
+      message: markedElsewhere(row, day.date),
+      action: 'Move here',
+    });
+
+  async function mark(row, status) {
+    const { workerId, elsewhere, otHalfHours } = row;
+    if (elsewhere ? !(await agreesToMove(row)) : status === row.status) return;
+    const painted = { ...row, ...withStatus(row, status), elsewhere: null };
+    const { saved } = await save((input) => paintWhile(painted, attendance.mark(input)), {
+      workerId,
+      status,
+      moveHere: Boolean(elsewhere),
+    });
+    if (saved && painted.otHalfHours < otHalfHours) {
+      const hours = formatHalves(otHalfHours);
+      offerUndo(`${hours} h of overtime dropped`, attendance.mark, {
+        workerId,
+        status: row.status,
+        hours,
+      });
+    }
+  }
+
+  const clear = ({ workerId }) => save(attendance.clear, { workerId });
+
+  function overtime(row, status) {
+    if (row.elsewhere) return mark(row, status ?? row.status);
+    return present((close) => (
+      <OvertimeDialog
+        day={day}
+        row={row}
+        pressed={status}
+        onClear={() => clear(row)}
+        close={close}
+      />
+    ));
+  }
+
+  const more = (row) =>
+    menu(row.name, [
+      {
+        icon: 'hand-coin-outline',
+        label: 'Give kharchi',
+        onPress: () =>
+          navigation.navigate('WagePaymentForm', { workerId: row.workerId, kind: 'advance' }),
+      },
+      {
+        icon: 'book-account-outline',
+        label: 'Open passbook',
+        onPress: () => navigation.navigate('Worker', { workerId: row.workerId }),
+      },
+      row.status &&
+        !row.elsewhere && { icon: 'eraser', label: 'Clear mark', onPress: () => clear(row) },
+    ]);
+
+  async function markAll() {
+    const { result } = await save(attendance.markAll);
+    if (!result?.markIds.length) return;
+    const { markIds, skipped } = result;
+    if (skipped.length) {
+      const message = skipped
+        .map(({ name, elsewhere }) => `${name} is marked at ${elsewhere}.`)
+        .join('\n');
+      await ask({ title: `${counted(skipped.length, 'worker')} skipped`, message });
+    }
+    offerUndo(`${markIds.length} marked present`, attendance.undoMarkAll, { markIds });
+  }
+
+  return { mark, overtime, more, markAll };
+}

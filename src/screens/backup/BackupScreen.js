@@ -1,0 +1,114 @@
+import { useStore } from 'zustand';
+import { Button } from '../../components/Button.js';
+import { FigureLine } from '../../components/Figures.js';
+import { Card, Page, Row } from '../../components/Layout.js';
+import { Notice } from '../../components/Notice.js';
+import { Progress } from '../../components/Progress.js';
+import { Screen } from '../../components/Screen.js';
+import { Text } from '../../components/Text.js';
+import { useLedger } from '../../contexts/ledger.js';
+import { useOverlays } from '../../contexts/overlays.js';
+import { useAction } from '../../hooks/useAction.js';
+import { useAsk } from '../../hooks/useAsk.js';
+import { useOnline } from '../../hooks/useOnline.js';
+import { formatMoment } from '../../utils/dates.js';
+import { BackupNotices } from './BackupNotices.js';
+import { Transfers } from './Transfers.js';
+
+const WAS_IT_SENT = {
+  title: 'Did you send the copy?',
+  message: 'Sahul cannot see what happened in the other app.',
+  action: 'Yes',
+  cancel: 'No',
+};
+
+const when = (at) => (at ? formatMoment(at) : 'Never');
+
+function CloudCard() {
+  const { backups, settings } = useLedger();
+  const { cloudConnected, lastCloudBackupAt } = useStore(settings.store);
+  const needsFolder = useStore(backups.cloud.store, ({ needs }) => needs === 'expired');
+  const online = useOnline();
+  const [act, busy] = useAction();
+  const connect = () => act(backups.connectAndCopy, 'Cloud drive');
+  return (
+    <Card title="Your cloud drive">
+      <FigureLine label="Last cloud backup" value={when(lastCloudBackupAt)} />
+      <Text variant="caption">
+        {cloudConnected
+          ? 'Each backup is handed to your drive app. Sahul cannot see the upload itself, so look in that app now and then.'
+          : 'Pick a folder of your own drive app, and each backup is handed to it.'}
+      </Text>
+      <Transfers />
+      {!online && <Notice icon="wifi-off" message="Needs internet" />}
+      {(!cloudConnected || needsFolder) && (
+        <Button
+          mode="outlined"
+          label={cloudConnected ? 'Choose the drive folder' : 'Connect cloud drive'}
+          disabled={!online || busy}
+          onPress={connect}
+        />
+      )}
+      {cloudConnected && (
+        <Button
+          label="Disconnect"
+          disabled={!online || busy}
+          onPress={() => act(backups.cloud.disconnect, 'Still connected')}
+        />
+      )}
+    </Card>
+  );
+}
+
+export function BackupScreen({ navigation }) {
+  const { backups, settings } = useLedger();
+  const { lastLocalBackupAt, lastSentAt } = useStore(settings.store);
+  const { notify } = useOverlays();
+  const ask = useAsk();
+  const [act, busy] = useAction();
+
+  async function backUp() {
+    if (!(await act(backups.backUpNow, 'Not backed up')).saved) return;
+    notify('Backed up on this phone');
+    backups.cloud.uploadLatest();
+  }
+  async function send() {
+    if ((await act(backups.sendCopy, 'Not sent')).saved && (await ask(WAS_IT_SENT)))
+      act(backups.confirmSent);
+  }
+  return (
+    <Screen title="Backup">
+      <Page>
+        <BackupNotices />
+        <Card title="On this phone">
+          <FigureLine label="Last local backup" value={when(lastLocalBackupAt)} />
+          {busy ? (
+            <Progress label="Backing up" />
+          ) : (
+            <Text variant="caption">
+              One is made each day that you open Sahul. The latest 7 are kept.
+            </Text>
+          )}
+          <Row>
+            <Button
+              grow
+              mode="outlined"
+              label="Restore…"
+              onPress={() => navigation.navigate('Restore')}
+            />
+            <Button grow mode="contained" label="Back up now" disabled={busy} onPress={backUp} />
+          </Row>
+        </Card>
+        <CloudCard />
+        <Card title="Anywhere else">
+          <FigureLine label="Last copy sent" value={when(lastSentAt)} />
+          <Text variant="caption">
+            Send a backup to any drive, or to yourself by chat or mail. Whoever has the file can
+            read your books.
+          </Text>
+          <Button mode="outlined" label="Send a copy" disabled={busy} onPress={send} />
+        </Card>
+      </Page>
+    </Screen>
+  );
+}

@@ -1,0 +1,25 @@
+import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+import { Button } from '../../components/Button.js';
+import { Progress } from '../../components/Progress.js';
+import { useLedger } from '../../contexts/ledger.js';
+
+const CANCEL_AFTER_MS = 30_000;
+
+function Transfer({ label, since, cancel }) {
+  const { now } = useLedger().device;
+  const [isSlow, setSlow] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setSlow(true), since + CANCEL_AFTER_MS - now());
+    return () => clearTimeout(timer);
+  }, [since, now]);
+  return <Progress label={label}>{isSlow && <Button label="Cancel" onPress={cancel} />}</Progress>;
+}
+
+/** Each call to the drive that is under way. A slow one can be cancelled. */
+export function Transfers() {
+  const transfers = useStore(useLedger().backups.cloud.store, (state) => state.transfers);
+  return transfers.map((transfer) => (
+    <Transfer key={transfer.label + transfer.since} {...transfer} />
+  ));
+}

@@ -1,0 +1,73 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { BarChart } from 'react-native-gifted-charts';
+import { Card } from '../../components/Layout.js';
+import { Text } from '../../components/Text.js';
+import { FONT, size, space, typeScale } from '../../constants/theme.js';
+import { makeStyles, useColors } from '../../hooks/makeStyles.js';
+import { formatDay, formatPeriod } from '../../utils/dates.js';
+
+const HEIGHT = 2 * size.field;
+
+const useStyles = makeStyles((colors) => ({
+  plot: { minHeight: HEIGHT + space.xl, overflow: 'hidden', pointerEvents: 'none' },
+  day: { ...typeScale.tag, fontFamily: FONT.regular, color: colors.muted },
+}));
+
+export function HeadcountChart({ days }) {
+  const styles = useStyles();
+  const colors = useColors();
+  const [width, setWidth] = useState(0);
+  const bars = days.map(({ date, present }) => ({
+    value: present,
+    label: formatDay(date, 'd'),
+    topLabelComponent: () =>
+      present > 0 && (
+        <Text variant="tag" allowFontScaling={false} numberOfLines={1} ellipsizeMode="clip">
+          {present}
+        </Text>
+      ),
+  }));
+  const spoken = days
+    .map(({ date, present }) => `${formatDay(date, 'd MMM')}: ${present}`)
+    .join(', ');
+  return (
+    <Card title="Workers present">
+      <Text variant="caption">{formatPeriod({ from: days[0].date, to: days.at(-1).date })}</Text>
+      <View
+        accessible
+        role="img"
+        aria-label={`Workers present. ${spoken}`}
+        onLayout={({ nativeEvent }) =>
+          nativeEvent.layout.width && setWidth(nativeEvent.layout.width)
+        }
+      >
+        <View aria-hidden style={styles.plot}>
+          {width > 0 && (
+            <BarChart
+              data={bars}
+              width={width}
+              height={HEIGHT}
+              maxValue={1.2 * Math.max(1, ...days.map(({ present }) => present))}
+              barWidth={width / days.length - size.outline}
+              spacing={size.outline}
+              initialSpacing={0}
+              endSpacing={0}
+              frontColor={colors.primary}
+              barBorderTopLeftRadius={space.xs}
+              barBorderTopRightRadius={space.xs}
+              xAxisColor={colors.outline}
+              xAxisLabelTextStyle={styles.day}
+              yAxisThickness={0}
+              yAxisLabelWidth={0}
+              hideYAxisText
+              hideRules
+              disableScroll
+              disablePress
+            />
+          )}
+        </View>
+      </View>
+    </Card>
+  );
+}

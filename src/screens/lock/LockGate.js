@@ -1,0 +1,72 @@
+import { useEffect } from 'react';
+import { AppState, BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { EmptyState } from '../../components/EmptyState.js';
+import { Page, useLayout } from '../../components/Layout.js';
+import { Frame, Heading } from '../../components/Screen.js';
+import { Text } from '../../components/Text.js';
+import { useLedger } from '../../contexts/ledger.js';
+
+function Cover({ children }) {
+  return (
+    <View style={StyleSheet.absoluteFill}>
+      <Frame header={<Heading title="Sahul" />}>
+        <Page>{children}</Page>
+      </Frame>
+    </View>
+  );
+}
+
+function Locked({ lock, problem }) {
+  useEffect(() => {
+    Keyboard.dismiss();
+    lock.unlock();
+    // Back must not reach the hidden screens, where it would close a dialog or a form.
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => true);
+    return () => subscription.remove();
+  }, [lock]);
+  return (
+    <EmptyState
+      icon="lock-outline"
+      message="Sahul is locked."
+      action="Unlock"
+      onPress={lock.unlock}
+    >
+      {problem && (
+        <Text role="alert" tone="error" align="center">
+          {problem}
+        </Text>
+      )}
+    </EmptyState>
+  );
+}
+
+/** Hides the app without unmounting it, so that a half-filled form is there after the unlock. */
+export function LockGate({ children }) {
+  const { lock } = useLedger();
+  const layout = useLayout();
+  const { locked, covered, problem, turnedOff } = useStore(lock.store);
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', lock.appStateChanged);
+    return () => subscription.remove();
+  }, [lock]);
+  const hidden = locked || turnedOff;
+  return (
+    <>
+      <View style={hidden ? layout.hidden : layout.fill}>{children}</View>
+      {(hidden || covered) && (
+        <Cover>
+          {locked && <Locked lock={lock} problem={problem} />}
+          {turnedOff && (
+            <EmptyState
+              icon="lock-open-variant-outline"
+              message="This phone no longer has a passcode, so the app lock is off."
+              action="Continue"
+              onPress={() => lock.store.setState({ turnedOff: false })}
+            />
+          )}
+        </Cover>
+      )}
+    </>
+  );
+}

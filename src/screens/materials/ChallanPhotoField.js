@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { Button, IconButton } from '../../components/Button.js';
+import { Fill, Row } from '../../components/Layout.js';
+import { useWait } from '../../components/Progress.js';
+import { Tap } from '../../components/Tap.js';
+import { size } from '../../constants/theme.js';
+import { useLedger } from '../../contexts/ledger.js';
+import { useAction } from '../../hooks/useAction.js';
+import { Photo } from './PhotoScreen.js';
+
+export function ChallanPhotoField({ form }) {
+  const navigation = useNavigation();
+  const { photos } = useLedger();
+  const [act] = useAction();
+  const wait = useWait();
+  const name = form.values.challanPhoto;
+
+  // A sweep that fails is made up for at the next open.
+  useEffect(() => () => void photos.release().catch(() => {}), [photos]);
+
+  async function pick(from) {
+    // The form waits, or a quick Save would go without the photo.
+    const { result } = await act(
+      () => wait('Adding the photo', () => photos.pick(from, form.values)),
+      'No photo',
+    );
+    if (result) form.set({ challanPhoto: result });
+  }
+  return (
+    <>
+      {name && (
+        <Row>
+          <Fill>
+            <Tap
+              aria-label="View challan photo"
+              onPress={() => navigation.navigate('Photo', { name })}
+            >
+              <Photo name={name} height={2 * size.emblem} />
+            </Tap>
+          </Fill>
+          <IconButton
+            icon="trash-can-outline"
+            tone="error"
+            label="Remove photo"
+            onPress={() => form.set({ challanPhoto: null })}
+          />
+        </Row>
+      )}
+      <Row>
+        <Button
+          grow
+          mode="outlined"
+          icon="camera-outline"
+          label="Camera"
+          onPress={() => pick('camera')}
+        />
+        <Button
+          grow
+          mode="outlined"
+          icon="image-outline"
+          label="Gallery"
+          onPress={() => pick('gallery')}
+        />
+      </Row>
+    </>
+  );
+}

@@ -1,0 +1,85 @@
+// The fields that the stock forms share.
+import { DateField } from '../../components/form/DateField.js';
+import { NumberField } from '../../components/form/TextField.js';
+import { CheckField } from '../../components/form/Toggles.js';
+import { Fill, Row } from '../../components/Layout.js';
+import { Text } from '../../components/Text.js';
+import { useRead } from '../../hooks/useRead.js';
+import { formatQuantity, unitWord } from '../../utils/quantity.js';
+import { MaterialField, useMaterial } from './MaterialField.js';
+
+function usePosition({ values: { id, siteId, toSiteId, materialId, date, beforeCount } }) {
+  return useRead(
+    'stock.position',
+    Boolean(materialId) && { id, siteId, toSiteId, materialId, date, beforeCount },
+    { keep: true },
+  );
+}
+
+export function MaterialAndDate({ form }) {
+  // A tick given for one day's count says nothing about another's.
+  const moving = (name) => ({
+    ...form.field(name),
+    onChange: (value) => form.set({ [name]: value, beforeCount: undefined }),
+  });
+  return (
+    <Row top>
+      <MaterialField half {...moving('materialId')} />
+      <DateField half {...moving('date')} />
+    </Row>
+  );
+}
+
+export function BeforeCountField({ form }) {
+  const position = usePosition(form);
+  if (!position?.hasCount) return null;
+  return (
+    <CheckField
+      label="Before that day’s count"
+      hint="Tick if it happened before the stock was counted"
+      {...form.field('beforeCount', position.beforeCount)}
+    />
+  );
+}
+
+/** A quantity, with the stock that it is measured against beside it. */
+export function QuantityField({ form, label = 'Quantity', beside, level }) {
+  const material = useMaterial(form.values.materialId);
+  return (
+    <Row top>
+      <NumberField
+        half
+        label={label}
+        unit={material && unitWord(material)}
+        autoFocus={!form.values.id}
+        {...form.field('quantity')}
+      />
+      {material && level !== undefined && (
+        <Fill>
+          <Text variant="caption" align="center">
+            {beside}
+          </Text>
+          <Text variant="title" align="center">
+            {formatQuantity(level, material)}
+          </Text>
+        </Fill>
+      )}
+    </Row>
+  );
+}
+
+/** What, when and how much, for stock that goes out. */
+export function OutgoingFields({ form }) {
+  const position = usePosition(form);
+  return (
+    <>
+      <MaterialAndDate form={form} />
+      <QuantityField
+        form={form}
+        beside="On hand"
+        level={form.values.siteId ? position?.available : undefined}
+      />
+      <BeforeCountField form={form} />
+    </>
+  );
+}

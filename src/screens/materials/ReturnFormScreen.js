@@ -1,0 +1,61 @@
+import { FieldNote } from '../../components/form/FieldNote.js';
+import { FormScreen, withDraft } from '../../components/form/FormScreen.js';
+import { NoteField } from '../../components/form/PaymentDetails.js';
+import { MoneyField } from '../../components/form/TextField.js';
+import { Card } from '../../components/Layout.js';
+import { Segments } from '../../components/Segments.js';
+import { useBooks } from '../../contexts/ledger.js';
+import { useForm } from '../../hooks/useForm.js';
+import { useRead } from '../../hooks/useRead.js';
+import { suggestValue } from '../../services/stock/summaries.js';
+import { OutgoingFields, QuantityField } from './EntryFields.js';
+
+function ReturnForm({ draft }) {
+  const { returns, stock } = useBooks();
+  const form = useForm(draft);
+  const { siteId, materialId, deliveryId, quantity } = form.values;
+  const offers = useRead('returns.offers', { siteId, materialId, deliveryId });
+  const supplier = form.field('supplierId', offers?.[0]?.id);
+  const rate = offers?.find(({ id }) => id === supplier.value)?.rate;
+  const amount = form.field('amount', suggestValue(rate, quantity));
+  return (
+    <FormScreen
+      title={deliveryId ? 'Received less' : 'Return to supplier'}
+      form={form}
+      save={(typed) => returns.save({ ...typed, supplierId: supplier.value, amount: amount.value })}
+      savedMessage="Taken off the stock and the khata"
+      removal={{ what: 'return', remove: stock.remove }}
+    >
+      <Card>
+        {deliveryId ? (
+          <QuantityField
+            form={form}
+            label="Missing"
+            beside="On the challan"
+            level={rate?.quantity}
+          />
+        ) : (
+          <OutgoingFields form={form} />
+        )}
+      </Card>
+      <Card title="Supplier">
+        {offers?.length > 0 && (
+          <Segments
+            chips
+            label="Supplier"
+            options={offers.map(({ id, name }) => ({ value: id, label: name }))}
+            {...supplier}
+          />
+        )}
+        <FieldNote
+          error={supplier.error}
+          hint={offers?.length === 0 && 'No supplier has delivered this material here.'}
+        />
+        <MoneyField label="Value" hint="This comes off the supplier’s khata" {...amount} />
+        <NoteField form={form} />
+      </Card>
+    </FormScreen>
+  );
+}
+
+export const ReturnFormScreen = withDraft('returns', ReturnForm);

@@ -1,0 +1,47 @@
+import { Button } from '../../components/Button.js';
+import { EmptyState } from '../../components/EmptyState.js';
+import { FigureCard } from '../../components/Figures.js';
+import { List } from '../../components/List.js';
+import { useMoney } from '../../contexts/ledger.js';
+import { useRead } from '../../hooks/useRead.js';
+import { useChooseMaterial } from './MaterialField.js';
+import { StockCard } from './StockCard.js';
+
+const keyOf = ({ material }) => material.id;
+
+export function StockList({ siteId, navigation, onAdd }) {
+  const money = useMoney();
+  const overview = useRead('stock.overview', { siteId });
+  const chooseMaterial = useChooseMaterial();
+  const countAnother = () =>
+    chooseMaterial().then(
+      (materialId) => materialId && navigation.navigate('CountForm', { materialId }),
+    );
+  return (
+    <List
+      rows={overview?.rows}
+      keyOf={keyOf}
+      firstRows={3}
+      spaced
+      header={
+        overview?.loss > 0 && (
+          <FigureCard
+            label="Lost to waste and shortages"
+            value={money(overview.loss)}
+            tone="error"
+          />
+        )
+      }
+      renderRow={(summary) => <StockCard summary={summary} withRegister />}
+      empty={
+        <EmptyState
+          icon="warehouse"
+          message="Nothing is in stock at this site yet."
+          action="Log the first delivery"
+          onPress={onAdd}
+        />
+      }
+      footer={overview && <Button label="Count stock already on site" onPress={countAnother} />}
+    />
+  );
+}

@@ -1,0 +1,39 @@
+import { ChooserDialog } from '../../components/form/ChooserDialog.js';
+import { FormDialog } from '../../components/form/FormDialog.js';
+import { OpenerField } from '../../components/form/Outline.js';
+import { useBooks } from '../../contexts/ledger.js';
+import { useOverlays } from '../../contexts/overlays.js';
+import { useForm } from '../../hooks/useForm.js';
+import { useRead } from '../../hooks/useRead.js';
+import { SupplierFields } from '../suppliers/SupplierFormScreen.js';
+
+function NewSupplierDialog({ name, close }) {
+  const form = useForm({ name });
+  return (
+    <FormDialog title="New supplier" form={form} save={useBooks().suppliers.save} close={close}>
+      <SupplierFields form={form} onTake={close} />
+    </FormDialog>
+  );
+}
+
+export function SupplierField({ value, onChange, ...outline }) {
+  const { present } = useOverlays();
+  const suppliers = useRead('suppliers.names') ?? [];
+  const add = (name) => present((close) => <NewSupplierDialog name={name} close={close} />);
+  const choose = () =>
+    suppliers.length
+      ? present((close) => (
+          <ChooserDialog what="supplier" records={suppliers} add={add} close={close} />
+        ))
+      : add('');
+  const text = suppliers.find(({ id }) => id === value)?.name ?? 'Choose or add';
+  return (
+    <OpenerField
+      label="Supplier"
+      text={text}
+      icon="menu-down"
+      onPress={() => choose().then((id) => id && onChange(id))}
+      {...outline}
+    />
+  );
+}

@@ -1,0 +1,55 @@
+import { View } from 'react-native';
+import { Card, Page } from '../../components/Layout.js';
+import { MenuRow } from '../../components/MenuRow.js';
+import { useWait } from '../../components/Progress.js';
+import { TabScreen } from '../../components/TabScreen.js';
+import { useBooks, useLedger } from '../../contexts/ledger.js';
+import { useSite } from '../../contexts/site.js';
+import { useToday } from '../../contexts/today.js';
+import { useAction } from '../../hooks/useAction.js';
+import { csvTables } from '../../reports/csvTables.js';
+import { BackupNotices } from '../backup/BackupNotices.js';
+
+export function MoreScreen({ navigation }) {
+  const { outbox } = useLedger();
+  const { spreadsheet } = useBooks();
+  const site = useSite();
+  const today = useToday();
+  const [act] = useAction();
+  const wait = useWait();
+  const to = (screen) => () => navigation.navigate(screen);
+  const share = async () =>
+    outbox.shareTables(
+      `Sahul ${today} ${site.name}`,
+      csvTables(await spreadsheet.entries({ siteId: site.id })),
+    );
+  return (
+    <TabScreen>
+      <Page>
+        <BackupNotices action="Open Backup" onPress={to('Backup')} />
+        <Card title="This site">
+          <View>
+            <MenuRow icon="account-hard-hat-outline" label="Workers" onPress={to('Workers')} />
+            <MenuRow icon="cash-multiple" label="Payday" onPress={to('Payday')} />
+            <MenuRow icon="table-large" label="Muster and wage sheet" onPress={to('Muster')} />
+            <MenuRow icon="receipt-text-outline" label="Expenses" onPress={to('Expenses')} />
+            <MenuRow
+              icon="file-export-outline"
+              label="Export to spreadsheet"
+              trailing={null}
+              onPress={() => act(() => wait('Writing the files', share), 'Not exported')}
+            />
+          </View>
+        </Card>
+        <Card title="All sites">
+          <View>
+            <MenuRow icon="office-building-cog-outline" label="Sites" onPress={to('Sites')} />
+            <MenuRow icon="wall" label="Materials and units" onPress={to('MaterialList')} />
+            <MenuRow icon="cloud-upload-outline" label="Backup" onPress={to('Backup')} />
+            <MenuRow icon="cog-outline" label="Settings" onPress={to('Settings')} />
+          </View>
+        </Card>
+      </Page>
+    </TabScreen>
+  );
+}

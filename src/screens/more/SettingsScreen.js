@@ -1,0 +1,84 @@
+import { View } from 'react-native';
+import app from '../../../app.json';
+import { FormDialog } from '../../components/form/FormDialog.js';
+import { TextField } from '../../components/form/TextField.js';
+import { SwitchField } from '../../components/form/Toggles.js';
+import { Card, Page } from '../../components/Layout.js';
+import { MenuRow } from '../../components/MenuRow.js';
+import { Screen } from '../../components/Screen.js';
+import { Text } from '../../components/Text.js';
+import { useLedger, useSetting } from '../../contexts/ledger.js';
+import { useOverlays } from '../../contexts/overlays.js';
+import { useAction } from '../../hooks/useAction.js';
+import { useForm } from '../../hooks/useForm.js';
+
+function PreferenceDialog({ name, value, close, ...input }) {
+  const form = useForm({ [name]: value });
+  return (
+    <FormDialog
+      title={input.label}
+      form={form}
+      save={useLedger().settings.savePreferences}
+      close={close}
+    >
+      <TextField autoFocus selectTextOnFocus {...input} {...form.field(name)} />
+    </FormDialog>
+  );
+}
+
+function PreferenceRow({ icon, ...preference }) {
+  const { present } = useOverlays();
+  const value = String(useSetting(preference.name));
+  return (
+    <MenuRow
+      icon={icon}
+      label={preference.label}
+      caption={value}
+      onPress={() =>
+        present((close) => <PreferenceDialog {...preference} value={value} close={close} />)
+      }
+    />
+  );
+}
+
+export function SettingsScreen() {
+  const { lock } = useLedger();
+  const [act] = useAction();
+  const appLock = useSetting('appLock');
+  return (
+    <Screen title="Settings">
+      <Page>
+        <Card>
+          <View>
+            <PreferenceRow
+              name="currencySymbol"
+              icon="currency-inr"
+              label="Currency symbol"
+              hint="Amounts are not converted"
+            />
+            <PreferenceRow
+              name="hoursPerDay"
+              icon="clock-outline"
+              label="Hours per day"
+              inputMode="numeric"
+              hint="Used only to suggest a new worker’s overtime rate"
+            />
+            <SwitchField
+              icon="lock-outline"
+              label="App lock"
+              hint="Ask for the phone’s fingerprint, face or passcode"
+              value={appLock}
+              onChange={(on) => act(() => lock.setEnabled(on), 'App lock')}
+            />
+          </View>
+        </Card>
+        <Card title={`Sahul ${app.expo.version}`}>
+          <Text variant="caption">
+            Your books stay on this phone, and in the backups that you send yourself. Sahul has no
+            account and collects nothing.
+          </Text>
+        </Card>
+      </Page>
+    </Screen>
+  );
+}

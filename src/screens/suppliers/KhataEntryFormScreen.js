@@ -1,0 +1,87 @@
+import { Button } from '../../components/Button.js';
+import { FigureLine, FigureLines, useBalance } from '../../components/Figures.js';
+import { FormScreen, withDraft } from '../../components/form/FormScreen.js';
+import { PaymentDetails } from '../../components/form/PaymentDetails.js';
+import { MoneyField } from '../../components/form/TextField.js';
+import { CheckField, SwitchField } from '../../components/form/Toggles.js';
+import { Card } from '../../components/Layout.js';
+import { Text } from '../../components/Text.js';
+import { useBooks, useMoney } from '../../contexts/ledger.js';
+import { useForm } from '../../hooks/useForm.js';
+import { useRead } from '../../hooks/useRead.js';
+import { challanWords } from '../../reports/wording.js';
+import { movesMoney, outcomeOf } from '../../services/khata/khata.js';
+import { formatDay } from '../../utils/dates.js';
+import { moneyText } from '../../utils/money.js';
+import { dotted } from '../../utils/text.js';
+
+function AlreadyBilled({ siteId, supplierId }) {
+  const money = useMoney();
+  const rows = useRead('deliveries.list', { siteId, supplierId, limit: 5 })?.rows;
+  if (!rows?.length) return null;
+  return (
+    <Card title="Already billed">
+      <Text variant="caption">
+        These latest deliveries are in the khata. Do not enter them again.
+      </Text>
+      <FigureLines
+        lines={rows.map((row) => [
+          dotted(formatDay(row.date, 'd MMM'), row.materialName, challanWords(row)),
+          money(row.amount),
+        ])}
+      />
+    </Card>
+  );
+}
+
+function KhataEntryForm({ draft }) {
+  const { khata } = useBooks();
+  const money = useMoney();
+  const balance = useBalance();
+  const form = useForm(draft);
+  const { id, type, balanceBefore } = draft;
+  const outcome = outcomeOf(balanceBefore, form.values);
+  const canSettle = type === 'payment' && balanceBefore > 0;
+  return (
+    <FormScreen
+      title={`${id ? 'Edit' : 'Add'} ${type}`}
+      subtitle={draft.supplierName}
+      form={form}
+      save={khata.save}
+      removal={{ what: type, remove: khata.remove }}
+    >
+      <Card>
+        <MoneyField label="Amount" autoFocus={!id} {...form.field('amount')} />
+        {canSettle && (
+          <Button
+            mode="tonal"
+            label={`Full balance: ${money(balanceBefore)}`}
+            onPress={() => form.set({ amount: moneyText(balanceBefore) })}
+          />
+        )}
+        <FigureLine strong label="Balance after" {...balance(outcome.balance)} />
+        {canSettle && outcome.rest > 0 && outcome.rest < balanceBefore && (
+          <CheckField
+            label={`Leave the other ${money(outcome.rest)} as a discount`}
+            {...form.field('discountRest')}
+          />
+        )}
+      </Card>
+      {type === 'bill' && !id && (
+        <AlreadyBilled siteId={draft.siteId} supplierId={draft.supplierId} />
+      )}
+      <Card>
+        <PaymentDetails form={form} withMode={movesMoney(type)} />
+        {type === 'bill' && (
+          <SwitchField
+            label="Count in site spend"
+            hint="As an expense, such as machine hire or cartage"
+            {...form.field('inSpend')}
+          />
+        )}
+      </Card>
+    </FormScreen>
+  );
+}
+
+export const KhataEntryFormScreen = withDraft('khata', KhataEntryForm);

@@ -1,0 +1,109 @@
+import { Button, IconButton } from '../../components/Button.js';
+import { FigureLines, useBalance } from '../../components/Figures.js';
+import { Card, Row } from '../../components/Layout.js';
+import { List } from '../../components/List.js';
+import { RangeFilter, useRange } from '../../components/RangeFilter.js';
+import { Screen } from '../../components/Screen.js';
+import { Text } from '../../components/Text.js';
+import { AGE_BUCKETS, KHATA_TYPES } from '../../constants/kinds.js';
+import { useMoney } from '../../contexts/ledger.js';
+import { useSites } from '../../contexts/site.js';
+import { useMenu } from '../../hooks/useMenu.js';
+import { usePages, useRead } from '../../hooks/useRead.js';
+import { LedgerHead, LedgerRow } from './LedgerRow.js';
+import { useStatementMenu } from './useStatementMenu.js';
+
+function BalanceCard({ account, buckets, onAllSites }) {
+  const money = useMoney();
+  const { value } = useBalance()(account.balance);
+  return (
+    <Card tinted>
+      <Row wrap between>
+        <Text variant="figure" tone="onTint" role="heading" aria-level={2}>
+          {value}
+        </Text>
+        {onAllSites && <Button mode="outlined" label="All sites" onPress={onAllSites} />}
+      </Row>
+      {account.balance > 0 && (
+        <FigureLines
+          lines={AGE_BUCKETS.map(
+            ({ label }, index) =>
+              buckets[index] > 0 && [`Unpaid for ${label}`, money(buckets[index])],
+          )}
+        />
+      )}
+    </Card>
+  );
+}
+
+export function KhataScreen({ navigation, route }) {
+  const { site, sites } = useSites();
+  const menu = useMenu();
+  const filter = useRange();
+  const { supplierId } = route.params;
+  const scope = { siteId: site.id, supplierId };
+  const ledger = usePages('khata.ledger', { ...scope, ...filter.range });
+  const { account, buckets } = useRead('khata.ageing', scope) ?? {};
+  const offerStatement = useStatementMenu(account, filter.range);
+  if (!account || !ledger) return null;
+
+  const add = (type) => () => navigation.navigate('KhataEntryForm', { supplierId, type });
+  const more = () =>
+    menu(account.name, [
+      {
+        icon: KHATA_TYPES.refund.icon,
+        label: 'Add refund',
+        caption: 'Money that the supplier handed back',
+        onPress: add('refund'),
+      },
+      { icon: KHATA_TYPES.discount.icon, label: 'Add discount', onPress: add('discount') },
+      {
+        icon: 'pencil-outline',
+        label: 'Edit supplier',
+        caption: account.phone,
+        onPress: () => navigation.navigate('SupplierForm', { id: supplierId }),
+      },
+    ]);
+  const actions = (
+    <>
+      <IconButton icon="share-variant-outline" label="Statement" onPress={offerStatement} />
+      <IconButton icon="dots-vertical" label="More actions" onPress={more} />
+    </>
+  );
+  const header = (
+    <>
+      <BalanceCard
+        account={account}
+        buckets={buckets}
+        onAllSites={sites.length > 1 && (() => navigation.navigate('AllSites', { supplierId }))}
+      />
+      <RangeFilter {...filter} />
+      <LedgerHead ledger={ledger} range={filter.range} />
+    </>
+  );
+  const footer = (
+    <Row>
+      <Button grow mode="outlined" label="Add bill" onPress={add('bill')} />
+      <Button grow mode="outlined" label="Add advance" onPress={add('advance')} />
+      <Button grow mode="contained" label="Add payment" onPress={add('payment')} />
+    </Row>
+  );
+  return (
+    <Screen title={account.name} subtitle={site.name} actions={actions} footer={footer}>
+      <List
+        rows={ledger.rows}
+        onEnd={ledger.more}
+        firstRows={5}
+        header={header}
+        renderRow={(entry) => <LedgerRow entry={entry} navigation={navigation} />}
+        empty={
+          <Text variant="caption" align="center">
+            {filter.range.from
+              ? 'No entries on these dates.'
+              : 'No entries at this site yet. A delivery’s bill comes here by itself.'}
+          </Text>
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,30 @@
+import { useBooks, useLedger, useMoney } from '../../contexts/ledger.js';
+import { useAction } from '../../hooks/useAction.js';
+import { useMenu } from '../../hooks/useMenu.js';
+import { khataStatement, khataSummary } from '../../reports/khataStatement.js';
+import { formatPeriod } from '../../utils/dates.js';
+
+/** Offers the ways to hand over an account's statement for a range. */
+export function useStatementMenu(account, range) {
+  const { outbox } = useLedger();
+  const { khata } = useBooks();
+  const money = useMoney();
+  const menu = useMenu();
+  const [act] = useAction();
+  const send = (how, write) => () =>
+    act(
+      async () => how(write(await khata.statement({ ...account, ...range }), money)),
+      'No statement was made',
+    );
+  return () =>
+    menu(`Statement for ${range.from ? formatPeriod(range) : 'all time'}`, [
+      { icon: 'file-pdf-box', label: 'Share PDF', onPress: send(outbox.sharePdf, khataStatement) },
+      { icon: 'printer-outline', label: 'Print', onPress: send(outbox.print, khataStatement) },
+      {
+        icon: 'message-text-outline',
+        label: 'Send a short summary',
+        caption: 'For WhatsApp or SMS',
+        onPress: send(outbox.shareText, khataSummary),
+      },
+    ]);
+}

@@ -1,0 +1,114 @@
+import { useState } from 'react';
+import { Button, IconButton } from '../../components/Button.js';
+import { EmptyState } from '../../components/EmptyState.js';
+import { FigureCard, FigureLines } from '../../components/Figures.js';
+import { DateField } from '../../components/form/DateField.js';
+import { useLeave } from '../../components/form/FormScreen.js';
+import { Card } from '../../components/Layout.js';
+import { List } from '../../components/List.js';
+import { Screen } from '../../components/Screen.js';
+import { PAYMENT_MODES } from '../../constants/kinds.js';
+import { useBooks, useMoney } from '../../contexts/ledger.js';
+import { useOverlays } from '../../contexts/overlays.js';
+import { useSite } from '../../contexts/site.js';
+import { useToday } from '../../contexts/today.js';
+import { useAttempt, useOnce } from '../../hooks/useAction.js';
+import { useAsk } from '../../hooks/useAsk.js';
+import { useRead } from '../../hooks/useRead.js';
+import { planPayday } from '../../services/wages/payday.js';
+import { formatDay } from '../../utils/dates.js';
+import { counted } from '../../utils/text.js';
+import { PaydayRow } from './PaydayRow.js';
+
+const keyOf = ({ workerId }) => workerId;
+
+export function PaydayScreen({ navigation }) {
+  const site = useSite();
+  const { payday } = useBooks();
+  const { notify } = useOverlays();
+  const money = useMoney();
+  const ask = useAsk();
+  const attempt = useAttempt();
+  const [once] = useOnce();
+  const [to, setTo] = useState(useToday());
+  const [changes, setChanges] = useState({});
+  useLeave(Object.keys(changes).length > 0);
+  const sheet = useRead('payday.sheet', { siteId: site.id, to });
+  const { payments, total, byMode } = planPayday(sheet?.rows ?? [], changes);
+  const whom = counted(payments.length, 'worker');
+  const modeLines = Object.entries(byMode)
+    .filter(([, paise]) => paise > 0)
+    .map(([mode, paise]) => [PAYMENT_MODES[mode].label, money(paise)]);
+  const change = (workerId, next) =>
+    setChanges((all) => ({ ...all, [workerId]: { ...all[workerId], ...next } }));
+
+  async function payAll() {
+    const message = [
+      `${whom} will be settled up to ${formatDay(to)}.`,
+      ...modeLines.map((line) => line.join(': ')),
+    ].join('\n');
+    if (!(await ask({ title: `Pay ${money(total)}?`, message, action: 'Pay' }))) return;
+    if (
+      !(await attempt(() => payday.payAll({ siteId: site.id, to, payments }), 'Nobody was paid'))
+        .saved
+    )
+      return;
+    setChanges({});
+    notify(`Paid ${money(total)} to ${whom}`);
+  }
+
+  const hasRows = sheet?.rows.length > 0;
+  const header = (
+    <>
+      {hasRows && (
+        <FigureCard tinted label="Cash needed" value={money(byMode.cash)} tone="onTint" />
+      )}
+      {total > byMode.cash && <FigureLines lines={[...modeLines, ['Total', money(total)]]} />}
+      <Card>
+        <DateField label="Wages up to" value={to} onChange={setTo} />
+      </Card>
+    </>
+  );
+  return (
+    <Screen
+      title="Payday"
+      subtitle={site.name}
+      actions={
+        <IconButton
+          icon="printer-outline"
+          label="Muster and wage sheet"
+          onPress={() => navigation.navigate('Muster')}
+        />
+      }
+      footer={
+        hasRows && (
+          <Button
+            mode="contained"
+            label={`Pay ${money(total)} to ${whom}`}
+            disabled={!payments.length}
+            onPress={() => once(payAll)}
+          />
+        )
+      }
+    >
+      <List
+        rows={sheet?.rows}
+        keyOf={keyOf}
+        header={header}
+        firstRows={2}
+        spaced
+        renderRow={(row) => (
+          <PaydayRow row={row} change={changes[row.workerId]} onChange={change} />
+        )}
+        empty={
+          <EmptyState
+            icon="check-decagram-outline"
+            message={`No wages are left to settle up to ${formatDay(to)}.`}
+            action="Print the wage sheet"
+            onPress={() => navigation.navigate('Muster')}
+          />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,70 @@
+import { FigureLine } from '../../components/Figures.js';
+import { PeriodFields } from '../../components/form/DateField.js';
+import { FormScreen, withDraft } from '../../components/form/FormScreen.js';
+import { PaymentDetails } from '../../components/form/PaymentDetails.js';
+import { MoneyField } from '../../components/form/TextField.js';
+import { Card } from '../../components/Layout.js';
+import { Notice } from '../../components/Notice.js';
+import { useBooks, useMoney } from '../../contexts/ledger.js';
+import { useForm } from '../../hooks/useForm.js';
+import { useRead } from '../../hooks/useRead.js';
+import { settlementChange } from '../../reports/wording.js';
+import { moneyText } from '../../utils/money.js';
+import { WagePaymentForm } from './WagePaymentFormScreen.js';
+
+function SettlementForm({ draft }) {
+  const { settlements, wages } = useBooks();
+  const money = useMoney();
+  const { id, siteId, workerId } = draft;
+  // On a new settlement the amount follows the period until the user types one.
+  const form = useForm({ ...draft, paid: id && draft.paid });
+  const { from, to } = form.values;
+  const worker = useRead('workers.get', { id: workerId });
+  const figures = useRead(
+    'settlements.figures',
+    { id, siteId, workerId, from, to },
+    { keep: true },
+  );
+  const paid = form.field('paid', figures ? moneyText(figures.payable) : draft.paid);
+  const change = figures && settlementChange(figures, money);
+  return (
+    <FormScreen
+      title={id ? 'Edit settlement' : 'Settle wages'}
+      subtitle={worker?.name ?? ' '}
+      form={form}
+      save={(typed) => settlements.save({ ...typed, paid: paid.value })}
+      removal={{
+        what: 'settlement',
+        message: 'Its days become unsettled, and what was paid is due again.',
+        remove: wages.remove,
+      }}
+    >
+      <Card title="Period">
+        <PeriodFields form={form} />
+        <FigureLine strong label="Earned in this period" value={figures && money(figures.earned)} />
+        {change && <Notice message={change} />}
+        {!id && (
+          <FigureLine
+            label="Payable, after all that was paid"
+            value={figures && money(figures.payable)}
+          />
+        )}
+      </Card>
+      <Card title="Payment">
+        <MoneyField label="Amount paid" {...paid} />
+        <PaymentDetails form={form} dateLabel="Paid on" />
+      </Card>
+    </FormScreen>
+  );
+}
+
+/** With every day up to today settled there is no period left, so what remains is paid as a balance. */
+function SettlementOrBalance({ draft }) {
+  return draft.settledToDate ? (
+    <WagePaymentForm draft={{ ...draft, kind: 'balance', amount: draft.paid }} />
+  ) : (
+    <SettlementForm draft={draft} />
+  );
+}
+
+export const SettlementFormScreen = withDraft('settlements', SettlementOrBalance);

@@ -1,0 +1,98 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { FigureLine } from '../../components/Figures.js';
+import { Card } from '../../components/Layout.js';
+import { PeriodStepper } from '../../components/PeriodStepper.js';
+import { Tap } from '../../components/Tap.js';
+import { Text } from '../../components/Text.js';
+import { MARKS } from '../../constants/kinds.js';
+import { size, space } from '../../constants/theme.js';
+import { useMoney } from '../../contexts/ledger.js';
+import { useToday } from '../../contexts/today.js';
+import { makeStyles } from '../../hooks/makeStyles.js';
+import { useRead } from '../../hooks/useRead.js';
+import { workedWords } from '../../reports/wording.js';
+import { daysBetween, daysIn, formatDay, monthOf, weekOf } from '../../utils/dates.js';
+import { formatHalves } from '../../utils/numbers.js';
+
+const WEEKDAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
+const COLUMN_PERCENT = 14.28;
+
+const useStyles = makeStyles(() => ({
+  // It reaches into the margins, so that seven days of 48 dp fit a 360 dp phone.
+  card: { marginHorizontal: -space.sm, paddingHorizontal: size.outline, paddingTop: 0, gap: 0 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap' },
+  cell: {
+    width: `${COLUMN_PERCENT}%`,
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    paddingTop: space.xs,
+  },
+  total: { paddingHorizontal: space.md },
+}));
+
+function Day({ day, mark, monthName, disabled, onOpen }) {
+  const number = Number(day.slice(8));
+  const { letter, label = 'not marked', tone } = MARKS[mark?.status] ?? {};
+  const hours = mark?.otHalfHours > 0 && formatHalves(mark.otHalfHours);
+  return (
+    <Tap
+      aria-label={`${number} ${monthName}, ${label}${hours ? `, ${hours} hours overtime` : ''}`}
+      disabled={disabled}
+      onPress={() => onOpen(day)}
+      style={useStyles().cell}
+    >
+      <Text variant="tag" tone="muted">
+        {number}
+      </Text>
+      {mark && (
+        <Text variant="label" tone={tone} maxFontSizeMultiplier={1.1}>
+          {hours ? `${letter}+${hours}` : letter}
+        </Text>
+      )}
+    </Tap>
+  );
+}
+
+export function MonthCalendar({ siteId, workerId }) {
+  const navigation = useNavigation();
+  const styles = useStyles();
+  const money = useMoney();
+  const today = useToday();
+  const [shown, setShown] = useState(today);
+  const month = monthOf(shown);
+  const worked = useRead('passbook.markedDays', { siteId, workerId, ...month }, { keep: true });
+  const monthName = formatDay(shown, 'MMMM');
+  const open = (date) => navigation.push('Day', { date });
+  return (
+    <Card style={styles.card}>
+      <PeriodStepper span="month" day={shown} onChange={setShown} />
+      <View style={styles.grid}>
+        {WEEKDAYS.map((name) => (
+          <Text key={name} variant="tag" align="center" style={styles.cell}>
+            {name}
+          </Text>
+        ))}
+      </View>
+      <View style={styles.grid}>
+        <View
+          style={{ width: `${COLUMN_PERCENT * daysBetween(weekOf(month.from).from, month.from)}%` }}
+        />
+        {daysIn(month).map((day) => (
+          <Day
+            key={day}
+            day={day}
+            monthName={monthName}
+            mark={worked?.marks.find(({ date }) => date === day)}
+            disabled={day > today}
+            onOpen={open}
+          />
+        ))}
+      </View>
+      <View style={styles.total}>
+        {worked && <FigureLine label={workedWords(worked)} value={money(worked.earned)} />}
+      </View>
+    </Card>
+  );
+}

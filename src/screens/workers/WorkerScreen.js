@@ -1,0 +1,135 @@
+import { Button, IconButton } from '../../components/Button.js';
+import { FigureCard, FigureGrid, FigureLine, useBalance } from '../../components/Figures.js';
+import { Row } from '../../components/Layout.js';
+import { EntryRow, GroupHeading, List } from '../../components/List.js';
+import { Notice } from '../../components/Notice.js';
+import { Screen } from '../../components/Screen.js';
+import { Text } from '../../components/Text.js';
+import { WAGE_KINDS } from '../../constants/kinds.js';
+import { useMoney } from '../../contexts/ledger.js';
+import { useSite } from '../../contexts/site.js';
+import { useMenu } from '../../hooks/useMenu.js';
+import { usePages, useRead } from '../../hooks/useRead.js';
+import {
+  ratesWords,
+  settlementChange,
+  wagePaymentDetail,
+  wagePaymentName,
+} from '../../reports/wording.js';
+import { formatDay } from '../../utils/dates.js';
+import { dotted } from '../../utils/text.js';
+import { BalanceElsewhere } from '../wages/BalanceElsewhere.js';
+import { MonthCalendar } from './MonthCalendar.js';
+import { WorkerBadges } from './WorkerBadges.js';
+
+function PaymentRow({ payment, onPress }) {
+  const money = useMoney();
+  const balance = useBalance();
+  const change = settlementChange(payment, money);
+  return (
+    <EntryRow
+      title={wagePaymentName(payment)}
+      value={money(payment.amount)}
+      caption={wagePaymentDetail(payment, money)}
+      onPress={onPress}
+    >
+      <FigureLine
+        label={`After this, on ${formatDay(payment.date)}`}
+        {...balance(payment.balance)}
+      />
+      {change && <Notice message={change} />}
+    </EntryRow>
+  );
+}
+
+function Summary({ worker, account }) {
+  const money = useMoney();
+  const balance = useBalance();
+  return (
+    <>
+      <WorkerBadges worker={worker} atThisSite={worker.siteIds.includes(account.siteId)} />
+      <Text variant="caption" selectable>
+        {dotted(ratesWords(worker, money), worker.phone)}
+      </Text>
+      <FigureCard tinted label="Balance" value={balance(account.due).value} tone="onTint" />
+      <FigureGrid>
+        <FigureCard label="Earned" value={money(account.earned)} />
+        <FigureCard label="Paid" value={money(account.paid)} tone="success" />
+      </FigureGrid>
+      {account.elsewhere.map((other) => (
+        <BalanceElsewhere key={other.siteId} {...other} />
+      ))}
+    </>
+  );
+}
+
+/** A worker's passbook at the current site. */
+export function WorkerScreen({ navigation, route }) {
+  const site = useSite();
+  const menu = useMenu();
+  const { workerId } = route.params;
+  const scope = { siteId: site.id, workerId };
+  const worker = useRead('workers.get', { id: workerId });
+  const account = useRead('wages.account', scope);
+  const payments = usePages('passbook.payments', scope);
+  if (!worker || !account) return null;
+
+  const open = (screen, params) => () => navigation.navigate(screen, { workerId, ...params });
+  const payment = (kind, label) => ({
+    icon: WAGE_KINDS[kind].icon,
+    label,
+    onPress: open('WagePaymentForm', { kind }),
+  });
+  const more = () =>
+    menu(worker.name, [
+      { icon: 'file-document-outline', label: 'Wage statement', onPress: open('WageStatement') },
+      payment('balance', 'Pay a balance left over'),
+      payment('repayment', 'Take a repayment'),
+      { icon: 'cash-edit', label: 'Rates', onPress: open('Rates', { id: workerId }) },
+    ]);
+  const actions = (
+    <>
+      <IconButton
+        icon="pencil-outline"
+        label="Edit worker"
+        onPress={open('WorkerForm', { id: workerId })}
+      />
+      <IconButton icon="dots-vertical" label="More actions" onPress={more} />
+    </>
+  );
+  const footer = (
+    <Row>
+      <Button
+        grow
+        mode="outlined"
+        label="Give kharchi"
+        onPress={open('WagePaymentForm', { kind: 'advance' })}
+      />
+      <Button grow mode="contained" label="Settle wages" onPress={open('SettlementForm')} />
+    </Row>
+  );
+  return (
+    <Screen title={worker.name} subtitle={site.name} actions={actions} footer={footer}>
+      <List
+        rows={payments?.rows}
+        onEnd={payments?.more}
+        header={
+          <>
+            <Summary worker={worker} account={account} />
+            <MonthCalendar {...scope} />
+            <GroupHeading>Payments</GroupHeading>
+          </>
+        }
+        renderRow={(row) => (
+          <PaymentRow
+            payment={row}
+            onPress={open(row.kind === 'settlement' ? 'SettlementForm' : 'WagePaymentForm', {
+              id: row.id,
+            })}
+          />
+        )}
+        empty={<Text variant="caption">Nothing has been paid at this site yet.</Text>}
+      />
+    </Screen>
+  );
+}
