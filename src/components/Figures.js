@@ -1,3 +1,4 @@
+import { Children } from 'react';
 import { View } from 'react-native';
 import { space } from '../constants/theme.js';
 import { useMoney } from '../contexts/ledger.js';
@@ -7,21 +8,24 @@ import { Card, Row } from './Layout.js';
 import { Text } from './Text.js';
 
 const useStyles = makeStyles(() => ({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.xs },
   // A card takes half a row, or a whole one when its figure needs it.
-  figure: {
-    flexGrow: 1,
-    minWidth: '48%',
-    maxWidth: '100%',
-    justifyContent: 'center',
-    gap: 0,
-    padding: space.sm,
-  },
+  cell: { flexGrow: 1, minWidth: '49.9%', maxWidth: '100%', padding: space.xs },
+  figure: { flexGrow: 1, justifyContent: 'center', gap: 0, padding: space.sm },
   value: { marginLeft: 'auto' },
   label: { flexShrink: 1 },
 }));
 
-export const FigureGrid = ({ children }) => <View style={useStyles().grid}>{children}</View>;
+export function FigureGrid({ children }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.grid}>
+      {Children.map(children, (card) => (
+        <View style={styles.cell}>{card}</View>
+      ))}
+    </View>
+  );
+}
 
 export function FigureCard({ label, value, tone, tinted }) {
   return (
@@ -32,7 +36,11 @@ export function FigureCard({ label, value, tone, tinted }) {
       tinted={tinted}
       style={useStyles().figure}
     >
-      <Text variant={value.length > 10 ? 'title' : 'figure'} tone={tone} align="center">
+      <Text
+        variant={value.length > (tinted ? 18 : 10) ? 'title' : 'figure'}
+        tone={tone}
+        align="center"
+      >
         {value}
       </Text>
       <Text variant="caption" align="center">

@@ -35,7 +35,9 @@ export function List({
       data={rows}
       keyExtractor={keyOf}
       renderItem={({ item, index }) => renderRow(item, index)}
-      ListHeaderComponent={<View style={styles.header}>{header}</View>}
+      ListHeaderComponent={
+        <View style={(header || rows?.length === 0 || spaced) && styles.header}>{header}</View>
+      }
       ListFooterComponent={footer || null}
       ListEmptyComponent={(rows && empty) || null}
       ItemSeparatorComponent={spaced ? Gap : null}
@@ -44,7 +46,7 @@ export function List({
       keyboardShouldPersistTaps="handled"
       initialNumToRender={firstRows}
       maxToRenderPerBatch={6}
-      windowSize={5}
+      windowSize={3}
     />
   );
 }

@@ -17,13 +17,20 @@ export const size = {
 
 export const FONT = { regular: 'Hind-Regular', strong: 'Hind-SemiBold' };
 
-const face = (fontFamily, fontSize, lineHeight) => ({ fontFamily, fontSize, lineHeight });
+// Hind sets a decimal point so tight that 0.5 can read as 05. A little spacing opens it up.
+const face = (fontFamily, fontSize, lineHeight, letterSpacing = 0.2) => ({
+  fontFamily,
+  fontSize,
+  lineHeight,
+  letterSpacing,
+});
 
 export const typeScale = {
   figure: face(FONT.strong, 24, 34),
   title: face(FONT.strong, 19, 28),
   heading: face(FONT.strong, 16, 24),
   body: face(FONT.regular, 16, 24),
+  typed: face(FONT.regular, 16, 24, 0.8),
   label: face(FONT.strong, 14, 21),
   caption: face(FONT.regular, 14, 21),
   tag: face(FONT.strong, 12, 18),

@@ -3,7 +3,7 @@ import { guardedContext } from './guardedContext.js';
 import { useLedger, useSetting } from './ledger.js';
 
 const [SiteContext, useSites] = guardedContext('site');
-export { useSites };
+export { SiteContext, useSites };
 
 export function SiteProvider({ children }) {
   const { settings } = useLedger();

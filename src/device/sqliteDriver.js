@@ -2,12 +2,30 @@ import { backupDatabaseAsync } from 'expo-sqlite';
 
 export const DATABASE_NAME = 'sahul.db';
 
-export const driverOver = (connection) => ({
-  connection,
-  exec: (sql) => connection.execAsync(sql),
-  run: (sql, values) => connection.runAsync(sql, values),
-  all: (sql, values) => connection.getAllAsync(sql, values),
-  replaceWith: (source) =>
-    backupDatabaseAsync({ sourceDatabase: source.connection, destDatabase: connection }),
-  close: () => connection.closeAsync(),
-});
+export function driverOver(connection) {
+  // Each call crosses to another thread, so a statement is prepared once. Closing frees them all.
+  const prepared = new Map();
+
+  async function execute(sql, values, finish) {
+    if (!prepared.has(sql)) prepared.set(sql, await connection.prepareAsync(sql));
+    const statement = prepared.get(sql);
+    try {
+      return await finish(await statement.executeAsync(values));
+    } catch (error) {
+      // A statement that has failed repeats its error when it is reset or freed.
+      prepared.delete(sql);
+      await statement.finalizeAsync().catch(() => {});
+      throw error;
+    }
+  }
+
+  return {
+    connection,
+    exec: (sql) => connection.execAsync(sql),
+    run: (sql, values) => execute(sql, values, () => {}),
+    all: (sql, values) => execute(sql, values, (result) => result.getAllAsync()),
+    replaceWith: (source) =>
+      backupDatabaseAsync({ sourceDatabase: source.connection, destDatabase: connection }),
+    close: () => connection.closeAsync(),
+  };
+}

@@ -18,7 +18,7 @@ function useReadOptions(name, input, { keep = false, once = false } = {}) {
   const [subject, method] = name.split('.');
   const options = {
     queryKey: useReadKey(name, input),
-    enabled: shown && Boolean(input),
+    enabled: (query) => Boolean(input) && (shown || query.state.data === undefined),
     staleTime: once ? 'static' : Infinity,
     // Figures may stay up while a filter changes, but never across sites.
     placeholderData: (data, query) =>

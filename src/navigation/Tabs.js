@@ -10,7 +10,7 @@ import { DashboardScreen } from '../screens/dashboard/DashboardScreen.js';
 import { MaterialsScreen } from '../screens/materials/MaterialsScreen.js';
 import { MoreScreen } from '../screens/more/MoreScreen.js';
 import { SuppliersScreen } from '../screens/suppliers/SuppliersScreen.js';
-import { screenLayout } from './screenLayout.js';
+import { tabLayout } from './tabLayout.js';
 
 const Tab = createBottomTabNavigator();
 
@@ -29,7 +29,7 @@ const useStyles = makeStyles((colors) => ({
     borderColor: colors.line,
     backgroundColor: colors.background,
   },
-  tab: { flexGrow: 1, minHeight: size.row, alignItems: 'center' },
+  tab: { flexGrow: 1, minWidth: size.field, minHeight: size.row, alignItems: 'center' },
 }));
 
 function TabButton({ name, active, navigate }) {
@@ -62,8 +62,8 @@ function TabBar({ state, navigation, insets }) {
 export function Tabs() {
   return (
     <Tab.Navigator
-      screenOptions={{ headerShown: false }}
-      screenLayout={screenLayout}
+      screenOptions={{ headerShown: false, lazy: false }}
+      screenLayout={tabLayout}
       tabBar={(props) => <TabBar {...props} />}
     >
       {Object.entries(TABS).map(([name, { component }]) => (

@@ -60,7 +60,7 @@ export async function tourFullBooks(app, visit, names = {}) {
   await app.tap('Count Cement');
   await app.type('Counted', '3');
   await stop('count', [], 'Worth', 'Back', 'Discard');
-  await stop('register', ['Register Cement'], / left$/);
+  await stop('register', ['Register Cement'], /bags left$/);
   await stop('use-and-loss', ['Use and loss'], 'Use by purpose');
   await stop('low-level', ['Set a low-stock level'], 'Low-stock level', 'Cancel');
   await stop('return', ['Return to supplier'], supplier, 'Back');
@@ -117,7 +117,7 @@ export async function tourEmptyBooks(app, visit) {
     await app.fill(typed);
   }
 
-  await app.taps('Back', 'Settings', /^App lock/);
+  await app.taps('Back', 'Settings', 'App lock');
   await app.page.getByRole('switch', { checked: true }).waitFor();
   const restarts = [
     ['locked', { unlock: 'failed' }, 'could not confirm'],

@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import { TextInput } from 'react-native-paper';
-import { radius } from '../../constants/theme.js';
+import { radius, typeScale } from '../../constants/theme.js';
 import { useSetting } from '../../contexts/ledger.js';
 import { makeStyles } from '../../hooks/makeStyles.js';
 import * as field from '../../services/fields.js';
@@ -13,6 +13,7 @@ const useStyles = makeStyles((colors) => ({
   input: { backgroundColor: colors.card },
   outline: { borderRadius: radius.control },
   half: { flex: 1 },
+  digits: { letterSpacing: typeScale.typed.letterSpacing },
 }));
 
 /** `half` shares a row with one other field. A `focusRequest` brings the field into sight. */
@@ -56,7 +57,7 @@ export const NameField = (props) => (
 );
 
 export const NumberField = (props) => (
-  <TextField inputMode="decimal" selectTextOnFocus {...props} />
+  <TextField inputMode="decimal" selectTextOnFocus contentStyle={useStyles().digits} {...props} />
 );
 
 export function MoneyField({ hint, ...props }) {

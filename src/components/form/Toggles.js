@@ -1,5 +1,4 @@
-import { size } from '../../constants/theme.js';
-import { Icon } from '../Icon.js';
+import { Switch } from 'react-native-paper';
 import { MenuRow } from '../MenuRow.js';
 
 export function CheckField({ value, onChange, ...row }) {
@@ -16,22 +15,17 @@ export function CheckField({ value, onChange, ...row }) {
   );
 }
 
-/** The whole row is the switch, so that it is one large target with one name. */
 export function SwitchField({ icon, label, hint, value, onChange }) {
   return (
     <MenuRow
-      role="switch"
-      aria-checked={Boolean(value)}
+      // The whole row takes a tap, and a screen reader meets only the switch.
+      role="none"
+      accessible={false}
+      tabIndex={-1}
       icon={icon}
       label={label}
       caption={hint}
-      trailing={
-        <Icon
-          name={value ? 'toggle-switch' : 'toggle-switch-off-outline'}
-          tone={value ? 'primary' : 'muted'}
-          size={size.target}
-        />
-      }
+      trailing={<Switch aria-label={label} value={Boolean(value)} onValueChange={onChange} />}
       onPress={() => onChange(!value)}
     />
   );

@@ -62,7 +62,7 @@ export function DateBar({ siteId, date, onChange }) {
   const today = useToday();
   const pickDay = usePickDay();
   const week = weekOf(date);
-  const unmarked = useRead('attendance.unmarkedDays', { siteId, ...week }) ?? [];
+  const unmarked = useRead('attendance.unmarkedDays', { siteId, ...week });
   const isPast = date !== today;
   const written = formatDay(date, 'EEE, d MMM yyyy');
   return (
@@ -98,7 +98,7 @@ export function DateBar({ siteId, date, onChange }) {
             day={day}
             today={today}
             chosen={day === date}
-            unmarked={unmarked.includes(day)}
+            unmarked={unmarked?.includes(day)}
             onChange={onChange}
           />
         ))}

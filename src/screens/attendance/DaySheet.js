@@ -14,7 +14,7 @@ import { totalDay } from '../../services/attendance/marks.js';
 import { DateBar } from './DateBar.js';
 import { useDayActions } from './useDayActions.js';
 import { useDayRows } from './useDayRows.js';
-import { WorkerRow } from './WorkerRow.js';
+import { RowsContext, WorkerRow } from './WorkerRow.js';
 
 const useStyles = makeStyles((colors) => ({
   footer: {
@@ -26,13 +26,43 @@ const useStyles = makeStyles((colors) => ({
   },
 }));
 
-const inGroups = (rows) =>
-  Object.entries(CATEGORIES).flatMap(([category, { group }]) => {
-    const members = rows.filter((row) => row.category === category);
-    return members.length ? [`${group} · ${members.length}`, ...members] : [];
-  });
+const HEADING = '#';
 
-const keyOf = (item) => item.workerId ?? item;
+/** The list's lines, each a group's heading or a worker's id, as one text that a tap leaves equal. */
+const outlineOf = (rows) =>
+  Object.entries(CATEGORIES)
+    .flatMap(([category, { group }]) => {
+      const members = rows.filter((row) => row.category === category);
+      return members.length
+        ? [`${HEADING}${group} · ${members.length}`, ...members.map(({ workerId }) => workerId)]
+        : [];
+    })
+    .join('\n');
+
+function CrewList({ outline, actions }) {
+  const navigation = useNavigation();
+  return (
+    <List
+      rows={outline ? outline.split('\n') : []}
+      keyOf={String}
+      renderRow={(line) =>
+        line.startsWith(HEADING) ? (
+          <GroupHeading>{line.slice(1)}</GroupHeading>
+        ) : (
+          <WorkerRow workerId={line} actions={actions} />
+        )
+      }
+      empty={
+        <EmptyState
+          icon="account-hard-hat-outline"
+          message="Nobody works at this site yet."
+          action="Add or assign workers"
+          onPress={() => navigation.navigate('AssignWorkers')}
+        />
+      }
+    />
+  );
+}
 
 function DayFooter({ rows, onMarkAll }) {
   const styles = useStyles();
@@ -58,34 +88,16 @@ function DayFooter({ rows, onMarkAll }) {
 }
 
 function Crew({ siteId, date }) {
-  const navigation = useNavigation();
   const day = { siteId, date };
-  const [rows, paintWhile] = useDayRows(day);
-  const actions = useDayActions(day, paintWhile);
+  const { rows, rowOf, paintWhile } = useDayRows(day);
+  const actions = useDayActions(day, rowOf, paintWhile);
   if (!rows) return <Fill />;
+  const all = [...rows.values()];
   return (
-    <>
-      <List
-        rows={inGroups(rows)}
-        keyOf={keyOf}
-        renderRow={(item) =>
-          item.workerId ? (
-            <WorkerRow row={item} actions={actions} />
-          ) : (
-            <GroupHeading>{item}</GroupHeading>
-          )
-        }
-        empty={
-          <EmptyState
-            icon="account-hard-hat-outline"
-            message="Nobody works at this site yet."
-            action="Add or assign workers"
-            onPress={() => navigation.navigate('AssignWorkers')}
-          />
-        }
-      />
-      {rows.length > 0 && <DayFooter rows={rows} onMarkAll={actions.markAll} />}
-    </>
+    <RowsContext value={rows}>
+      <CrewList outline={outlineOf(all)} actions={actions} />
+      {all.length > 0 && <DayFooter rows={all} onMarkAll={actions.markAll} />}
+    </RowsContext>
   );
 }
 

@@ -1,4 +1,5 @@
-import { memo } from 'react';
+// Each part takes only the values that it shows, so that a tap redraws one letter and one wage.
+import { createContext, memo, use } from 'react';
 import { View } from 'react-native';
 import { Tap } from '../../components/Tap.js';
 import { Text } from '../../components/Text.js';
@@ -7,6 +8,9 @@ import { radius, size, space } from '../../constants/theme.js';
 import { useMoney } from '../../contexts/ledger.js';
 import { makeStyles } from '../../hooks/makeStyles.js';
 import { formatHalves } from '../../utils/numbers.js';
+
+/** The day's rows by worker. They reach each row past the list, which would redraw every cell. */
+export const RowsContext = createContext(null);
 
 const useStyles = makeStyles((colors) => ({
   row: {
@@ -38,56 +42,72 @@ function Wage({ row }) {
   const money = useMoney();
   if (row.elsewhere)
     return <Text variant="label" tone="warning" numberOfLines={1}>{`At ${row.elsewhere}`}</Text>;
-  return row.status ? (
+  if (!row.status) return <Text variant="caption">Not marked</Text>;
+  return (
     <Text variant="label" tone={MARKS[row.status].tone}>
       {money(row.amount)}
     </Text>
-  ) : (
-    <Text variant="caption">Not marked</Text>
   );
 }
 
-export const WorkerRow = memo(function Row({ row, actions }) {
+function OvertimeButton({ workerId, name, halfHours, actions }) {
+  const hours = halfHours > 0 && formatHalves(halfHours);
+  return (
+    <Tap
+      aria-label={`Overtime for ${name}${hours ? `: ${hours} hours` : ''}`}
+      onPress={() => actions.overtime(workerId)}
+      style={useStyles().overtime}
+    >
+      <Text variant={hours ? 'label' : 'tag'} tone="primary">
+        {hours ? `+${hours}h` : '+ OT'}
+      </Text>
+    </Tap>
+  );
+}
+
+const Letter = memo(function MarkLetter({ workerId, name, status, chosen, actions }) {
   const styles = useStyles();
-  const hours = row.otHalfHours > 0 && !row.elsewhere && formatHalves(row.otHalfHours);
+  return (
+    <Tap
+      role="radio"
+      aria-label={`${MARKS[status].label}, ${name}`}
+      aria-checked={chosen}
+      onPress={() => actions.mark(workerId, status)}
+      onLongPress={() => actions.overtime(workerId, status)}
+      style={[styles.letter, chosen && styles[status]]}
+    >
+      <Text variant="title" tone={chosen ? 'onPrimary' : 'muted'}>
+        {MARKS[status].letter}
+      </Text>
+    </Tap>
+  );
+});
+
+export const WorkerRow = memo(function Row({ workerId, actions }) {
+  const styles = useStyles();
+  const row = use(RowsContext).get(workerId);
+  const { name, elsewhere } = row;
+  const worker = { workerId, name, actions };
   return (
     <View style={styles.row}>
       <Tap
-        onPress={() => actions.more(row)}
-        onLongPress={() => actions.overtime(row)}
+        onPress={() => actions.more(workerId)}
+        onLongPress={() => actions.overtime(workerId)}
         style={styles.who}
       >
-        <Text variant="heading">{row.name}</Text>
+        <Text variant="heading">{name}</Text>
         <Wage row={row} />
       </Tap>
-      <Tap
-        aria-label={`Overtime for ${row.name}${hours ? `: ${hours} hours` : ''}`}
-        onPress={() => actions.overtime(row)}
-        style={styles.overtime}
-      >
-        <Text variant={hours ? 'label' : 'tag'} tone="primary">
-          {hours ? `+${hours}h` : '+ OT'}
-        </Text>
-      </Tap>
-      <View role="radiogroup" aria-label={row.name} style={styles.letters}>
-        {Object.entries(MARKS).map(([status, { letter, label }]) => {
-          const chosen = row.status === status && !row.elsewhere;
-          return (
-            <Tap
-              key={status}
-              role="radio"
-              aria-label={`${label}, ${row.name}`}
-              aria-checked={chosen}
-              onPress={() => actions.mark(row, status)}
-              onLongPress={() => actions.overtime(row, status)}
-              style={[styles.letter, chosen && styles[status]]}
-            >
-              <Text variant="title" tone={chosen ? 'onPrimary' : 'muted'}>
-                {letter}
-              </Text>
-            </Tap>
-          );
-        })}
+      <OvertimeButton {...worker} halfHours={elsewhere ? 0 : row.otHalfHours} />
+      <View role="radiogroup" aria-label={name} style={styles.letters}>
+        {Object.keys(MARKS).map((status) => (
+          <Letter
+            key={status}
+            {...worker}
+            status={status}
+            chosen={row.status === status && !elsewhere}
+          />
+        ))}
       </View>
     </View>
   );

@@ -10,7 +10,7 @@ import { counted } from '../../utils/text.js';
 import { OvertimeDialog } from './OvertimeDialog.js';
 
 /** What the controls of a day sheet do. `day` is `{ siteId, date }`. */
-export function useDayActions(day, paintWhile) {
+export function useDayActions(day, rowOf, paintWhile) {
   const navigation = useNavigation();
   const { attendance } = useBooks();
   const { present, notify } = useOverlays();
@@ -92,5 +92,6 @@ export function useDayActions(day, paintWhile) {
     offerUndo(`${markIds.length} marked present`, attendance.undoMarkAll, { markIds });
   }
 
-  return { mark, overtime, more, markAll };
+  const onRow = (action) => (workerId, status) => action(rowOf(workerId), status);
+  return { mark: onRow(mark), overtime: onRow(overtime), more: onRow(more), markAll };
 }

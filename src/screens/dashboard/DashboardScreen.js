@@ -1,4 +1,3 @@
-import { useDeferredValue } from 'react';
 import { BudgetBar } from '../../components/BudgetBar.js';
 import { Button } from '../../components/Button.js';
 import { EmptyState } from '../../components/EmptyState.js';
@@ -9,6 +8,7 @@ import { TabScreen } from '../../components/TabScreen.js';
 import { BUDGET_LEVELS } from '../../constants/kinds.js';
 import { useMoney } from '../../contexts/ledger.js';
 import { useSite } from '../../contexts/site.js';
+import { useAfterPaint } from '../../hooks/useAfterPaint.js';
 import { useRead } from '../../hooks/useRead.js';
 import { HeadcountChart } from './HeadcountChart.js';
 import { SpendDonut } from './SpendDonut.js';
@@ -20,7 +20,7 @@ function remainingWords({ remaining }, money) {
 
 /** Charts are slow to draw, so they follow the figures by a frame. */
 function Charts({ spend }) {
-  const drawn = useDeferredValue(spend, null);
+  const drawn = useAfterPaint(spend);
   return (
     drawn && (
       <>

@@ -2,7 +2,7 @@ import { FigureLine, useBalance } from '../../components/Figures.js';
 import { Row } from '../../components/Layout.js';
 import { ListRow } from '../../components/List.js';
 import { Text } from '../../components/Text.js';
-import { KHATA_TYPES } from '../../constants/kinds.js';
+import { KHATA_TYPES, PAYMENT_MODES } from '../../constants/kinds.js';
 import { size, space } from '../../constants/theme.js';
 import { useMoney } from '../../contexts/ledger.js';
 import { makeStyles } from '../../hooks/makeStyles.js';
@@ -57,7 +57,10 @@ export function LedgerRow({ entry, navigation }) {
   const money = useMoney();
   const balance = useBalance();
   const { label, sign } = KHATA_TYPES[entry.type];
-  const detail = dotted(khataDetail(entry, money), entry.challanPhoto && 'photo');
+  const detail = dotted(
+    khataDetail({ ...entry, mode: null }, money),
+    entry.challanPhoto && 'photo',
+  );
   const stockForm = entry.type === 'bill' ? 'DeliveryForm' : 'ReturnForm';
   const open = () =>
     entry.stockEntryId
@@ -72,7 +75,11 @@ export function LedgerRow({ entry, navigation }) {
         credit={sign > 0 && money(entry.amount)}
         debitTone="success"
       />
-      <FigureLine label={formatDay(entry.date)} value={balance(entry.balance).value} tone="muted" />
+      <FigureLine
+        label={dotted(formatDay(entry.date), PAYMENT_MODES[entry.mode]?.label)}
+        value={balance(entry.balance).value}
+        tone="muted"
+      />
       {detail !== '' && <Text variant="caption">{detail}</Text>}
     </ListRow>
   );

@@ -1,10 +1,12 @@
+import { View } from 'react-native';
 import { Button } from '../../components/Button.js';
-import { FigureLines, useBalance } from '../../components/Figures.js';
+import { FigureLine, useBalance } from '../../components/Figures.js';
 import { FormDialog } from '../../components/form/FormDialog.js';
 import { ModeField } from '../../components/form/PickerField.js';
 import { MoneyField } from '../../components/form/TextField.js';
 import { CheckField } from '../../components/form/Toggles.js';
-import { Card } from '../../components/Layout.js';
+import { Card, Fill, Row } from '../../components/Layout.js';
+import { Text } from '../../components/Text.js';
 import { PAYMENT_MODES } from '../../constants/kinds.js';
 import { space } from '../../constants/theme.js';
 import { useMoney } from '../../contexts/ledger.js';
@@ -13,9 +15,7 @@ import { makeStyles } from '../../hooks/makeStyles.js';
 import { useForm } from '../../hooks/useForm.js';
 import { workedWords } from '../../reports/wording.js';
 import { chosenPayment, readPayment } from '../../services/wages/payday.js';
-import { formatDay } from '../../utils/dates.js';
 import { moneyText } from '../../utils/money.js';
-import { dotted } from '../../utils/text.js';
 import { BalanceElsewhere } from './BalanceElsewhere.js';
 
 const useStyles = makeStyles(() => ({
@@ -44,13 +44,26 @@ function PaymentDialog({ row, amount, mode, close }) {
   );
 }
 
+function Part({ label, value, tone }) {
+  return (
+    <View accessible role="group" aria-label={`${label}: ${value}`}>
+      <Text variant="tag" tone="muted">
+        {label}
+      </Text>
+      <Text variant="label" tone={tone}>
+        {value}
+      </Text>
+    </View>
+  );
+}
+
 export function PaydayRow({ row, change, onChange }) {
   const styles = useStyles();
   const { present } = useOverlays();
   const money = useMoney();
   const balance = useBalance();
-  const { amount, mode, leftOut } = chosenPayment(row, change);
-  const paying = `${money(amount)} · ${PAYMENT_MODES[mode].label}`;
+  const { amount, mode, leftOut, carried } = chosenPayment(row, change);
+  const modeName = PAYMENT_MODES[mode].label;
 
   async function edit() {
     const payment = await present((close) => (
@@ -65,36 +78,42 @@ export function PaydayRow({ row, change, onChange }) {
   }
   return (
     <Card role="group" aria-label={row.name} style={styles.card}>
-      <CheckField
-        label={row.name}
-        hint={
-          row.marked
-            ? dotted(workedWords(row), `from ${formatDay(row.from, 'd MMM')}`)
-            : 'No days to settle'
-        }
-        value={!leftOut}
-        onChange={(included) => onChange(row.workerId, { leftOut: !included })}
-      />
-      <FigureLines
-        lines={[
-          ['Earned', money(row.earned)],
-          [row.kharchi < 0 ? 'Plus repaid' : 'Less kharchi', money(Math.abs(row.kharchi))],
-          ['Brought forward', balance(row.broughtForward).value],
-          ['Payable', money(row.payable), 'primary'],
-          row.balance < 0 && ['Carried forward', balance(row.balance).value],
-        ]}
-      />
+      <Row>
+        <Fill>
+          <CheckField
+            label={row.name}
+            hint={leftOut ? 'Left out' : workedWords(row)}
+            value={!leftOut}
+            onChange={(included) => onChange(row.workerId, { leftOut: !included })}
+          />
+        </Fill>
+        <Button
+          icon="pencil-outline"
+          label={modeName}
+          aria-label={`Change payment to ${row.name}: ${modeName}`}
+          disabled={leftOut}
+          onPress={edit}
+        />
+      </Row>
+      <Row wrap between>
+        <Part label="Earned" value={money(row.earned)} />
+        <Part
+          label={row.kharchi < 0 ? 'Plus repaid' : 'Less kharchi'}
+          value={money(Math.abs(row.kharchi))}
+        />
+        <Part
+          label="Brought forward"
+          value={row.broughtForward ? balance(row.broughtForward).value : money(0)}
+        />
+        <Part label="Payable" value={money(row.payable)} tone="primary" />
+      </Row>
+      {!leftOut && amount !== row.payable && (
+        <FigureLine strong label="Paying" value={money(amount)} tone="warning" />
+      )}
+      {carried !== 0 && <FigureLine label="Carried forward" {...balance(carried)} />}
       {row.elsewhere.map((other) => (
         <BalanceElsewhere key={other.siteId} {...other} due={-other.advance} />
       ))}
-      <Button
-        mode="tonal"
-        icon="pencil-outline"
-        label={leftOut ? 'Left out' : paying}
-        aria-label={`Change payment to ${row.name}: ${paying}`}
-        disabled={leftOut}
-        onPress={edit}
-      />
     </Card>
   );
 }

@@ -2,9 +2,7 @@ import { useState } from 'react';
 import { Button, IconButton } from '../../components/Button.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { FigureCard, FigureLines } from '../../components/Figures.js';
-import { DateField } from '../../components/form/DateField.js';
 import { useLeave } from '../../components/form/FormScreen.js';
-import { Card } from '../../components/Layout.js';
 import { List } from '../../components/List.js';
 import { Screen } from '../../components/Screen.js';
 import { PAYMENT_MODES } from '../../constants/kinds.js';
@@ -14,6 +12,7 @@ import { useSite } from '../../contexts/site.js';
 import { useToday } from '../../contexts/today.js';
 import { useAttempt, useOnce } from '../../hooks/useAction.js';
 import { useAsk } from '../../hooks/useAsk.js';
+import { usePickDay } from '../../hooks/usePickDay.js';
 import { useRead } from '../../hooks/useRead.js';
 import { planPayday } from '../../services/wages/payday.js';
 import { formatDay } from '../../utils/dates.js';
@@ -29,6 +28,7 @@ export function PaydayScreen({ navigation }) {
   const money = useMoney();
   const ask = useAsk();
   const attempt = useAttempt();
+  const pickDay = usePickDay();
   const [once] = useOnce();
   const [to, setTo] = useState(useToday());
   const [changes, setChanges] = useState({});
@@ -64,9 +64,11 @@ export function PaydayScreen({ navigation }) {
         <FigureCard tinted label="Cash needed" value={money(byMode.cash)} tone="onTint" />
       )}
       {total > byMode.cash && <FigureLines lines={[...modeLines, ['Total', money(total)]]} />}
-      <Card>
-        <DateField label="Wages up to" value={to} onChange={setTo} />
-      </Card>
+      <Button
+        icon="calendar-outline"
+        label={`Wages up to ${formatDay(to)}`}
+        onPress={() => pickDay(to, setTo)}
+      />
     </>
   );
   return (

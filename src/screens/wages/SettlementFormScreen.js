@@ -41,13 +41,12 @@ function SettlementForm({ draft }) {
     >
       <Card title="Period">
         <PeriodFields form={form} />
-        <FigureLine strong label="Earned in this period" value={figures && money(figures.earned)} />
+        {figures && (
+          <FigureLine strong label="Earned in this period" value={money(figures.earned)} />
+        )}
         {change && <Notice message={change} />}
-        {!id && (
-          <FigureLine
-            label="Payable, after all that was paid"
-            value={figures && money(figures.payable)}
-          />
+        {!id && figures && (
+          <FigureLine label="Payable, after all that was paid" value={money(figures.payable)} />
         )}
       </Card>
       <Card title="Payment">

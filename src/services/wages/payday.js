@@ -94,7 +94,7 @@ export const readPayment = (typed) =>
 export const chosenPayment = (
   row,
   { amount = row.payable, mode = 'cash', leftOut = false } = {},
-) => ({ amount, mode, leftOut });
+) => ({ amount, mode, leftOut, carried: row.balance - (leftOut ? 0 : amount) });
 
 /** The totals of a sheet with the user's `changes` by worker, and its `payments` as `payAll` takes them. */
 export function planPayday(rows, changes = {}) {
