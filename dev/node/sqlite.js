@@ -45,8 +45,10 @@ export function createNodeSqlite(files) {
     rmSync(source);
   }
 
-  function open(file) {
+  async function open(file) {
     const driver = openNodeDriver(file);
+    // This build locks by making a folder, which is slow to do for every statement.
+    await driver.exec('PRAGMA locking_mode = EXCLUSIVE');
     opened.push(driver);
     return {
       ...driver,

@@ -3,14 +3,17 @@ import { tidy } from './text.js';
 
 // Devanagari to Malayalam: each script's zero sits at xx66 or xxE6.
 const INDIAN_DIGIT = /[०-९০-৯੦-੯૦-૯୦-୯௦-௯౦-౯೦-೯൦-൯]/g;
-const CURRENCY = '(?:[₹$€£৳]|rupees?|rs|inr|रुपये|रुपए|रु|रू)';
+const FULL_WIDTH = /[！-～]/g;
+const CURRENCY = '(?:[₹₨$€£৳]|rupees?|rs|inr|रुपये|रुपए|रु|रू)';
 // The point in "Rs.500" ends the word; the one in "₹.50" is a decimal point.
 const BEFORE = new RegExp(`^(?:(?:rs|inr|रु|रू) ?\\.|${CURRENCY}) ?`, 'i');
 const AFTER = new RegExp(` ?(?:/ ?[-–=])? ?(?:${CURRENCY}\\.?)?$`, 'i');
 const GROUPED = /^(?:[1-9]\d{0,2}|[1-9]\d*(?:[, ]\d{2,3})+)[, ]\d{3}$/;
 
 export const toLatinDigits = (text) =>
-  text.normalize('NFKC').replace(INDIAN_DIGIT, (digit) => (digit.charCodeAt(0) % 16) - 6);
+  text
+    .replace(FULL_WIDTH, (character) => character.normalize('NFKC'))
+    .replace(INDIAN_DIGIT, (digit) => (digit.charCodeAt(0) % 16) - 6);
 
 /** Reads a typed number as an integer count of 10^-places, or refuses with the cause. */
 export function parseScaled(typed, places, tooFine) {

@@ -1,5 +1,7 @@
 import { View } from 'react-native';
 import { Button, IconButton } from '../../components/Button.js';
+import { Icon } from '../../components/Icon.js';
+import { Row } from '../../components/Layout.js';
 import { Tap } from '../../components/Tap.js';
 import { Text } from '../../components/Text.js';
 import { radius, size, space } from '../../constants/theme.js';
@@ -64,7 +66,6 @@ export function DateBar({ siteId, date, onChange }) {
   const week = weekOf(date);
   const unmarked = useRead('attendance.unmarkedDays', { siteId, ...week });
   const isPast = date !== today;
-  const written = formatDay(date, 'EEE, d MMM yyyy');
   return (
     <View style={[styles.bar, isPast && styles.past]}>
       <View style={styles.line}>
@@ -74,11 +75,14 @@ export function DateBar({ siteId, date, onChange }) {
           onPress={() => onChange(shiftDay(date, -7))}
         />
         <Tap
-          aria-label={`Choose a date. Showing ${written}`}
+          accessibilityHint="Opens the calendar"
           onPress={() => pickDay(date, onChange)}
           style={styles.date}
         >
-          <Text variant="heading">{written}</Text>
+          <Row>
+            <Text variant="heading">{formatDay(date, 'EEE, d MMM yyyy')}</Text>
+            <Icon name="calendar-outline" tone="primary" size={size.smallIcon} />
+          </Row>
           <Text variant="tag" tone={isPast ? 'warning' : 'primary'}>
             {isPast ? 'Not today’s sheet' : 'Today'}
           </Text>

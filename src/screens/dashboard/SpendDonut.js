@@ -27,7 +27,12 @@ export function SpendDonut({ spend }) {
   return (
     <Card title="Where the money went">
       {slices.length ? (
-        <View aria-hidden style={styles.donut}>
+        <View
+          accessible
+          role="figure"
+          aria-label="A chart of the amounts below"
+          style={styles.donut}
+        >
           <PieChart
             donut
             data={slices}

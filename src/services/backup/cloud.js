@@ -11,6 +11,7 @@ export function createCloud(context, local) {
   const { cloudDrive: drive, network, now } = device;
   const store = createStore(() => ({ transfers: [], needs: null }));
   const uploads = new Mutex();
+  let lastFailure = null;
 
   /** Shows a call to the drive as in progress, and lets the user stop waiting for it. */
   async function transfer(label, call) {
@@ -55,15 +56,21 @@ export function createCloud(context, local) {
   }
 
   /** Hands over the latest backup if it has not gone yet, which is also the retry. */
-  const uploadLatest = () =>
-    uploads.runExclusive(async () => {
+  function uploadLatest() {
+    const knownFailure = lastFailure;
+    return uploads.runExclusive(async () => {
       if (!settings.get().cloudConnected) return;
       const [latest] = await local.list();
       if (!latest || latest.name === settings.get().lastUploaded) return;
+      // What failed or was cancelled while this call waited is not started again at once.
+      if (lastFailure !== knownFailure && lastFailure.name === latest.name) return;
       if (!(await database().read(booksBegan)) || !(await network.isOnline())) return;
       // The Backup screen shows a failure from its log row, and the next open tries again.
-      await logged(context, 'cloud', latest.name, () => upload(latest)).catch(() => {});
+      await logged(context, 'cloud', latest.name, () => upload(latest)).catch(() => {
+        lastFailure = latest;
+      });
     });
+  }
 
   return {
     store,

@@ -33,13 +33,23 @@ const isSound = (database) =>
       () => false,
     );
 
+/** Takes the safety backup. False means that the books are too damaged to be backed up. */
+async function secure(database, local) {
+  try {
+    if (await database.read(booksBegan)) await local.takeSafetyBackup();
+    return true;
+  } catch (error) {
+    if (await isSound(database)) throw error;
+    return false;
+  }
+}
+
 /**
  * Replaces the books with an unpacked backup. The swap of the database is the one commit point:
  * the marker travels inside the new database, so it is there exactly when the swap has happened.
  */
 export async function replaceBooks({ device, database, fileQueue, closeBooks }, local, backup) {
-  const sound = database() && (await isSound(database()));
-  if (sound && (await database().read(booksBegan))) await local.takeSafetyBackup();
+  const sound = database() && (await secure(database(), local));
 
   await fileQueue.runExclusive(async () => {
     await addPhotos(device.files, backup);

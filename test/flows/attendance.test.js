@@ -1,0 +1,200 @@
+import assert from 'node:assert/strict';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { test } from 'node:test';
+import {
+  addCrew,
+  anotherSite,
+  firstSite,
+  flow,
+  preview,
+  SATURDAY,
+  switchSite,
+} from '../support/flows.js';
+
+const A = ['Worker A', 'Mistri', '900'];
+const B = ['Worker B', 'Helper', '500', '80'];
+
+flow('a first site, a full day, and a half day with overtime by long-press', async (app) => {
+  await firstSite(app);
+  await app.figures({ 'Total spend': '₹0', 'Budget remaining': '₹50,00,000' });
+  await app.see('0% used');
+  await addCrew(app, A, B);
+  await app.tap('Present, Worker A');
+  await app.see('1 present', 'Wages ₹900');
+
+  await app.tap('Half day, Worker B');
+  await app.page.mouse.down();
+  await app.see('Wage for the day');
+  await app.page.mouse.up();
+  await app.type('Overtime hours', '2.25');
+  await app.tap('Save');
+  await app.see('Overtime goes in half hours');
+  await app.type('Overtime hours', '2');
+  await app.tap('Save');
+  await app.see('Wages ₹1,310', /^₹410$/);
+
+  await app.tap('Absent, Worker B');
+  await app.see('Wages ₹900', '2 h of overtime dropped');
+  await app.tap('Undo');
+  await app.taps('Overtime for Worker B: 2 hours', 'Clear mark');
+  await app.see('1 present · 0 half · 0 absent');
+});
+
+flow('a worker marked at one site is blocked at another, until moved', async (app) => {
+  await firstSite(app);
+  await addCrew(app, A, B);
+  await app.tap('Present, Worker A');
+  await anotherSite(app, 'Tower C');
+  await app.taps('Attendance', 'Add or assign workers', 'Select all', 'Assign 2 workers');
+  await app.see('At Tower B');
+  await app.tap('Mark all present');
+  await app.see('Worker A is marked at Tower B');
+  await app.taps('OK', 'Half day, Worker A');
+  await app.see('Worker A is already marked present at Tower B');
+  await app.tap('Cancel');
+  await app.see('Wages ₹500');
+  await app.taps('Half day, Worker A', 'Move here');
+  await app.see('Wages ₹950');
+  await switchSite(app, 'Tower B');
+  await app.see('Wages ₹0');
+});
+
+flow('a new rate leaves yesterday alone, until its marked days are corrected', async (app) => {
+  await firstSite(app);
+  await addCrew(app, A);
+  await app.taps(
+    /^Friday 13 March/,
+    'Present, Worker A',
+    /^Worker A/,
+    'Open passbook',
+    'Edit worker',
+  );
+  await app.type('Daily rate', '1,000');
+  await app.tap('Save');
+  await app.see('₹1,000 a day');
+  await app.tap('Back');
+  await app.see('Not today’s sheet', 'Wages ₹900');
+
+  await app.taps(/^Worker A/, 'Open passbook', 'More actions', 'Rates');
+  await app.pickDate(/^New rates apply from/, '2026-03-13');
+  await app.tap(/^Correct marked days/);
+  await app.see('₹900 to ₹1,000', '₹100 more');
+  await app.tap('Save');
+  await app.figures({ Earned: '₹1,000' });
+});
+
+flow('a settlement lowers what is due, once, and a clash is named', async (app) => {
+  await firstSite(app);
+  await addCrew(app, A);
+  for (const day of ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday'])
+    await app.taps(new RegExp(`^${day}`), 'Present, Worker A');
+  await app.taps('More', 'Workers', /^Worker A/, 'Settle wages');
+  await app.holds('Amount paid', '4,500');
+  await app.pickDate(/^To:/, '2026-03-13');
+  await app.type('Amount paid', '4,000');
+  await app.control('Save').dblclick();
+  await app.figures({ Earned: '₹4,500', Paid: '₹4,000', Balance: '₹500 due' });
+  await app.tap('Settle wages');
+  await app.pickDate(/^From:/, '2026-03-12');
+  await app.tap('Save');
+  await app.see('9 Mar – 13 Mar 2026 is already settled');
+});
+
+flow('thirty quick taps all land, and a save that fails puts its row back', async (app) => {
+  await firstSite(app);
+  await addCrew(app, A, B);
+  await app.page.evaluate(async () => {
+    for (let tap = 0; tap < 30; tap += 1) {
+      document
+        .querySelector(
+          `[aria-label="${['Absent', 'Present', 'Half day'][tap % 3]}, Worker ${'AB'[tap % 2]}"]`,
+        )
+        .click();
+      await Promise.resolve();
+    }
+  });
+  await app.tap('Dashboard');
+  await app.figures({ 'Workforce cost': '₹1,150' });
+
+  await app.standIn('database', 'failsToSave');
+  await app.taps('Attendance', 'Absent, Worker A');
+  await app.see('Not saved');
+  await app.tap('OK');
+  await app.marked('Present, Worker A');
+  await app.see('Wages ₹1,150');
+});
+
+flow('a form shows each error, keeps what was typed, and asks before it is left', async (app) => {
+  await app.tap('Create your first site');
+  await app.type('Budget', '62,50');
+  await app.tap('Save');
+  await app.see('Enter a name', 'A comma is out of place');
+  await app.taps('Back', 'Keep editing');
+  await app.holds('Budget', '62,50');
+  await app.type('Budget', '५०,००,०००');
+  await app.see('50 lakh');
+  await app.taps('Back', 'Discard');
+  await app.see('Create your first site');
+});
+
+flow(
+  'at 00:20 in India the sheet is the new day’s, and tomorrow is out of reach',
+  async (app) => {
+    await firstSite(app);
+    await addCrew(app, A);
+    await app.tap('Present, Worker A');
+    await app.see('Sat, 14 Mar 2026', 'Wages ₹900');
+    assert.ok(await app.control('Sunday 15 March').isDisabled());
+    await app.tap(/^Sat, 14 Mar 2026/);
+    await app.page.getByLabel('Calendar').fill('2026-03-15');
+    await app.see('cannot be later than today');
+    await app.taps('Cancel', /^Worker A/, 'Open passbook');
+    await app.control('14 March, Present').waitFor();
+  },
+  { time: '2026-03-14T00:20+05:30' },
+);
+
+flow(
+  'an app left open across midnight moves on to the new day',
+  async (app) => {
+    await firstSite(app);
+    await addCrew(app, A);
+    await app.tap('Present, Worker A');
+    await app.page.clock.fastForward('40:00');
+    await app.see('Sun, 15 Mar 2026', 'Not marked');
+    await app.taps('Half day, Worker A', 'Dashboard');
+    await app.figures({ 'Workforce cost': '₹1,350' });
+  },
+  { time: '2026-03-14T23:30+05:30' },
+);
+
+test('fifteen workers with two exceptions take four taps, and outlive a restart', async () => {
+  const profile = mkdtempSync(join(tmpdir(), 'sahul-profile-'));
+  async function session(work) {
+    const app = await preview.open({ profile, time: SATURDAY });
+    await work(app).finally(() => app.context.close());
+  }
+  await session(async (app) => {
+    await firstSite(app, 'Annexe');
+    await anotherSite(app, 'Tower B');
+    await addCrew(
+      app,
+      ...Array.from({ length: 15 }, (_, index) => [`Helper ${index + 10}`, 'Helper', '500']),
+    );
+  });
+  await session(async (app) => {
+    await app.taps('Attendance', 'Mark all present', 'Half day, Helper 11', 'Absent, Helper 12');
+    await app.see('13 present · 1 half · 1 absent', 'Wages ₹6,750');
+    await app.taps('Payday', 'Pay ₹6,750 to 15 workers', 'Pay');
+    await app.see('No wages are left');
+  });
+  await session(async (app) => {
+    await app.figures({ 'Workforce cost': '₹6,750' });
+    const secondTab = await app.context.newPage();
+    await secondTab.goto(app.address);
+    await secondTab.getByText('open in another tab').waitFor();
+  });
+  rmSync(profile, { recursive: true });
+});

@@ -1,0 +1,122 @@
+import assert from 'node:assert/strict';
+import {
+  anotherSite,
+  cameraShot,
+  fillDelivery,
+  firstSite,
+  flow,
+  switchSite,
+} from '../support/flows.js';
+
+flow(
+  'a delivery with a photo posts a bill, and no more than is on hand can be used',
+  async (app) => {
+    await firstSite(app);
+    await fillDelivery(app);
+    await app.holds('Total', '38,000');
+    await app.type('Challan number', '12/3');
+    await app.give('Camera', await cameraShot(app));
+    await app.control('View challan photo').waitFor();
+    await app.taps('Save', 'Stock');
+    await app.see('100 bags on hand');
+
+    await app.tap('Use Cement');
+    await app.type('Quantity', '120');
+    await app.tap('Save');
+    await app.see('Only 100 bags on hand');
+    await app.taps('Back', 'Discard');
+    await app.see(/^100 bags on hand/);
+
+    await app.page.reload();
+    await app.taps(
+      'Suppliers',
+      /^Supplier S/,
+      /^Bill ₹38,000.*Challan 12\/3 · Cement, 100 bags × ₹380/,
+      'View challan photo',
+    );
+    await app.see(/^Challan photo$/);
+    const { bytes, height } = await app.page
+      .locator('img[src^="blob:"]')
+      .last()
+      .evaluate(async ({ src }) => {
+        const blob = await (await fetch(src)).blob();
+        return { bytes: blob.size, height: (await createImageBitmap(blob)).height };
+      });
+    assert.ok(bytes <= 330_000 && height >= 1200, `${bytes} bytes, ${height} px`);
+  },
+);
+
+flow(
+  'a count shows six bags short and their cost, and a forgotten use explains four',
+  async (app) => {
+    await firstSite(app);
+    await app.standIn('camera', 'denied');
+    await fillDelivery(app);
+    await app.tap('Camera');
+    await app.see('You can save without a photo');
+    await app.taps('OK', 'Save', 'Dashboard');
+
+    await app.taps('Materials', 'Stock', 'Use Cement');
+    await app.see(/^On hand$/);
+    await app.page.keyboard.type('60');
+    await app.taps('Save', 'Count Cement');
+    await app.type('Counted', '34');
+    await app.see(/^40 bags$/, /^6 bags$/, '₹2,280');
+    await app.tap('Save');
+    await app.figures({ 'Lost to waste and shortages': '₹2,280' });
+
+    await app.tap('Use Cement');
+    await app.fill({ Quantity: '4', Purpose: 'Plaster' });
+    await app.taps(/^Before that day’s count/, 'Save', 'Register Cement');
+    await app.see('34 bags on hand', 'Book said 36 bags · 2 bags short · ₹760');
+    await app.tap('Set a low-stock level');
+    await app.type('Warn under', '35');
+    await app.taps('Save', 'Use and loss');
+    await app.see('Low stock: under 35 bags', '2 bags · 2% · ₹760', 'Plaster');
+  },
+);
+
+flow('a truck converts, its terms come back, and a repeated challan is noticed', async (app) => {
+  await firstSite(app);
+  await fillDelivery(app);
+  await app.taps(/^Material:/, 'Sand');
+  await app.choose('Unit', 'Truck');
+  await app.fill({
+    Quantity: '2',
+    'cft in one truck?': '300',
+    Rate: '16,500',
+    Total: '32,000',
+    'Challan number': '77',
+  });
+  await app.see('600 cft', 'Work it out again: ₹33,000');
+  await app.taps('Save', 'Add delivery', /^Material:/, 'Sand');
+  await app.holds('cft in one truck?', '300');
+  await app.fill({ Quantity: '1', 'Challan number': '77', 'Paid now': '500' });
+  await app.tap('Save');
+  await app.see('Same challan again?');
+  await app.taps('Save anyway', /^Sand, 1 truck ₹16,500/, 'Delete delivery', 'Delete', 'Suppliers');
+  await app.figures({ 'Total to pay': '₹31,500' });
+});
+
+flow('received less, a return and a transfer move stock, khata and spend together', async (app) => {
+  await firstSite(app, 'Tower C');
+  await anotherSite(app, 'Tower B');
+  await fillDelivery(app);
+  await app.taps('Save', /^Cement, 100 bags/, /^Received less/);
+  await app.type('Missing', '2');
+  await app.holds('Value', '760');
+  await app.tap('Save');
+  await app.see('Received 2 bags less');
+  await app.taps('Back', 'Stock', 'Register Cement');
+  for (const way of ['Return to supplier', 'Transfer to a site']) {
+    await app.tap(way);
+    await app.type('Quantity', '10');
+    await app.holds('Value', '3,800');
+    await app.tap('Save');
+  }
+  await app.see('78 bags on hand');
+  await app.taps('Back', 'Dashboard');
+  await app.figures({ 'Material cost': '₹29,640' });
+  await switchSite(app, 'Tower C');
+  await app.figures({ 'Material cost': '₹3,800' });
+});
