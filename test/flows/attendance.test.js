@@ -3,15 +3,8 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { test } from 'node:test';
-import {
-  addCrew,
-  anotherSite,
-  firstSite,
-  flow,
-  preview,
-  SATURDAY,
-  switchSite,
-} from '../support/flows.js';
+import { addCrew, anotherSite, firstSite, flow, preview, switchSite } from '../support/flows.js';
+import { SATURDAY } from '../support/preview.js';
 
 const A = ['Worker A', 'Mistri', '900'];
 const B = ['Worker B', 'Helper', '500', '80'];

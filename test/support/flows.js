@@ -1,9 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { startPreview } from './preview.js';
-
-/** Saturday 14 March 2026, mid-morning in India. */
-export const SATURDAY = '2026-03-14T10:00+05:30';
+import { SATURDAY, startPreview } from './preview.js';
 
 export const preview = await startPreview();
 after(preview.stop);

@@ -15,6 +15,9 @@ const PHONE = {
 };
 const TAPPABLE = ['button', 'tab', 'radio', 'checkbox', 'switch'];
 
+/** Saturday 14 March 2026, mid-morning in India. */
+export const SATURDAY = '2026-03-14T10:00+05:30';
+
 function handsOn(page) {
   const control = (name) =>
     TAPPABLE.map((role) => page.getByRole(role, { name, exact: true })).reduce((a, b) => a.or(b));
