@@ -3,7 +3,7 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import { App } from './App.js';
 import { basics } from './src/device/basics.js';
 import { camera } from './src/device/camera.js';
-import { pickDate } from './src/device/datePicker.js';
+import { closeDatePicker, pickDate } from './src/device/datePicker.js';
 import { driveFolder } from './src/device/driveFolder.js';
 import { files } from './src/device/files.js';
 import { lock } from './src/device/lock.js';
@@ -24,6 +24,7 @@ const device = {
   sharing,
   lock,
   pickDate,
+  closeDatePicker,
   cloudDrive,
 };
 

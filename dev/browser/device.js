@@ -21,10 +21,12 @@ export const device = {
   printer: createPrinter(files),
   sharing: createSharing(files),
   lock: {
+    hideFromSwitcher: async () => {},
     hasPasscode: async () => behaviourOf('passcode') === 'set',
     authenticate: async () => behaviourOf('unlock'),
   },
   pickDate,
+  closeDatePicker: () => {},
   cloudDrive: createFakeDrive({
     ...basics,
     files,

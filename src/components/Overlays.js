@@ -102,7 +102,8 @@ export function Overlays({ children }) {
   const dialogs = useStore(overlays.store, (state) => state.dialogs);
   return (
     <OverlayContext value={overlays}>
-      <Fill aria-hidden={dialogs.length > 0}>
+      {/* Never flattened, or Android would rebuild every screen as a dialog opens. */}
+      <Fill collapsable={false} aria-hidden={dialogs.length > 0}>
         {children}
         <SnackbarHost store={overlays.store} />
       </Fill>

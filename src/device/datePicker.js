@@ -28,3 +28,8 @@ export const pickDate = Platform.select({
     ),
   ios: ({ present }) => present(InlineCalendar),
 });
+
+/** Android's calendar is a window of its own, which the lock cannot hide. */
+export function closeDatePicker() {
+  if (Platform.OS === 'android') DateTimePickerAndroid.dismiss('date');
+}

@@ -1,5 +1,6 @@
 import { Directory, File } from 'expo-file-system';
 import { Platform } from 'react-native';
+import { files } from './files.js';
 
 /** A folder of another app, chosen in the system's picker. */
 export const driveFolder = {
@@ -24,6 +25,6 @@ export const driveFolder = {
         at: lastModified ? new Date(lastModified).toISOString() : null,
       })),
   copyInto: async (uri, fileUri) => new File(fileUri).copy(new Directory(uri)),
-  copyOut: async (id, fileUri) => new File(id).copy(new File(fileUri)),
+  copyOut: files.copy,
   remove: async (id) => new File(id).delete(),
 };

@@ -19,7 +19,12 @@ export const files = {
     return folder.exists ? folder.list().map(({ name }) => name) : [];
   },
   makeFolder: async (uri) => new Directory(uri).create({ intermediates: true, idempotent: true }),
-  copy: async (from, to) => new File(from).copy(new File(to)),
+  async copy(from, to) {
+    const [source, target] = [new File(from), new File(to)];
+    await source.copy(target);
+    // Android copies as many bytes as a provider declares, and one that streams declares none.
+    if (from.startsWith('content://') && target.size === 0) target.write(await source.bytes());
+  },
   move: async (from, to) => new File(from).move(new File(to)),
   remove: async (uri) => removeIfThere(new File(uri)),
   removeFolder: async (uri) => removeIfThere(new Directory(uri)),
@@ -33,7 +38,10 @@ export const files = {
       handle.close();
     }
   },
-  imageSource: async (uri) => ({ uri }),
+  async imageSource(uri) {
+    if (!new File(uri).exists) throw new Error(`No such file: ${uri}`);
+    return { uri };
+  },
   // Any type: chat apps and drives label a zip in several ways.
   pick: async () => (await File.pickFileAsync({ mimeTypes: '*/*' })).result?.uri ?? null,
 };

@@ -4,6 +4,7 @@ import { use } from 'react';
 import { useStore } from 'zustand';
 import { navigationThemeOf } from '../constants/theme.js';
 import { useLedger } from '../contexts/ledger.js';
+import { useOverlays } from '../contexts/overlays.js';
 import { SiteProvider, useSite } from '../contexts/site.js';
 import { ThemeContext } from '../hooks/makeStyles.js';
 import { useUpkeep } from '../hooks/useUpkeep.js';
@@ -37,11 +38,14 @@ function OpenBooks() {
   const { photos } = useLedger();
   const navigation = useNavigationContainerRef();
   const hasSite = Boolean(useSite());
+  const { notify } = useOverlays();
   useUpkeep();
 
   async function resumeDelivery() {
     const resumed = await photos.interruptedDraft();
-    if (resumed && hasSite) navigation.navigate('DeliveryForm', { id: resumed.id, resumed });
+    if (!resumed || !hasSite) return;
+    navigation.navigate('DeliveryForm', { id: resumed.id, resumed });
+    notify('This delivery is not saved yet. Check its photo.');
   }
 
   return (

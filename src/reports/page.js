@@ -38,11 +38,12 @@ const STYLE = markup`
   th, .total td { background: #e3f2fd; font-weight: 700; print-color-adjust: exact; }
   .number { text-align: right; white-space: nowrap; }
   .date { white-space: nowrap; }
-  .muster { font-size: 7.5pt; }
+  .muster { font-size: 9pt; }
+  .landscape .muster { font-size: 7.5pt; }
   .muster th, .muster td { padding: 2pt 2.5pt; vertical-align: middle; }
   .muster tbody td { height: 28pt; }
   .muster .text { min-width: 64pt; }
-  .muster .day { padding: 1pt; min-width: 9pt; text-align: center; }
+  .muster .day { padding: 1pt; min-width: 1.3em; text-align: center; }
   .muster .sign { width: 62pt; min-width: 62pt; }
   footer { margin-top: 10pt; }
   .signatures { display: flex; justify-content: space-between; margin: 44pt 0 10pt; }
@@ -62,10 +63,11 @@ export function page({
   footnote,
   landscape = false,
 }) {
+  const orientation = landscape ? 'landscape' : 'portrait';
   const { text } = markup`<!DOCTYPE html>
 <html lang="en"><head><meta charset="utf-8"><title>${title}</title>
-<style>@page { size: A4 ${landscape ? 'landscape' : 'portrait'}; margin: ${landscape ? 10 : 14}mm; } ${STYLE}</style></head>
-<body>
+<style>@page { size: A4 ${orientation}; margin: ${landscape ? 10 : 14}mm; } ${STYLE}</style></head>
+<body class="${orientation}">
 <header>
   <div><h1>${heading}</h1><p>${subheading}</p></div>
   <div><p><b>${site.name}</b></p><p class="date">${periodWords(period)}</p></div>

@@ -46,6 +46,7 @@ test('the app asks for these permissions and no others', () => {
     'ACCESS_NETWORK_STATE',
     'ACCESS_WIFI_STATE',
     'CAMERA',
+    'DETECT_SCREEN_CAPTURE',
     'INTERNET',
     'READ_EXTERNAL_STORAGE',
     'USE_BIOMETRIC',

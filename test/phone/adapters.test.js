@@ -6,6 +6,7 @@ import * as ImagePicker from 'expo-image-picker';
 import { authenticateAsync, getEnrolledLevelAsync } from 'expo-local-authentication';
 import { getNetworkStateAsync } from 'expo-network';
 import { printAsync, printToFileAsync } from 'expo-print';
+import { preventScreenCaptureAsync } from 'expo-screen-capture';
 import { shareAsync } from 'expo-sharing';
 import { backupDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 import { Platform, Share } from 'react-native';
@@ -42,11 +43,11 @@ test('camera: denied, cancelled, failed, taken and left pending', async () => {
   expect(await camera.askPermission()).toBe(false);
   const picture = { uri: 'file:///cache/a.jpg', width: 4000, height: 3000 };
   for (const [method, call] of [
-    ['take', 'launchCameraAsync'],
-    ['choose', 'launchImageLibraryAsync'],
-    ['pending', 'getPendingResultAsync'],
+    ['take', ImagePicker.launchCameraAsync],
+    ['choose', ImagePicker.launchImageLibraryAsync],
+    ['pending', ImagePicker.getPendingResultAsync],
   ]) {
-    ImagePicker[call]
+    call
       .mockResolvedValueOnce({ canceled: true, assets: null })
       .mockResolvedValueOnce({ canceled: false, assets: [picture] })
       .mockRejectedValueOnce(coded('ERR_FAILED_TO_READ_FILE'));
@@ -76,6 +77,11 @@ test('lock: a PIN alone is a passcode, and only success passes', async () => {
   }
   authenticateAsync.mockResolvedValue({ success: true });
   expect(await lock.authenticate('Unlock')).toBe('passed');
+});
+
+test('lock: only Android needs the system to hide the app from its switcher', async () => {
+  await lock.hideFromSwitcher(true);
+  expect(preventScreenCaptureAsync).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
 });
 
 test('printer and share sheet: a cancel is no failure, and a failure is passed on', async () => {
@@ -128,6 +134,7 @@ test('files: writes, moves and lists, and what is missing is not an error to lis
   await files.copy(`${folder}/one.txt`, `${folder}/two.txt`);
   await files.move(`${folder}/one.txt`, `${folder}/three.txt`);
   await files.remove(`${folder}/one.txt`);
+  await expect(files.imageSource(`${folder}/one.txt`)).rejects.toThrow('No such file');
   expect((await files.list(folder)).sort()).toEqual(['three.txt', 'two.txt']);
   expect(await files.readText(`${folder}/three.txt`)).toBe('PK रमेश');
   expect([...(await files.readStart(`${folder}/two.txt`, 2))]).toEqual([0x50, 0x4b]);

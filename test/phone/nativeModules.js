@@ -11,8 +11,12 @@ jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent:
 jest.mock('@react-native-community/datetimepicker', () =>
   require('react-native').Platform.OS === 'ios'
     ? jest.requireActual('@react-native-community/datetimepicker')
-    : { DateTimePickerAndroid: { open() {} } },
+    : { DateTimePickerAndroid: { open() {}, dismiss: jest.fn() } },
 );
+jest.mock('expo-screen-capture', () => ({
+  allowScreenCaptureAsync: jest.fn(),
+  preventScreenCaptureAsync: jest.fn(),
+}));
 jest.mock('expo-crypto', () => require('node:crypto'));
 
 jest.mock('expo-network', () => ({

@@ -29,6 +29,7 @@ const useStyles = makeStyles((colors) => ({
     alignItems: 'center',
     paddingLeft: space.md - size.outline,
     paddingRight: space.sm,
+    paddingVertical: size.bar,
   },
 }));
 

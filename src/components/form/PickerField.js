@@ -14,7 +14,7 @@ const useStyles = makeStyles((colors) => ({
 }));
 
 /** One of the kinds in a table of constants. */
-export function PickerField({ table, value, onChange, enabled = true, ...outline }) {
+export function PickerField({ table, value, onChange, ...outline }) {
   const styles = useStyles();
   const colors = useColors();
   return (
@@ -23,7 +23,6 @@ export function PickerField({ table, value, onChange, enabled = true, ...outline
         aria-label={outline.label}
         accessibilityLabel={outline.label}
         mode="dropdown"
-        enabled={enabled}
         selectedValue={value}
         onValueChange={(next) => onChange(next)}
         dropdownIconColor={colors.muted}

@@ -17,7 +17,7 @@ export function useDayRows(day) {
   const shown = useRef(rows);
   useLayoutEffect(() => {
     shown.current = rows;
-  }, [rows]);
+  });
 
   function paintWhile(tap, saving) {
     const putIn = (savedRow) => (all) =>

@@ -5,7 +5,7 @@ import { EmptyState } from '../../components/EmptyState.js';
 import { Page, useLayout } from '../../components/Layout.js';
 import { Frame, Heading } from '../../components/Screen.js';
 import { Text } from '../../components/Text.js';
-import { useLedger } from '../../contexts/ledger.js';
+import { useLedger, useSetting } from '../../contexts/ledger.js';
 
 function Cover({ children }) {
   return (
@@ -17,14 +17,16 @@ function Cover({ children }) {
   );
 }
 
-function Locked({ lock, problem }) {
+function Locked({ problem }) {
+  const { lock, device } = useLedger();
   useEffect(() => {
     Keyboard.dismiss();
+    device.closeDatePicker();
     lock.unlock();
     // Back must not reach the hidden screens, where it would close a dialog or a form.
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => true);
     return () => subscription.remove();
-  }, [lock]);
+  }, [lock, device]);
   return (
     <EmptyState
       icon="lock-outline"
@@ -43,20 +45,27 @@ function Locked({ lock, problem }) {
 
 /** Hides the app without unmounting it, so that a half-filled form is there after the unlock. */
 export function LockGate({ children }) {
-  const { lock } = useLedger();
+  const { lock, device } = useLedger();
+  const appLock = useSetting('appLock');
   const layout = useLayout();
   const { locked, covered, problem, turnedOff } = useStore(lock.store);
   useEffect(() => {
     const subscription = AppState.addEventListener('change', lock.appStateChanged);
     return () => subscription.remove();
   }, [lock]);
+  useEffect(() => {
+    if (!covered) device.lock.hideFromSwitcher(appLock);
+  }, [device, appLock, covered]);
   const hidden = locked || turnedOff;
   return (
     <>
-      <View style={hidden ? layout.hidden : layout.fill}>{children}</View>
+      {/* Flattened away, this view would let a dialog rise above the cover. */}
+      <View collapsable={false} style={hidden ? layout.hidden : layout.fill}>
+        {children}
+      </View>
       {(hidden || covered) && (
         <Cover>
-          {locked && <Locked lock={lock} problem={problem} />}
+          {locked && <Locked problem={problem} />}
           {turnedOff && (
             <EmptyState
               icon="lock-open-variant-outline"

@@ -34,8 +34,7 @@ export function MaterialFields({ form, onTake }) {
       />
       <PickerField
         label="Stock unit"
-        table={UNITS}
-        enabled={!unitFixed}
+        table={unitFixed ? { [unit]: UNITS[unit] } : UNITS}
         hint={unitFixed && 'Fixed, because it has entries'}
         {...form.field('unit')}
       />

@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
-import { Refusal } from '../../utils/refusal.js';
+import { Refusal, refuse } from '../../utils/refusal.js';
 import { booksBegan } from './format.js';
 import { logged } from './local.js';
 import { COPIES_KEPT } from './retention.js';
@@ -79,7 +79,10 @@ export function createCloud(context, local) {
       (await transfer('Reading the drive', () => drive.list())).sort((a, b) =>
         (a.at ?? '') < (b.at ?? '') ? 1 : -1,
       ),
-    download: (id) => transfer('Fetching the backup', () => drive.download(id)),
+    download: (id) =>
+      transfer('Fetching the backup', () => drive.download(id)).catch((error) =>
+        refuse(`${error.message}\n\nYou can also pick this backup with “Restore from a file”.`),
+      ),
     async connect() {
       if (!(await transfer('Connecting', () => drive.connect()))) return false;
       await settings.set({ cloudConnected: true });
