@@ -6,12 +6,13 @@ import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import regularFont from './assets/fonts/Hind-Regular.ttf';
 import strongFont from './assets/fonts/Hind-SemiBold.ttf';
-import { crashGuard, CrashScreen } from './src/components/Crash.js';
+import { CrashGuard, CrashScreen } from './src/components/Crash.js';
 import { Overlays } from './src/components/Overlays.js';
 import { FONT } from './src/constants/theme.js';
 import { LedgerProvider } from './src/contexts/ledger.js';
 import { TodayProvider } from './src/contexts/today.js';
 import { ThemeContext, useSystemTheme } from './src/hooks/makeStyles.js';
+import { useAfterPaint } from './src/hooks/useAfterPaint.js';
 import { useOpenedLedger } from './src/hooks/useOpenedLedger.js';
 import { Root } from './src/navigation/Root.js';
 import { LockGate } from './src/screens/lock/LockGate.js';
@@ -22,26 +23,7 @@ const FONT_FILES = {
   MaterialDesignIcons: iconFont,
 };
 
-const CrashGuard = crashGuard(CrashScreen);
-
-function OpenedApp({ device }) {
-  const ledger = useOpenedLedger(device);
-  const [fontsLoaded, fontFailure] = useFonts(FONT_FILES);
-  if (!ledger || !(fontsLoaded || fontFailure)) return null;
-  return (
-    <LedgerProvider ledger={ledger}>
-      <TodayProvider>
-        <LockGate>
-          <Overlays>
-            <Root />
-          </Overlays>
-        </LockGate>
-      </TodayProvider>
-    </LedgerProvider>
-  );
-}
-
-export function App({ device }) {
+function Themed({ device, children }) {
   const theme = useSystemTheme();
   useEffect(() => {
     device.paintBackground(theme.colors.background);
@@ -51,11 +33,33 @@ export function App({ device }) {
       <ThemeContext value={theme}>
         <PaperProvider theme={theme}>
           <StatusBar style="auto" />
-          <CrashGuard>
-            <OpenedApp device={device} />
-          </CrashGuard>
+          <CrashGuard>{children}</CrashGuard>
         </PaperProvider>
       </ThemeContext>
     </SafeAreaProvider>
+  );
+}
+
+export function App({ device }) {
+  const { ledger, error, retry } = useOpenedLedger(device);
+  const [fontsLoaded, fontFailure] = useFonts(FONT_FILES);
+  // The database and the fonts get a frame to start, then load while the screens' code does.
+  if (!useAfterPaint(true)) return null;
+  const screens = (
+    <TodayProvider>
+      <LockGate>
+        <Overlays>
+          <Root />
+        </Overlays>
+      </LockGate>
+    </TodayProvider>
+  );
+  return (
+    <Themed device={device}>
+      {error && <CrashScreen error={error} resetErrorBoundary={retry} />}
+      {ledger && (fontsLoaded || fontFailure) && (
+        <LedgerProvider ledger={ledger}>{screens}</LedgerProvider>
+      )}
+    </Themed>
   );
 }

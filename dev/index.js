@@ -1,14 +1,14 @@
 import { registerRootComponent } from 'expo';
 import { useWindowDimensions, View } from 'react-native';
-import { enableScreens } from 'react-native-screens';
 import { create } from 'zustand';
 import { App } from '../App.js';
 import { device } from './browser/device.js';
 import { Panel } from './browser/Panel.js';
 import { prepare } from './browser/prepare.js';
 
-// A phone takes hidden screens out of the view by default. A browser has to be told.
-enableScreens();
+// A phone detaches a hidden screen and keeps its layout. This is the same for a browser.
+document.head.appendChild(document.createElement('style')).textContent = `
+  [aria-hidden=true]:is([style*='z-index: -1'], [style*='visibility: hidden']) { content-visibility: hidden }`;
 
 const usePreparation = create(() => ({ ready: false, message: '' }));
 const say = (message) => usePreparation.setState({ message });

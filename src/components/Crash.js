@@ -26,3 +26,5 @@ export function CrashScreen({ error, resetErrorBoundary, children }) {
 
 export const crashGuard = (FallbackComponent) =>
   withErrorBoundary(({ children }) => children, { FallbackComponent });
+
+export const CrashGuard = crashGuard(CrashScreen);

@@ -7,6 +7,7 @@ import { createStore, useStore } from 'zustand';
 import { size, space } from '../constants/theme.js';
 import { OverlayContext } from '../contexts/overlays.js';
 import { makeStyles } from '../hooks/makeStyles.js';
+import { useAfterPaint } from '../hooks/useAfterPaint.js';
 import { Fill } from './Layout.js';
 
 const useStyles = makeStyles((colors) => ({
@@ -80,7 +81,7 @@ function DialogHost({ dialogs }) {
 
 function SnackbarHost({ store }) {
   const styles = useStyles();
-  const note = useStore(store, (state) => state.note);
+  const note = useAfterPaint(useStore(store, (state) => state.note));
   if (!note) return null;
   return (
     <Snackbar

@@ -1,4 +1,4 @@
-import { configureFonts, MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+import { configureFonts } from 'react-native-paper';
 
 export const space = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32 };
 export const radius = { control: 8, card: 12, dialog: 24, round: 999 };
@@ -49,13 +49,13 @@ const paperFonts = Object.fromEntries(
   ]),
 );
 
-function themeOf(base, palette) {
+// Importing Paper's own themes would bundle, and run at start-up, every component that it has.
+function themeOf(dark, palette) {
   const { text, muted, card, background, tint, onTint, line, raised } = palette;
   return {
-    ...base,
+    dark,
     fonts: paperFonts,
     colors: {
-      ...base.colors,
       ...palette,
       surface: background,
       surfaceVariant: card,
@@ -66,6 +66,10 @@ function themeOf(base, palette) {
       onPrimaryContainer: onTint,
       secondaryContainer: tint,
       onSecondaryContainer: onTint,
+      inverseSurface: text,
+      inverseOnSurface: background,
+      surfaceDisabled: line,
+      onSurfaceDisabled: palette.outline,
       outlineVariant: line,
       elevation: {
         level0: 'transparent',
@@ -80,7 +84,7 @@ function themeOf(base, palette) {
 }
 
 export const THEMES = {
-  light: themeOf(MD3LightTheme, {
+  light: themeOf(false, {
     primary: '#1565C0',
     onPrimary: '#FFFFFF',
     inversePrimary: '#90CAF9',
@@ -99,7 +103,7 @@ export const THEMES = {
     warningTint: '#FFF3E0',
     backdrop: '#00000080',
   }),
-  dark: themeOf(MD3DarkTheme, {
+  dark: themeOf(true, {
     primary: '#90CAF9',
     onPrimary: '#0B1F33',
     inversePrimary: '#0D47A1',

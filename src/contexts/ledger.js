@@ -1,4 +1,4 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { notifyManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { formatMoney } from '../utils/money.js';
@@ -13,7 +13,11 @@ const QUERY_DEFAULTS = { networkMode: 'always', retry: false, staleTime: Infinit
 export function LedgerProvider({ ledger, children }) {
   const [client] = useState(() => new QueryClient({ defaultOptions: { queries: QUERY_DEFAULTS } }));
   const database = useStore(ledger.store, (state) => state.database);
-  useEffect(() => database?.onChange(() => client.invalidateQueries()), [database, client]);
+  useEffect(() => {
+    // Reads that were asked for together are drawn together, in one frame.
+    notifyManager.setScheduler((draw) => Promise.resolve(database?.whenIdle()).then(draw));
+    return database?.onChange(() => client.invalidateQueries());
+  }, [database, client]);
   return (
     <LedgerContext value={ledger}>
       <QueryClientProvider client={client}>{children}</QueryClientProvider>

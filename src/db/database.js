@@ -35,6 +35,7 @@ export async function openDatabase(driver, { now, newId }) {
     },
     /** The bare connection, in its turn: for work on the database as a whole. */
     withDriver: (work) => queue.runExclusive(() => work(driver)),
+    whenIdle: () => queue.waitForUnlock(),
     close: () => queue.runExclusive(() => driver.close()),
     onChange(listener) {
       listeners.add(listener);

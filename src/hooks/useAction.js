@@ -20,22 +20,24 @@ export function useAttempt() {
 /** `once(work)` does nothing while earlier work is running, so a double tap acts once. */
 export function useOnce() {
   const running = useRef(false);
-  const [busy, setBusy] = useState(false);
-  function once(work) {
+  return (work) => {
     if (running.current) return Promise.resolve({ saved: false });
     running.current = true;
-    setBusy(true);
     return work().finally(() => {
       running.current = false;
-      setBusy(false);
     });
-  }
-  return [once, busy];
+  };
 }
 
 /** An attempt that a double tap starts once. */
 export function useAction() {
   const attempt = useAttempt();
-  const [once, busy] = useOnce();
-  return [(work, failureTitle) => once(() => attempt(work, failureTitle)), busy];
+  const once = useOnce();
+  const [busy, setBusy] = useState(false);
+  const act = (work, failureTitle) =>
+    once(() => {
+      setBusy(true);
+      return attempt(work, failureTitle).finally(() => setBusy(false));
+    });
+  return [act, busy];
 }

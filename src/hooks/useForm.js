@@ -16,7 +16,7 @@ export function useForm(draft, resumed = draft) {
   const [values, setValues] = useState(resumed);
   const [problem, setProblem] = useState(NO_PROBLEM);
   const lastSaved = useRef(null);
-  const [once] = useOnce();
+  const once = useOnce();
   const ask = useAsk();
 
   function set(changes) {

@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation, useNavigationState } from '@react-navigation/native';
 import { Button } from '../components/Button.js';
 import { crashGuard, CrashScreen } from '../components/Crash.js';
 import { ShownContext } from '../hooks/useRead.js';
@@ -13,14 +13,20 @@ function ScreenCrash(props) {
   );
 }
 
-const ScreenGuard = crashGuard(ScreenCrash);
+export const ScreenGuard = crashGuard(ScreenCrash);
 
-function ScreenShell({ children }) {
+function ScreenShell({ routeKey, children }) {
+  // The screen under a form keeps up too, so it has the new figures as the form closes.
+  const isNearTop = useNavigationState(({ routes }) =>
+    routes.slice(-2).some(({ key }) => key === routeKey),
+  );
   return (
-    <ShownContext value={useIsFocused()}>
+    <ShownContext value={isNearTop}>
       <ScreenGuard>{children}</ScreenGuard>
     </ShownContext>
   );
 }
 
-export const screenLayout = ({ children }) => <ScreenShell>{children}</ScreenShell>;
+export const screenLayout = ({ route, children }) => (
+  <ScreenShell routeKey={route.key}>{children}</ScreenShell>
+);

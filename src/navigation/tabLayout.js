@@ -1,7 +1,8 @@
-import { useIsFocused } from '@react-navigation/native';
-import { startTransition, useEffect, useState } from 'react';
+import { useNavigationState } from '@react-navigation/native';
+import { startTransition, use, useEffect, useState } from 'react';
 import { SiteContext, useSites } from '../contexts/site.js';
-import { screenLayout } from './screenLayout.js';
+import { ShownContext } from '../hooks/useRead.js';
+import { ScreenGuard } from './screenLayout.js';
 
 const TURN_MS = 400;
 
@@ -9,19 +10,31 @@ const TURN_MS = 400;
  * The tab in front always has the current site. Hidden tabs catch up one after another, so they
  * slow neither the start nor a switch of site, and are ready by the time they are opened.
  */
-function TabShell({ turn, children }) {
+function TabShell({ index, children }) {
   const current = useSites();
-  const inFront = useIsFocused();
+  const inFront = useNavigationState((state) => state.index === index);
+  const isShown = use(ShownContext) && inFront;
   const [followed, setFollowed] = useState(null);
   if (inFront && followed !== current) setFollowed(current);
   useEffect(() => {
-    const timer = setTimeout(() => startTransition(() => setFollowed(current)), turn * TURN_MS);
+    const timer = setTimeout(
+      () => startTransition(() => setFollowed(current)),
+      (index + 1) * TURN_MS,
+    );
     return () => clearTimeout(timer);
-  }, [current, turn]);
-  return followed && <SiteContext value={followed}>{children}</SiteContext>;
+  }, [current, index]);
+  return (
+    followed && (
+      <SiteContext value={followed}>
+        <ShownContext value={isShown}>
+          <ScreenGuard>{children}</ScreenGuard>
+        </ShownContext>
+      </SiteContext>
+    )
+  );
 }
 
 export function tabLayout({ route, navigation, children }) {
-  const turn = navigation.getState().routeNames.indexOf(route.name) + 1;
-  return <TabShell turn={turn}>{screenLayout({ children })}</TabShell>;
+  const index = navigation.getState().routeNames.indexOf(route.name);
+  return <TabShell index={index}>{children}</TabShell>;
 }

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
+import { useLedger } from '../../contexts/ledger.js';
 import { useOverlays } from '../../contexts/overlays.js';
 import { useSite } from '../../contexts/site.js';
 import { useAction } from '../../hooks/useAction.js';
@@ -66,12 +67,15 @@ export function FormScreen({
 }) {
   const navigation = useNavigation();
   const leave = useLeave(form.isChanged);
+  const { store } = useLedger();
   const { notify } = useOverlays();
   const ask = useAsk();
   const [act] = useAction();
 
   async function submit() {
     if (!(await form.submit(save)).saved) return;
+    // The save has set the screen beneath reading. Waiting for it spares a frame of old figures.
+    await store.getState().database.whenIdle();
     leave();
     if (savedMessage) notify(savedMessage);
   }

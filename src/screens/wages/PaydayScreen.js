@@ -29,7 +29,7 @@ export function PaydayScreen({ navigation }) {
   const ask = useAsk();
   const attempt = useAttempt();
   const pickDay = usePickDay();
-  const [once] = useOnce();
+  const once = useOnce();
   const [to, setTo] = useState(useToday());
   const [changes, setChanges] = useState({});
   useLeave(Object.keys(changes).length > 0);

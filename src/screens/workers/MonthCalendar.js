@@ -55,14 +55,23 @@ function Day({ day, mark, monthName, disabled, onOpen }) {
   );
 }
 
-export function MonthCalendar({ siteId, workerId }) {
+/** The state of a MonthCalendar. Its screen holds it, so that the month is read with the rest. */
+export function useMonth(scope) {
+  const [shown, setShown] = useState(useToday());
+  const month = monthOf(shown);
+  return {
+    shown,
+    setShown,
+    month,
+    worked: useRead('passbook.markedDays', { ...scope, ...month }, { keep: true }),
+  };
+}
+
+export function MonthCalendar({ shown, setShown, month, worked }) {
   const navigation = useNavigation();
   const styles = useStyles();
   const money = useMoney();
   const today = useToday();
-  const [shown, setShown] = useState(today);
-  const month = monthOf(shown);
-  const worked = useRead('passbook.markedDays', { siteId, workerId, ...month }, { keep: true });
   const monthName = formatDay(shown, 'MMMM');
   const open = (date) => navigation.push('Day', { date });
   return (

@@ -19,7 +19,7 @@ import {
 import { formatDay } from '../../utils/dates.js';
 import { dotted } from '../../utils/text.js';
 import { BalanceElsewhere } from '../wages/BalanceElsewhere.js';
-import { MonthCalendar } from './MonthCalendar.js';
+import { MonthCalendar, useMonth } from './MonthCalendar.js';
 import { WorkerBadges } from './WorkerBadges.js';
 
 function PaymentRow({ payment, onPress }) {
@@ -72,6 +72,7 @@ export function WorkerScreen({ navigation, route }) {
   const worker = useRead('workers.get', { id: workerId });
   const account = useRead('wages.account', scope);
   const payments = usePages('passbook.payments', scope);
+  const calendar = useMonth(scope);
   if (!worker || !account) return null;
 
   const open = (screen, params) => () => navigation.navigate(screen, { workerId, ...params });
@@ -112,11 +113,12 @@ export function WorkerScreen({ navigation, route }) {
     <Screen title={worker.name} subtitle={site.name} actions={actions} footer={footer}>
       <List
         rows={payments?.rows}
+        firstRows={2}
         onEnd={payments?.more}
         header={
           <>
             <Summary worker={worker} account={account} />
-            <MonthCalendar {...scope} />
+            <MonthCalendar {...calendar} />
             <GroupHeading>Payments</GroupHeading>
           </>
         }
