@@ -7,7 +7,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import regularFont from './assets/fonts/Hind-Regular.ttf';
 import strongFont from './assets/fonts/Hind-SemiBold.ttf';
 import { CrashGuard, CrashScreen } from './src/components/Crash.js';
-import { Overlays } from './src/components/Overlays.js';
+import { Overlays } from './src/components/overlays/Overlays.js';
 import { FONT } from './src/constants/theme.js';
 import { LedgerProvider } from './src/contexts/ledger.js';
 import { TodayProvider } from './src/contexts/today.js';

@@ -8,7 +8,7 @@ import { prepare } from './browser/prepare.js';
 
 // A phone detaches a hidden screen and keeps its layout. This is the same for a browser.
 document.head.appendChild(document.createElement('style')).textContent = `
-  [aria-hidden=true]:is([style*='z-index: -1'], [style*='visibility: hidden']) { content-visibility: hidden }`;
+  div[style*='z-index: -1'], div[style*='visibility: hidden'] { content-visibility: hidden }`;
 
 const usePreparation = create(() => ({ ready: false, message: '' }));
 const say = (message) => usePreparation.setState({ message });

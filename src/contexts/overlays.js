@@ -5,3 +5,6 @@ import { guardedContext } from './guardedContext.js';
  * `notify(message, action)` shows the one snackbar.
  */
 export const [OverlayContext, useOverlays] = guardedContext('overlay');
+
+/** Inside a dialog: sets the check that a tap outside it, or the back button, must pass. */
+export const [DismissGuardContext, useDismissGuard] = guardedContext('dialog');

@@ -131,6 +131,7 @@ CREATE TABLE ledgerEntries (
   ${whole('amount')}, ${MODE}, ${NOTE}, ${flag('inSpend')},
   stockEntryId TEXT UNIQUE REFERENCES stockEntries ON DELETE CASCADE,
   paidWithId TEXT UNIQUE REFERENCES stockEntries ON DELETE SET NULL,
+  restOfId TEXT UNIQUE REFERENCES ledgerEntries ON DELETE CASCADE,
   ${STAMPS},
   CHECK (stockEntryId IS NOT NULL OR (amount > 0 AND type <> 'return')),
   CHECK (inSpend = 0 OR (type = 'bill' AND stockEntryId IS NULL))

@@ -19,10 +19,16 @@ const UNOPENED_SCREENS = { Unopened: UnopenedScreen, Restore: RestoreScreen };
 const STACK_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
 
 function Navigator({ screens, ...container }) {
+  const { shield, withdrawAction } = useOverlays();
+  function screenChanged() {
+    shield();
+    withdrawAction();
+  }
   return (
     <NavigationContainer
       theme={navigationThemeOf(use(ThemeContext))}
       documentTitle={{ enabled: false }}
+      onStateChange={screenChanged}
       {...container}
     >
       <Stack.Navigator screenOptions={STACK_OPTIONS} screenLayout={screenLayout}>

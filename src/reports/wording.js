@@ -21,6 +21,7 @@ export const openingLabel = ({ from }) => (from ? 'Brought forward' : 'Opening b
 
 export const khataDetail = (entry, money) =>
   dotted(
+    entry.deliveryId && 'Received less',
     challanWords(entry),
     entry.materialName && `${entry.materialName}, ${quantityAtRate(entry, money)}`,
     PAYMENT_MODES[entry.mode]?.label,

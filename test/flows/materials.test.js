@@ -90,6 +90,10 @@ flow('a truck converts, its terms come back, and a repeated challan is noticed',
   });
   await app.see('600 cft', 'Work it out again: ₹33,000');
   await app.taps('Save', 'Add delivery', /^Material:/, 'Sand');
+  await app.holds('Rate', '16,500');
+  await app.choose('Unit', 'cft');
+  await app.holds('Rate', '');
+  await app.choose('Unit', 'Truck');
   await app.holds('cft in one truck?', '300');
   await app.fill({ Quantity: '1', 'Challan number': '77', 'Paid now': '500' });
   await app.tap('Save');
@@ -115,6 +119,10 @@ flow('received less, a return and a transfer move stock, khata and spend togethe
     await app.tap('Save');
   }
   await app.see('78 bags on hand');
+  await app.tap(/^Returned/);
+  await app.type('Quantity', '5');
+  await app.holds('Value', '1,900');
+  await app.taps('Back', 'Discard');
   await app.taps('Back', 'Dashboard');
   await app.figures({ 'Material cost': '₹29,640' });
   await switchSite(app, 'Tower C');

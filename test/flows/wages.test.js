@@ -9,8 +9,8 @@ flow('a week runs from marks through kharchi to payday and its sheets', async (a
     ['रमेश', 'Helper', '500'],
     ['Salim', 'Helper', '500'],
   );
-  for (const day of ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday']) {
-    await app.taps(new RegExp(`^${day}`), 'Mark all present', 'Mark present');
+  for (const day of ['Mon', 'Tue', 'Wed', 'Thu', 'Fri']) {
+    await app.taps(new RegExp(`^${day} `), 'Mark all present', 'Mark present');
     await app.see('3 present');
   }
   await app.taps('Today', 'Mark all present', /^Gopal/, 'Give kharchi');
@@ -39,7 +39,7 @@ flow('a week runs from marks through kharchi to payday and its sheets', async (a
     'Back',
     /^Gopal/,
     'Open passbook',
-    '10 March, Present',
+    'March 10 P, Present',
     'Half day, Gopal',
     'Change anyway',
   );

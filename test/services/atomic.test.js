@@ -59,6 +59,12 @@ const INPUTS = {
     }),
   ],
   'attendance.clear': [adding({ date: march(2) })],
+  'attendance.undoClear': [
+    async ({ books, here }) => {
+      const day = { ...here, date: march(4) };
+      return { ...day, cleared: await books.attendance.clear(day) };
+    },
+  ],
   'attendance.markAll': [adding()],
   'attendance.undoMarkAll': [
     async ({ books, here }) => ({ ...here, ...(await books.attendance.markAll(here)) }),

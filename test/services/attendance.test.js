@@ -82,6 +82,21 @@ test('the preview of a correction is what the correction then does', async () =>
   assert.equal((await books.wages.account(here)).earned, 280000);
 });
 
+test('rates saved unchanged do not cut short a raise dated earlier', async () => {
+  const { books, here, workerId } = await fullBooks();
+  await books.rates.change({ ...here, from: march(14), dailyRate: '1,000', otHourlyRate: '120' });
+  await books.rates.change({ ...here, from: march(9), dailyRate: '1,100', otHourlyRate: '120' });
+  assert.equal((await books.workers.get({ id: workerId })).dailyRate, 110000);
+});
+
+test('an undone Clear brings back the rates that the mark had copied', async () => {
+  const { books, here } = await newBooks();
+  await books.attendance.mark({ ...here, status: 'full', hours: '1' });
+  await books.rates.change({ ...here, from: march(14), dailyRate: '1' });
+  await books.attendance.undoClear({ ...here, cleared: await books.attendance.clear(here) });
+  assert.equal((await books.wages.account(here)).earned, 100000);
+});
+
 test('the directory warns of a namesake, searches loosely, and suggests an overtime rate', async () => {
   const { books, siteId } = await newBooks();
   await assert.rejects(

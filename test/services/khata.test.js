@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import * as fc from 'fast-check';
 import { daysBetween, shiftDay } from '../../src/utils/dates.js';
 import { moneyText } from '../../src/utils/money.js';
-import { fullBooks, march, newBooks } from '../support/books.js';
+import { edit, fullBooks, march, newBooks } from '../support/books.js';
 
 const daysAgo = fc.integer({ min: 0, max: 150 }).map((days) => shiftDay(march(14), -days));
 const entry = fc.record({
@@ -95,15 +95,23 @@ test('list, ledger pages, statement and ageing agree on any khata', async () => 
 
 test('a payment can leave the rest as a discount, or be split across sites', async () => {
   const { books, here, siteId, lakeId, raoId } = await fullBooks();
-  await books.khata.save({
+  const id = await books.khata.save({
     ...here,
     supplierId: raoId,
     type: 'payment',
     amount: '15,900',
     discountRest: true,
   });
-  const { rows } = await books.khata.ledger({ ...here, supplierId: raoId });
-  assert.deepEqual([rows[0].type, rows[0].amount, rows[0].balance], ['discount', 10000, 0]);
+  async function latest() {
+    const [{ type, amount, balance }] = (await books.khata.ledger({ ...here, supplierId: raoId }))
+      .rows;
+    return [type, amount, balance];
+  }
+  assert.deepEqual(await latest(), ['discount', 10000, 0]);
+  await edit(books.khata, id, { amount: '15,500' });
+  assert.deepEqual(await latest(), ['discount', 50000, 0]);
+  await books.khata.remove({ id });
+  assert.deepEqual(await latest(), ['bill', 1600000, 1600000]);
 
   await assert.rejects(books.khata.payAcrossSites(here), /at least one site/);
   await books.khata.payAcrossSites({ ...here, [siteId]: '40,000', [lakeId]: '500' });

@@ -78,6 +78,16 @@ test('a settlement comes prefilled, names a clash, and keeps its earned figure t
   assert.deepEqual([earned, earnedNow, amount], [180000, 90000, 140000]);
 });
 
+test('with today settled, the form offers the days that a deleted settlement left open', async () => {
+  const { books, here, ids } = await fullBooks();
+  await books.settlements.save(await books.settlements.draft(here));
+  assert.equal((await books.settlements.draft(here)).from, null);
+  await books.wages.remove({ id: ids.settlement });
+  const { from, to } = await books.settlements.draft(here);
+  assert.deepEqual([from, to], [march(2), march(3)]);
+  assert.equal((await books.settlements.figures({ ...here, from, to })).payable, 150000);
+});
+
 test('the passbook, the statement and the muster tell the same story', async () => {
   const { books, siteId, rekhaId } = await fullBooks();
   const account = { siteId, workerId: rekhaId };

@@ -12,6 +12,9 @@ export function flow(name, work, options) {
     try {
       await work(app);
       assert.deepEqual(app.problems, []);
+    } catch (error) {
+      console.error(app.problems, await app.page.locator('body').ariaSnapshot());
+      throw error;
     } finally {
       await app.context.close();
     }

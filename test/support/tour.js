@@ -23,7 +23,7 @@ export async function tourFullBooks(app, visit, names = {}) {
   await stop('attendance', ['Attendance', `Present, ${worker}`], '1 present');
   await stop(
     'overtime',
-    [`Overtime for ${worker}`, 'Half an hour more'],
+    [`Overtime for ${worker}: add OT`, 'Half an hour more'],
     'Wage for the day',
     'Save',
   );

@@ -1,9 +1,17 @@
+import { useEffect } from 'react';
+import { useDismissGuard } from '../../contexts/overlays.js';
+import { DISCARD, useAsk } from '../../hooks/useAsk.js';
 import { Button } from '../Button.js';
 import { Dialog } from '../Dialog.js';
 import { FieldNote } from './FieldNote.js';
 
 /** A small form in the dialog. It closes with what `save` returns. */
 export function FormDialog({ title, action = 'Save', form, save, close, children }) {
+  const guard = useDismissGuard();
+  const ask = useAsk();
+  const { isChanged } = form;
+  useEffect(() => guard(() => !isChanged || ask(DISCARD)), [guard, ask, isChanged]);
+
   async function submit() {
     const { saved, result } = await form.submit(save);
     if (saved) close(result);

@@ -4,20 +4,12 @@ import { useLedger } from '../../contexts/ledger.js';
 import { useOverlays } from '../../contexts/overlays.js';
 import { useSite } from '../../contexts/site.js';
 import { useAction } from '../../hooks/useAction.js';
-import { useAsk } from '../../hooks/useAsk.js';
+import { DISCARD, useAsk } from '../../hooks/useAsk.js';
 import { useReadOnce } from '../../hooks/useRead.js';
 import { Button, IconButton } from '../Button.js';
 import { Page, Row } from '../Layout.js';
 import { Screen } from '../Screen.js';
 import { FieldNote } from './FieldNote.js';
-
-const DISCARD = {
-  title: 'Discard changes?',
-  message: 'What you entered has not been saved.',
-  action: 'Discard',
-  cancel: 'Keep editing',
-  danger: true,
-};
 
 /** Makes a screen of a form. Its `draft` is read once, from the subject's service and the route. */
 export function withDraft(subject, Form) {
@@ -82,8 +74,9 @@ export function FormScreen({
 
   async function remove() {
     const { what, message = 'Every figure will follow. This cannot be undone.' } = removal;
-    if (!(await ask({ title: `Delete this ${what}?`, message, action: 'Delete', danger: true })))
-      return;
+    const question = { title: `Delete this ${what}?`, message, action: 'Delete', danger: true };
+    // A record in use will be refused, so there is nothing to confirm.
+    if (!form.values.inUse && !(await ask(question))) return;
     if (
       (await act((confirmed) => removal.remove({ id: form.values.id, confirmed }), 'Not deleted'))
         .saved

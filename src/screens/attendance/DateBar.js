@@ -42,7 +42,7 @@ function DayCell({ day, today, chosen, unmarked, onChange }) {
     <Tap
       role="radio"
       aria-checked={chosen}
-      aria-label={formatDay(day, 'EEEE d MMMM') + (unmarked ? ', not marked' : '')}
+      aria-label={formatDay(day, 'EEE d MMMM') + (unmarked ? ', not marked' : '')}
       disabled={day > today}
       onPress={() => onChange(day)}
       style={[styles.day, day === today && styles.today, chosen && styles.chosen]}

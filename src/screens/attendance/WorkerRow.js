@@ -54,7 +54,7 @@ function OvertimeButton({ workerId, name, halfHours, actions }) {
   const hours = halfHours > 0 && formatHalves(halfHours);
   return (
     <Tap
-      aria-label={`Overtime for ${name}${hours ? `: ${hours} hours` : ''}`}
+      aria-label={`Overtime for ${name}: ${hours ? `${hours}h` : 'add OT'}`}
       onPress={() => actions.overtime(workerId)}
       style={useStyles().overtime}
     >

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useBooks } from '../../contexts/ledger.js';
 import { useOverlays } from '../../contexts/overlays.js';
 import { useAttempt } from '../../hooks/useAction.js';
@@ -13,14 +14,17 @@ import { OvertimeDialog } from './OvertimeDialog.js';
 export function useDayActions(day, rowOf, paintWhile) {
   const navigation = useNavigation();
   const { attendance } = useBooks();
-  const { present, notify } = useOverlays();
+  const { present, notify, withdrawAction } = useOverlays();
   const attempt = useAttempt();
   const ask = useAsk();
   const menu = useMenu();
+  useEffect(() => withdrawAction, [withdrawAction]);
 
   const save = (work, input) => attempt((confirmed) => work({ ...day, ...input, confirmed }));
   const offerUndo = (message, work, input) =>
     notify(message, { label: 'Undo', onPress: () => save(work, input) });
+  const offerMarkBack = (message, { workerId, status, otHalfHours }) =>
+    offerUndo(message, attendance.mark, { workerId, status, hours: formatHalves(otHalfHours) });
   const agreesToMove = (row) =>
     ask({
       title: 'Marked at another site',
@@ -37,17 +41,13 @@ export function useDayActions(day, rowOf, paintWhile) {
       status,
       moveHere: Boolean(elsewhere),
     });
-    if (saved && painted.otHalfHours < otHalfHours) {
-      const hours = formatHalves(otHalfHours);
-      offerUndo(`${hours} h of overtime dropped`, attendance.mark, {
-        workerId,
-        status: row.status,
-        hours,
-      });
-    }
+    if (saved && painted.otHalfHours < otHalfHours) offerMarkBack('Overtime dropped', row);
   }
 
-  const clear = ({ workerId }) => save(attendance.clear, { workerId });
+  async function clear({ workerId }) {
+    const { result: cleared } = await save(attendance.clear, { workerId });
+    if (cleared) offerUndo('Mark cleared', attendance.undoClear, { workerId, cleared });
+  }
 
   function overtime(row, status) {
     if (row.elsewhere) return mark(row, status ?? row.status);

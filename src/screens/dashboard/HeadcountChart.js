@@ -36,13 +36,13 @@ export function HeadcountChart({ days }) {
       <Text variant="caption">{formatPeriod({ from: days[0].date, to: days.at(-1).date })}</Text>
       <View
         accessible
-        role="img"
+        role="figure"
         aria-label={`Workers present. ${spoken}`}
         onLayout={({ nativeEvent }) =>
           nativeEvent.layout.width && setWidth(nativeEvent.layout.width)
         }
       >
-        <View aria-hidden style={styles.plot}>
+        <View style={styles.plot}>
           {width > 0 && (
             <BarChart
               data={bars}

@@ -22,7 +22,7 @@ export const UnitNameField = (props) => (
 );
 
 export function MaterialFields({ form, onTake }) {
-  const { id, unit, unitFixed } = form.values;
+  const { id, unit, inUse } = form.values;
   return (
     <>
       <NameField label="Material name" autoFocus={!id} {...form.field('name')} />
@@ -34,8 +34,8 @@ export function MaterialFields({ form, onTake }) {
       />
       <PickerField
         label="Stock unit"
-        table={unitFixed ? { [unit]: UNITS[unit] } : UNITS}
-        hint={unitFixed && 'Fixed, because it has entries'}
+        table={inUse ? { [unit]: UNITS[unit] } : UNITS}
+        hint={inUse && 'Fixed, because it has entries'}
         {...form.field('unit')}
       />
       {unit === 'other' && <UnitNameField {...form.field('unitName')} />}

@@ -58,14 +58,16 @@ export function RegisterScreen({ navigation, route }) {
       {view === 'use' && <UseAndLoss scope={scope} summary={summary} />}
     </>
   );
-  const footer = (
+  const footer = (summary.delivered > 0 || sites.length > 1) && (
     <Row>
-      <Button
-        grow
-        mode="outlined"
-        label="Return to supplier"
-        onPress={() => navigation.navigate('ReturnForm', { materialId })}
-      />
+      {summary.delivered > 0 && (
+        <Button
+          grow
+          mode="outlined"
+          label="Return to supplier"
+          onPress={() => navigation.navigate('ReturnForm', { materialId })}
+        />
+      )}
       {sites.length > 1 && (
         <Button
           grow

@@ -5,25 +5,26 @@ import { MoneyField } from '../../components/form/TextField.js';
 import { Card } from '../../components/Layout.js';
 import { Segments } from '../../components/Segments.js';
 import { useBooks } from '../../contexts/ledger.js';
-import { useForm } from '../../hooks/useForm.js';
 import { useRead } from '../../hooks/useRead.js';
-import { suggestValue } from '../../services/stock/summaries.js';
 import { OutgoingFields, QuantityField } from './EntryFields.js';
+import { useValuedForm } from './useValuedForm.js';
 
 function ReturnForm({ draft }) {
   const { returns, stock } = useBooks();
-  const form = useForm(draft);
-  const { siteId, materialId, deliveryId, quantity } = form.values;
+  const { form, valueField } = useValuedForm(draft);
+  const { siteId, materialId, deliveryId, supplierId } = form.values;
   const offers = useRead('returns.offers', { siteId, materialId, deliveryId });
-  const supplier = form.field('supplierId', offers?.[0]?.id);
-  const rate = offers?.find(({ id }) => id === supplier.value)?.rate;
-  const amount = form.field('amount', suggestValue(rate, quantity));
+  // A supplier chosen for one material may never have delivered another.
+  const keepsSupplier = draft.id && materialId === draft.materialId;
+  const offer = offers?.find(({ id }) => id === supplierId) ?? offers?.[0];
+  const supplier = { ...form.field('supplierId'), value: keepsSupplier ? supplierId : offer?.id };
+  const rate = offer?.rate;
+  const amount = valueField(rate);
   return (
     <FormScreen
       title={deliveryId ? 'Received less' : 'Return to supplier'}
       form={form}
       save={(typed) => returns.save({ ...typed, supplierId: supplier.value, amount: amount.value })}
-      savedMessage="Taken off the stock and the khata"
       removal={{ what: 'return', remove: stock.remove }}
     >
       <Card>

@@ -6,23 +6,22 @@ import { Card } from '../../components/Layout.js';
 import { Segments } from '../../components/Segments.js';
 import { useBooks } from '../../contexts/ledger.js';
 import { useSites } from '../../contexts/site.js';
-import { useForm } from '../../hooks/useForm.js';
 import { useRead } from '../../hooks/useRead.js';
 import { otherSite } from '../../reports/wording.js';
-import { suggestValue } from '../../services/stock/summaries.js';
 import { OutgoingFields } from './EntryFields.js';
+import { useValuedForm } from './useValuedForm.js';
 
 function TransferForm({ draft }) {
   const { transfers, stock } = useBooks();
   const { sites } = useSites();
   const others = sites.filter(({ id }) => id !== draft.siteId);
-  const form = useForm({
+  const { form, valueField } = useValuedForm({
     ...draft,
     toSiteId: !draft.id && others.length === 1 ? others[0].id : draft.toSiteId,
   });
-  const { siteId, materialId, quantity } = form.values;
+  const { siteId, materialId } = form.values;
   const summary = useRead('stock.summary', siteId && { siteId, materialId });
-  const amount = form.field('amount', suggestValue(summary?.rate, quantity));
+  const amount = valueField(summary?.rate);
   const nameOf = (wanted) =>
     otherSite({ otherSiteName: sites.find(({ id }) => id === wanted)?.name });
   const lostItsOtherHalf = draft.id && !(draft.siteId && draft.toSiteId);

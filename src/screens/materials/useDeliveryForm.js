@@ -1,6 +1,7 @@
 import { useForm } from '../../hooks/useForm.js';
 import { useRead } from '../../hooks/useRead.js';
 import { deliveryFigures, factorQuestion } from '../../services/stock/deliveryFigures.js';
+import { sameUnit } from '../../services/stock/materials.js';
 import { useMaterial } from './MaterialField.js';
 
 /**
@@ -8,12 +9,12 @@ import { useMaterial } from './MaterialField.js';
  * delivery of the material suggests.
  */
 export function useDeliveryForm(draft, resumed) {
-  const form = useForm({ ...draft, total: draft.total || undefined }, resumed);
+  const form = useForm({ ...draft, rate: undefined, total: draft.total || undefined }, resumed);
   const { values } = form;
   const { siteId, materialId } = values;
   const material = useMaterial(materialId);
   const last = useRead('deliveries.lastTerms', Boolean(materialId) && { siteId, materialId });
-  const [supplierId, unit, unitName, rate] = ['supplierId', 'unit', 'unitName', 'rate'].map(
+  const [supplierId, unit, unitName] = ['supplierId', 'unit', 'unitName'].map(
     (name) => values[name] ?? last?.[name],
   );
   const question = material && unit && factorQuestion({ unit, unitName }, material);
@@ -21,12 +22,13 @@ export function useDeliveryForm(draft, resumed) {
     'deliveries.lastFactor',
     Boolean(question && supplierId) && { supplierId, materialId, unit, unitName },
   );
+  const earlier = draft.id ? draft : last;
   const terms = {
     supplierId,
     unit,
     unitName,
-    // The last rate was for the last unit, and would be wrong for any other.
-    rate: unit === last?.unit ? rate : values.rate,
+    // An earlier rate was for its own unit, and would be wrong for any other.
+    rate: values.rate ?? (earlier && sameUnit(earlier, { unit, unitName }) ? earlier.rate : ''),
     per: values.per ?? lastPer,
   };
   const figures = material && unit ? deliveryFigures({ ...values, ...terms }, material) : {};

@@ -39,28 +39,32 @@ function KhataEntryForm({ draft }) {
   const money = useMoney();
   const balance = useBalance();
   const form = useForm(draft);
-  const { id, type, balanceBefore } = draft;
-  const outcome = outcomeOf(balanceBefore, form.values);
-  const canSettle = type === 'payment' && balanceBefore > 0;
+  const { id, type, toSettle } = draft;
+  const outcome = outcomeOf(draft, form.values);
+  const canSettle = type === 'payment' && toSettle > 0;
   return (
     <FormScreen
       title={`${id ? 'Edit' : 'Add'} ${type}`}
       subtitle={draft.supplierName}
       form={form}
       save={khata.save}
-      removal={{ what: type, remove: khata.remove }}
+      removal={{
+        what: type,
+        message: draft.discountRest ? 'Its discount goes with it.' : undefined,
+        remove: khata.remove,
+      }}
     >
       <Card>
         <MoneyField label="Amount" autoFocus={!id} {...form.field('amount')} />
         {canSettle && (
           <Button
             mode="tonal"
-            label={`Full balance: ${money(balanceBefore)}`}
-            onPress={() => form.set({ amount: moneyText(balanceBefore) })}
+            label={`Full balance: ${money(toSettle)}`}
+            onPress={() => form.set({ amount: moneyText(toSettle) })}
           />
         )}
         <FigureLine strong label="Balance after" {...balance(outcome.balance)} />
-        {canSettle && outcome.rest > 0 && outcome.rest < balanceBefore && (
+        {canSettle && outcome.rest > 0 && outcome.rest < toSettle && (
           <CheckField
             label={`Leave the other ${money(outcome.rest)} as a discount`}
             {...form.field('discountRest')}

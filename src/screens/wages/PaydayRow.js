@@ -15,7 +15,9 @@ import { makeStyles } from '../../hooks/makeStyles.js';
 import { useForm } from '../../hooks/useForm.js';
 import { workedWords } from '../../reports/wording.js';
 import { chosenPayment, readPayment } from '../../services/wages/payday.js';
+import { formatDay } from '../../utils/dates.js';
 import { moneyText } from '../../utils/money.js';
+import { dotted } from '../../utils/text.js';
 import { BalanceElsewhere } from './BalanceElsewhere.js';
 
 const useStyles = makeStyles(() => ({
@@ -82,15 +84,18 @@ export function PaydayRow({ row, change, onChange }) {
         <Fill>
           <CheckField
             label={row.name}
-            hint={leftOut ? 'Left out' : workedWords(row)}
+            hint={
+              leftOut
+                ? 'Left out'
+                : dotted(workedWords(row), row.marked && `from ${formatDay(row.from, 'd MMM')}`)
+            }
             value={!leftOut}
             onChange={(included) => onChange(row.workerId, { leftOut: !included })}
           />
         </Fill>
         <Button
-          icon="pencil-outline"
-          label={modeName}
-          aria-label={`Change payment to ${row.name}: ${modeName}`}
+          label="Change"
+          aria-label={`Change payment to ${row.name}`}
           disabled={leftOut}
           onPress={edit}
         />
@@ -107,8 +112,8 @@ export function PaydayRow({ row, change, onChange }) {
         />
         <Part label="Payable" value={money(row.payable)} tone="primary" />
       </Row>
-      {!leftOut && amount !== row.payable && (
-        <FigureLine strong label="Paying" value={money(amount)} tone="warning" />
+      {!leftOut && (amount !== row.payable || mode !== 'cash') && (
+        <FigureLine strong label={`Paying · ${modeName}`} value={money(amount)} tone="warning" />
       )}
       {carried !== 0 && <FigureLine label="Carried forward" {...balance(carried)} />}
       {row.elsewhere.map((other) => (

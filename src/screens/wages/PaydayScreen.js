@@ -42,6 +42,13 @@ export function PaydayScreen({ navigation }) {
   const change = (workerId, next) =>
     setChanges((all) => ({ ...all, [workerId]: { ...all[workerId], ...next } }));
 
+  // An amount typed against one date's figures says nothing about another's.
+  function moveTo(day) {
+    if (day === to) return;
+    setTo(day);
+    for (const workerId of Object.keys(changes)) change(workerId, { amount: undefined });
+  }
+
   async function payAll() {
     const message = [
       `${whom} will be settled up to ${formatDay(to)}.`,
@@ -67,7 +74,7 @@ export function PaydayScreen({ navigation }) {
       <Button
         icon="calendar-outline"
         label={`Wages up to ${formatDay(to)}`}
-        onPress={() => pickDay(to, setTo)}
+        onPress={() => pickDay(to, moveTo)}
       />
     </>
   );

@@ -1,10 +1,12 @@
+import { EmptyState } from '../../components/EmptyState.js';
 import { FigureLine } from '../../components/Figures.js';
 import { PeriodFields } from '../../components/form/DateField.js';
 import { FormScreen, withDraft } from '../../components/form/FormScreen.js';
 import { PaymentDetails } from '../../components/form/PaymentDetails.js';
 import { MoneyField } from '../../components/form/TextField.js';
-import { Card } from '../../components/Layout.js';
+import { Card, Page } from '../../components/Layout.js';
 import { Notice } from '../../components/Notice.js';
+import { Screen } from '../../components/Screen.js';
 import { useBooks, useMoney } from '../../contexts/ledger.js';
 import { useForm } from '../../hooks/useForm.js';
 import { useRead } from '../../hooks/useRead.js';
@@ -59,10 +61,22 @@ function SettlementForm({ draft }) {
 
 /** With every day up to today settled there is no period left, so what remains is paid as a balance. */
 function SettlementOrBalance({ draft }) {
-  return draft.settledToDate ? (
-    <WagePaymentForm draft={{ ...draft, kind: 'balance', amount: draft.paid }} />
-  ) : (
-    <SettlementForm draft={draft} />
+  if (draft.from) return <SettlementForm draft={draft} />;
+  const message = 'Every marked day up to today is settled.';
+  if (draft.payable > 0) {
+    return (
+      <WagePaymentForm
+        draft={{ ...draft, kind: 'balance', amount: draft.paid }}
+        notice={`${message} This pays what was left.`}
+      />
+    );
+  }
+  return (
+    <Screen title="Settle wages">
+      <Page>
+        <EmptyState icon="check-decagram-outline" message={`${message} Nothing is due.`} />
+      </Page>
+    </Screen>
   );
 }
 

@@ -9,7 +9,7 @@ import { useBooks } from '../../contexts/ledger.js';
 import { useForm } from '../../hooks/useForm.js';
 import { useRead } from '../../hooks/useRead.js';
 
-export function WagePaymentForm({ draft }) {
+export function WagePaymentForm({ draft, notice }) {
   const { wages } = useBooks();
   const balance = useBalance();
   const form = useForm(draft);
@@ -26,6 +26,7 @@ export function WagePaymentForm({ draft }) {
       savedMessage={`Saved in ${worker?.name}’s passbook`}
       removal={{ what: 'entry', remove: wages.remove }}
     >
+      {notice && <Notice icon="information-outline" message={notice} />}
       <Card>
         <MoneyField label="Amount" autoFocus={!draft.id} {...form.field('amount')} />
         <PaymentDetails form={form} withMode={!moveId} />

@@ -34,11 +34,12 @@ const useStyles = makeStyles(() => ({
 
 function Day({ day, mark, monthName, disabled, onOpen }) {
   const number = Number(day.slice(8));
-  const { letter, label = 'not marked', tone } = MARKS[mark?.status] ?? {};
+  const { letter = '', label = 'not marked', tone } = MARKS[mark?.status] ?? {};
   const hours = mark?.otHalfHours > 0 && formatHalves(mark.otHalfHours);
+  const shown = hours ? `${letter}+${hours}` : letter;
   return (
     <Tap
-      aria-label={`${number} ${monthName}, ${label}${hours ? `, ${hours} hours overtime` : ''}`}
+      aria-label={`${monthName} ${number} ${shown}, ${label}${hours ? ' with overtime' : ''}`}
       disabled={disabled}
       onPress={() => onOpen(day)}
       style={useStyles().cell}
@@ -48,7 +49,7 @@ function Day({ day, mark, monthName, disabled, onOpen }) {
       </Text>
       {mark && (
         <Text variant="label" tone={tone} maxFontSizeMultiplier={1.1}>
-          {hours ? `${letter}+${hours}` : letter}
+          {shown}
         </Text>
       )}
     </Tap>

@@ -22,6 +22,7 @@ function WorkerForm({ draft }) {
   const { values } = form;
   const otHourlyRate = values.otHourlyRate ?? suggestOvertimeRate(values.dailyRate, hoursPerDay);
   const save = (typed) => workers.save({ ...typed, otHourlyRate });
+  const isCrewDone = added.length > 0 && !form.isChanged;
 
   // A crew shares its category, rates and sites, so those stay for the next worker.
   async function saveAndContinue() {
@@ -35,7 +36,8 @@ function WorkerForm({ draft }) {
       title={draft.id ? 'Edit worker' : 'New worker'}
       subtitle={added.length > 0 && `${added.length} saved, last ${added.at(-1)}`}
       form={form}
-      save={save}
+      save={isCrewDone ? () => {} : save}
+      saveLabel={isCrewDone ? 'Done' : 'Save'}
       secondary={
         !draft.id && (
           <Button grow mode="outlined" label="Save and add another" onPress={saveAndContinue} />

@@ -5,7 +5,7 @@ import { counted } from '../../utils/text.js';
 import * as field from '../fields.js';
 import { warnIfSettled } from '../wages/periods.js';
 import { RATE_ON_DATE } from '../workers/rates.js';
-import { markedElsewhere, parseHalfHours, takesOvertime, withStatus } from './marks.js';
+import { markedElsewhere, parseHalfHours, priced, takesOvertime, withStatus } from './marks.js';
 
 // A worker's row for a day. An unmarked row carries the rates that a mark would copy.
 const ROWS = `
@@ -72,11 +72,19 @@ async function mark(tx, input) {
   return { ...row, ...next, elsewhere: null };
 }
 
+/** Removes a mark and returns it, for Undo. */
 async function clear(tx, input) {
-  const { saved } = await findRow(tx, input);
-  if (!saved) return;
+  const { row, saved } = await findRow(tx, input);
+  if (!saved) return null;
   await warnIfSettled(tx, input, [saved]);
   await tx.remove('attendance', saved.id);
+  return row;
+}
+
+/** Puts a cleared mark back with the rates that it had, unless the day has been marked again. */
+async function undoClear(tx, input) {
+  const { day, saved } = await findRow(tx, input);
+  if (!saved) await tx.insert('attendance', { ...day, ...priced(input.cleared) });
 }
 
 async function warnOfPastDay(tx, input, rows) {
@@ -129,5 +137,5 @@ async function undoMarkAll(tx, input) {
 
 export const attendance = {
   reads: { sheet, unmarkedDays },
-  saves: { mark, clear, markAll, undoMarkAll },
+  saves: { mark, clear, undoClear, markAll, undoMarkAll },
 };

@@ -28,13 +28,19 @@ function refuseIfFromStock(entry) {
   );
 }
 
-/** An account as it would stand without the entry being edited. */
+/**
+ * An account without the entry being edited. `toSettle` is what a payment and its discount cover
+ * between them, so correcting one moves the other.
+ */
 async function standingWithout(tx, account, edited) {
   const { name, balance } = await supplierAccount(tx, account);
-  return {
-    supplierName: name,
-    balanceBefore: balance - (edited ? KHATA_TYPES[edited.type].sign * edited.amount : 0),
-  };
+  const forgiven =
+    edited && (await tx.get('SELECT * FROM ledgerEntries WHERE restOfId = :id', edited));
+  const balanceBefore = [edited, forgiven]
+    .filter(Boolean)
+    .reduce((left, { type, amount }) => left - KHATA_TYPES[type].sign * amount, balance);
+  const toSettle = forgiven ? balanceBefore - balance : balanceBefore;
+  return { supplierName: name, balanceBefore, toSettle, discountId: forgiven?.id };
 }
 
 async function draft(tx, { id, siteId, supplierId, type }) {
@@ -42,15 +48,20 @@ async function draft(tx, { id, siteId, supplierId, type }) {
   const entry = saved
     ? { ...saved, amount: moneyText(saved.amount), inSpend: saved.inSpend === 1 }
     : { siteId, supplierId, type, date: tx.today, mode: 'cash', inSpend: true };
-  return { ...entry, ...(await standingWithout(tx, entry, saved)) };
+  const standing = await standingWithout(tx, entry, saved);
+  return { ...entry, ...standing, discountRest: Boolean(standing.discountId) };
 }
 
 /** The balance that a form will leave, and the discount that "leave the rest" would add. */
-export function outcomeOf(balanceBefore, { type, amount: typed, discountRest }) {
-  const { amount } = field.peek({ amount: typed }, { amount: field.money });
-  const rest = balanceBefore + KHATA_TYPES[type].sign * (amount ?? 0);
+export function outcomeOf({ balanceBefore, toSettle }, { type, amount: typed, discountRest }) {
+  const amount = field.peek({ typed }, { typed: field.money }).typed ?? 0;
+  const rest = toSettle - amount;
   const forgiven = discountRest && type === 'payment' && amount ? Math.max(0, rest) : 0;
-  return { rest, discount: forgiven, balance: rest - forgiven };
+  return {
+    rest,
+    discount: forgiven,
+    balance: balanceBefore + KHATA_TYPES[type].sign * amount - forgiven,
+  };
 }
 
 async function save(tx, input) {
@@ -64,8 +75,8 @@ async function save(tx, input) {
   const before = await findEdited(tx, 'ledgerEntries', input.id);
   refuseIfFromStock(before);
   const entry = { ...typed, siteId: input.siteId };
-  const { balanceBefore } = await standingWithout(tx, entry, before);
-  const { discount: forgiven } = outcomeOf(balanceBefore, input);
+  const standing = await standingWithout(tx, entry, before);
+  const { discount: forgiven } = outcomeOf(standing, input);
   const id = await tx.putEntry('ledgerEntries', input.id, {
     ...entry,
     mode: movesMoney(entry.type) ? mode : null,
@@ -73,12 +84,10 @@ async function save(tx, input) {
     paidWithId: before?.supplierId === entry.supplierId ? before.paidWithId : null,
   });
   if (forgiven) {
-    await tx.putEntry('ledgerEntries', null, {
-      ...entry,
-      type: 'discount',
-      amount: forgiven,
-      note: null,
-    });
+    const rest = { ...entry, type: 'discount', amount: forgiven, note: null, restOfId: id };
+    await tx.putEntry('ledgerEntries', standing.discountId, rest);
+  } else if (standing.discountId) {
+    await tx.remove('ledgerEntries', standing.discountId);
   }
   return id;
 }

@@ -5,7 +5,7 @@ import { IS_CREDIT, KHATA, NET_OWED } from './balances.js';
 const ENTRIES = `
   SELECT entry.id, entry.date, entry.seq, type, entry.amount, mode, inSpend, stockEntryId, paidWithId,
     coalesce(entry.note, stock.note) AS note, material.name AS materialName,
-    challanNo, challanPhoto, unitRate, coalesce(typedQuantity, stock.quantity) AS quantity,
+    deliveryId, challanNo, challanPhoto, unitRate, coalesce(typedQuantity, stock.quantity) AS quantity,
     coalesce(delivery.unit, material.unit) AS unit,
     coalesce(delivery.unitName, material.unitName) AS unitName
   FROM ledgerEntries entry

@@ -15,6 +15,8 @@ async function list(tx, { siteId }) {
   return { rows, ...totalBalances(rows.map(({ balance }) => balance)) };
 }
 
+const inUse = (tx, id) => hasEntries(tx, 'supplierId', id, ['ledgerEntries', 'openingBalances']);
+
 async function draft(tx, { id, siteId }) {
   if (!id) return { siteId, isAdvance: false };
   const supplier = await mustFind(tx, 'suppliers', id);
@@ -25,6 +27,7 @@ async function draft(tx, { id, siteId }) {
     siteId,
     opening: opening ? moneyText(opening) : '',
     isAdvance: opening < 0,
+    inUse: await inUse(tx, id),
   };
 }
 
@@ -65,7 +68,7 @@ async function save(tx, input) {
 
 async function remove(tx, { id }) {
   const { name } = await mustFind(tx, 'suppliers', id);
-  if (await hasEntries(tx, 'supplierId', id, ['ledgerEntries', 'openingBalances'])) {
+  if (await inUse(tx, id)) {
     refuse(
       `${name} has khata entries or an opening balance, here or at another site, and cannot be deleted.`,
     );

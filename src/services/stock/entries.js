@@ -21,6 +21,7 @@ export async function entryDraft(tx, { id, siteId, materialId }) {
   const saved = await mustFind(tx, 'stockEntries', id);
   return {
     ...saved,
+    savedRate: { amount: saved.amount, quantity: saved.quantity },
     quantity: quantityText(saved.quantity),
     amount: saved.amount === null ? '' : moneyText(saved.amount),
   };

@@ -22,7 +22,7 @@ export const listMaterials = (tx) =>
 
 async function draft(tx, { id }) {
   if (!id) return { unit: 'bag' };
-  return { ...(await mustFind(tx, 'materials', id)), unitFixed: await inUse(tx, id) };
+  return { ...(await mustFind(tx, 'materials', id)), inUse: await inUse(tx, id) };
 }
 
 async function save(tx, input) {

@@ -1,5 +1,7 @@
 import { refuse } from '../../utils/refusal.js';
 
+export const ACCOUNT = 'siteId = :siteId AND workerId = :workerId';
+
 /** What a wage payment adds to "paid". */
 export const PAID = "CASE kind WHEN 'repayment' THEN -amount ELSE amount END";
 
@@ -29,7 +31,7 @@ export async function workerAccount(tx, { siteId, workerId }) {
 export const earnedIn = (tx, { siteId, workerId, from, to }) =>
   tx.value(
     `SELECT coalesce(sum(amount), 0) FROM attendance
-     WHERE workerId = :workerId AND siteId = :siteId AND date BETWEEN :from AND :to`,
+     WHERE ${ACCOUNT} AND date BETWEEN :from AND :to`,
     { siteId, workerId, from, to },
   );
 

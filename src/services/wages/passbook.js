@@ -1,9 +1,7 @@
 import { MARKS } from '../../constants/kinds.js';
 import { sumOf } from '../../utils/numbers.js';
 import { bounded, readPage } from '../records.js';
-import { PAID } from './balances.js';
-
-export const ACCOUNT = 'siteId = :siteId AND workerId = :workerId';
+import { ACCOUNT, PAID } from './balances.js';
 
 export const totalMarks = (marks) => ({
   halfDays: marks.reduce((total, { status }) => total + MARKS[status].halfDays, 0),

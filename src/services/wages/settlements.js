@@ -1,11 +1,22 @@
 import { PAYMENT_MODES } from '../../constants/kinds.js';
-import { formatPeriod } from '../../utils/dates.js';
+import { formatPeriod, shiftDay } from '../../utils/dates.js';
 import { moneyText } from '../../utils/money.js';
 import { refuse } from '../../utils/refusal.js';
 import * as field from '../fields.js';
 import { findEdited, mustFind } from '../records.js';
-import { earnedIn, guardPaid } from './balances.js';
+import { ACCOUNT, earnedIn, guardPaid } from './balances.js';
 import { paydayRows } from './payday.js';
+
+/** The first run of unsettled days between settlements. Its `from` is null when there is none. */
+async function firstGap(tx, account) {
+  const gap = await tx.get(
+    `SELECT date, (SELECT min(periodStart) FROM wagePayments
+                   WHERE ${ACCOUNT} AND periodEnd >= mark.date) AS settledFrom
+     FROM attendance mark WHERE ${ACCOUNT} AND settledFrom > date ORDER BY date LIMIT 1`,
+    account,
+  );
+  return gap ? { from: gap.date, to: shiftDay(gap.settledFrom, -1) } : { from: null };
+}
 
 async function draft(tx, { id, siteId, workerId }) {
   if (id) {
@@ -17,25 +28,23 @@ async function draft(tx, { id, siteId, workerId }) {
       paid: moneyText(saved.amount),
     };
   }
-  const to = tx.today;
-  const [{ from, payable }] = await paydayRows(tx, { siteId, workerId, to });
-  return {
-    siteId,
-    workerId,
-    from: from ?? to,
-    to,
-    settledToDate: from > to,
-    date: to,
-    paid: moneyText(payable),
-    mode: 'cash',
-  };
+  const account = { siteId, workerId };
+  const { today } = tx;
+  const [{ from, payable }] = await paydayRows(tx, { ...account, to: today });
+  const period = from > today ? await firstGap(tx, account) : { from: from ?? today, to: today };
+  return { ...account, ...period, date: today, payable, paid: moneyText(payable), mode: 'cash' };
 }
 
 /** A settlement keeps the earned figure that it was saved with until its period is changed. */
 async function figures(tx, { id, siteId, workerId, from, to }) {
   const saved = await findEdited(tx, 'wagePayments', id);
   const earnedNow = await earnedIn(tx, { siteId, workerId, from, to });
-  const [{ payable }] = await paydayRows(tx, { siteId, workerId, to });
+  // What was paid for later periods is set against those periods, not against this one.
+  const horizon = await tx.value(
+    `SELECT coalesce(max(periodEnd), :to) FROM wagePayments WHERE ${ACCOUNT} AND periodEnd > :to`,
+    { siteId, workerId, to },
+  );
+  const [{ payable }] = await paydayRows(tx, { siteId, workerId, to: horizon });
   const kept =
     saved?.periodStart === from &&
     saved.periodEnd === to &&

@@ -3,8 +3,8 @@ import { CATEGORIES } from '../../constants/kinds.js';
 import { daysIn, FIRST_DAY, shiftDay } from '../../utils/dates.js';
 import { sumOf } from '../../utils/numbers.js';
 import { mustFind } from '../records.js';
-import { earnedIn, PAID } from './balances.js';
-import { ACCOUNT, markedDays, paymentsPage, totalMarks } from './passbook.js';
+import { ACCOUNT, earnedIn, PAID } from './balances.js';
+import { markedDays, paymentsPage, totalMarks } from './passbook.js';
 
 async function statement(tx, { siteId, workerId, from, to }) {
   const scope = { siteId, workerId, from: from ?? FIRST_DAY, to: to ?? tx.today };

@@ -59,7 +59,11 @@ export async function changeRates(tx, input) {
     'DELETE FROM workerRates WHERE workerId = :workerId AND fromDate BETWEEN :fromDate AND :from',
     { workerId, fromDate, from },
   );
-  const id = await tx.insert('workerRates', { workerId, fromDate, ...rates });
+  const [inForce] = (await history(tx, { workerId })).filter((rate) => (rate.from ?? '') < from);
+  // The same rates again are no change, and must not cut short one that is dated earlier.
+  const isSame =
+    inForce?.dailyRate === rates.dailyRate && inForce.otHourlyRate === rates.otHourlyRate;
+  const id = isSame ? inForce.id : await tx.insert('workerRates', { workerId, fromDate, ...rates });
   if (input.correctMarked) {
     const marks = await correctedMarks(tx, { workerId, from, ...rates });
     await warnIfSettled(tx, input, marks);

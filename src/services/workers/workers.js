@@ -36,6 +36,8 @@ async function getWorker(tx, { id }) {
   };
 }
 
+const inUse = (tx, id) => hasEntries(tx, 'workerId', id, ['attendance', 'wagePayments']);
+
 async function draft(tx, { id, siteId }) {
   if (!id) return { category: 'mistri', active: true, siteIds: [siteId] };
   const worker = await getWorker(tx, { id });
@@ -44,6 +46,7 @@ async function draft(tx, { id, siteId }) {
     dailyRate: moneyText(worker.dailyRate),
     otHourlyRate: moneyText(worker.otHourlyRate),
     from: tx.today,
+    inUse: await inUse(tx, id),
   };
 }
 
@@ -110,7 +113,7 @@ async function save(tx, input) {
 
 async function remove(tx, { id }) {
   const { name } = await mustFind(tx, 'workers', id);
-  if (await hasEntries(tx, 'workerId', id, ['attendance', 'wagePayments'])) {
+  if (await inUse(tx, id)) {
     refuse(`${name} has attendance or payments in the books. Turn off Active instead.`);
   }
   await tx.remove('workers', id);
