@@ -13,6 +13,7 @@ export function Tap({ style, disabled, ...props }) {
     <Pressable
       role="button"
       disabled={disabled}
+      delayPressIn={0}
       {...props}
       style={({ pressed }) => [
         styles.target,

@@ -10,7 +10,7 @@ import { DashboardScreen } from '../screens/dashboard/DashboardScreen.js';
 import { MaterialsScreen } from '../screens/materials/MaterialsScreen.js';
 import { MoreScreen } from '../screens/more/MoreScreen.js';
 import { SuppliersScreen } from '../screens/suppliers/SuppliersScreen.js';
-import { tabLayout } from './tabLayout.js';
+import { setPressedTab, tabLayout } from './tabLayout.js';
 
 const Tab = createBottomTabNavigator();
 
@@ -32,10 +32,17 @@ const useStyles = makeStyles((colors) => ({
   tab: { flexGrow: 1, minWidth: size.field, minHeight: size.row, alignItems: 'center' },
 }));
 
-function TabButton({ name, active, navigate }) {
+function TabButton({ name, index, active, navigate }) {
   const tone = active ? 'primary' : 'muted';
   return (
-    <Tap role="tab" aria-selected={active} onPress={() => navigate(name)} style={useStyles().tab}>
+    <Tap
+      role="tab"
+      aria-selected={active}
+      onPressIn={() => setPressedTab(index)}
+      onPressOut={() => setPressedTab(null)}
+      onPress={() => navigate(name)}
+      style={useStyles().tab}
+    >
       <Icon name={TABS[name].icon + (active ? '' : '-outline')} tone={tone} />
       <Text variant="tag" tone={tone} maxFontSizeMultiplier={1.2}>
         {name}
@@ -51,6 +58,7 @@ function TabBar({ state, navigation, insets }) {
         <TabButton
           key={name}
           name={name}
+          index={index}
           active={index === state.index}
           navigate={navigation.navigate}
         />

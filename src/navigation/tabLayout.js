@@ -1,10 +1,15 @@
 import { useNavigationState } from '@react-navigation/native';
 import { startTransition, use, useEffect, useState } from 'react';
+import { create } from 'zustand';
 import { SiteContext, useSites } from '../contexts/site.js';
 import { ShownContext } from '../hooks/useRead.js';
 import { ScreenGuard } from './screenLayout.js';
 
 const TURN_MS = 400;
+
+// A tab starts reading when a finger lands on it, which is some time before the finger lifts.
+const usePressedTab = create(() => ({ index: null }));
+export const setPressedTab = (index) => usePressedTab.setState({ index });
 
 /**
  * The tab in front always has the current site. Hidden tabs catch up one after another, so they
@@ -13,7 +18,8 @@ const TURN_MS = 400;
 function TabShell({ index, children }) {
   const current = useSites();
   const inFront = useNavigationState((state) => state.index === index);
-  const isShown = use(ShownContext) && inFront;
+  const isPressed = usePressedTab((pressed) => pressed.index === index);
+  const isShown = use(ShownContext) && (inFront || isPressed);
   const [followed, setFollowed] = useState(null);
   if (inFront && followed !== current) setFollowed(current);
   useEffect(() => {

@@ -11,6 +11,8 @@ const useStyles = makeStyles((colors) => ({
   box: {
     marginTop: size.dot,
     justifyContent: 'center',
+  },
+  border: {
     borderRadius: radius.control,
     borderWidth: size.hairline,
     borderColor: colors.outline,
@@ -33,12 +35,12 @@ const useStyles = makeStyles((colors) => ({
   },
 }));
 
-/** The outline and label of a text field, around a control that is not typed into. */
-export function Outline({ label, error, hint, half, children }) {
+/** A field's outline, label and note. A `bare` control draws its own outline. */
+export function Outline({ label, error, hint, half, bare, children }) {
   const styles = useStyles();
   return (
     <View style={half && styles.half}>
-      <View style={[styles.box, error && styles.wrong]}>
+      <View style={[styles.box, !bare && styles.border, error && styles.wrong]}>
         {children}
         <Text aria-hidden variant="tag" tone={error ? 'error' : 'muted'} style={styles.label}>
           {label}

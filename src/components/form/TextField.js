@@ -1,18 +1,16 @@
 import { useEffect, useRef } from 'react';
-import { View } from 'react-native';
 import { TextInput } from 'react-native-paper';
-import { radius, typeScale } from '../../constants/theme.js';
+import { radius, size, typeScale } from '../../constants/theme.js';
 import { useSetting } from '../../contexts/ledger.js';
 import { makeStyles } from '../../hooks/makeStyles.js';
 import * as field from '../../services/fields.js';
 import { amountInWords } from '../../utils/money.js';
 import { dotted } from '../../utils/text.js';
-import { FieldNote } from './FieldNote.js';
+import { Outline } from './Outline.js';
 
 const useStyles = makeStyles((colors) => ({
-  input: { backgroundColor: colors.card },
+  input: { height: size.target + size.outline, backgroundColor: colors.card },
   outline: { borderRadius: radius.control },
-  half: { flex: 1 },
   digits: { letterSpacing: typeScale.typed.letterSpacing },
 }));
 
@@ -34,11 +32,11 @@ export function TextField({
     if (focusRequest) input.current.focus();
   }, [focusRequest]);
   return (
-    <View style={half && styles.half}>
+    // Paper's floating label measures and redraws itself three times, so the outline draws a fixed one.
+    <Outline label={unit ? `${label} (${unit})` : label} error={error} hint={hint} half={half} bare>
       <TextInput
         ref={input}
         mode="outlined"
-        label={unit ? `${label} (${unit})` : label}
         aria-label={label}
         value={value ?? ''}
         onChangeText={onChange}
@@ -47,8 +45,7 @@ export function TextField({
         style={styles.input}
         {...props}
       />
-      <FieldNote error={error} hint={hint} />
-    </View>
+    </Outline>
   );
 }
 
