@@ -52,7 +52,9 @@ const addExpenses = (tx, { dice, siteId, days, pace }) =>
 /** The first worker took an advance at the last site, which "Bring advance here" can fetch. */
 async function addStrandedAdvance(tx, date) {
   const account = await tx.get(
-    `SELECT (SELECT id FROM workers ORDER BY rowid LIMIT 1) AS workerId,
+    `SELECT (SELECT workerId FROM siteWorkers JOIN workers worker ON worker.id = workerId
+         JOIN sites site ON site.id = siteId WHERE category = 'mistri'
+         ORDER BY site.rowid, worker.nameKey LIMIT 1) AS workerId,
        (SELECT id FROM sites ORDER BY rowid DESC LIMIT 1) AS siteId`,
   );
   await tx.putEntry('wagePayments', null, {

@@ -52,7 +52,7 @@ flow('a week runs from marks through kharchi to payday and its sheets', async (a
 flow(
   'an advance at another site is brought here',
   async (app) => {
-    await app.taps('Attendance', /^Gopal Yadav/, 'Open passbook');
+    await app.taps('Attendance', /^Bina Das/, 'Open passbook');
     await app.see('At Ward 9 School: advance ₹600');
     await app.tap('Bring advance here');
     await app.type('Amount', '601');

@@ -1,9 +1,17 @@
 // Every screen and dialog, as a walk through books that hold the sample's names.
 
+export async function firstWorker(app) {
+  const label = await app
+    .control(/^Present, /)
+    .first()
+    .getAttribute('aria-label');
+  return label.replace('Present, ', '');
+}
+
 /** `visit(name)` is called at each stop. */
-export async function tourFullBooks(app, visit, names = {}) {
-  const { worker = 'Gopal Yadav', supplier = 'Kaveri Traders', site = 'Lakeview Flats' } = names;
-  const starting = (words) => new RegExp(`^${words.slice(0, 20)}`);
+export async function tourFullBooks(app, visit) {
+  const supplier = 'Kaveri Traders';
+  const starting = (words) => new RegExp(`^${words}`);
   /** Taps in, waits for the words, visits, and taps out. */
   async function stop(name, wayIn, words, ...wayOut) {
     await app.taps(...wayIn);
@@ -17,10 +25,12 @@ export async function tourFullBooks(app, visit, names = {}) {
   await stop('calendar', [/^From:/], 'Choose a date', 'Cancel', 'Cancel');
   await stop('switcher', [/switch site$/], 'Manage sites');
   await stop('sites', ['Manage sites'], 'Current site');
-  await stop('site-form', [`Edit ${site}`], 'Optional');
+  await stop('site-form', [/^Edit Lakeview/], 'Optional');
   await stop('site-delete', ['Delete site'], 'Due to suppliers', 'Cancel', 'Back', 'Back');
 
-  await stop('attendance', ['Attendance', `Present, ${worker}`], '1 present');
+  await app.tap('Attendance');
+  const worker = await firstWorker(app);
+  await stop('attendance', [`Present, ${worker}`], '1 present');
   await stop(
     'overtime',
     [`Overtime for ${worker}: add OT`, 'Half an hour more'],
