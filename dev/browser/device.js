@@ -1,7 +1,7 @@
+import { wrap } from 'comlink';
 import { basics } from '../../src/device/basics.js';
 import { createFakeDrive } from '../cloudDrive.fake.js';
 import { createFiles } from '../standIns/files.js';
-import { createZip } from '../standIns/zip.js';
 import { behaviourOf } from './behaviour.js';
 import { createPrinter, createSharing } from './output.js';
 import { createCamera, pickDate, pickFile } from './pickers.js';
@@ -11,12 +11,15 @@ import { driveStore, phoneStore } from './stores.js';
 const files = createFiles(phoneStore, {
   freeSpace: () => (behaviourOf('disk') === 'full' ? 0 : 2 ** 34),
 });
+const zipWorker = wrap(new Worker(new URL('./zipWorker.js', window.location.href)));
 
 export const device = {
   ...basics,
   sqlite: createBrowserSqlite(files),
   files: { ...files, pick: () => pickFile(files) },
-  zip: createZip(files),
+  zip: Object.fromEntries(
+    ['pack', 'list', 'unpack'].map((name) => [name, (...paths) => zipWorker[name](...paths)]),
+  ),
   camera: createCamera(files),
   printer: createPrinter(files),
   sharing: createSharing(files),

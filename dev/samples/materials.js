@@ -81,7 +81,7 @@ function createJournal({ siteId, newId }) {
 
 function deliver({ dice, suppliers }, journal, pile, date) {
   const { price, use, specialist } = TERMS[pile.name];
-  const supplierId = suppliers[dice.chance(0.8) ? 0 : specialist];
+  const supplierId = suppliers[dice.chance(0.86) ? 0 : specialist];
   const unitRate = Math.round((price * dice.between(96, 106)) / 50) * 50;
   const units = use * dice.between(2, 4);
   const shared = { date, materialId: pile.id, supplierId };

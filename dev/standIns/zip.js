@@ -1,14 +1,5 @@
-import { AsyncZipDeflate, unzipSync, Zip, ZipDeflate, ZipPassThrough } from 'fflate';
+import { unzipSync, ZipPassThrough, zipSync } from 'fflate';
 import { bytesOf } from './files.js';
-
-// The phone zips on another thread. Small pieces, and a worker for large files, come close to that.
-const PIECE_BYTES = 2 ** 17;
-const WORKER_FROM_BYTES = 2 ** 20;
-
-function entryFor(path, blob) {
-  if (path.endsWith('.jpg')) return new ZipPassThrough(path);
-  return new (blob.size > WORKER_FROM_BYTES ? AsyncZipDeflate : ZipDeflate)(path, { level: 1 });
-}
 
 function checksumOf(bytes) {
   const entry = new ZipPassThrough('');
@@ -33,26 +24,12 @@ function declaredChecksums(bytes) {
 /** Real zip files, over the files stand-in. */
 export const createZip = (files) => ({
   async pack(folder, target) {
-    const pieces = [];
-    const archive = new Zip();
-    const finished = new Promise((resolve, reject) => {
-      archive.ondata = (error, piece, isLast) => {
-        if (error) return reject(error);
-        pieces.push(new Blob([piece]));
-        if (isLast) resolve();
-      };
-    });
+    const entries = {};
     for (const path of await files.walk(folder)) {
-      const blob = await files.read(`${folder}/${path}`);
-      const entry = entryFor(path, blob);
-      archive.add(entry);
-      for (let at = 0; at <= blob.size; at += PIECE_BYTES) {
-        entry.push(await bytesOf(blob.slice(at, at + PIECE_BYTES)), at + PIECE_BYTES > blob.size);
-      }
+      const bytes = await bytesOf(await files.read(`${folder}/${path}`));
+      entries[path] = [bytes, { level: path.endsWith('.jpg') ? 0 : 1 }];
     }
-    archive.end();
-    await finished;
-    await files.write(target, new Blob(pieces));
+    await files.write(target, new Blob([zipSync(entries)]));
   },
 
   async list(archive) {
