@@ -30,7 +30,7 @@ export const typeScale = {
   title: face(FONT.strong, 19, 28),
   heading: face(FONT.strong, 16, 24),
   body: face(FONT.regular, 16, 24),
-  typed: face(FONT.regular, 16, 24, 0.8),
+  digits: face(FONT.regular, 16, 24, 0.8),
   label: face(FONT.strong, 14, 21),
   caption: face(FONT.regular, 14, 21),
   tag: face(FONT.strong, 12, 18),

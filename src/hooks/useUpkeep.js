@@ -38,11 +38,18 @@ export function useUpkeep() {
   });
 
   useEffect(() => {
-    let timer = setTimeout(() => run(), SETTLE_MS);
-    const subscription = AppState.addEventListener('change', (state) => {
-      clearTimeout(timer);
-      if (state === 'active') timer = setTimeout(() => run(), SETTLE_MS);
-    });
+    let timer = null;
+    function runSoon() {
+      timer ||= setTimeout(() => {
+        timer = null;
+        run();
+      }, SETTLE_MS);
+    }
+    runSoon();
+    const subscription = AppState.addEventListener(
+      'change',
+      (state) => state === 'active' && runSoon(),
+    );
     return () => {
       clearTimeout(timer);
       subscription.remove();

@@ -47,11 +47,14 @@ export function createPhotos({ device, fileQueue, database }) {
 
   /** Deletes every photo that nothing names. It waits for a backup or a restore in progress. */
   const sweep = () =>
-    fileQueue.runExclusive(async () => {
-      const candidates = (await files.list(folder)).filter((name) => !held.has(name));
-      const used = new Set(await database().read(photoNamesIn));
-      for (const name of candidates) if (!used.has(name)) await files.remove(`${folder}/${name}`);
-    });
+    fileQueue
+      .runExclusive(async () => {
+        const candidates = (await files.list(folder)).filter((name) => !held.has(name));
+        const used = new Set(await database().read(photoNamesIn));
+        for (const name of candidates) if (!used.has(name)) await files.remove(`${folder}/${name}`);
+      })
+      // What is missed now is swept at the next open.
+      .catch(() => {});
 
   return {
     sweep,

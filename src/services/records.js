@@ -36,7 +36,7 @@ export const lookUp = (column, table, key) =>
     .map(([kind, row]) => `WHEN '${kind}' THEN ${row[key]}`)
     .join(' ')} END`;
 
-export const PAGE_SIZE = 30;
+const PAGE_SIZE = 30;
 
 /** One page of a query, and the offset of the next. A `limit` of Infinity gives every row. */
 export async function readPage(tx, sql, values, { offset = 0, limit = PAGE_SIZE }) {

@@ -13,7 +13,7 @@ export function refuse(message, field) {
 }
 
 /** A save that goes through once it is sent again with `code` among its `confirmed`. */
-export class Warning extends Error {
+class Warning extends Error {
   constructor({ code, title, message, action }) {
     super(message);
     this.name = 'Warning';

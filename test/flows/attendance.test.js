@@ -124,6 +124,10 @@ flow(
     }
     await app.taps('Attendance', 'Mark all present');
     await app.see('22 marked present');
+    const [undo, letter] = await Promise.all(
+      ['Undo', 'Present, Bina Das'].map((name) => app.control(name).boundingBox()),
+    );
+    assert.ok(undo.x + undo.width < letter.x, 'Undo lies over the letters');
     await app.tap(/^Fri /);
     await app.gone('22 marked present');
     await app.taps('Today', /^Overtime for Bina Das/);

@@ -38,7 +38,7 @@ export function useLeave(isChanged) {
   );
   return (go = navigation.goBack) => {
     finished.current = true;
-    go();
+    if (navigation.isFocused()) go();
   };
 }
 

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { FONT, radius, size, space, typeScale } from '../../constants/theme.js';
+import { radius, size, space, typeScale } from '../../constants/theme.js';
 import { makeStyles } from '../../hooks/makeStyles.js';
 import { Icon } from '../Icon.js';
 import { Tap } from '../Tap.js';
@@ -9,7 +9,7 @@ import { FieldNote } from './FieldNote.js';
 const useStyles = makeStyles((colors) => ({
   half: { flex: 1 },
   box: {
-    marginTop: size.dot,
+    marginTop: space.sm,
     justifyContent: 'center',
   },
   border: {
@@ -20,10 +20,10 @@ const useStyles = makeStyles((colors) => ({
   wrong: { borderColor: colors.error },
   label: {
     position: 'absolute',
-    top: -typeScale.tag.lineHeight / 2,
+    top: -typeScale.caption.lineHeight / 2,
     left: space.sm,
     paddingHorizontal: size.dot,
-    fontFamily: FONT.regular,
+    pointerEvents: 'none',
     backgroundColor: colors.card,
   },
   opener: {
@@ -42,7 +42,7 @@ export function Outline({ label, error, hint, half, bare, children }) {
     <View style={half && styles.half}>
       <View style={[styles.box, !bare && styles.border, error && styles.wrong]}>
         {children}
-        <Text aria-hidden variant="tag" tone={error ? 'error' : 'muted'} style={styles.label}>
+        <Text aria-hidden variant="caption" tone={error ? 'error' : 'muted'} style={styles.label}>
           {label}
         </Text>
       </View>

@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { TextInput } from 'react-native-paper';
 import { radius, size, typeScale } from '../../constants/theme.js';
 import { useSetting } from '../../contexts/ledger.js';
@@ -11,7 +11,7 @@ import { Outline } from './Outline.js';
 const useStyles = makeStyles((colors) => ({
   input: { height: size.target + size.outline, backgroundColor: colors.card },
   outline: { borderRadius: radius.control },
-  digits: { letterSpacing: typeScale.typed.letterSpacing },
+  digits: { letterSpacing: typeScale.digits.letterSpacing },
 }));
 
 /** `half` shares a row with one other field. A `focusRequest` brings the field into sight. */
@@ -53,9 +53,18 @@ export const NameField = (props) => (
   <TextField autoCapitalize="words" autoCorrect={false} {...props} />
 );
 
-export const NumberField = (props) => (
-  <TextField inputMode="decimal" selectTextOnFocus contentStyle={useStyles().digits} {...props} />
-);
+export function NumberField(props) {
+  // Typing replaces a suggested figure. A field that opens empty and focused has none to select.
+  const [selects] = useState(!props.autoFocus || Boolean(props.value));
+  return (
+    <TextField
+      inputMode="decimal"
+      selectTextOnFocus={selects}
+      contentStyle={useStyles().digits}
+      {...props}
+    />
+  );
+}
 
 export function MoneyField({ hint, ...props }) {
   const { amount } = field.peek({ amount: props.value }, { amount: field.money });

@@ -14,8 +14,8 @@ const useStyles = makeStyles(() => ({
   // Clear of the tab bar and of a footer or a floating button above it.
   snackbar: { bottom: 2 * size.row + space.sm },
   // Undo shows while exceptions are being marked, so it stays off the three letters.
-  besideLetters: { paddingRight: 3 * size.target + space.md },
-  message: { pointerEvents: 'none' },
+  besideLetters: { marginRight: 3 * size.target + space.lg },
+  message: { marginRight: 0, marginVertical: space.sm, pointerEvents: 'none' },
   action: { minHeight: size.target },
   shield: {
     position: 'absolute',
@@ -38,7 +38,8 @@ function SnackbarHost({ store }) {
       action={note.action && { ...note.action, contentStyle: styles.action }}
       onDismiss={() => store.setState({ note: null })}
       contentStyle={styles.message}
-      wrapperStyle={[styles.snackbar, note.action && styles.besideLetters]}
+      wrapperStyle={styles.snackbar}
+      style={note.action && styles.besideLetters}
     >
       {note.message}
     </Snackbar>

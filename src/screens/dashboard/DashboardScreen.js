@@ -39,7 +39,7 @@ export function DashboardScreen({ navigation }) {
   return (
     <TabScreen>
       <Page>
-        <RangeFilter {...filter} />
+        {spend?.hasRecords !== false && <RangeFilter {...filter} />}
         {spend && (
           <>
             <FigureGrid>

@@ -16,8 +16,7 @@ export function ChallanPhotoField({ form }) {
   const wait = useWait();
   const name = form.values.challanPhoto;
 
-  // A sweep that fails is made up for at the next open.
-  useEffect(() => () => void photos.release().catch(() => {}), [photos]);
+  useEffect(() => () => void photos.release(), [photos]);
 
   async function pick(from) {
     // The form waits, or a quick Save would go without the photo.
