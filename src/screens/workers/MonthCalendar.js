@@ -11,6 +11,7 @@ import { size, space } from '../../constants/theme.js';
 import { useMoney } from '../../contexts/ledger.js';
 import { useToday } from '../../contexts/today.js';
 import { makeStyles } from '../../hooks/makeStyles.js';
+import { useAfterPaint } from '../../hooks/useAfterPaint.js';
 import { useRead } from '../../hooks/useRead.js';
 import { workedWords } from '../../reports/wording.js';
 import { daysBetween, daysIn, formatDay, monthOf, weekOf } from '../../utils/dates.js';
@@ -74,6 +75,10 @@ export function MonthCalendar({ shown, setShown, month, worked }) {
   const money = useMoney();
   const today = useToday();
   const monthName = formatDay(shown, 'MMMM');
+  const days = daysIn(month);
+  const blanks = daysBetween(weekOf(month.from).from, month.from);
+  // Thirty-one buttons would hold up the balance, so they fill their space a frame later.
+  const figuresAreUp = useAfterPaint(true);
   const open = (date) => navigation.push('Day', { date });
   return (
     <Card style={styles.card}>
@@ -85,20 +90,21 @@ export function MonthCalendar({ shown, setShown, month, worked }) {
           </Text>
         ))}
       </View>
-      <View style={styles.grid}>
-        <View
-          style={{ width: `${COLUMN_PERCENT * daysBetween(weekOf(month.from).from, month.from)}%` }}
-        />
-        {daysIn(month).map((day) => (
-          <Day
-            key={day}
-            day={day}
-            monthName={monthName}
-            mark={worked?.marks.find(({ date }) => date === day)}
-            disabled={day > today}
-            onOpen={open}
-          />
-        ))}
+      <View
+        style={[styles.grid, { minHeight: Math.ceil((blanks + days.length) / 7) * size.target }]}
+      >
+        <View style={{ width: `${COLUMN_PERCENT * blanks}%` }} />
+        {figuresAreUp &&
+          days.map((day) => (
+            <Day
+              key={day}
+              day={day}
+              monthName={monthName}
+              mark={worked?.marks.find(({ date }) => date === day)}
+              disabled={day > today}
+              onOpen={open}
+            />
+          ))}
       </View>
       <View style={styles.total}>
         {worked && <FigureLine label={workedWords(worked)} value={money(worked.earned)} />}

@@ -113,7 +113,7 @@ export function WorkerScreen({ navigation, route }) {
     <Screen title={worker.name} subtitle={site.name} actions={actions} footer={footer}>
       <List
         rows={payments?.rows}
-        firstRows={2}
+        firstRows={1}
         onEnd={payments?.more}
         header={
           <>
