@@ -42,6 +42,8 @@ export function List({
       ListEmptyComponent={(rows && empty) || null}
       ItemSeparatorComponent={spaced ? Gap : null}
       onEndReached={onEnd}
+      // By default only the last two pixels count as the end, and a quick scroll can miss them.
+      onEndReachedThreshold={2}
       contentContainerStyle={styles.content}
       keyboardShouldPersistTaps="handled"
       initialNumToRender={firstRows}

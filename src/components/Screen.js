@@ -15,7 +15,7 @@ const useStyles = makeStyles((colors) => ({
     minHeight: size.field,
     paddingHorizontal: space.xs,
   },
-  titles: { flex: 1, paddingHorizontal: space.xs },
+  titles: { flex: 1, paddingTop: space.xs, paddingHorizontal: space.xs },
   alone: { paddingLeft: space.md - space.xs },
   footer: {
     paddingHorizontal: space.md,

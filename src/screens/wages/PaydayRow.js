@@ -87,7 +87,10 @@ export function PaydayRow({ row, change, onChange }) {
             hint={
               leftOut
                 ? 'Left out'
-                : dotted(workedWords(row), row.marked && `from ${formatDay(row.from, 'd MMM')}`)
+                : dotted(
+                    workedWords(row),
+                    row.marked && `from ${formatDay(row.from, 'd\u00a0MMM')}`,
+                  )
             }
             value={!leftOut}
             onChange={(included) => onChange(row.workerId, { leftOut: !included })}
