@@ -20,7 +20,8 @@ export function TodayProvider({ children }) {
     function look() {
       if (dayOf(now()) === today) return;
       setToday(dayOf(now()));
-      client.invalidateQueries();
+      // A read that is under way began yesterday, so it starts over too.
+      client.cancelQueries().then(() => client.invalidateQueries());
     }
     const timer = setInterval(look, LOOK_EVERY_MS);
     const subscription = AppState.addEventListener('change', look);

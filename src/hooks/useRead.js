@@ -52,11 +52,14 @@ export function usePages(name, input) {
     getNextPageParam: ({ next }) => next,
   });
   if (!data) return undefined;
-  const isWhole = data.pages.at(-1).next === null;
-  return {
-    ...data.pages[0],
-    isWhole,
-    rows: data.pages.flatMap(({ rows }) => rows),
-    more: () => isWhole || fetchNextPage({ cancelRefetch: false }),
-  };
+  const { pages } = data;
+
+  async function more() {
+    if (pages.at(-1).next === null) return;
+    const result = await fetchNextPage({ cancelRefetch: false });
+    // A save, or a backup's log, reads the list again and drops the page that was on its way.
+    if (result.isSuccess && result.hasNextPage && result.data.pages.length === pages.length)
+      setTimeout(more);
+  }
+  return { ...pages[0], rows: pages.flatMap(({ rows }) => rows), more };
 }

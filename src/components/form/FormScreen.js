@@ -77,11 +77,9 @@ export function FormScreen({
     const question = { title: `Delete this ${what}?`, message, action: 'Delete', danger: true };
     // A record in use will be refused, so there is nothing to confirm.
     if (!form.values.inUse && !(await ask(question))) return;
-    if (
-      (await act((confirmed) => removal.remove({ id: form.values.id, confirmed }), 'Not deleted'))
-        .saved
-    )
-      leave(() => navigation.pop(removal.withItsPage ? 2 : 1));
+    const work = (confirmed) => removal.remove({ id: form.values.id, confirmed });
+    const { saved } = await act(work, 'Not deleted');
+    if (saved) leave(() => navigation.pop(removal.withItsPage ? 2 : 1));
   }
 
   const deletion = removal && form.values.id && (
