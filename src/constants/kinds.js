@@ -43,13 +43,13 @@ export const KHATA_TYPES = {
 
 /** `sign` is what an entry does to stock. A count sets the stock instead. */
 export const STOCK_KINDS = {
-  delivery: { label: 'Delivered', sign: 1, icon: 'truck-outline', tone: 'success' },
-  transferIn: { label: 'Transferred in', sign: 1, icon: 'import', tone: 'success' },
-  count: { label: 'Counted', sign: 0, icon: 'counter', tone: 'primary' },
-  use: { label: 'Used', sign: -1, icon: 'shovel', tone: 'muted' },
-  waste: { label: 'Wasted', sign: -1, icon: 'delete-variant', tone: 'error' },
-  return: { label: 'Returned', sign: -1, icon: 'keyboard-return', tone: 'warning' },
-  transferOut: { label: 'Transferred out', sign: -1, icon: 'export', tone: 'warning' },
+  delivery: { label: 'Delivered', sign: 1, tone: 'success' },
+  transferIn: { label: 'Transferred in', sign: 1, tone: 'success' },
+  count: { label: 'Counted', sign: 0, tone: 'primary' },
+  use: { label: 'Used', sign: -1, tone: 'muted' },
+  waste: { label: 'Wasted', sign: -1, tone: 'error' },
+  return: { label: 'Returned', sign: -1, tone: 'warning' },
+  transferOut: { label: 'Transferred out', sign: -1, tone: 'warning' },
 };
 
 export const AGE_BUCKETS = [

@@ -15,8 +15,7 @@ export async function supplierBalances(tx, { siteId, supplierId }) {
     `SELECT site.id AS siteId, site.name AS siteName, site.startDate,
        supplier.id AS supplierId, supplier.name, phone, materialsSupplied,
        coalesce((SELECT amount FROM openingBalances WHERE ${account}), 0) AS opening,
-       (SELECT ${NET_OWED} FROM ledgerEntries WHERE ${account}) AS net,
-       (SELECT max(date) FROM ledgerEntries WHERE ${account}) AS lastDate
+       (SELECT ${NET_OWED} FROM ledgerEntries WHERE ${account}) AS net
      FROM sites site, suppliers supplier
      WHERE ${siteId ? 'site.id = :siteId' : 'TRUE'} AND ${supplierId ? 'supplier.id = :supplierId' : 'TRUE'}
      ORDER BY site.nameKey, supplier.nameKey`,
