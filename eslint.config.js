@@ -32,7 +32,7 @@ export default defineConfig([
   expo,
   {
     languageOptions: { ecmaVersion: 'latest' },
-    rules: { 'no-shadow': 'error', 'prefer-const': 'error' },
+    rules: { 'no-shadow': 'error', 'prefer-const': 'error', 'import/named': 'error' },
   },
   { files: ['src/**', 'App.js', 'index.js'], rules: { 'no-console': 'error' } },
   restrict(['src/**', 'App.js'], DEV, DEVICE),

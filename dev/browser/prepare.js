@@ -42,6 +42,8 @@ export async function prepare(device, say) {
   const ledger = await openLedger(device);
   if (await fillWithSample(ledger, sample, Number(query.get('seed') ?? 1))) {
     await addSamplePhotos(ledger, Number(query.get('photos') ?? 6));
+    const [{ id }] = await ledger.store.getState().books.sites.list();
+    await ledger.settings.set({ activeSiteId: id });
   }
   await ledger.close();
 }

@@ -60,9 +60,9 @@ export function IconButton({ icon, label, tone, ...props }) {
   );
 }
 
-export function AddButton({ label, onPress }) {
+export function AddButton({ label, ...props }) {
   return (
-    <Tap aria-label={label} onPress={onPress} style={useStyles().floating}>
+    <Tap aria-label={label} {...props} style={useStyles().floating}>
       <Icon name="plus" tone="onPrimary" />
     </Tap>
   );

@@ -7,12 +7,12 @@ import { Text } from './Text.js';
 
 const useStyles = makeStyles(() => ({ card: { alignItems: 'center', paddingVertical: space.lg } }));
 
-export function EmptyState({ icon, message, action, onPress, children }) {
+export function EmptyState({ icon, message, action, children, ...press }) {
   return (
     <Card style={useStyles().card}>
       <Icon name={icon} tone="primary" size={size.target} />
       <Text align="center">{message}</Text>
-      {action && <Button mode="contained" label={action} onPress={onPress} />}
+      {action && <Button mode="contained" label={action} {...press} />}
       {children}
     </Card>
   );

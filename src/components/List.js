@@ -56,9 +56,9 @@ export function List({
 export const ListRow = (props) => <Tap {...props} style={useStyles().row} />;
 
 /** The usual row: a name and an amount, over a line of detail. */
-export function EntryRow({ title, value, tone, caption, children, onPress }) {
+export function EntryRow({ title, value, tone, caption, children, ...press }) {
   return (
-    <ListRow onPress={onPress}>
+    <ListRow {...press}>
       <FigureLine strong label={title} value={value} tone={tone} />
       {Boolean(caption) && <Text variant="caption">{caption}</Text>}
       {children}

@@ -15,7 +15,7 @@ const useStyles = makeStyles((colors) => ({
 }));
 
 /** Something that needs the user's eye, with what they can do about it. */
-export function Notice({ message, icon = 'alert-outline', action, onPress }) {
+export function Notice({ message, icon = 'alert-outline', action, ...press }) {
   return (
     <Stack style={useStyles().notice}>
       <Row>
@@ -24,7 +24,7 @@ export function Notice({ message, icon = 'alert-outline', action, onPress }) {
           {message}
         </Text>
       </Row>
-      {action && <Button label={action} onPress={onPress} />}
+      {action && <Button label={action} {...press} />}
     </Stack>
   );
 }

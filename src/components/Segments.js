@@ -31,7 +31,7 @@ const useStyles = makeStyles((colors) => ({
 }));
 
 /** One of a few `{ value, label }` options: as equal parts of a bar, or as `chips` that wrap. */
-export function Segments({ label, options, value, onChange, chips }) {
+export function Segments({ label, options, value, onChange, onPressIn, chips }) {
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={label} style={chips ? styles.chips : styles.bar}>
@@ -42,6 +42,7 @@ export function Segments({ label, options, value, onChange, chips }) {
             key={String(option.value)}
             role="radio"
             aria-checked={chosen}
+            onPressIn={() => onPressIn?.(option.value)}
             onPress={() => onChange(option.value)}
             style={[chips ? styles.chip : styles.segment, chosen && styles.chosen]}
           >

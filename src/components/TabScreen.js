@@ -1,9 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
+import { useRoute } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { SITE_STATUSES } from '../constants/kinds.js';
 import { space } from '../constants/theme.js';
 import { useSites } from '../contexts/site.js';
 import { useAttempt } from '../hooks/useAction.js';
+import { useLink, useReadAhead } from '../hooks/useLink.js';
 import { useMenu } from '../hooks/useMenu.js';
 import { Badge } from './Badge.js';
 import { Icon } from './Icon.js';
@@ -24,8 +25,10 @@ const styles = StyleSheet.create({
 });
 
 function SiteSwitcher() {
-  const navigation = useNavigation();
+  const link = useLink();
   const { site, sites, switchTo } = useSites();
+  const tab = useRoute().name;
+  const readAhead = useReadAhead();
   const menu = useMenu();
   const attempt = useAttempt();
   const open = () =>
@@ -35,12 +38,13 @@ function SiteSwitcher() {
         .map(({ id, name }) => ({
           icon: id === site.id ? 'radiobox-marked' : 'radiobox-blank',
           label: name,
+          onPressIn: () => readAhead(tab, { siteId: id }),
           onPress: () => attempt(() => switchTo(id), 'Could not switch'),
         })),
       {
         icon: 'office-building-cog-outline',
         label: 'Manage sites',
-        onPress: () => navigation.navigate('Sites'),
+        ...link('Sites'),
       },
     ]);
   return (

@@ -1,6 +1,7 @@
 import { notifyManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
+import { outdateReads } from '../hooks/readQueries.js';
 import { formatMoney } from '../utils/money.js';
 import { guardedContext } from './guardedContext.js';
 
@@ -16,7 +17,7 @@ export function LedgerProvider({ ledger, children }) {
   useEffect(() => {
     // Reads that were asked for together are drawn together, in one frame.
     notifyManager.setScheduler((draw) => Promise.resolve(database?.whenIdle()).then(draw));
-    return database?.onChange(() => client.invalidateQueries());
+    return database?.onChange(() => outdateReads(client));
   }, [database, client]);
   return (
     <LedgerContext value={ledger}>

@@ -68,6 +68,8 @@ CREATE TABLE wagePayments (
 CREATE INDEX wagePaymentsByWorker ON wagePayments (siteId, workerId, kind, seq, amount);
 CREATE INDEX settlementsByPeriod ON wagePayments (siteId, workerId, periodEnd, periodStart)
   WHERE periodEnd IS NOT NULL;
+CREATE INDEX wagePaymentsInOrder ON wagePayments (siteId, workerId, date, seq);
+CREATE INDEX wagePaymentsBySheet ON wagePayments (siteId, coalesce(periodEnd, date));
 CREATE INDEX wagePaymentsByMove ON wagePayments (moveId) WHERE moveId IS NOT NULL;
 
 CREATE TABLE suppliers (

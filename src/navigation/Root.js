@@ -1,26 +1,30 @@
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { use } from 'react';
+import { useQueryClient } from '@tanstack/react-query';
+import { use, useEffect } from 'react';
 import { useStore } from 'zustand';
 import { navigationThemeOf } from '../constants/theme.js';
 import { useLedger } from '../contexts/ledger.js';
 import { useOverlays } from '../contexts/overlays.js';
 import { SiteProvider, useSite } from '../contexts/site.js';
 import { ThemeContext } from '../hooks/makeStyles.js';
+import { catchUp } from '../hooks/readQueries.js';
+import { useReadAhead } from '../hooks/useLink.js';
 import { useUpkeep } from '../hooks/useUpkeep.js';
-import { RestoreScreen } from '../screens/backup/RestoreScreen.js';
 import { UnopenedScreen } from '../screens/backup/UnopenedScreen.js';
 import { screenLayout } from './screenLayout.js';
 import { GENERAL_SCREENS, SITE_SCREENS } from './screens.js';
 
 const Stack = createStackNavigator();
 
-const UNOPENED_SCREENS = { Unopened: UnopenedScreen, Restore: RestoreScreen };
+const UNOPENED_SCREENS = { Unopened: () => UnopenedScreen, Restore: GENERAL_SCREENS.Restore };
 const STACK_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
 
 function Navigator({ screens, ...container }) {
   const { shield, withdrawAction } = useOverlays();
+  const client = useQueryClient();
   function screenChanged() {
+    catchUp(client);
     shield();
     withdrawAction();
   }
@@ -32,8 +36,8 @@ function Navigator({ screens, ...container }) {
       {...container}
     >
       <Stack.Navigator screenOptions={STACK_OPTIONS} screenLayout={screenLayout}>
-        {Object.entries(screens).map(([name, component]) => (
-          <Stack.Screen key={name} name={name} component={component} />
+        {Object.entries(screens).map(([name, getComponent]) => (
+          <Stack.Screen key={name} name={name} getComponent={getComponent} />
         ))}
       </Stack.Navigator>
     </NavigationContainer>
@@ -65,7 +69,13 @@ function OpenBooks() {
 
 /** Each edition of the books starts from its first screen, so nothing outlives a restore. */
 export function Root() {
-  const { edition, failure } = useStore(useLedger().store);
+  const { store, settings } = useLedger();
+  const { edition, failure } = useStore(store);
+  const readAhead = useReadAhead();
+  useEffect(() => {
+    const { activeSiteId } = settings.get();
+    if (activeSiteId && !failure) readAhead('Dashboard', { siteId: activeSiteId });
+  }, [readAhead, settings, failure]);
   if (failure) return <Navigator key={edition} screens={UNOPENED_SCREENS} />;
   return (
     <SiteProvider key={edition}>

@@ -1,7 +1,8 @@
-import { useNavigation, useNavigationState } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
+import { useRef } from 'react';
 import { Button } from '../components/Button.js';
 import { crashGuard, CrashScreen } from '../components/Crash.js';
-import { ShownContext } from '../hooks/useRead.js';
+import { RestContext, ShownContext } from '../contexts/shown.js';
 
 function ScreenCrash(props) {
   const navigation = useNavigation();
@@ -16,13 +17,28 @@ function ScreenCrash(props) {
 export const ScreenGuard = crashGuard(ScreenCrash);
 
 function ScreenShell({ routeKey, children }) {
+  const navigation = useNavigation();
+  const resting = useRef(0);
   // The screen under a form keeps up too, so it has the new figures as the form closes.
-  const isNearTop = useNavigationState(({ routes }) =>
-    routes.slice(-2).some(({ key }) => key === routeKey),
-  );
+  const isShown = () =>
+    !resting.current &&
+    navigation
+      .getState()
+      .routes.slice(-2)
+      .some(({ key }) => key === routeKey);
+
+  function restWhile(work) {
+    resting.current += 1;
+    return work().finally(() => {
+      resting.current -= 1;
+    });
+  }
+
   return (
-    <ShownContext value={isNearTop}>
-      <ScreenGuard>{children}</ScreenGuard>
+    <ShownContext value={isShown}>
+      <RestContext value={restWhile}>
+        <ScreenGuard>{children}</ScreenGuard>
+      </RestContext>
     </ShownContext>
   );
 }

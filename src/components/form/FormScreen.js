@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
+import { use, useEffect, useRef, useState } from 'react';
 import { useLedger } from '../../contexts/ledger.js';
 import { useOverlays } from '../../contexts/overlays.js';
+import { RestContext } from '../../contexts/shown.js';
 import { useSite } from '../../contexts/site.js';
 import { useAction } from '../../hooks/useAction.js';
 import { DISCARD, useAsk } from '../../hooks/useAsk.js';
@@ -36,9 +37,9 @@ export function useLeave(isChanged) {
       }),
     [navigation, ask, isChanged],
   );
-  return (go = navigation.goBack) => {
+  return (screens = 1) => {
     finished.current = true;
-    if (navigation.isFocused()) go();
+    if (navigation.isFocused()) navigation.pop(screens);
   };
 }
 
@@ -57,15 +58,15 @@ export function FormScreen({
   children,
   ...screen
 }) {
-  const navigation = useNavigation();
   const leave = useLeave(form.isChanged);
+  const restWhile = use(RestContext);
   const { store } = useLedger();
   const { notify } = useOverlays();
   const ask = useAsk();
   const [act] = useAction();
 
   async function submit() {
-    if (!(await form.submit(save)).saved) return;
+    if (!(await restWhile(() => form.submit(save))).saved) return;
     // The save has set the screen beneath reading. Waiting for it spares a frame of old figures.
     await store.getState().database.whenIdle();
     leave();
@@ -79,7 +80,7 @@ export function FormScreen({
     if (!form.values.inUse && !(await ask(question))) return;
     const work = (confirmed) => removal.remove({ id: form.values.id, confirmed });
     const { saved } = await act(work, 'Not deleted');
-    if (saved) leave(() => navigation.pop(removal.withItsPage ? 2 : 1));
+    if (saved) leave(removal.withItsPage ? 2 : 1);
   }
 
   const deletion = removal && form.values.id && (

@@ -1,22 +1,16 @@
 import { useRef, useState } from 'react';
 import { View } from 'react-native';
-import { Snackbar } from 'react-native-paper';
 import { useStore } from 'zustand';
-import { size, space } from '../../constants/theme.js';
+import { size } from '../../constants/theme.js';
 import { OverlayContext } from '../../contexts/overlays.js';
 import { makeStyles } from '../../hooks/makeStyles.js';
 import { useAfterPaint } from '../../hooks/useAfterPaint.js';
 import { Fill } from '../Layout.js';
 import { createOverlays } from './createOverlays.js';
 import { DialogHost } from './DialogHost.js';
+import { NoteBar } from './NoteBar.js';
 
 const useStyles = makeStyles(() => ({
-  // Clear of the tab bar and of a footer or a floating button above it.
-  snackbar: { bottom: 2 * size.row + space.sm },
-  // Undo shows while exceptions are being marked, so it stays off the three letters.
-  besideLetters: { marginRight: 3 * size.target + space.lg },
-  message: { marginRight: 0, marginVertical: space.sm, pointerEvents: 'none' },
-  action: { minHeight: size.target },
   shield: {
     position: 'absolute',
     width: size.target,
@@ -26,23 +20,16 @@ const useStyles = makeStyles(() => ({
 }));
 
 function SnackbarHost({ store }) {
-  const styles = useStyles();
   const wanted = useStore(store, (state) => state.note);
   const note = useAfterPaint(wanted);
   if (!wanted || note !== wanted) return null;
   return (
-    <Snackbar
+    <NoteBar
       key={note.key}
-      visible
-      duration={note.action ? 7000 : 3000}
-      action={note.action && { ...note.action, contentStyle: styles.action }}
+      message={note.message}
+      action={note.action}
       onDismiss={() => store.setState({ note: null })}
-      contentStyle={styles.message}
-      wrapperStyle={styles.snackbar}
-      style={note.action && styles.besideLetters}
-    >
-      {note.message}
-    </Snackbar>
+    />
   );
 }
 

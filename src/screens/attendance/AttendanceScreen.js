@@ -3,18 +3,20 @@ import { Screen } from '../../components/Screen.js';
 import { TabScreen } from '../../components/TabScreen.js';
 import { useSite } from '../../contexts/site.js';
 import { useToday } from '../../contexts/today.js';
+import { useLink } from '../../hooks/useLink.js';
 import { DaySheet } from './DaySheet.js';
 
-export function AttendanceScreen({ navigation }) {
+export function AttendanceScreen() {
+  const link = useLink();
   const today = useToday();
   const actions = (
     <>
-      <Button label="Payday" onPress={() => navigation.navigate('Payday')} />
+      <Button label="Payday" {...link('Payday')} />
       <IconButton
         icon="account-plus-outline"
         tone="primary"
         label="Add workers to this site"
-        onPress={() => navigation.navigate('AssignWorkers')}
+        {...link('AssignWorkers')}
       />
     </>
   );

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Button } from '../../components/Button.js';
 import { EmptyState } from '../../components/EmptyState.js';
@@ -10,6 +9,7 @@ import { size, space } from '../../constants/theme.js';
 import { useMoney } from '../../contexts/ledger.js';
 import { useSite } from '../../contexts/site.js';
 import { makeStyles } from '../../hooks/makeStyles.js';
+import { useLink } from '../../hooks/useLink.js';
 import { totalDay } from '../../services/attendance/marks.js';
 import { DateBar } from './DateBar.js';
 import { useDayActions } from './useDayActions.js';
@@ -40,7 +40,7 @@ const outlineOf = (rows) =>
     .join('\n');
 
 function CrewList({ outline, actions }) {
-  const navigation = useNavigation();
+  const link = useLink();
   return (
     <List
       rows={outline ? outline.split('\n') : []}
@@ -57,7 +57,7 @@ function CrewList({ outline, actions }) {
           icon="account-hard-hat-outline"
           message="Nobody works at this site yet."
           action="Add or assign workers"
-          onPress={() => navigation.navigate('AssignWorkers')}
+          {...link('AssignWorkers')}
         />
       }
     />
@@ -89,8 +89,8 @@ function DayFooter({ rows, onMarkAll }) {
 
 function Crew({ siteId, date }) {
   const day = { siteId, date };
-  const { rows, rowOf, paintWhile } = useDayRows(day);
-  const actions = useDayActions(day, rowOf, paintWhile);
+  const { rows, shownRows, paintWhile } = useDayRows(day);
+  const actions = useDayActions(day, shownRows, paintWhile);
   if (!rows) return <Fill />;
   const all = [...rows.values()];
   return (

@@ -1,18 +1,20 @@
-import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useBooks } from '../../contexts/ledger.js';
 import { useOverlays } from '../../contexts/overlays.js';
+import { useToday } from '../../contexts/today.js';
 import { useAttempt } from '../../hooks/useAction.js';
 import { useAsk } from '../../hooks/useAsk.js';
+import { useLink } from '../../hooks/useLink.js';
 import { useMenu } from '../../hooks/useMenu.js';
-import { markedElsewhere, withStatus } from '../../services/attendance/marks.js';
+import { allPresent, markedElsewhere, withStatus } from '../../services/attendance/marks.js';
 import { formatHalves } from '../../utils/numbers.js';
 import { counted } from '../../utils/text.js';
 import { OvertimeDialog } from './OvertimeDialog.js';
 
 /** What the controls of a day sheet do. `day` is `{ siteId, date }`. */
-export function useDayActions(day, rowOf, paintWhile) {
-  const navigation = useNavigation();
+export function useDayActions(day, shownRows, paintWhile) {
+  const today = useToday();
+  const link = useLink();
   const { attendance } = useBooks();
   const { present, notify, withdrawAction } = useOverlays();
   const attempt = useAttempt();
@@ -36,11 +38,8 @@ export function useDayActions(day, rowOf, paintWhile) {
     const { workerId, elsewhere, otHalfHours } = row;
     if (elsewhere ? !(await agreesToMove(row)) : status === row.status) return;
     const painted = { ...row, ...withStatus(row, status), elsewhere: null };
-    const { saved } = await save((input) => paintWhile(painted, attendance.mark(input)), {
-      workerId,
-      status,
-      moveHere: Boolean(elsewhere),
-    });
+    const work = (input) => paintWhile([painted], attendance.mark(input), (savedRow) => [savedRow]);
+    const { saved } = await save(work, { workerId, status, moveHere: Boolean(elsewhere) });
     if (saved && painted.otHalfHours < otHalfHours) offerMarkBack('Overtime dropped', row);
   }
 
@@ -67,20 +66,23 @@ export function useDayActions(day, rowOf, paintWhile) {
       {
         icon: 'hand-coin-outline',
         label: 'Give kharchi',
-        onPress: () =>
-          navigation.navigate('WagePaymentForm', { workerId: row.workerId, kind: 'advance' }),
+        ...link('WagePaymentForm', { workerId: row.workerId, kind: 'advance' }),
       },
       {
         icon: 'book-account-outline',
         label: 'Open passbook',
-        onPress: () => navigation.navigate('Worker', { workerId: row.workerId }),
+        ...link('Worker', { workerId: row.workerId }),
       },
       row.status &&
         !row.elsewhere && { icon: 'eraser', label: 'Clear mark', onPress: () => clear(row) },
     ]);
 
   async function markAll() {
-    const { result } = await save(attendance.markAll);
+    // A past day asks first, so nothing is painted before the answer.
+    const painted = day.date === today ? allPresent([...shownRows().values()]) : [];
+    const { result } = await save((input) =>
+      paintWhile(painted, attendance.markAll(input), ({ marked }) => marked),
+    );
     if (!result?.markIds.length) return;
     const { markIds, skipped } = result;
     if (skipped.length) {
@@ -92,6 +94,6 @@ export function useDayActions(day, rowOf, paintWhile) {
     offerUndo(`${markIds.length} marked present`, attendance.undoMarkAll, { markIds });
   }
 
-  const onRow = (action) => (workerId, status) => action(rowOf(workerId), status);
+  const onRow = (action) => (workerId, status) => action(shownRows().get(workerId), status);
   return { mark: onRow(mark), overtime: onRow(overtime), more: onRow(more), markAll };
 }

@@ -1,9 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
-import { use } from 'react';
 import { useStore } from 'zustand';
 import { Notice } from '../../components/Notice.js';
 import { useLedger } from '../../contexts/ledger.js';
-import { ShownContext } from '../../hooks/useRead.js';
+import { useWhileShown } from '../../contexts/shown.js';
 
 /** What is wrong with the backups, if anything. */
 export function BackupNotices(props) {
@@ -13,7 +12,7 @@ export function BackupNotices(props) {
   const { data: health = {} } = useQuery({
     queryKey: ['health', lastCloudBackupAt, lastSentAt],
     queryFn: backups.health,
-    enabled: use(ShownContext),
+    enabled: useWhileShown(),
   });
   const message = [
     health.overdue &&

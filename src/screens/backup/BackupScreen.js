@@ -10,6 +10,7 @@ import { useLedger } from '../../contexts/ledger.js';
 import { useOverlays } from '../../contexts/overlays.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useAsk } from '../../hooks/useAsk.js';
+import { useLink } from '../../hooks/useLink.js';
 import { useOnline } from '../../hooks/useOnline.js';
 import { formatMoment } from '../../utils/dates.js';
 import { BackupNotices } from './BackupNotices.js';
@@ -60,7 +61,8 @@ function CloudCard() {
   );
 }
 
-export function BackupScreen({ navigation }) {
+export function BackupScreen() {
+  const link = useLink();
   const { backups, settings } = useLedger();
   const { lastLocalBackupAt, lastSentAt } = useStore(settings.store);
   const { notify } = useOverlays();
@@ -90,12 +92,7 @@ export function BackupScreen({ navigation }) {
             </Text>
           )}
           <Row>
-            <Button
-              grow
-              mode="outlined"
-              label="Restore…"
-              onPress={() => navigation.navigate('Restore')}
-            />
+            <Button grow mode="outlined" label="Restore…" {...link('Restore')} />
             <Button grow mode="contained" label="Back up now" disabled={busy} onPress={backUp} />
           </Row>
         </Card>

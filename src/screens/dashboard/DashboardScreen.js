@@ -9,6 +9,7 @@ import { BUDGET_LEVELS } from '../../constants/kinds.js';
 import { useMoney } from '../../contexts/ledger.js';
 import { useSite } from '../../contexts/site.js';
 import { useAfterPaint } from '../../hooks/useAfterPaint.js';
+import { useLink } from '../../hooks/useLink.js';
 import { useRead } from '../../hooks/useRead.js';
 import { HeadcountChart } from './HeadcountChart.js';
 import { SpendDonut } from './SpendDonut.js';
@@ -31,7 +32,8 @@ function Charts({ spend }) {
   );
 }
 
-export function DashboardScreen({ navigation }) {
+export function DashboardScreen() {
+  const link = useLink();
   const site = useSite();
   const money = useMoney();
   const filter = useRange();
@@ -62,9 +64,9 @@ export function DashboardScreen({ navigation }) {
                 icon="notebook-outline"
                 message="No records yet"
                 action="Mark attendance"
-                onPress={() => navigation.navigate('Attendance')}
+                {...link('Attendance')}
               >
-                <Button label="Add materials" onPress={() => navigation.navigate('Materials')} />
+                <Button label="Add materials" {...link('Materials')} />
               </EmptyState>
             )}
           </>

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { Button, IconButton } from '../../components/Button.js';
 import { Fill, Row } from '../../components/Layout.js';
@@ -7,10 +6,11 @@ import { Tap } from '../../components/Tap.js';
 import { size } from '../../constants/theme.js';
 import { useLedger } from '../../contexts/ledger.js';
 import { useAction } from '../../hooks/useAction.js';
+import { useLink } from '../../hooks/useLink.js';
 import { Photo } from './PhotoScreen.js';
 
 export function ChallanPhotoField({ form }) {
-  const navigation = useNavigation();
+  const link = useLink();
   const { photos } = useLedger();
   const [act] = useAction();
   const wait = useWait();
@@ -31,10 +31,7 @@ export function ChallanPhotoField({ form }) {
       {name && (
         <Row>
           <Fill>
-            <Tap
-              aria-label="View challan photo"
-              onPress={() => navigation.navigate('Photo', { name })}
-            >
+            <Tap aria-label="View challan photo" {...link('Photo', { name })}>
               <Photo name={name} height={2 * size.emblem} />
             </Tap>
           </Fill>

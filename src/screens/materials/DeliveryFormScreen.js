@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { Button } from '../../components/Button.js';
 import { FigureLine } from '../../components/Figures.js';
 import { FormScreen, withDraft } from '../../components/form/FormScreen.js';
@@ -9,6 +8,7 @@ import { Card, Row } from '../../components/Layout.js';
 import { MenuRow } from '../../components/MenuRow.js';
 import { UNITS } from '../../constants/units.js';
 import { useBooks, useMoney } from '../../contexts/ledger.js';
+import { useLink } from '../../hooks/useLink.js';
 import { useRead } from '../../hooks/useRead.js';
 import { sameUnit } from '../../services/stock/materials.js';
 import { moneyText } from '../../utils/money.js';
@@ -73,7 +73,7 @@ function Amounts({ form, material, terms, question, figures }) {
 }
 
 function ReceivedLess({ deliveryId, material }) {
-  const navigation = useNavigation();
+  const link = useLink();
   const money = useMoney();
   const entries = useRead('returns.ofDelivery', { deliveryId });
   if (!entries || !material) return null;
@@ -85,7 +85,7 @@ function ReceivedLess({ deliveryId, material }) {
           icon="keyboard-return"
           label={`Received ${formatQuantity(quantity, material)} less`}
           caption={`${money(amount)} off the khata`}
-          onPress={() => navigation.navigate('ReturnForm', { id })}
+          {...link('ReturnForm', { id })}
         />
       ))}
       {!entries.length && (
@@ -93,7 +93,7 @@ function ReceivedLess({ deliveryId, material }) {
           icon="keyboard-return"
           label="Received less"
           caption="If less came than the challan says"
-          onPress={() => navigation.navigate('ReturnForm', { deliveryId })}
+          {...link('ReturnForm', { deliveryId })}
         />
       )}
     </Card>

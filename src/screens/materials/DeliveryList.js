@@ -5,6 +5,7 @@ import { Fill, Row } from '../../components/Layout.js';
 import { EntryRow, GroupHeading, List } from '../../components/List.js';
 import { SearchField } from '../../components/SearchField.js';
 import { useMoney } from '../../contexts/ledger.js';
+import { useLink } from '../../hooks/useLink.js';
 import { useMenu } from '../../hooks/useMenu.js';
 import { usePages, useRead } from '../../hooks/useRead.js';
 import { challanWords } from '../../reports/wording.js';
@@ -12,7 +13,8 @@ import { formatDay } from '../../utils/dates.js';
 import { formatQuantity } from '../../utils/quantity.js';
 import { dotted } from '../../utils/text.js';
 
-function DeliveryRow({ delivery, startsDay, navigation }) {
+function DeliveryRow({ delivery, startsDay }) {
+  const link = useLink();
   const money = useMoney();
   return (
     <>
@@ -25,13 +27,14 @@ function DeliveryRow({ delivery, startsDay, navigation }) {
           challanWords(delivery),
           delivery.challanPhoto && 'photo',
         )}
-        onPress={() => navigation.navigate('DeliveryForm', { id: delivery.id })}
+        {...link('DeliveryForm', { id: delivery.id })}
       />
     </>
   );
 }
 
-export function DeliveryList({ siteId, navigation, onAdd }) {
+export function DeliveryList({ siteId }) {
+  const link = useLink();
   const menu = useMenu();
   const [search, setSearch] = useState('');
   const [material, setMaterial] = useState(null);
@@ -76,7 +79,6 @@ export function DeliveryList({ siteId, navigation, onAdd }) {
         <DeliveryRow
           delivery={delivery}
           startsDay={delivery.date !== list?.rows[index - 1]?.date}
-          navigation={navigation}
         />
       )}
       empty={
@@ -87,7 +89,7 @@ export function DeliveryList({ siteId, navigation, onAdd }) {
             icon="truck-outline"
             message="No deliveries yet. Each one adds to your stock and to the supplier’s khata."
             action="Log the first delivery"
-            onPress={onAdd}
+            {...link('DeliveryForm')}
           />
         )
       }

@@ -7,11 +7,13 @@ import { EntryRow, List } from '../../components/List.js';
 import { Screen } from '../../components/Screen.js';
 import { useBooks } from '../../contexts/ledger.js';
 import { useForm } from '../../hooks/useForm.js';
+import { useLink } from '../../hooks/useLink.js';
 import { useRead } from '../../hooks/useRead.js';
 import { unitWord } from '../../utils/quantity.js';
 import { MaterialFields } from './MaterialField.js';
 
-export function MaterialListScreen({ navigation }) {
+export function MaterialListScreen() {
+  const link = useLink();
   const materials = useRead('materials.list');
   return (
     <Screen title="Materials and units">
@@ -22,11 +24,11 @@ export function MaterialListScreen({ navigation }) {
             title={material.name}
             value={unitWord(material)}
             tone="muted"
-            onPress={() => navigation.navigate('MaterialForm', { id: material.id })}
+            {...link('MaterialForm', { id: material.id })}
           />
         )}
       />
-      <AddButton label="Add material" onPress={() => navigation.navigate('MaterialForm')} />
+      <AddButton label="Add material" {...link('MaterialForm')} />
     </Screen>
   );
 }

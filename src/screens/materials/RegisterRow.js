@@ -3,6 +3,7 @@ import { EntryRow } from '../../components/List.js';
 import { Text } from '../../components/Text.js';
 import { STOCK_KINDS } from '../../constants/kinds.js';
 import { useMoney } from '../../contexts/ledger.js';
+import { useLink } from '../../hooks/useLink.js';
 import { challanWords, otherSite, worthWords } from '../../reports/wording.js';
 import { formatDay } from '../../utils/dates.js';
 import { formatQuantity } from '../../utils/quantity.js';
@@ -43,7 +44,8 @@ function CountResult({ entry: { before, after }, material, rate }) {
   );
 }
 
-export function RegisterRow({ entry, material, rate, navigation }) {
+export function RegisterRow({ entry, material, rate }) {
+  const link = useLink();
   const money = useMoney();
   const { kind } = entry;
   const caption = dotted(
@@ -61,7 +63,7 @@ export function RegisterRow({ entry, material, rate, navigation }) {
       value={formatQuantity(entry.quantity, material)}
       tone={STOCK_KINDS[kind].tone}
       caption={caption}
-      onPress={() => navigation.navigate(FORMS[kind], { id: entry.id })}
+      {...link(FORMS[kind], { id: entry.id })}
     >
       {kind === 'count' && !entry.isOpening && (
         <CountResult entry={entry} material={material} rate={rate} />

@@ -10,6 +10,7 @@ import { useBooks } from '../../contexts/ledger.js';
 import { useOverlays } from '../../contexts/overlays.js';
 import { useSites } from '../../contexts/site.js';
 import { useForm } from '../../hooks/useForm.js';
+import { useLink } from '../../hooks/useLink.js';
 import { usePages, useRead } from '../../hooks/useRead.js';
 import { quantityText, unitWord } from '../../utils/quantity.js';
 import { RegisterRow } from './RegisterRow.js';
@@ -41,7 +42,8 @@ function LowLevelDialog({ scope, summary: { material, lowLevel }, close }) {
   );
 }
 
-export function RegisterScreen({ navigation, route }) {
+export function RegisterScreen({ route }) {
+  const link = useLink();
   const { site, sites } = useSites();
   const { present } = useOverlays();
   const [view, setView] = useState('entries');
@@ -65,7 +67,7 @@ export function RegisterScreen({ navigation, route }) {
           grow
           mode="outlined"
           label="Return to supplier"
-          onPress={() => navigation.navigate('ReturnForm', { materialId })}
+          {...link('ReturnForm', { materialId })}
         />
       )}
       {sites.length > 1 && (
@@ -73,7 +75,7 @@ export function RegisterScreen({ navigation, route }) {
           grow
           mode="outlined"
           label="Transfer to a site"
-          onPress={() => navigation.navigate('TransferForm', { materialId })}
+          {...link('TransferForm', { materialId })}
         />
       )}
     </Row>
@@ -93,12 +95,7 @@ export function RegisterScreen({ navigation, route }) {
         firstRows={4}
         header={header}
         renderRow={(entry) => (
-          <RegisterRow
-            entry={entry}
-            material={summary.material}
-            rate={summary.rate}
-            navigation={navigation}
-          />
+          <RegisterRow entry={entry} material={summary.material} rate={summary.rate} />
         )}
       />
     </Screen>

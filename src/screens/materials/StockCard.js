@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import { Badge } from '../../components/Badge.js';
 import { Button } from '../../components/Button.js';
 import { FigureLine, FigureLines } from '../../components/Figures.js';
 import { Card, Row } from '../../components/Layout.js';
+import { useLink } from '../../hooks/useLink.js';
 import { formatQuantity } from '../../utils/quantity.js';
 
 // [figure, label, tone]. Together they add up to what is on hand.
@@ -19,7 +19,7 @@ const PARTS = [
 const ALWAYS_SHOWN = ['delivered', 'consumed'];
 
 export function StockCard({ summary, withRegister }) {
-  const navigation = useNavigation();
+  const link = useLink();
   const { material, onHand, lowLevel, underLevel, runningOut } = summary;
   const lines = PARTS.filter(
     ([figure]) => summary[figure] > 0 || ALWAYS_SHOWN.includes(figure),
@@ -27,7 +27,7 @@ export function StockCard({ summary, withRegister }) {
   const opens = (label, screen) => ({
     label,
     'aria-label': `${label} ${material.name}`,
-    onPress: () => navigation.navigate(screen, { materialId: material.id }),
+    ...link(screen, { materialId: material.id }),
   });
   return (
     <Card role="group" aria-label={material.name}>

@@ -1,15 +1,19 @@
+import { useNavigation } from '@react-navigation/native';
 import { Button } from '../../components/Button.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { FigureCard } from '../../components/Figures.js';
 import { List } from '../../components/List.js';
 import { useMoney } from '../../contexts/ledger.js';
+import { useLink } from '../../hooks/useLink.js';
 import { useRead } from '../../hooks/useRead.js';
 import { useChooseMaterial } from './MaterialField.js';
 import { StockCard } from './StockCard.js';
 
 const keyOf = ({ material }) => material.id;
 
-export function StockList({ siteId, navigation, onAdd }) {
+export function StockList({ siteId }) {
+  const link = useLink();
+  const navigation = useNavigation();
   const money = useMoney();
   const overview = useRead('stock.overview', { siteId });
   const chooseMaterial = useChooseMaterial();
@@ -38,7 +42,7 @@ export function StockList({ siteId, navigation, onAdd }) {
           icon="warehouse"
           message="Nothing is in stock at this site yet."
           action="Log the first delivery"
-          onPress={onAdd}
+          {...link('DeliveryForm')}
         />
       }
       footer={overview && <Button label="Count stock already on site" onPress={countAnother} />}

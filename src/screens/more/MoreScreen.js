@@ -7,17 +7,18 @@ import { useBooks, useLedger } from '../../contexts/ledger.js';
 import { useSite } from '../../contexts/site.js';
 import { useToday } from '../../contexts/today.js';
 import { useAction } from '../../hooks/useAction.js';
+import { useLink } from '../../hooks/useLink.js';
 import { csvTables } from '../../reports/csvTables.js';
 import { BackupNotices } from '../backup/BackupNotices.js';
 
-export function MoreScreen({ navigation }) {
+export function MoreScreen() {
+  const link = useLink();
   const { outbox } = useLedger();
   const { spreadsheet } = useBooks();
   const site = useSite();
   const today = useToday();
   const [act] = useAction();
   const wait = useWait();
-  const to = (screen) => () => navigation.navigate(screen);
   const share = async () =>
     outbox.shareTables(
       `Sahul ${today} ${site.name}`,
@@ -26,13 +27,13 @@ export function MoreScreen({ navigation }) {
   return (
     <TabScreen>
       <Page>
-        <BackupNotices action="Open Backup" onPress={to('Backup')} />
+        <BackupNotices action="Open Backup" {...link('Backup')} />
         <Card title="This site">
           <View>
-            <MenuRow icon="account-hard-hat-outline" label="Workers" onPress={to('Workers')} />
-            <MenuRow icon="cash-multiple" label="Payday" onPress={to('Payday')} />
-            <MenuRow icon="table-large" label="Muster and wage sheet" onPress={to('Muster')} />
-            <MenuRow icon="receipt-text-outline" label="Expenses" onPress={to('Expenses')} />
+            <MenuRow icon="account-hard-hat-outline" label="Workers" {...link('Workers')} />
+            <MenuRow icon="cash-multiple" label="Payday" {...link('Payday')} />
+            <MenuRow icon="table-large" label="Muster and wage sheet" {...link('Muster')} />
+            <MenuRow icon="receipt-text-outline" label="Expenses" {...link('Expenses')} />
             <MenuRow
               icon="file-export-outline"
               label="Export to spreadsheet"
@@ -43,10 +44,10 @@ export function MoreScreen({ navigation }) {
         </Card>
         <Card title="All sites">
           <View>
-            <MenuRow icon="office-building-cog-outline" label="Sites" onPress={to('Sites')} />
-            <MenuRow icon="wall" label="Materials and units" onPress={to('MaterialList')} />
-            <MenuRow icon="cloud-upload-outline" label="Backup" onPress={to('Backup')} />
-            <MenuRow icon="cog-outline" label="Settings" onPress={to('Settings')} />
+            <MenuRow icon="office-building-cog-outline" label="Sites" {...link('Sites')} />
+            <MenuRow icon="wall" label="Materials and units" {...link('MaterialList')} />
+            <MenuRow icon="cloud-upload-outline" label="Backup" {...link('Backup')} />
+            <MenuRow icon="cog-outline" label="Settings" {...link('Settings')} />
           </View>
         </Card>
       </Page>

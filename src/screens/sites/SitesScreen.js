@@ -13,6 +13,7 @@ import { radius, size, space } from '../../constants/theme.js';
 import { useSites } from '../../contexts/site.js';
 import { makeStyles } from '../../hooks/makeStyles.js';
 import { useAction } from '../../hooks/useAction.js';
+import { useLink } from '../../hooks/useLink.js';
 import { useRead } from '../../hooks/useRead.js';
 import { dotted } from '../../utils/text.js';
 
@@ -26,7 +27,8 @@ const useStyles = makeStyles((colors) => ({
   emblem: { width: size.emblem, height: size.emblem, borderRadius: radius.card },
 }));
 
-function SiteCard({ site, isCurrent, onOpen, onEdit }) {
+function SiteCard({ site, isCurrent, onOpen }) {
+  const link = useLink();
   const styles = useStyles();
   const about = dotted(site.location, site.clientName);
   return (
@@ -50,14 +52,15 @@ function SiteCard({ site, isCurrent, onOpen, onEdit }) {
           icon="pencil-outline"
           tone="primary"
           label={`Edit ${site.name}`}
-          onPress={onEdit}
+          {...link('SiteForm', { id: site.id })}
         />
       </Row>
     </Card>
   );
 }
 
-function FirstRun({ navigation }) {
+function FirstRun() {
+  const link = useLink();
   const styles = useStyles();
   return (
     <Frame>
@@ -74,22 +77,19 @@ function FirstRun({ navigation }) {
             No account and no internet needed. Your books stay on this phone.
           </Text>
         </Stack>
-        <Button
-          mode="contained"
-          label="Create your first site"
-          onPress={() => navigation.navigate('SiteForm')}
-        />
-        <Button label="Restore…" onPress={() => navigation.navigate('Restore')} />
+        <Button mode="contained" label="Create your first site" {...link('SiteForm')} />
+        <Button label="Restore…" {...link('Restore')} />
       </Page>
     </Frame>
   );
 }
 
 export function SitesScreen({ navigation }) {
+  const link = useLink();
   const { site: current, switchTo } = useSites();
   const cards = useRead('sites.cards');
   const [act] = useAction();
-  if (!current) return <FirstRun navigation={navigation} />;
+  if (!current) return <FirstRun />;
 
   async function open(id) {
     if ((await act(() => switchTo(id), 'Could not switch')).saved)
@@ -101,15 +101,10 @@ export function SitesScreen({ navigation }) {
         rows={cards}
         spaced
         renderRow={(site) => (
-          <SiteCard
-            site={site}
-            isCurrent={site.id === current.id}
-            onOpen={() => open(site.id)}
-            onEdit={() => navigation.navigate('SiteForm', { id: site.id })}
-          />
+          <SiteCard site={site} isCurrent={site.id === current.id} onOpen={() => open(site.id)} />
         )}
       />
-      <AddButton label="Add site" onPress={() => navigation.navigate('SiteForm')} />
+      <AddButton label="Add site" {...link('SiteForm')} />
     </Screen>
   );
 }

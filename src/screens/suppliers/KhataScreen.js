@@ -8,6 +8,7 @@ import { Text } from '../../components/Text.js';
 import { AGE_BUCKETS, KHATA_TYPES } from '../../constants/kinds.js';
 import { useMoney } from '../../contexts/ledger.js';
 import { useSites } from '../../contexts/site.js';
+import { useLink } from '../../hooks/useLink.js';
 import { useMenu } from '../../hooks/useMenu.js';
 import { usePages, useRead } from '../../hooks/useRead.js';
 import { LedgerHead, LedgerRow } from './LedgerRow.js';
@@ -37,6 +38,7 @@ function BalanceCard({ account, buckets, onAllSites }) {
 }
 
 export function KhataScreen({ navigation, route }) {
+  const link = useLink();
   const { site, sites } = useSites();
   const menu = useMenu();
   const filter = useRange();
@@ -47,21 +49,21 @@ export function KhataScreen({ navigation, route }) {
   const offerStatement = useStatementMenu(account, filter.range);
   if (!account || !ledger) return null;
 
-  const add = (type) => () => navigation.navigate('KhataEntryForm', { supplierId, type });
+  const add = (type) => link('KhataEntryForm', { supplierId, type });
   const more = () =>
     menu(account.name, [
       {
         icon: KHATA_TYPES.refund.icon,
         label: 'Add refund',
         caption: 'Money that the supplier handed back',
-        onPress: add('refund'),
+        ...add('refund'),
       },
-      { icon: KHATA_TYPES.discount.icon, label: 'Add discount', onPress: add('discount') },
+      { icon: KHATA_TYPES.discount.icon, label: 'Add discount', ...add('discount') },
       {
         icon: 'pencil-outline',
         label: 'Edit supplier',
         caption: account.phone,
-        onPress: () => navigation.navigate('SupplierForm', { id: supplierId }),
+        ...link('SupplierForm', { id: supplierId }),
       },
     ]);
   const actions = (
@@ -83,9 +85,9 @@ export function KhataScreen({ navigation, route }) {
   );
   const footer = (
     <Row>
-      <Button grow mode="outlined" label="Add bill" onPress={add('bill')} />
-      <Button grow mode="outlined" label="Add advance" onPress={add('advance')} />
-      <Button grow mode="contained" label="Add payment" onPress={add('payment')} />
+      <Button grow mode="outlined" label="Add bill" {...add('bill')} />
+      <Button grow mode="outlined" label="Add advance" {...add('advance')} />
+      <Button grow mode="contained" label="Add payment" {...add('payment')} />
     </Row>
   );
   return (
@@ -95,7 +97,7 @@ export function KhataScreen({ navigation, route }) {
         onEnd={ledger.more}
         firstRows={5}
         header={header}
-        renderRow={(entry) => <LedgerRow entry={entry} navigation={navigation} />}
+        renderRow={(entry) => <LedgerRow entry={entry} />}
         empty={
           <Text variant="caption" align="center">
             {filter.range.from

@@ -6,6 +6,7 @@ import { KHATA_TYPES, PAYMENT_MODES } from '../../constants/kinds.js';
 import { size, space } from '../../constants/theme.js';
 import { useMoney } from '../../contexts/ledger.js';
 import { makeStyles } from '../../hooks/makeStyles.js';
+import { useLink } from '../../hooks/useLink.js';
 import { khataDetail, openingLabel } from '../../reports/wording.js';
 import { formatDay } from '../../utils/dates.js';
 import { dotted } from '../../utils/text.js';
@@ -53,7 +54,8 @@ export function LedgerHead({ ledger, range }) {
   );
 }
 
-export function LedgerRow({ entry, navigation }) {
+export function LedgerRow({ entry }) {
+  const link = useLink();
   const money = useMoney();
   const balance = useBalance();
   const { label, sign } = KHATA_TYPES[entry.type];
@@ -62,12 +64,11 @@ export function LedgerRow({ entry, navigation }) {
     entry.challanPhoto && 'photo',
   );
   const stockForm = entry.type === 'bill' ? 'DeliveryForm' : 'ReturnForm';
-  const open = () =>
-    entry.stockEntryId
-      ? navigation.navigate(stockForm, { id: entry.stockEntryId })
-      : navigation.navigate('KhataEntryForm', { id: entry.id });
+  const opening = entry.stockEntryId
+    ? link(stockForm, { id: entry.stockEntryId })
+    : link('KhataEntryForm', { id: entry.id });
   return (
-    <ListRow onPress={open}>
+    <ListRow {...opening}>
       <Columns
         variant="heading"
         title={label}

@@ -1,12 +1,12 @@
 import { useState } from 'react';
-import { AddButton } from '../../components/Button.js';
-import { EmptyState, NoMatches } from '../../components/EmptyState.js';
+import { Directory } from '../../components/Directory.js';
 import { FigureCard, FigureGrid, useBalance } from '../../components/Figures.js';
-import { EntryRow, List } from '../../components/List.js';
+import { EntryRow } from '../../components/List.js';
 import { SearchField } from '../../components/SearchField.js';
 import { TabScreen } from '../../components/TabScreen.js';
 import { useMoney } from '../../contexts/ledger.js';
 import { useSite } from '../../contexts/site.js';
+import { useLink } from '../../hooks/useLink.js';
 import { useRead } from '../../hooks/useRead.js';
 import { counted, matches } from '../../utils/text.js';
 
@@ -17,14 +17,13 @@ function captionOf({ oldestUnpaidDays: days, materialsSupplied }) {
 
 const keyOf = ({ supplierId }) => supplierId;
 
-export function SuppliersScreen({ navigation }) {
+export function SuppliersScreen() {
+  const link = useLink();
   const money = useMoney();
   const balance = useBalance();
   const [search, setSearch] = useState('');
   const list = useRead('suppliers.list', { siteId: useSite().id });
-  const hasSuppliers = list?.rows.length > 0;
-  const add = () => navigation.navigate('SupplierForm');
-  const header = hasSuppliers && (
+  const header = list && (
     <>
       <FigureGrid>
         <FigureCard tinted label="Total to pay" value={money(list.toPay)} tone="onTint" />
@@ -35,7 +34,7 @@ export function SuppliersScreen({ navigation }) {
   );
   return (
     <TabScreen>
-      <List
+      <Directory
         rows={list?.rows.filter(({ name, materialsSupplied, phone }) =>
           matches(search, name, materialsSupplied, phone),
         )}
@@ -46,23 +45,14 @@ export function SuppliersScreen({ navigation }) {
             title={row.name}
             {...balance(row.balance)}
             caption={captionOf(row)}
-            onPress={() => navigation.navigate('Khata', { supplierId: row.supplierId })}
+            {...link('Khata', { supplierId: row.supplierId })}
           />
         )}
-        empty={
-          hasSuppliers ? (
-            <NoMatches />
-          ) : (
-            <EmptyState
-              icon="notebook-outline"
-              message="No suppliers yet. Each one gets a khata of bills and payments."
-              action="Add supplier"
-              onPress={add}
-            />
-          )
-        }
+        isEmpty={list?.rows.length === 0}
+        icon="notebook-outline"
+        message="No suppliers yet. Each one gets a khata of bills and payments."
+        adding={{ label: 'Add supplier', ...link('SupplierForm') }}
       />
-      {hasSuppliers && <AddButton label="Add supplier" onPress={add} />}
     </TabScreen>
   );
 }

@@ -12,6 +12,7 @@ import { useSite } from '../../contexts/site.js';
 import { useToday } from '../../contexts/today.js';
 import { useAttempt, useOnce } from '../../hooks/useAction.js';
 import { useAsk } from '../../hooks/useAsk.js';
+import { useLink } from '../../hooks/useLink.js';
 import { usePickDay } from '../../hooks/usePickDay.js';
 import { useRead } from '../../hooks/useRead.js';
 import { planPayday } from '../../services/wages/payday.js';
@@ -21,7 +22,8 @@ import { PaydayRow } from './PaydayRow.js';
 
 const keyOf = ({ workerId }) => workerId;
 
-export function PaydayScreen({ navigation }) {
+export function PaydayScreen() {
+  const link = useLink();
   const site = useSite();
   const { payday } = useBooks();
   const { notify } = useOverlays();
@@ -83,11 +85,7 @@ export function PaydayScreen({ navigation }) {
       title="Payday"
       subtitle={site.name}
       actions={
-        <IconButton
-          icon="printer-outline"
-          label="Muster and wage sheet"
-          onPress={() => navigation.navigate('Muster')}
-        />
+        <IconButton icon="printer-outline" label="Muster and wage sheet" {...link('Muster')} />
       }
       footer={
         hasRows && (
@@ -114,7 +112,7 @@ export function PaydayScreen({ navigation }) {
             icon="check-decagram-outline"
             message={`No wages are left to settle up to ${formatDay(to)}.`}
             action="Print the wage sheet"
-            onPress={() => navigation.navigate('Muster')}
+            {...link('Muster')}
           />
         }
       />

@@ -21,18 +21,16 @@ function SettlementForm({ draft }) {
   // On a new settlement the amount follows the period until the user types one.
   const form = useForm({ ...draft, paid: id && draft.paid });
   const { from, to } = form.values;
-  const worker = useRead('workers.get', { id: workerId });
-  const figures = useRead(
-    'settlements.figures',
-    { id, siteId, workerId, from, to },
-    { keep: true },
-  );
-  const paid = form.field('paid', figures ? moneyText(figures.payable) : draft.paid);
-  const change = figures && settlementChange(figures, money);
+  const isMoved = from !== draft.from || to !== draft.to;
+  const figures =
+    useRead('settlements.figures', isMoved && { id, siteId, workerId, from, to }, { keep: true }) ??
+    draft.figures;
+  const paid = form.field('paid', moneyText(figures.payable));
+  const change = settlementChange(figures, money);
   return (
     <FormScreen
       title={id ? 'Edit settlement' : 'Settle wages'}
-      subtitle={worker?.name ?? ' '}
+      subtitle={draft.workerName}
       form={form}
       save={(typed) => settlements.save({ ...typed, paid: paid.value })}
       removal={{
@@ -43,11 +41,9 @@ function SettlementForm({ draft }) {
     >
       <Card title="Period">
         <PeriodFields form={form} />
-        {figures && (
-          <FigureLine strong label="Earned in this period" value={money(figures.earned)} />
-        )}
+        <FigureLine strong label="Earned in this period" value={money(figures.earned)} />
         {change && <Notice message={change} />}
-        {!id && figures && (
+        {!id && (
           <FigureLine label="Payable, after all that was paid" value={money(figures.payable)} />
         )}
       </Card>

@@ -7,23 +7,20 @@ import { Notice } from '../../components/Notice.js';
 import { WAGE_KINDS } from '../../constants/kinds.js';
 import { useBooks } from '../../contexts/ledger.js';
 import { useForm } from '../../hooks/useForm.js';
-import { useRead } from '../../hooks/useRead.js';
 
 export function WagePaymentForm({ draft, notice }) {
   const { wages } = useBooks();
   const balance = useBalance();
   const form = useForm(draft);
-  const { siteId, workerId, moveId } = draft;
-  const worker = useRead('workers.get', { id: workerId });
-  const account = useRead('wages.account', { siteId, workerId });
+  const { workerName, due, moveId } = draft;
   const title = moveId ? 'Moved advance' : WAGE_KINDS[draft.kind].label;
   return (
     <FormScreen
       title={title}
-      subtitle={worker?.name ?? ' '}
+      subtitle={workerName}
       form={form}
       save={wages.save}
-      savedMessage={`Saved in ${worker?.name}’s passbook`}
+      savedMessage={`Saved in ${workerName}’s passbook`}
       removal={{ what: 'entry', remove: wages.remove }}
     >
       {notice && <Notice icon="information-outline" message={notice} />}
@@ -37,11 +34,9 @@ export function WagePaymentForm({ draft, notice }) {
           />
         )}
       </Card>
-      {account && (
-        <Card tinted>
-          <FigureLine label="Balance now" value={balance(account.due).value} />
-        </Card>
-      )}
+      <Card tinted>
+        <FigureLine label="Balance now" value={balance(due).value} />
+      </Card>
     </FormScreen>
   );
 }

@@ -8,6 +8,7 @@ import { Text } from '../../components/Text.js';
 import { WAGE_KINDS } from '../../constants/kinds.js';
 import { useMoney } from '../../contexts/ledger.js';
 import { useSite } from '../../contexts/site.js';
+import { useLink } from '../../hooks/useLink.js';
 import { useMenu } from '../../hooks/useMenu.js';
 import { usePages, useRead } from '../../hooks/useRead.js';
 import {
@@ -22,7 +23,7 @@ import { BalanceElsewhere } from '../wages/BalanceElsewhere.js';
 import { MonthCalendar, useMonth } from './MonthCalendar.js';
 import { WorkerBadges } from './WorkerBadges.js';
 
-function PaymentRow({ payment, onPress }) {
+function PaymentRow({ payment, ...link }) {
   const money = useMoney();
   const balance = useBalance();
   const change = settlementChange(payment, money);
@@ -31,7 +32,7 @@ function PaymentRow({ payment, onPress }) {
       title={wagePaymentName(payment)}
       value={money(payment.amount)}
       caption={wagePaymentDetail(payment, money)}
-      onPress={onPress}
+      {...link}
     >
       <FigureLine
         label={`After this, on ${formatDay(payment.date)}`}
@@ -64,7 +65,8 @@ function Summary({ worker, account }) {
 }
 
 /** A worker's passbook at the current site. */
-export function WorkerScreen({ navigation, route }) {
+export function WorkerScreen({ route }) {
+  const link = useLink();
   const site = useSite();
   const menu = useMenu();
   const { workerId } = route.params;
@@ -75,25 +77,25 @@ export function WorkerScreen({ navigation, route }) {
   const calendar = useMonth(scope);
   if (!worker || !account) return null;
 
-  const open = (screen, params) => () => navigation.navigate(screen, { workerId, ...params });
+  const open = (screen, params) => link(screen, { workerId, ...params });
   const payment = (kind, label) => ({
     icon: WAGE_KINDS[kind].icon,
     label,
-    onPress: open('WagePaymentForm', { kind }),
+    ...open('WagePaymentForm', { kind }),
   });
   const more = () =>
     menu(worker.name, [
-      { icon: 'file-document-outline', label: 'Wage statement', onPress: open('WageStatement') },
+      { icon: 'file-document-outline', label: 'Wage statement', ...open('WageStatement') },
       payment('balance', 'Pay a balance left over'),
       payment('repayment', 'Take a repayment'),
-      { icon: 'cash-edit', label: 'Rates', onPress: open('Rates', { id: workerId }) },
+      { icon: 'cash-edit', label: 'Rates', ...open('Rates', { id: workerId }) },
     ]);
   const actions = (
     <>
       <IconButton
         icon="pencil-outline"
         label="Edit worker"
-        onPress={open('WorkerForm', { id: workerId })}
+        {...open('WorkerForm', { id: workerId })}
       />
       <IconButton icon="dots-vertical" label="More actions" onPress={more} />
     </>
@@ -104,9 +106,9 @@ export function WorkerScreen({ navigation, route }) {
         grow
         mode="outlined"
         label="Give kharchi"
-        onPress={open('WagePaymentForm', { kind: 'advance' })}
+        {...open('WagePaymentForm', { kind: 'advance' })}
       />
-      <Button grow mode="contained" label="Settle wages" onPress={open('SettlementForm')} />
+      <Button grow mode="contained" label="Settle wages" {...open('SettlementForm')} />
     </Row>
   );
   return (
@@ -125,7 +127,7 @@ export function WorkerScreen({ navigation, route }) {
         renderRow={(row) => (
           <PaymentRow
             payment={row}
-            onPress={open(row.kind === 'settlement' ? 'SettlementForm' : 'WagePaymentForm', {
+            {...open(row.kind === 'settlement' ? 'SettlementForm' : 'WagePaymentForm', {
               id: row.id,
             })}
           />

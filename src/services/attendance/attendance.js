@@ -5,7 +5,14 @@ import { counted } from '../../utils/text.js';
 import * as field from '../fields.js';
 import { warnIfSettled } from '../wages/periods.js';
 import { RATE_ON_DATE } from '../workers/rates.js';
-import { markedElsewhere, parseHalfHours, priced, takesOvertime, withStatus } from './marks.js';
+import {
+  allPresent,
+  markedElsewhere,
+  parseHalfHours,
+  priced,
+  takesOvertime,
+  withStatus,
+} from './marks.js';
 
 // A worker's row for a day. An unmarked row carries the rates that a mark would copy.
 const ROWS = `
@@ -109,17 +116,13 @@ async function markAll(tx, input) {
   const { siteId } = input;
   const { date } = field.read(input, { date: field.dayUpTo(tx.today) });
   const rows = await sheet(tx, { siteId, date });
-  const unmarked = rows.filter(({ status }) => !status);
-  const marks = unmarked.map((row) => ({
-    siteId,
-    date,
-    workerId: row.workerId,
-    ...withStatus(row, 'full'),
-  }));
-  if (marks.length && date < tx.today) await warnOfPastDay(tx, input, unmarked);
+  const marked = allPresent(rows);
+  const marks = marked.map((row) => ({ siteId, date, workerId: row.workerId, ...priced(row) }));
+  if (marks.length && date < tx.today) await warnOfPastDay(tx, input, marked);
   await warnIfSettled(tx, input, marks);
   return {
     markIds: await tx.insertMany('attendance', marks),
+    marked,
     skipped: rows.filter(({ elsewhere }) => elsewhere),
   };
 }

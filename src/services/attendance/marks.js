@@ -1,7 +1,7 @@
 // What a mark is worth. The day sheet paints a tap with these before the service has saved it.
 import { MARKS } from '../../constants/kinds.js';
 import { formatDay } from '../../utils/dates.js';
-import { multiplyDivide, parseScaled } from '../../utils/numbers.js';
+import { multiplyDivide, parseScaled, sumOf } from '../../utils/numbers.js';
 import { refuse } from '../../utils/refusal.js';
 
 export const MOST_HALF_HOURS = 24;
@@ -20,6 +20,10 @@ export function priced({ status, otHalfHours, rateSnapshot, otRateSnapshot }) {
 /** The mark that a row of the sheet holds after a tap on one of its letters. */
 export const withStatus = (row, status) =>
   priced({ ...row, status, otHalfHours: status === 'absent' ? 0 : row.otHalfHours });
+
+/** The rows that "Mark all present" fills, as they will be. */
+export const allPresent = (rows) =>
+  rows.filter(({ status }) => !status).map((row) => ({ ...row, ...withStatus(row, 'full') }));
 
 export const takesOvertime = (status) => status === 'full' || status === 'half';
 
@@ -41,6 +45,6 @@ export function totalDay(rows) {
     half: count('half'),
     absent: count('absent'),
     unmarked: count(null),
-    wages: here.reduce((total, row) => total + row.amount, 0),
+    wages: sumOf(here, 'amount'),
   };
 }

@@ -9,7 +9,7 @@ export const PAID = "CASE kind WHEN 'repayment' THEN -amount ELSE amount END";
 export async function workerBalances(tx, { siteId, workerId }) {
   const account = 'siteId = site.id AND workerId = worker.id';
   const rows = await tx.all(
-    `SELECT site.id AS siteId, site.name AS siteName, worker.id AS workerId,
+    `SELECT site.id AS siteId, site.name AS siteName, worker.id AS workerId, worker.name AS workerName,
        (SELECT coalesce(sum(amount), 0) FROM attendance WHERE ${account}) AS earned,
        (SELECT coalesce(sum(${PAID}), 0) FROM wagePayments WHERE ${account}) AS paid
      FROM sites site, workers worker

@@ -21,9 +21,12 @@ const halvesOf = (tx, payment) =>
     : [payment];
 
 async function draft(tx, { id, siteId, workerId, kind }) {
-  if (!id) return { siteId, workerId, kind, date: tx.today, mode: 'cash' };
-  const saved = await mustFind(tx, 'wagePayments', id);
-  return { ...saved, amount: moneyText(saved.amount) };
+  const saved = await findEdited(tx, 'wagePayments', id);
+  const payment = saved
+    ? { ...saved, amount: moneyText(saved.amount) }
+    : { siteId, workerId, kind, date: tx.today, mode: 'cash' };
+  const { workerName, due } = await workerAccount(tx, payment);
+  return { ...payment, workerName, due };
 }
 
 async function refuseAboveAdvance(tx, account, amount, alreadyMoved = 0) {

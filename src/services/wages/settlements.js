@@ -4,7 +4,7 @@ import { moneyText } from '../../utils/money.js';
 import { refuse } from '../../utils/refusal.js';
 import * as field from '../fields.js';
 import { findEdited, mustFind } from '../records.js';
-import { ACCOUNT, earnedIn, guardPaid } from './balances.js';
+import { ACCOUNT, earnedIn, guardPaid, workerAccount } from './balances.js';
 import { paydayRows } from './payday.js';
 
 /** The first run of unsettled days between settlements. Its `from` is null when there is none. */
@@ -18,7 +18,7 @@ async function firstGap(tx, account) {
   return gap ? { from: gap.date, to: shiftDay(gap.settledFrom, -1) } : { from: null };
 }
 
-async function draft(tx, { id, siteId, workerId }) {
+async function fieldsOf(tx, { id, siteId, workerId }) {
   if (id) {
     const saved = await mustFind(tx, 'wagePayments', id);
     return {
@@ -51,6 +51,13 @@ async function figures(tx, { id, siteId, workerId, from, to }) {
     saved.siteId === siteId &&
     saved.workerId === workerId;
   return { earned: kept ? saved.earned : earnedNow, earnedNow, payable };
+}
+
+/** A form's fields, with the `figures` of the period that it opens on, if there is one. */
+async function draft(tx, input) {
+  const fields = await fieldsOf(tx, input);
+  const { workerName, due } = await workerAccount(tx, fields);
+  return { ...fields, workerName, due, figures: fields.from && (await figures(tx, fields)) };
 }
 
 async function save(tx, input) {

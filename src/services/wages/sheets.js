@@ -44,7 +44,7 @@ async function muster(tx, { siteId, from, to }) {
        SELECT workerId, sum(${PAID}) FILTER (WHERE kind IN ('advance', 'repayment')) AS advances,
          sum(amount) FILTER (WHERE kind IN ('settlement', 'balance')) AS paid
        FROM wagePayments WHERE siteId = :siteId AND coalesce(periodEnd, date) BETWEEN :from AND :to
-       GROUP BY workerId) ON workerId = worker.id
+       GROUP BY +workerId) ON workerId = worker.id
      ORDER BY nameKey, id`,
     { siteId, from, to },
   );

@@ -22,18 +22,14 @@ export const searchWorkers = (found, search) =>
   );
 
 async function getWorker(tx, { id }) {
-  const worker = await mustFind(tx, 'workers', id);
-  const rates = await tx.get(
-    `SELECT dailyRate, otHourlyRate FROM workers worker ${RATE_ON_DATE} WHERE worker.id = :id`,
+  const worker = await tx.get(
+    `SELECT worker.*, dailyRate, otHourlyRate,
+       (SELECT json_group_array(siteId) FROM siteWorkers WHERE workerId = :id) AS siteIds
+     FROM workers worker ${RATE_ON_DATE} WHERE worker.id = :id`,
     { id, date: tx.today },
   );
-  const sites = await tx.all('SELECT siteId FROM siteWorkers WHERE workerId = :id', { id });
-  return {
-    ...worker,
-    ...rates,
-    active: worker.active === 1,
-    siteIds: sites.map(({ siteId }) => siteId),
-  };
+  if (!worker) refuse('This worker is no longer in the books');
+  return { ...worker, active: worker.active === 1, siteIds: JSON.parse(worker.siteIds) };
 }
 
 const inUse = (tx, id) => hasEntries(tx, 'workerId', id, ['attendance', 'wagePayments']);

@@ -1,0 +1,36 @@
+import { useWindowDimensions, View } from 'react-native';
+import { Panel } from './Panel.js';
+
+// A phone detaches a hidden screen and keeps its layout. This is the same for a browser.
+const DETACHED_SCREENS = `
+  div[style*='z-index: -1'], div[style*='visibility: hidden'] { content-visibility: hidden }`;
+
+/** A message in the app's place, until the app starts. */
+export function say(message) {
+  const line = Object.assign(document.createElement('p'), {
+    textContent: message,
+    style: 'margin: auto; padding: 24px; font: 16px system-ui',
+  });
+  document.getElementById('root').replaceChildren(line);
+}
+
+/** The page around the app: the app alone in a narrow window, and with the panel in a wide one. */
+export function Preview({ children }) {
+  const wide = useWindowDimensions().width >= 720;
+  return (
+    <View
+      style={{
+        flex: 1,
+        flexDirection: 'row',
+        justifyContent: 'center',
+        backgroundColor: '#DDE3EA',
+      }}
+    >
+      <View style={[{ overflow: 'hidden' }, wide ? { width: 390, maxHeight: 844 } : { flex: 1 }]}>
+        {children}
+      </View>
+      {wide && <Panel />}
+      <style>{DETACHED_SCREENS}</style>
+    </View>
+  );
+}
