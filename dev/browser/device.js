@@ -11,16 +11,14 @@ import { driveStore, phoneStore } from './stores.js';
 const files = createFiles(phoneStore, {
   freeSpace: () => (behaviourOf('disk') === 'full' ? 0 : 2 ** 34),
 });
-let startedWorker;
-const zipWorker = () =>
-  (startedWorker ??= wrap(new Worker(new URL('./zipWorker.js', window.location.href))));
+const zipWorker = wrap(new Worker(new URL('./zipWorker.js', window.location.href)));
 
 export const device = {
   ...basics,
   sqlite: createBrowserSqlite(files),
   files: { ...files, pick: () => pickFile(files) },
   zip: Object.fromEntries(
-    ['pack', 'list', 'unpack'].map((name) => [name, (...paths) => zipWorker()[name](...paths)]),
+    ['pack', 'list', 'unpack'].map((name) => [name, (...paths) => zipWorker[name](...paths)]),
   ),
   camera: createCamera(files),
   printer: createPrinter(files),
