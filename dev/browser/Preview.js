@@ -5,15 +5,6 @@ import { Panel } from './Panel.js';
 const DETACHED_SCREENS = `
   div[style*='z-index: -1'], div[style*='visibility: hidden'] { content-visibility: hidden }`;
 
-/** A message in the app's place, until the app starts. */
-export function say(message) {
-  const line = Object.assign(document.createElement('p'), {
-    textContent: message,
-    style: 'margin: auto; padding: 24px; font: 16px system-ui',
-  });
-  document.getElementById('root').replaceChildren(line);
-}
-
 /** The page around the app: the app alone in a narrow window, and with the panel in a wide one. */
 export function Preview({ children }) {
   const wide = useWindowDimensions().width >= 720;

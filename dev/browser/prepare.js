@@ -25,8 +25,17 @@ async function wipe() {
 const becomeOnlyTab = () =>
   new Promise((resolve) => navigator.locks.request('sahul', () => new Promise(() => resolve())));
 
-/** Readies the browser for the app, and reports anything slow through `say`. */
-export async function prepare(device, say) {
+/** A message in the app's place, until the app starts. */
+export function say(message) {
+  const line = Object.assign(document.createElement('p'), {
+    textContent: message,
+    style: 'margin: auto; padding: 24px; font: 16px system-ui',
+  });
+  document.getElementById('root').replaceChildren(line);
+}
+
+/** Readies the browser for the app, and says so when that is slow. */
+export async function prepare(device) {
   const waiting = setTimeout(
     () => say('Sahul is open in another tab. Close that tab to use it here.'),
     1000,

@@ -1,5 +1,10 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import * as ImagePicker from 'expo-image-picker';
+import {
+  getPendingResultAsync,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+} from 'expo-image-picker';
 
 const OPTIONS = {
   mediaTypes: ['images'],
@@ -10,10 +15,10 @@ const OPTIONS = {
 const pictureIn = (result) => result?.assets?.[0] ?? null;
 
 export const camera = {
-  askPermission: async () => (await ImagePicker.requestCameraPermissionsAsync()).granted,
-  take: async () => pictureIn(await ImagePicker.launchCameraAsync(OPTIONS)),
-  choose: async () => pictureIn(await ImagePicker.launchImageLibraryAsync(OPTIONS)),
-  pending: async () => pictureIn(await ImagePicker.getPendingResultAsync()),
+  askPermission: async () => (await requestCameraPermissionsAsync()).granted,
+  take: async () => pictureIn(await launchCameraAsync(OPTIONS)),
+  choose: async () => pictureIn(await launchImageLibraryAsync(OPTIONS)),
+  pending: async () => pictureIn(await getPendingResultAsync()),
   async resize(uri, size, compress) {
     const context = ImageManipulator.manipulate(uri);
     const image = await context.resize(size).renderAsync();
