@@ -8,7 +8,7 @@ import { guardedContext } from './guardedContext.js';
 const [LedgerContext, useLedger] = guardedContext('ledger');
 export { useLedger };
 
-// The database is the only cache: a read lives as long as its screen, and goes stale on a save.
+// The database is the only cache: a read hardly outlives its screen, and goes stale on a save.
 const QUERY_DEFAULTS = { networkMode: 'always', retry: false, staleTime: Infinity, gcTime: 0 };
 
 export function LedgerProvider({ ledger, children }) {

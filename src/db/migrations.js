@@ -5,7 +5,7 @@ const STEPS = [schema1];
 
 export const SCHEMA_VERSION = STEPS.length;
 
-export class NewerDatabaseError extends Error {
+class NewerDatabaseError extends Error {
   constructor(version) {
     super(`The books are in format ${version}, and this app reads up to format ${SCHEMA_VERSION}`);
     this.name = 'NewerDatabaseError';

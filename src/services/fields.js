@@ -32,6 +32,8 @@ export function read(input, rules) {
 /** For previews while the user is typing: a field that would be refused reads as null. */
 export const peek = (input, rules) => applyRules(input, rules).values;
 
+export const peekOne = (typed, rule) => peek({ typed }, { typed: rule }).typed;
+
 const required = (rule, message) => (typed) => (keyOf(typed) ? rule(typed) : refuse(message));
 
 export const optional =

@@ -1,6 +1,6 @@
 // Look-ups and SQL that several subjects share.
 import { FIRST_DAY, LAST_DAY } from '../utils/dates.js';
-import { refuse } from '../utils/refusal.js';
+import { refuse, warn } from '../utils/refusal.js';
 import { keyOf } from '../utils/text.js';
 
 export async function mustFind(tx, table, id) {
@@ -11,7 +11,7 @@ export async function mustFind(tx, table, id) {
 /** The record that a form edits, or null when the form adds one. */
 export const findEdited = (tx, table, id) => (id ? mustFind(tx, table, id) : null);
 
-export const findNamesake = (tx, table, name, id) =>
+const findNamesake = (tx, table, name, id) =>
   tx.get(`SELECT * FROM ${table} WHERE nameKey = :key AND id IS NOT :id`, {
     key: keyOf(name),
     id: id ?? null,
@@ -20,6 +20,16 @@ export const findNamesake = (tx, table, name, id) =>
 export async function refuseNamesake(tx, table, name, id) {
   const existing = await findNamesake(tx, table, name, id);
   if (existing) refuse(`${existing.name} is already in the books`, 'name');
+}
+
+/** Asks before a record takes a name that another has. One that keeps its name is not asked again. */
+export async function warnOfNamesake(tx, table, input, message) {
+  const before = await findEdited(tx, table, input.id);
+  if (
+    before?.nameKey !== keyOf(input.name) &&
+    (await findNamesake(tx, table, input.name, input.id))
+  )
+    warn(input, { code: 'namesake', title: 'Same name', message, action: 'Save anyway' });
 }
 
 export async function hasEntries(tx, column, id, tables) {

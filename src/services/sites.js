@@ -1,10 +1,9 @@
 import { SITE_STATUSES } from '../constants/kinds.js';
 import { moneyText, totalBalances } from '../utils/money.js';
-import { warn } from '../utils/refusal.js';
 import { keyOf } from '../utils/text.js';
 import * as field from './fields.js';
 import { supplierBalances } from './khata/balances.js';
-import { findNamesake, mustFind } from './records.js';
+import { mustFind, warnOfNamesake } from './records.js';
 import { siteSpend } from './spend.js';
 import { stockSummaries } from './stock/summaries.js';
 import { workerBalances } from './wages/balances.js';
@@ -44,17 +43,13 @@ async function save(tx, input) {
     startDate: field.dayUpTo(tx.today),
     status: field.oneOf(SITE_STATUSES, 'active'),
   });
-  const nameKey = keyOf(site.name);
-  const renamed = !input.id || (await mustFind(tx, 'sites', input.id)).nameKey !== nameKey;
-  if (renamed && (await findNamesake(tx, 'sites', site.name, input.id))) {
-    warn(input, {
-      code: 'namesake',
-      title: 'Same name',
-      message: `There is already a site called ${site.name}. Two of one name are easy to mix up.`,
-      action: 'Save anyway',
-    });
-  }
-  return tx.put('sites', input.id, { ...site, nameKey });
+  await warnOfNamesake(
+    tx,
+    'sites',
+    input,
+    `There is already a site called ${site.name}. Two of one name are easy to mix up.`,
+  );
+  return tx.put('sites', input.id, { ...site, nameKey: keyOf(site.name) });
 }
 
 const remove = (tx, { id }) => tx.remove('sites', id);

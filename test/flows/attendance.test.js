@@ -113,6 +113,18 @@ flow('thirty quick taps all land, and a save that fails puts its row back', asyn
   await app.see('Wages ₹1,150');
 });
 
+flow('“Mark all present” is taken back when its save fails', async (app) => {
+  await firstSite(app);
+  await addCrew(app, A, B);
+  await app.taps('Half day, Worker B', 'Dashboard');
+  await app.figures({ 'Workforce cost': '₹250' });
+  await app.standIn('database', 'failsToSave');
+  await app.taps('Attendance', 'Mark all present');
+  await app.see('Not saved');
+  await app.tap('OK');
+  await app.see('0 present · 1 half · 0 absent', 'Wages ₹250');
+});
+
 flow(
   'the second half of a double tap reaches nothing that the first uncovered',
   async (app) => {

@@ -122,6 +122,49 @@ test('every tab and every screen renders', async () => {
   }
 });
 
+test('a screen opened after a finger has rested on its link has its figures at once', async () => {
+  async function opens(role, name, sign) {
+    await settled(() => fireEvent(screen.getAllByRole(role, { name })[0], 'pressIn'));
+    fireEvent.press(screen.getAllByRole(role, { name })[0]);
+    see(sign);
+    await settled();
+  }
+  const toTab = (tab) => settled(() => navigation.navigate('Tabs', { screen: tab }, { pop: true }));
+  const ways = [
+    ['More', ['button', 'Sites', 'Current site']],
+    ['More', ['button', 'Expenses', 'Total expenses'], ['button', 'Add expense', 'Transport']],
+    [
+      'More',
+      ['button', 'Workers', 'a day'],
+      ['button', /a day/, 'After this'],
+      ['button', 'Settle wages', 'Earned in this period'],
+    ],
+    [
+      'Attendance',
+      ['button', 'Payday', 'Cash needed'],
+      ['button', 'Muster and wage sheet', 'Days worked'],
+    ],
+    [
+      'Materials',
+      ['radio', 'Stock', 'on hand'],
+      ['button', 'Register Cement', 'bags left'],
+      ['button', 'Use Cement', 'On hand'],
+    ],
+    [
+      'Suppliers',
+      ['button', /^Kaveri/, 'Debit (paid)'],
+      ['button', 'Add payment', 'Balance after'],
+    ],
+  ];
+  await openWithSample();
+  // The day's backup writes its log soon after the start, and any save drops what was read ahead.
+  await act(() => jest.advanceTimersByTimeAsync(5000));
+  for (const [tab, ...steps] of ways) {
+    await toTab(tab);
+    for (const step of steps) await opens(...step);
+  }
+});
+
 test('a first run makes a site, marks a worker and shows the wage', async () => {
   const type = (label, text) =>
     settled(() => fireEvent.changeText(screen.getByLabelText(label), text));

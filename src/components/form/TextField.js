@@ -67,7 +67,7 @@ export function NumberField(props) {
 }
 
 export function MoneyField({ hint, ...props }) {
-  const { amount } = field.peek({ amount: props.value }, { amount: field.money });
+  const amount = field.peekOne(props.value, field.money);
   return (
     <NumberField
       unit={useSetting('currencySymbol')}

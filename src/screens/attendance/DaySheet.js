@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useStore } from 'zustand';
 import { Button } from '../../components/Button.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { Fill, Row } from '../../components/Layout.js';
@@ -13,8 +14,8 @@ import { useLink } from '../../hooks/useLink.js';
 import { totalDay } from '../../services/attendance/marks.js';
 import { DateBar } from './DateBar.js';
 import { useDayActions } from './useDayActions.js';
-import { useDayRows } from './useDayRows.js';
-import { RowsContext, WorkerRow } from './WorkerRow.js';
+import { asTapped, useDayRows } from './useDayRows.js';
+import { WorkerRow } from './WorkerRow.js';
 
 const useStyles = makeStyles((colors) => ({
   footer: {
@@ -26,30 +27,26 @@ const useStyles = makeStyles((colors) => ({
   },
 }));
 
-const HEADING = '#';
+/** The list's lines: each group's heading, then its rows. */
+const linesOf = (rows) =>
+  Object.entries(CATEGORIES).flatMap(([category, { group }]) => {
+    const members = rows.filter((row) => row.category === category);
+    return members.length ? [{ heading: `${group} · ${members.length}` }, ...members] : [];
+  });
 
-/** The list's lines, each a group's heading or a worker's id, as one text that a tap leaves equal. */
-const outlineOf = (rows) =>
-  Object.entries(CATEGORIES)
-    .flatMap(([category, { group }]) => {
-      const members = rows.filter((row) => row.category === category);
-      return members.length
-        ? [`${HEADING}${group} · ${members.length}`, ...members.map(({ workerId }) => workerId)]
-        : [];
-    })
-    .join('\n');
+const keyOf = ({ heading, workerId }) => heading ?? workerId;
 
-function CrewList({ outline, actions }) {
+function CrewList({ saved, pending, actions }) {
   const link = useLink();
   return (
     <List
-      rows={outline ? outline.split('\n') : []}
-      keyOf={String}
+      rows={linesOf(saved)}
+      keyOf={keyOf}
       renderRow={(line) =>
-        line.startsWith(HEADING) ? (
-          <GroupHeading>{line.slice(1)}</GroupHeading>
+        line.heading ? (
+          <GroupHeading>{line.heading}</GroupHeading>
         ) : (
-          <WorkerRow workerId={line} actions={actions} />
+          <WorkerRow saved={line} pending={pending} actions={actions} />
         )
       }
       empty={
@@ -64,10 +61,13 @@ function CrewList({ outline, actions }) {
   );
 }
 
-function DayFooter({ rows, onMarkAll }) {
+function DayFooter({ saved, pending, onMarkAll }) {
+  const { taps } = useStore(pending);
   const styles = useStyles();
   const money = useMoney();
-  const { present, half, absent, unmarked, wages } = totalDay(rows);
+  const { present, half, absent, unmarked, wages } = totalDay(
+    saved.map((row) => asTapped(row, taps)),
+  );
   return (
     <Row style={styles.footer}>
       <Fill role="status">
@@ -89,15 +89,16 @@ function DayFooter({ rows, onMarkAll }) {
 
 function Crew({ siteId, date }) {
   const day = { siteId, date };
-  const { rows, shownRows, paintWhile } = useDayRows(day);
+  const { saved, pending, shownRows, paintWhile } = useDayRows(day);
   const actions = useDayActions(day, shownRows, paintWhile);
-  if (!rows) return <Fill />;
-  const all = [...rows.values()];
+  if (!saved) return <Fill />;
   return (
-    <RowsContext value={rows}>
-      <CrewList outline={outlineOf(all)} actions={actions} />
-      {all.length > 0 && <DayFooter rows={all} onMarkAll={actions.markAll} />}
-    </RowsContext>
+    <>
+      <CrewList saved={saved} pending={pending} actions={actions} />
+      {saved.length > 0 && (
+        <DayFooter saved={saved} pending={pending} onMarkAll={actions.markAll} />
+      )}
+    </>
   );
 }
 

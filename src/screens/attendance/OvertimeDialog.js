@@ -14,7 +14,7 @@ import {
   priced,
   takesOvertime,
 } from '../../services/attendance/marks.js';
-import { peek } from '../../services/fields.js';
+import { peekOne } from '../../services/fields.js';
 import { formatHalves } from '../../utils/numbers.js';
 
 const WORKED = optionsOf({ full: MARKS.full, half: MARKS.half });
@@ -27,7 +27,7 @@ export function OvertimeDialog({ day, row, pressed, onClear, close }) {
     status: [row.status, pressed, 'full'].find(takesOvertime),
     hours: formatHalves(row.otHalfHours),
   });
-  const otHalfHours = peek(form.values, { hours: parseHalfHours }).hours ?? 0;
+  const otHalfHours = peekOne(form.values.hours, parseHalfHours) ?? 0;
   const step = (halves) => form.set({ hours: formatHalves(otHalfHours + halves) });
   const save = (typed) =>
     attendance.mark({ ...day, ...typed, workerId: row.workerId, hours: typed.hours.trim() || '0' });

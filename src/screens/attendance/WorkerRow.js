@@ -1,6 +1,7 @@
 // Each part takes only the values that it shows, so that a tap redraws one letter and one wage.
-import { createContext, memo, use } from 'react';
+import { memo } from 'react';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 import { Tap } from '../../components/Tap.js';
 import { Text } from '../../components/Text.js';
 import { MARKS } from '../../constants/kinds.js';
@@ -8,9 +9,7 @@ import { radius, size, space } from '../../constants/theme.js';
 import { useMoney } from '../../contexts/ledger.js';
 import { makeStyles } from '../../hooks/makeStyles.js';
 import { formatHalves } from '../../utils/numbers.js';
-
-/** The day's rows by worker. They reach each row past the list, which would redraw every cell. */
-export const RowsContext = createContext(null);
+import { asTapped } from './useDayRows.js';
 
 const useStyles = makeStyles((colors) => ({
   row: {
@@ -83,10 +82,10 @@ const Letter = memo(function MarkLetter({ workerId, name, status, chosen, action
   );
 });
 
-export const WorkerRow = memo(function Row({ workerId, actions }) {
+export const WorkerRow = memo(function Row({ saved, pending, actions }) {
   const styles = useStyles();
-  const row = use(RowsContext).get(workerId);
-  const { name, elsewhere } = row;
+  const row = useStore(pending, ({ taps }) => asTapped(saved, taps));
+  const { workerId, name, elsewhere } = row;
   const worker = { workerId, name, actions };
   return (
     <View style={styles.row}>

@@ -79,7 +79,7 @@ export function useDayActions(day, shownRows, paintWhile) {
 
   async function markAll() {
     // A past day asks first, so nothing is painted before the answer.
-    const painted = day.date === today ? allPresent([...shownRows().values()]) : [];
+    const painted = day.date === today ? allPresent(shownRows()) : [];
     const { result } = await save((input) =>
       paintWhile(painted, attendance.markAll(input), ({ marked }) => marked),
     );
@@ -94,6 +94,10 @@ export function useDayActions(day, shownRows, paintWhile) {
     offerUndo(`${markIds.length} marked present`, attendance.undoMarkAll, { markIds });
   }
 
-  const onRow = (action) => (workerId, status) => action(shownRows().get(workerId), status);
+  const onRow = (action) => (workerId, status) =>
+    action(
+      shownRows().find((row) => row.workerId === workerId),
+      status,
+    );
   return { mark: onRow(mark), overtime: onRow(overtime), more: onRow(more), markAll };
 }

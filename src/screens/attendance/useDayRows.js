@@ -1,39 +1,44 @@
-import { useQueryClient } from '@tanstack/react-query';
-import { useLayoutEffect, useRef, useState } from 'react';
-import { useStore } from 'zustand';
+import { notifyManager, useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
+import { createStore } from 'zustand';
 import { useLedger } from '../../contexts/ledger.js';
 import { queryOf } from '../../hooks/readQueries.js';
 import { useRead } from '../../hooks/useRead.js';
 
 const byWorker = (rows) => new Map(rows.map((row) => [row.workerId, row]));
 
+/** A row as the latest tap on it has painted it. Each tap is a map of rows by worker. */
+export const asTapped = (row, taps) =>
+  taps.findLast((tap) => tap.has(row.workerId))?.get(row.workerId) ?? row;
+
 /**
- * A day's `rows` by worker, with taps that are still being saved laid over them.
- * `paintWhile(rows, saving, rowsIn)` shows rows at once. When `saving` ends, the rows in its result
- * take over, or the old ones are back.
+ * A day's `saved` rows, and a store of the taps that are still being saved. Rows and the footer
+ * follow that store themselves, so a tap redraws nothing else.
  */
 export function useDayRows(day) {
   const client = useQueryClient();
-  const { queryKey } = queryOf(useStore(useLedger().store), 'attendance.sheet', day);
+  const { store } = useLedger();
   const saved = useRead('attendance.sheet', day);
-  const [taps, setTaps] = useState([]);
-  const rows = saved && byWorker([...saved, ...taps.flat()]);
+  const [pending] = useState(() => createStore(() => ({ taps: [] })));
+  const key = () => queryOf(store.getState(), 'attendance.sheet', day).queryKey;
 
-  const shown = useRef(rows);
-  useLayoutEffect(() => {
-    shown.current = rows;
-  });
-
-  function paintWhile(tap, saving, rowsIn) {
-    const putIn = (savedRows) => (all) => all && [...byWorker([...all, ...savedRows]).values()];
-    setTaps((earlier) => [...earlier, tap]);
-    return saving
-      .then((result) => {
-        client.setQueryData(queryKey, putIn(rowsIn(result)));
-        return result;
-      })
-      .finally(() => setTaps((all) => all.filter((other) => other !== tap)));
+  /** Shows `rows` at once. When `saving` ends, the `rowsIn` its result take over, or the old ones are back. */
+  function paintWhile(rows, saving, rowsIn) {
+    const tap = byWorker(rows);
+    const lift = () =>
+      pending.setState(({ taps }) => ({ taps: taps.filter((other) => other !== tap) }));
+    function keep(result) {
+      const kept = [byWorker(rowsIn(result))];
+      client.setQueryData(key(), (all) => all?.map((row) => asTapped(row, kept)));
+      return result;
+    }
+    pending.setState(({ taps }) => ({ taps: [...taps, tap] }));
+    // Lifted in the frame that draws the saved rows, so that the old ones never show in between.
+    return saving.then(keep).finally(() => notifyManager.schedule(lift));
   }
 
-  return { rows, paintWhile, shownRows: () => shown.current };
+  const shownRows = () =>
+    client.getQueryData(key()).map((row) => asTapped(row, pending.getState().taps));
+
+  return { saved, pending, paintWhile, shownRows };
 }

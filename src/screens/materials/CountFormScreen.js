@@ -44,7 +44,7 @@ function CountForm({ draft }) {
   const { id, siteId, materialId, date } = form.values;
   const material = useMaterial(materialId);
   const standing = useRead('counts.book', { id, siteId, materialId, date });
-  const { quantity: counted } = field.peek(form.values, { quantity: field.quantity });
+  const counted = field.peekOne(form.values.quantity, field.quantity);
   const comparable = standing && !standing.isOpening;
   return (
     <FormScreen

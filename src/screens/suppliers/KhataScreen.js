@@ -5,7 +5,7 @@ import { List } from '../../components/List.js';
 import { RangeFilter, useRange } from '../../components/RangeFilter.js';
 import { Screen } from '../../components/Screen.js';
 import { Text } from '../../components/Text.js';
-import { AGE_BUCKETS, KHATA_TYPES } from '../../constants/kinds.js';
+import { AGE_BUCKETS } from '../../constants/kinds.js';
 import { useMoney } from '../../contexts/ledger.js';
 import { useSites } from '../../contexts/site.js';
 import { useLink } from '../../hooks/useLink.js';
@@ -53,12 +53,12 @@ export function KhataScreen({ navigation, route }) {
   const more = () =>
     menu(account.name, [
       {
-        icon: KHATA_TYPES.refund.icon,
+        icon: 'cash-refund',
         label: 'Add refund',
         caption: 'Money that the supplier handed back',
         ...add('refund'),
       },
-      { icon: KHATA_TYPES.discount.icon, label: 'Add discount', ...add('discount') },
+      { icon: 'sale-outline', label: 'Add discount', ...add('discount') },
       {
         icon: 'pencil-outline',
         label: 'Edit supplier',

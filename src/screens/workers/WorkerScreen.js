@@ -5,7 +5,6 @@ import { EntryRow, GroupHeading, List } from '../../components/List.js';
 import { Notice } from '../../components/Notice.js';
 import { Screen } from '../../components/Screen.js';
 import { Text } from '../../components/Text.js';
-import { WAGE_KINDS } from '../../constants/kinds.js';
 import { useMoney } from '../../contexts/ledger.js';
 import { useSite } from '../../contexts/site.js';
 import { useLink } from '../../hooks/useLink.js';
@@ -78,16 +77,12 @@ export function WorkerScreen({ route }) {
   if (!worker || !account) return null;
 
   const open = (screen, params) => link(screen, { workerId, ...params });
-  const payment = (kind, label) => ({
-    icon: WAGE_KINDS[kind].icon,
-    label,
-    ...open('WagePaymentForm', { kind }),
-  });
+  const payment = (kind) => open('WagePaymentForm', { kind });
   const more = () =>
     menu(worker.name, [
       { icon: 'file-document-outline', label: 'Wage statement', ...open('WageStatement') },
-      payment('balance', 'Pay a balance left over'),
-      payment('repayment', 'Take a repayment'),
+      { icon: 'cash-check', label: 'Pay a balance left over', ...payment('balance') },
+      { icon: 'cash-refund', label: 'Take a repayment', ...payment('repayment') },
       { icon: 'cash-edit', label: 'Rates', ...open('Rates', { id: workerId }) },
     ]);
   const actions = (
@@ -102,12 +97,7 @@ export function WorkerScreen({ route }) {
   );
   const footer = (
     <Row>
-      <Button
-        grow
-        mode="outlined"
-        label="Give kharchi"
-        {...open('WagePaymentForm', { kind: 'advance' })}
-      />
+      <Button grow mode="outlined" label="Give kharchi" {...payment('advance')} />
       <Button grow mode="contained" label="Settle wages" {...open('SettlementForm')} />
     </Row>
   );

@@ -54,7 +54,7 @@ async function draft(tx, { id, siteId, supplierId, type }) {
 
 /** The balance that a form will leave, and the discount that "leave the rest" would add. */
 export function outcomeOf({ balanceBefore, toSettle }, { type, amount: typed, discountRest }) {
-  const amount = field.peek({ typed }, { typed: field.money }).typed ?? 0;
+  const amount = field.peekOne(typed, field.money) ?? 0;
   const rest = toSettle - amount;
   const forgiven = discountRest && type === 'payment' && amount ? Math.max(0, rest) : 0;
   return {

@@ -13,7 +13,7 @@ const LOW_UNDER_DAYS = 3;
 
 /** A typed quantity's value as a field's text, or nothing without a quantity and a rate. */
 export function suggestValue(rate, typed) {
-  const { quantity } = field.peek({ quantity: typed }, { quantity: field.quantity });
+  const quantity = field.peekOne(typed, field.quantity);
   return rate && quantity ? moneyText(valueAt(rate, quantity)) : '';
 }
 

@@ -28,12 +28,12 @@ export async function workerAccount(tx, { siteId, workerId }) {
   return { ...here, elsewhere: balances.filter((row) => row !== here && row.due !== 0) };
 }
 
+/** SQL for what an account earned on the dates that `when` picks. */
+export const earnedOn = (when) =>
+  `(SELECT coalesce(sum(amount), 0) FROM attendance WHERE ${ACCOUNT} AND date ${when})`;
+
 export const earnedIn = (tx, { siteId, workerId, from, to }) =>
-  tx.value(
-    `SELECT coalesce(sum(amount), 0) FROM attendance
-     WHERE ${ACCOUNT} AND date BETWEEN :from AND :to`,
-    { siteId, workerId, from, to },
-  );
+  tx.value(`SELECT ${earnedOn('BETWEEN :from AND :to')}`, { siteId, workerId, from, to });
 
 /** Runs after every change to payments, on the accounts that it touched. */
 export async function guardPaid(tx, accounts, field) {

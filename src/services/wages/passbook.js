@@ -1,7 +1,7 @@
 import { MARKS } from '../../constants/kinds.js';
 import { sumOf } from '../../utils/numbers.js';
 import { bounded, readPage } from '../records.js';
-import { ACCOUNT, PAID } from './balances.js';
+import { ACCOUNT, earnedOn, PAID } from './balances.js';
 
 export const totalMarks = (marks) => ({
   halfDays: marks.reduce((total, { status }) => total + MARKS[status].halfDays, 0),
@@ -19,9 +19,6 @@ export async function markedDays(tx, { siteId, workerId, from, to }) {
   return { marks, ...totalMarks(marks) };
 }
 
-const earned = (when) =>
-  `(SELECT coalesce(sum(amount), 0) FROM attendance WHERE ${ACCOUNT} AND date ${when})`;
-
 /** A page of a worker's payments, newest first, each with what was due after it on its day. */
 export async function paymentsPage(tx, { siteId, workerId, from, to, ...page }) {
   const account = { siteId, workerId };
@@ -30,8 +27,8 @@ export async function paymentsPage(tx, { siteId, workerId, from, to, ...page }) 
     `SELECT id, date, seq, kind, amount, ${PAID} AS paid, mode, note, moveId, earned,
        periodStart AS "from", periodEnd AS "to",
        (SELECT name FROM sites WHERE id = otherSiteId) AS otherSiteName,
-       ${earned('BETWEEN periodStart AND periodEnd')} AS earnedNow,
-       ${earned('<= payment.date')} AS earnedToDate
+       ${earnedOn('BETWEEN periodStart AND periodEnd')} AS earnedNow,
+       ${earnedOn('<= payment.date')} AS earnedToDate
      FROM wagePayments payment WHERE ${ACCOUNT} AND date BETWEEN :from AND :to
      ORDER BY date DESC, seq DESC`,
     { ...account, ...bounded({ from, to }) },

@@ -1,10 +1,10 @@
 import { CATEGORIES } from '../../constants/kinds.js';
 import { moneyText } from '../../utils/money.js';
 import { multiplyDivide } from '../../utils/numbers.js';
-import { refuse, warn } from '../../utils/refusal.js';
+import { refuse } from '../../utils/refusal.js';
 import { keyOf, matches } from '../../utils/text.js';
 import * as field from '../fields.js';
-import { findNamesake, hasEntries, mustFind } from '../records.js';
+import { hasEntries, mustFind, warnOfNamesake } from '../records.js';
 import { changeRates, RATE_ON_DATE, RATE_RULES } from './rates.js';
 
 /** Every worker with today's rates, and whether each is assigned to the site. */
@@ -48,7 +48,7 @@ async function draft(tx, { id, siteId }) {
 
 /** Daily rate ÷ hours as a field's text, or nothing while the daily rate cannot be read. */
 export function suggestOvertimeRate(typedDailyRate, hoursPerDay) {
-  const { dailyRate } = field.peek({ dailyRate: typedDailyRate }, RATE_RULES);
+  const dailyRate = field.peekOne(typedDailyRate, RATE_RULES.dailyRate);
   return dailyRate === null ? '' : moneyText(multiplyDivide(dailyRate, 1, hoursPerDay));
 }
 
@@ -77,18 +77,15 @@ async function save(tx, input) {
     ...RATE_RULES,
   });
   const before = input.id ? await draft(tx, input) : null;
-  const nameKey = keyOf(name);
-  if (before?.nameKey !== nameKey && (await findNamesake(tx, 'workers', name, input.id))) {
-    warn(input, {
-      code: 'namesake',
-      title: 'Same name',
-      message: `There is already a worker called ${name}. Add a father’s name or a nickname to tell them apart.`,
-      action: 'Save anyway',
-    });
-  }
+  await warnOfNamesake(
+    tx,
+    'workers',
+    input,
+    `There is already a worker called ${name}. Add a father’s name or a nickname to tell them apart.`,
+  );
   const workerId = await tx.put('workers', input.id, {
     name,
-    nameKey,
+    nameKey: keyOf(name),
     phone,
     category,
     trade,
