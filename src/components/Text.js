@@ -9,7 +9,7 @@ const useStyles = makeStyles((colors) => ({
   ...Object.fromEntries(TONES.map((tone) => [tone, { color: colors[tone] }])),
   center: { textAlign: 'center' },
   right: { textAlign: 'right' },
-  fill: { flex: 1 },
+  fill: { flex: 1, minWidth: 0 },
 }));
 
 /** `fill` takes the rest of a row and wraps there, which leaves its neighbours whole. */

@@ -128,3 +128,16 @@ flow('received less, a return and a transfer move stock, khata and spend togethe
   await switchSite(app, 'Tower C');
   await app.figures({ 'Material cost': '₹3,800' });
 });
+
+flow('a material’s name stays inside its field, however long', async (app) => {
+  await firstSite(app);
+  await app.taps('Materials', 'Add delivery');
+  for (const name of ['WWWWWWWWWWW', 'Waterproofing compound', 'W'.repeat(60)]) {
+    await app.taps(/^Material:/, 'New material');
+    await app.type('Material name', name);
+    await app.tap('Save');
+    const field = await app.control(`Material: ${name}`).boundingBox();
+    const text = await app.text(name).boundingBox();
+    assert.ok(text.x > field.x && text.x + text.width < field.x + field.width, name);
+  }
+});

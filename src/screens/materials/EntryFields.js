@@ -1,12 +1,15 @@
 // The fields that the stock forms share.
+import { View } from 'react-native';
 import { DateField } from '../../components/form/DateField.js';
 import { NumberField } from '../../components/form/TextField.js';
 import { CheckField } from '../../components/form/Toggles.js';
-import { Fill, Row } from '../../components/Layout.js';
+import { Fill, Row, useLayout } from '../../components/Layout.js';
 import { Text } from '../../components/Text.js';
 import { useRead } from '../../hooks/useRead.js';
 import { formatQuantity, unitWord } from '../../utils/quantity.js';
 import { MaterialField, useMaterial } from './MaterialField.js';
+
+const HALF_ROW_LETTERS = 11;
 
 function usePosition({ values: { id, siteId, toSiteId, materialId, date, beforeCount } }) {
   return useRead(
@@ -22,11 +25,13 @@ export function MaterialAndDate({ form }) {
     ...form.field(name),
     onChange: (value) => form.set({ [name]: value, beforeCount: undefined }),
   });
+  const layout = useLayout();
+  const half = (useMaterial(form.values.materialId)?.name.length ?? 0) <= HALF_ROW_LETTERS;
   return (
-    <Row top>
-      <MaterialField half {...moving('materialId')} />
-      <DateField half {...moving('date')} />
-    </Row>
+    <View style={half ? [layout.row, layout.top] : layout.stack}>
+      <MaterialField half={half} {...moving('materialId')} />
+      <DateField half={half} {...moving('date')} />
+    </View>
   );
 }
 

@@ -1,10 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { Image, ScrollView } from 'react-native';
+import { Image, ScrollView, View } from 'react-native';
 import { IconButton } from '../../components/Button.js';
 import { Fill } from '../../components/Layout.js';
 import { Notice } from '../../components/Notice.js';
 import { Screen } from '../../components/Screen.js';
+import { space } from '../../constants/theme.js';
 import { useLedger } from '../../contexts/ledger.js';
 
 const CLOSE_UP = 2.5;
@@ -16,7 +17,13 @@ export function Photo({ name, width = '100%', height }) {
     queryFn: () => photos.source(name),
     staleTime: 'static',
   });
-  if (isError) return <Notice message="This photo is no longer on the phone." />;
+  if (isError) {
+    return (
+      <View style={{ width, padding: space.md }}>
+        <Notice message="This photo is no longer on the phone." />
+      </View>
+    );
+  }
   return (
     <Image
       accessibilityLabel="Challan photo"

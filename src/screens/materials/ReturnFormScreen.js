@@ -7,12 +7,14 @@ import { Segments } from '../../components/Segments.js';
 import { useBooks } from '../../contexts/ledger.js';
 import { useRead } from '../../hooks/useRead.js';
 import { OutgoingFields, QuantityField } from './EntryFields.js';
+import { useMaterial } from './MaterialField.js';
 import { useValuedForm } from './useValuedForm.js';
 
 function ReturnForm({ draft }) {
   const { returns, stock } = useBooks();
   const { form, valueField } = useValuedForm(draft);
   const { siteId, materialId, deliveryId, supplierId } = form.values;
+  const material = useMaterial(materialId);
   const offers = useRead('returns.offers', { siteId, materialId, deliveryId });
   // A supplier chosen for one material may never have delivered another.
   const keepsSupplier = draft.id && materialId === draft.materialId;
@@ -23,6 +25,7 @@ function ReturnForm({ draft }) {
   return (
     <FormScreen
       title={deliveryId ? 'Received less' : 'Return to supplier'}
+      subtitle={deliveryId && material?.name}
       form={form}
       save={(typed) => returns.save({ ...typed, supplierId: supplier.value, amount: amount.value })}
       removal={{ what: 'return', remove: stock.remove }}

@@ -59,7 +59,7 @@ function KhataEntryForm({ draft }) {
         {canSettle && (
           <Button
             mode="tonal"
-            label={`Full balance: ${money(toSettle)}`}
+            label={`${draft.discountRest ? 'With no discount' : 'Full balance'}: ${money(toSettle)}`}
             onPress={() => form.set({ amount: moneyText(toSettle) })}
           />
         )}
