@@ -32,13 +32,13 @@ const useStyles = makeStyles((colors) => ({
   tab: { flexGrow: 1, minWidth: size.field, minHeight: size.row, alignItems: 'center' },
 }));
 
-function TabButton({ name, index, active, navigate }) {
+function TabButton({ name, active, navigate }) {
   const tone = active ? 'primary' : 'muted';
   return (
     <Tap
       role="tab"
       aria-selected={active}
-      onPressIn={() => setPressedTab(index)}
+      onPressIn={() => setPressedTab(name)}
       onPressOut={() => setPressedTab(null)}
       onPress={() => navigate(name)}
       style={useStyles().tab}
@@ -58,7 +58,6 @@ function TabBar({ state, navigation, insets }) {
         <TabButton
           key={name}
           name={name}
-          index={index}
           active={index === state.index}
           navigate={navigation.navigate}
         />

@@ -7,11 +7,12 @@ import { SiteContext, useSites } from '../contexts/site.js';
 import { catchUp } from '../hooks/readQueries.js';
 import { ScreenGuard } from './screenLayout.js';
 
-const TURN_MS = 400;
+// When each hidden tab is built. Attendance is what the app is opened for, so it goes first.
+const TURNS_MS = { Attendance: 200, Dashboard: 800, Materials: 1200, Suppliers: 1600, More: 2000 };
 
 // A tab starts reading when a finger lands on it, which is some time before the finger lifts.
-const usePressedTab = create(() => ({ index: null }));
-export const setPressedTab = (index) => usePressedTab.setState({ index });
+const usePressedTab = create(() => ({ name: null }));
+export const setPressedTab = (name) => usePressedTab.setState({ name });
 
 function useShownWhile(isWanted) {
   const client = useQueryClient();
@@ -28,21 +29,18 @@ function useShownWhile(isWanted) {
  * The tab in front always has the current site. Hidden tabs catch up one after another, so they
  * slow neither the start nor a switch of site, and are ready by the time they are opened.
  */
-function TabShell({ index, children }) {
+function TabShell({ name, children }) {
   const current = useSites();
-  const inFront = useNavigationState((state) => state.index === index);
-  const isPressed = usePressedTab((pressed) => pressed.index === index);
+  const inFront = useNavigationState(({ routes, index }) => routes[index].name === name);
+  const isPressed = usePressedTab((pressed) => pressed.name === name);
   const isWanted = inFront || isPressed;
   const isShown = useShownWhile(isWanted);
   const [followed, setFollowed] = useState(null);
   if (isWanted && followed !== current) setFollowed(current);
   useEffect(() => {
-    const timer = setTimeout(
-      () => startTransition(() => setFollowed(current)),
-      (index + 1) * TURN_MS,
-    );
+    const timer = setTimeout(() => startTransition(() => setFollowed(current)), TURNS_MS[name]);
     return () => clearTimeout(timer);
-  }, [current, index]);
+  }, [current, name]);
   return (
     followed && (
       <SiteContext value={followed}>
@@ -54,7 +52,4 @@ function TabShell({ index, children }) {
   );
 }
 
-export function tabLayout({ route, navigation, children }) {
-  const index = navigation.getState().routeNames.indexOf(route.name);
-  return <TabShell index={index}>{children}</TabShell>;
-}
+export const tabLayout = ({ route, children }) => <TabShell name={route.name}>{children}</TabShell>;

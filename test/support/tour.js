@@ -8,6 +8,13 @@ export async function firstWorker(app) {
   return label.replace('Present, ', '');
 }
 
+/** Scrolls the dashboard to its bar chart, and waits until that is drawn. */
+export async function scrollToBars({ page }) {
+  const chart = page.getByRole('figure', { name: /^Workers present/ });
+  await chart.scrollIntoViewIfNeeded();
+  await chart.getByText(/^\d+$/).first().waitFor();
+}
+
 /** `visit(name)` is called at each stop. */
 export async function tourFullBooks(app, visit) {
   const supplier = 'Kaveri Traders';
@@ -21,6 +28,8 @@ export async function tourFullBooks(app, visit) {
   }
 
   await stop('dashboard', ['Dashboard'], 'Workers present');
+  await scrollToBars(app);
+  await visit('headcount');
   await stop('dates', ['Custom'], 'Choose the dates');
   await stop('calendar', [/^From:/], 'Choose a date', 'Cancel', 'Cancel');
   await stop('switcher', [/switch site$/], 'Manage sites');

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { BudgetBar } from '../../components/BudgetBar.js';
 import { Button } from '../../components/Button.js';
 import { EmptyState } from '../../components/EmptyState.js';
@@ -20,13 +21,13 @@ function remainingWords({ remaining }, money) {
 }
 
 /** Charts are slow to draw, so they follow the figures by a frame. */
-function Charts({ spend }) {
+function Charts({ spend, fold }) {
   const drawn = useAfterPaint(spend);
   return (
     drawn && (
       <>
         <SpendDonut spend={drawn} />
-        <HeadcountChart days={drawn.headcount} />
+        <HeadcountChart days={drawn.headcount} fold={fold} />
       </>
     )
   );
@@ -37,10 +38,16 @@ export function DashboardScreen() {
   const site = useSite();
   const money = useMoney();
   const filter = useRange();
+  const [height, setHeight] = useState(0);
+  const [isScrolled, setScrolled] = useState(false);
   const spend = useRead('spend.dashboard', { siteId: site.id, ...filter.range }, { keep: true });
   return (
     <TabScreen>
-      <Page>
+      <Page
+        onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+        onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0)}
+        scrollEventThrottle={16}
+      >
         {spend?.hasRecords !== false && <RangeFilter {...filter} />}
         {spend && (
           <>
@@ -58,7 +65,7 @@ export function DashboardScreen() {
               <BudgetBar spend={spend} />
             </Card>
             {spend.hasRecords ? (
-              <Charts key={site.id} spend={spend} />
+              <Charts key={site.id} spend={spend} fold={isScrolled ? Infinity : height} />
             ) : (
               <EmptyState
                 icon="notebook-outline"

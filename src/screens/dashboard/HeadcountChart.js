@@ -14,10 +14,14 @@ const useStyles = makeStyles((colors) => ({
   day: { ...typeScale.tag, fontFamily: FONT.regular, color: colors.muted },
 }));
 
-export function HeadcountChart({ days }) {
+/** The bars are most of the dashboard's views, so they wait while their card lies below the `fold`. */
+export function HeadcountChart({ days, fold }) {
   const styles = useStyles();
   const colors = useColors();
   const [width, setWidth] = useState(0);
+  const [top, setTop] = useState(Infinity);
+  const [reached, setReached] = useState(false);
+  if (!reached && top < fold) setReached(true);
   const bars = days.map(({ date, present }) => ({
     value: present,
     label: formatDay(date, 'd'),
@@ -32,7 +36,7 @@ export function HeadcountChart({ days }) {
     .map(({ date, present }) => `${formatDay(date, 'd MMM')}: ${present}`)
     .join(', ');
   return (
-    <Card title="Workers present">
+    <Card title="Workers present" onLayout={({ nativeEvent }) => setTop(nativeEvent.layout.y)}>
       <Text variant="caption">{formatPeriod({ from: days[0].date, to: days.at(-1).date })}</Text>
       <View
         accessible
@@ -43,7 +47,7 @@ export function HeadcountChart({ days }) {
         }
       >
         <View style={styles.plot}>
-          {width > 0 && (
+          {reached && width > 0 && (
             <BarChart
               data={bars}
               width={width}
