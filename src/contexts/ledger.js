@@ -1,23 +1,20 @@
-import { notifyManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { notifyManager, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
-import { outdateReads } from '../hooks/readQueries.js';
+import { createReadClient } from '../hooks/readQueries.js';
 import { formatMoney } from '../utils/money.js';
 import { guardedContext } from './guardedContext.js';
 
 const [LedgerContext, useLedger] = guardedContext('ledger');
 export { useLedger };
 
-// The database is the only cache: a read hardly outlives its screen, and goes stale on a save.
-const QUERY_DEFAULTS = { networkMode: 'always', retry: false, staleTime: Infinity, gcTime: 0 };
-
 export function LedgerProvider({ ledger, children }) {
-  const [client] = useState(() => new QueryClient({ defaultOptions: { queries: QUERY_DEFAULTS } }));
+  const [client] = useState(createReadClient);
   const database = useStore(ledger.store, (state) => state.database);
   useEffect(() => {
     // Reads that were asked for together are drawn together, in one frame.
     notifyManager.setScheduler((draw) => Promise.resolve(database?.whenIdle()).then(draw));
-    return database?.onChange(() => outdateReads(client));
+    return database?.onChange(() => client.invalidateQueries());
   }, [database, client]);
   return (
     <LedgerContext value={ledger}>

@@ -1,7 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
-import { outdateReads } from '../hooks/readQueries.js';
 import { dayOf } from '../utils/dates.js';
 import { guardedContext } from './guardedContext.js';
 import { useLedger } from './ledger.js';
@@ -22,7 +21,7 @@ export function TodayProvider({ children }) {
       if (dayOf(now()) === today) return;
       setToday(dayOf(now()));
       // A read that is under way began yesterday, so it starts over too.
-      client.cancelQueries().then(() => outdateReads(client));
+      client.cancelQueries().then(() => client.invalidateQueries());
     }
     const timer = setInterval(look, LOOK_EVERY_MS);
     const subscription = AppState.addEventListener('change', look);

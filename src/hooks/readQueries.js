@@ -1,5 +1,22 @@
 // How the books' reads are keyed, run and kept fresh in react-query.
 
+import { QueryClient } from '@tanstack/react-query';
+
+// The database is the only cache: a read hardly outlives its screen, and goes stale on a save.
+const DEFAULTS = { networkMode: 'always', retry: false, staleTime: Infinity, gcTime: 0 };
+
+/** An outdated read that no screen holds is dropped at once, so that none can open on old figures. */
+export function createReadClient() {
+  const client = new QueryClient({ defaultOptions: { queries: DEFAULTS } });
+  const cache = client.getQueryCache();
+  cache.subscribe(({ type, action, query }) => {
+    const mayBeLeft = type === 'observerRemoved' || action?.type === 'invalidate';
+    if (mayBeLeft && query.state.isInvalidated && query.getObserversCount() === 0)
+      cache.remove(query);
+  });
+  return client;
+}
+
 /** `name` is "subject.read". */
 export function queryOf({ edition, books }, name, input = {}) {
   const [subject, method] = name.split('.');
@@ -10,12 +27,6 @@ export function queryOf({ edition, books }, name, input = {}) {
 }
 
 export const PAGED = { initialPageParam: 0, getNextPageParam: ({ next }) => next };
-
-/** Shown screens read again. What no screen holds is dropped, so that none can open on old figures. */
-export function outdateReads(client) {
-  client.removeQueries({ predicate: (query) => query.getObserversCount() === 0 });
-  client.invalidateQueries();
-}
 
 /** For a screen coming into view: reads what went out of date while it was hidden. */
 export const catchUp = (client) =>
