@@ -4,6 +4,7 @@ import { Icon } from '../components/Icon.js';
 import { Tap } from '../components/Tap.js';
 import { Text } from '../components/Text.js';
 import { size } from '../constants/theme.js';
+import { useOverlays } from '../contexts/overlays.js';
 import { makeStyles } from '../hooks/makeStyles.js';
 import { AttendanceScreen } from '../screens/attendance/AttendanceScreen.js';
 import { DashboardScreen } from '../screens/dashboard/DashboardScreen.js';
@@ -33,12 +34,19 @@ const useStyles = makeStyles((colors) => ({
 }));
 
 function TabButton({ name, active, navigate }) {
+  const { touched } = useOverlays();
   const tone = active ? 'primary' : 'muted';
+
+  function land() {
+    // The bar stays under the finger, so a second tap on it needs no shield.
+    touched(null);
+    setPressedTab(name);
+  }
   return (
     <Tap
       role="tab"
       aria-selected={active}
-      onPressIn={() => setPressedTab(name)}
+      onPressIn={land}
       onPressOut={() => setPressedTab(null)}
       onPress={() => navigate(name)}
       style={useStyles().tab}

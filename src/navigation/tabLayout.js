@@ -1,7 +1,7 @@
-import { useNavigationState } from '@react-navigation/native';
+import { useNavigation, useNavigationState } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
-import { startTransition, use, useEffect, useRef, useState } from 'react';
-import { create } from 'zustand';
+import { startTransition, use, useEffect, useState } from 'react';
+import { createStore } from 'zustand';
 import { ShownContext } from '../contexts/shown.js';
 import { SiteContext, useSites } from '../contexts/site.js';
 import { catchUp } from '../hooks/readQueries.js';
@@ -11,19 +11,10 @@ import { ScreenGuard } from './screenLayout.js';
 const TURNS_MS = { Attendance: 200, Dashboard: 800, Materials: 1200, Suppliers: 1600, More: 2000 };
 
 // A tab starts reading when a finger lands on it, which is some time before the finger lifts.
-const usePressedTab = create(() => ({ name: null }));
-export const setPressedTab = (name) => usePressedTab.setState({ name });
+const pressedTab = createStore(() => ({ name: null }));
+export const setPressedTab = (name) => pressedTab.setState({ name });
 
-function useShownWhile(isWanted) {
-  const client = useQueryClient();
-  const tabsAreShown = use(ShownContext);
-  const wanted = useRef(isWanted);
-  useEffect(() => {
-    wanted.current = isWanted;
-    if (isWanted) catchUp(client);
-  }, [client, isWanted]);
-  return () => wanted.current && tabsAreShown();
-}
+const frontTab = ({ routes, index }) => routes[index].name;
 
 /**
  * The tab in front always has the current site. Hidden tabs catch up one after another, so they
@@ -31,12 +22,25 @@ function useShownWhile(isWanted) {
  */
 function TabShell({ name, children }) {
   const current = useSites();
-  const inFront = useNavigationState(({ routes, index }) => routes[index].name === name);
-  const isPressed = usePressedTab((pressed) => pressed.name === name);
-  const isWanted = inFront || isPressed;
-  const isShown = useShownWhile(isWanted);
+  const client = useQueryClient();
+  const navigation = useNavigation();
+  const tabsAreShown = use(ShownContext);
+  const isShown = () =>
+    [frontTab(navigation.getState()), pressedTab.getState().name].includes(name) && tabsAreShown();
+
+  const inFront = useNavigationState((state) => frontTab(state) === name);
   const [followed, setFollowed] = useState(null);
-  if (isWanted && followed !== current) setFollowed(current);
+  if (inFront && followed !== current) setFollowed(current);
+
+  useEffect(
+    () =>
+      pressedTab.subscribe((pressed) => {
+        if (pressed.name !== name) return;
+        if (followed !== current) setFollowed(current);
+        catchUp(client);
+      }),
+    [client, current, followed, name],
+  );
   useEffect(() => {
     const timer = setTimeout(() => startTransition(() => setFollowed(current)), TURNS_MS[name]);
     return () => clearTimeout(timer);
