@@ -40,7 +40,8 @@ export function useUpkeep() {
   useEffect(() => {
     let timer = null;
     function runSoon() {
-      timer ||= setTimeout(() => {
+      if (timer) return;
+      timer = setTimeout(() => {
         timer = null;
         run();
       }, SETTLE_MS);
