@@ -25,20 +25,20 @@ export const PAYMENT_MODES = {
 };
 
 export const WAGE_KINDS = {
-  settlement: { label: 'Settlement', icon: 'check-decagram-outline' },
-  advance: { label: 'Kharchi', icon: 'hand-coin-outline' },
-  balance: { label: 'Balance paid', icon: 'cash-check' },
-  repayment: { label: 'Repayment', icon: 'cash-refund' },
+  settlement: { label: 'Settlement' },
+  advance: { label: 'Kharchi' },
+  balance: { label: 'Balance paid' },
+  repayment: { label: 'Repayment' },
 };
 
 /** `sign` is 1 for a credit, which raises what the supplier is owed, and −1 for a debit. */
 export const KHATA_TYPES = {
-  bill: { label: 'Bill', sign: 1, icon: 'receipt-text-outline' },
-  refund: { label: 'Refund', sign: 1, icon: 'cash-refund' },
-  payment: { label: 'Payment', sign: -1, icon: 'cash-check' },
-  advance: { label: 'Advance', sign: -1, icon: 'cash-fast' },
-  return: { label: 'Return', sign: -1, icon: 'keyboard-return' },
-  discount: { label: 'Discount', sign: -1, icon: 'sale-outline' },
+  bill: { label: 'Bill', sign: 1 },
+  refund: { label: 'Refund', sign: 1 },
+  payment: { label: 'Payment', sign: -1 },
+  advance: { label: 'Advance', sign: -1 },
+  return: { label: 'Return', sign: -1 },
+  discount: { label: 'Discount', sign: -1 },
 };
 
 /** `sign` is what an entry does to stock. A count sets the stock instead. */

@@ -33,6 +33,7 @@ async function statement(tx, { siteId, workerId, from, to }) {
 
 /** A settlement belongs to the sheet in which its period ends, even if it was paid later. */
 async function muster(tx, { siteId, from, to }) {
+  // The + keeps SQLite on the index by date. Grouping by the bare column reads every payment.
   const workers = await tx.all(
     `SELECT id, name, category,
        (SELECT json_group_array(json_object('date', date, 'status', status, 'amount', amount,
