@@ -7,15 +7,15 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import regularFont from './assets/fonts/Hind-Regular.ttf';
 import strongFont from './assets/fonts/Hind-SemiBold.ttf';
 import { CrashGuard, CrashScreen } from './src/components/Crash.js';
-import { Overlays } from './src/components/overlays/Overlays.js';
-import { FONT } from './src/constants/theme.js';
-import { LedgerProvider } from './src/contexts/ledger.js';
 import { TodayProvider } from './src/contexts/today.js';
-import { ThemeContext, useSystemTheme } from './src/hooks/makeStyles.js';
+import { Overlays } from './src/dialogs/Overlays.js';
 import { useAfterPaint } from './src/hooks/useAfterPaint.js';
-import { useOpenedLedger } from './src/hooks/useOpenedLedger.js';
+import { useOpenedServices } from './src/hooks/useOpenedServices.js';
 import { Root } from './src/navigation/Root.js';
+import { ServicesProvider } from './src/queries/ServicesProvider.js';
 import { LockGate } from './src/screens/lock/LockGate.js';
+import { ThemeContext, useSystemTheme } from './src/theme/makeStyles.js';
+import { FONT } from './src/theme/tokens.js';
 
 const FONT_FILES = {
   [FONT.regular]: regularFont,
@@ -41,7 +41,7 @@ function Themed({ device, children }) {
 }
 
 export function App({ device }) {
-  const { ledger, error, retry } = useOpenedLedger(device);
+  const { services, error, retry } = useOpenedServices(device);
   const [fontsLoaded, fontFailure] = useFonts(FONT_FILES);
   // The database and the fonts get a frame to start, then load while the screens' code does.
   if (!useAfterPaint(true)) return null;
@@ -57,8 +57,8 @@ export function App({ device }) {
   return (
     <Themed device={device}>
       {error && <CrashScreen error={error} resetErrorBoundary={retry} />}
-      {ledger && (fontsLoaded || fontFailure) && (
-        <LedgerProvider ledger={ledger}>{screens}</LedgerProvider>
+      {services && (fontsLoaded || fontFailure) && (
+        <ServicesProvider services={services}>{screens}</ServicesProvider>
       )}
     </Themed>
   );

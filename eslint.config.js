@@ -1,43 +1,60 @@
-import expo from 'eslint-config-expo/flat.js';
 import { defineConfig } from 'eslint/config';
+import expo from 'eslint-config-expo/flat.js';
 import globals from 'globals';
 
-const wall = (message, ...group) => ({ group, message });
-const DEV = wall('The app never reaches into dev/.', '**/dev/**');
-const DEVICE = wall('Only an entry point imports the phone’s modules.', '**/device/**');
-const DATABASE = wall('Screens reach the database through a service.', '**/db/**');
-const FRAMEWORK = wall(
-  'The books know nothing of React or Expo.',
-  'react',
-  'react-*',
-  'expo',
-  'expo-*',
-  '@react*/**',
-);
-const VIEW = wall(
-  'Data goes one way: screen, hook, service, database.',
-  '**/screens/**',
-  '**/components/**',
-  '**/hooks/**',
-  '**/contexts/**',
-);
+// Each folder imports only from those after it.
+const VIEW = [
+  'navigation',
+  'screens',
+  'dialogs',
+  'components',
+  'hooks',
+  'queries',
+  'contexts',
+  'theme',
+];
+const BOOKS = ['reports', 'services', 'db', 'utils', 'constants'];
+const FOLDERS = [...VIEW, ...BOOKS];
+
+const DEV = { group: ['**/dev/**'], message: 'The app never reaches into dev/.' };
+const DEVICE = {
+  group: ['**/device/**'],
+  message: 'Only an entry point imports the phone’s modules.',
+};
+const DATABASE = { group: ['**/db/**'], message: 'Screens reach the database through a service.' };
+const FRAMEWORK = {
+  group: ['react', 'react-*', 'expo', 'expo-*', '@react*/**'],
+  message: 'The books know nothing of React or Expo.',
+};
 
 const restrict = (files, ...patterns) => ({
   files,
   rules: { 'no-restricted-imports': ['error', { patterns }] },
 });
 
+const zones = FOLDERS.slice(1).map((folder, index) => ({
+  target: `src/${folder}`,
+  from: FOLDERS.slice(0, index + 1).map((above) => `src/${above}`),
+  message: 'Data goes one way: screen, query or hook, service, database.',
+}));
+
 export default defineConfig([
   { ignores: ['**/dist/', '**/.expo/', 'android/', 'ios/'] },
   expo,
   {
     languageOptions: { ecmaVersion: 'latest' },
-    rules: { 'no-shadow': 'error', 'prefer-const': 'error', 'import/named': 'error' },
+    rules: {
+      'no-shadow': 'error',
+      'prefer-const': 'error',
+      'import/named': 'error',
+      'import/order': ['error', { alphabetize: { order: 'asc', caseInsensitive: true } }],
+      'import/no-restricted-paths': ['error', { zones, basePath: import.meta.dirname }],
+    },
   },
   { files: ['src/**', 'App.js', 'index.js'], rules: { 'no-console': 'error' } },
   restrict(['src/**', 'App.js'], DEV, DEVICE),
-  restrict(['src/{screens,components,hooks,contexts,navigation}/**'], DEV, DEVICE, DATABASE),
-  restrict(['src/{services,db,reports,utils}/**'], DEV, DEVICE, FRAMEWORK, VIEW),
+  restrict([`src/{${VIEW}}/**`], DEV, DEVICE, DATABASE),
+  restrict([`src/{${BOOKS}}/**`], DEV, DEVICE, FRAMEWORK),
   { files: ['test/**', 'scripts/**', '**/*.cjs'], languageOptions: { globals: globals.node } },
   { files: ['test/phone/**'], languageOptions: { globals: globals.jest } },
 ]);

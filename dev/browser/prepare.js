@@ -1,6 +1,6 @@
 import { deleteDatabaseAsync } from 'expo-sqlite';
 import { DATABASE_NAME } from '../../src/device/sqliteDriver.js';
-import { openLedger } from '../../src/services/ledger.js';
+import { openServices } from '../../src/services/services.js';
 import { fillWithSample, SAMPLES } from '../samples/index.js';
 import { addSamplePhotos } from './samplePhotos.js';
 import { phoneStore } from './stores.js';
@@ -48,11 +48,11 @@ export async function prepare(device) {
   const sample = SAMPLES[query.get('sample')];
   if (!sample) return;
   say('Writing the sample books…');
-  const ledger = await openLedger(device);
-  if (await fillWithSample(ledger, sample, Number(query.get('seed') ?? 1))) {
-    await addSamplePhotos(ledger, Number(query.get('photos') ?? 6));
-    const [{ id }] = await ledger.store.getState().books.sites.list();
-    await ledger.settings.set({ activeSiteId: id });
+  const services = await openServices(device);
+  if (await fillWithSample(services, sample, Number(query.get('seed') ?? 1))) {
+    await addSamplePhotos(services, Number(query.get('photos') ?? 6));
+    const [{ id }] = await services.store.getState().books.sites.list();
+    await services.settings.set({ activeSiteId: id });
   }
-  await ledger.close();
+  await services.close();
 }

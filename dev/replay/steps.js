@@ -70,7 +70,7 @@ export const QUESTIONS = {
     return { ...pick(summary, quantities, (quantity) => quantity / ONE_UNIT), loss: summary.loss };
   },
   async khata(books, input) {
-    const { broughtForward, rows, closing } = await books.khata.ledger({
+    const { broughtForward, rows, closing } = await books.khata.page({
       ...input,
       limit: Infinity,
     });

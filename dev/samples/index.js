@@ -1,7 +1,7 @@
 // Invented books. They are written straight into the tables: tapping in a year would take minutes.
 import { booksBegan } from '../../src/services/backup/format.js';
 import { dayOf, daysIn, momentOf, shiftDay } from '../../src/utils/dates.js';
-import { keyOf } from '../../src/utils/text.js';
+import { nameKeyOf } from '../../src/utils/text.js';
 import { createDice } from './dice.js';
 import { addLabour } from './labour.js';
 import { addMaterials, addSuppliers } from './materials.js';
@@ -66,7 +66,7 @@ async function addStrandedAdvance(tx, date) {
   });
 }
 
-/** Fills an empty ledger, and says whether it did. One with any data is left alone. */
+/** Fills empty books, and says whether it did. One with any data is left alone. */
 export async function fillWithSample({ store, device }, sample, seed = 1) {
   const today = dayOf(device.now());
   const startDate = shiftDay(today, -sample.days);
@@ -84,7 +84,7 @@ export async function fillWithSample({ store, device }, sample, seed = 1) {
       const budget = budgetLakh * 1_00_000_00;
       const siteId = await tx.insert('sites', {
         name,
-        nameKey: keyOf(name),
+        nameKey: nameKeyOf(name),
         location,
         budget,
         startDate,

@@ -1,6 +1,6 @@
 import { priced } from '../../src/services/attendance/marks.js';
 import { FIRST_DAY } from '../../src/utils/dates.js';
-import { keyOf } from '../../src/utils/text.js';
+import { nameKeyOf } from '../../src/utils/text.js';
 
 const GIVEN =
   'Gopal Salim Ramesh Bina Tapan Lakshmi Imran Murugan Harpreet Suresh Anita Joseph Mohan Farida Dinesh Kavita Birju'.split(
@@ -24,7 +24,7 @@ function inventWorker({ dice, newId }, number) {
   const worker = {
     id: newId(),
     name,
-    nameKey: keyOf(name),
+    nameKey: nameKeyOf(name),
     category,
     trade: dice.pick(trades),
     active: 1,

@@ -2,7 +2,7 @@ import { KHATA_TYPES } from '../../src/constants/kinds.js';
 import { PLACE } from '../../src/services/stock/levels.js';
 import { listMaterials } from '../../src/services/stock/materials.js';
 import { ONE_UNIT } from '../../src/utils/quantity.js';
-import { keyOf } from '../../src/utils/text.js';
+import { nameKeyOf } from '../../src/utils/text.js';
 
 const SUPPLIERS = [
   ['Kaveri Traders', 'Cement, steel, bricks, sand, gravel'],
@@ -34,7 +34,7 @@ export const addSuppliers = (tx) =>
     'suppliers',
     SUPPLIERS.map(([name, materialsSupplied]) => ({
       name,
-      nameKey: keyOf(name),
+      nameKey: nameKeyOf(name),
       materialsSupplied,
     })),
   );
@@ -70,7 +70,7 @@ function createJournal({ siteId, newId }) {
     journal.stock.push({
       ...row,
       quantity: units * ONE_UNIT,
-      purposeKey: purpose && keyOf(purpose),
+      purposeKey: purpose && nameKeyOf(purpose),
     });
     if (khataType)
       journal.post({ date, supplierId, amount, type: khataType, stockEntryId: row.id });

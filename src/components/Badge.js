@@ -1,5 +1,5 @@
-import { radius, size, space } from '../constants/theme.js';
-import { makeStyles, useColors } from '../hooks/makeStyles.js';
+import { makeStyles, useColors } from '../theme/makeStyles.js';
+import { radius, size, space } from '../theme/tokens.js';
 import { Text } from './Text.js';
 
 const useStyles = makeStyles(() => ({

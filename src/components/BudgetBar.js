@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import { BUDGET_LEVELS } from '../constants/kinds.js';
-import { radius, size } from '../constants/theme.js';
-import { useMoney } from '../contexts/ledger.js';
-import { makeStyles, useColors } from '../hooks/makeStyles.js';
+import { useMoney } from '../contexts/services.js';
+import { makeStyles, useColors } from '../theme/makeStyles.js';
+import { radius, size } from '../theme/tokens.js';
 import { Row, Stack } from './Layout.js';
 import { Text } from './Text.js';
 

@@ -1,11 +1,11 @@
-import { useLedger } from '../contexts/ledger.js';
+import { useServices } from '../contexts/services.js';
 import { useAction } from '../hooks/useAction.js';
 import { Button } from './Button.js';
 import { Row } from './Layout.js';
 
 /** Prints or shares the document that `make` builds. */
 export function DocumentButtons({ make, disabled }) {
-  const { outbox } = useLedger();
+  const { outbox } = useServices();
   const [act, busy] = useAction();
   const print = () => act(async () => outbox.print(await make()), 'Not printed');
   const share = () => act(async () => outbox.sharePdf(await make()), 'Not shared');

@@ -1,8 +1,8 @@
 import { Children } from 'react';
 import { View } from 'react-native';
-import { space } from '../constants/theme.js';
-import { useMoney } from '../contexts/ledger.js';
-import { makeStyles } from '../hooks/makeStyles.js';
+import { useMoney } from '../contexts/services.js';
+import { makeStyles } from '../theme/makeStyles.js';
+import { space } from '../theme/tokens.js';
 import { balanceWords } from '../utils/money.js';
 import { Card, Row } from './Layout.js';
 import { Text } from './Text.js';

@@ -1,6 +1,6 @@
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons';
-import { size as sizes } from '../constants/theme.js';
-import { useColors } from '../hooks/makeStyles.js';
+import { useColors } from '../theme/makeStyles.js';
+import { size as sizes } from '../theme/tokens.js';
 
 /** Always decoration: the control around it carries the name. */
 export function Icon({ name, tone = 'muted', color, size }) {

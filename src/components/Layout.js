@@ -1,6 +1,6 @@
 import { ScrollView, View } from 'react-native';
-import { radius, size, space } from '../constants/theme.js';
-import { makeStyles } from '../hooks/makeStyles.js';
+import { makeStyles } from '../theme/makeStyles.js';
+import { radius, size, space } from '../theme/tokens.js';
 import { Text } from './Text.js';
 
 export const useLayout = makeStyles((colors) => ({

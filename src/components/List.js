@@ -1,6 +1,6 @@
 import { FlatList, View } from 'react-native';
-import { size, space } from '../constants/theme.js';
-import { makeStyles } from '../hooks/makeStyles.js';
+import { makeStyles } from '../theme/makeStyles.js';
+import { size, space } from '../theme/tokens.js';
 import { FigureLine } from './Figures.js';
 import { Tap } from './Tap.js';
 import { Text } from './Text.js';
@@ -21,7 +21,7 @@ const idOf = ({ id }) => id;
 export function List({
   rows,
   renderRow,
-  keyOf = idOf,
+  rowKey = idOf,
   header,
   footer,
   empty,
@@ -33,7 +33,7 @@ export function List({
   return (
     <FlatList
       data={rows}
-      keyExtractor={keyOf}
+      keyExtractor={rowKey}
       renderItem={({ item, index }) => renderRow(item, index)}
       ListHeaderComponent={
         <View style={(header || rows?.length === 0 || spaced) && styles.header}>{header}</View>

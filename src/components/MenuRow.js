@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { size, space } from '../constants/theme.js';
+import { size, space } from '../theme/tokens.js';
 import { Icon } from './Icon.js';
 import { Fill } from './Layout.js';
 import { Tap } from './Tap.js';

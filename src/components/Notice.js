@@ -1,5 +1,5 @@
-import { radius, size, space } from '../constants/theme.js';
-import { makeStyles } from '../hooks/makeStyles.js';
+import { makeStyles } from '../theme/makeStyles.js';
+import { radius, size, space } from '../theme/tokens.js';
 import { Button } from './Button.js';
 import { Icon } from './Icon.js';
 import { Row, Stack } from './Layout.js';

@@ -1,7 +1,5 @@
 import { ActivityIndicator } from 'react-native';
-import { useOverlays } from '../contexts/overlays.js';
-import { useColors } from '../hooks/makeStyles.js';
-import { Dialog } from './Dialog.js';
+import { useColors } from '../theme/makeStyles.js';
 import { Row } from './Layout.js';
 import { Text } from './Text.js';
 
@@ -13,24 +11,4 @@ export function Progress({ label, children }) {
       {children}
     </Row>
   );
-}
-
-/** Holds the screen while `work` runs, for work that nothing else may overlap. */
-export function useWait() {
-  const { present } = useOverlays();
-  return (label, work) => {
-    const running = work();
-    present(
-      (close) => {
-        running.then(close, close);
-        return (
-          <Dialog title="Please wait">
-            <Progress label={label} />
-          </Dialog>
-        );
-      },
-      { firm: true },
-    );
-    return running;
-  };
 }

@@ -1,11 +1,7 @@
 import { useState } from 'react';
 import { useOverlays } from '../contexts/overlays.js';
 import { useToday } from '../contexts/today.js';
-import { useForm } from '../hooks/useForm.js';
-import { period } from '../services/fields.js';
 import { formatPeriod, monthOf } from '../utils/dates.js';
-import { PeriodFields } from './form/DateField.js';
-import { FormDialog } from './form/FormDialog.js';
 import { Stack } from './Layout.js';
 import { Segments } from './Segments.js';
 import { Text } from './Text.js';
@@ -24,27 +20,11 @@ export function useRange(startKind = 'all') {
   return { range: { all: {}, month, custom }[kind], kind, choose, proposal: custom ?? month };
 }
 
-function RangeDialog({ proposal, close }) {
-  const today = useToday();
-  const form = useForm(proposal);
-  return (
-    <FormDialog
-      title="Choose the dates"
-      action="Show"
-      form={form}
-      save={async (typed) => period(typed, today)}
-      close={close}
-    >
-      <PeriodFields form={form} />
-    </FormDialog>
-  );
-}
-
 export function RangeFilter({ range, kind, choose, proposal }) {
-  const { present } = useOverlays();
+  const { chooseRange } = useOverlays();
   async function change(next) {
     if (next !== 'custom') return choose({ kind: next });
-    const custom = await present((close) => <RangeDialog proposal={proposal} close={close} />);
+    const custom = await chooseRange(proposal);
     if (custom) choose({ kind: next, custom });
   }
   return (

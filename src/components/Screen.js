@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { size, space } from '../constants/theme.js';
-import { makeStyles } from '../hooks/makeStyles.js';
+import { makeStyles } from '../theme/makeStyles.js';
+import { size, space } from '../theme/tokens.js';
 import { IconButton } from './Button.js';
 import { Fill } from './Layout.js';
 import { Text } from './Text.js';

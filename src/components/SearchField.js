@@ -1,6 +1,6 @@
 import { TextInput } from 'react-native';
-import { radius, size, space, typeScale } from '../constants/theme.js';
-import { makeStyles, useColors } from '../hooks/makeStyles.js';
+import { makeStyles, useColors } from '../theme/makeStyles.js';
+import { radius, size, space, typeScale } from '../theme/tokens.js';
 import { IconButton } from './Button.js';
 import { Icon } from './Icon.js';
 import { Row } from './Layout.js';

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { radius, size, space } from '../constants/theme.js';
-import { makeStyles } from '../hooks/makeStyles.js';
+import { makeStyles } from '../theme/makeStyles.js';
+import { radius, size, space } from '../theme/tokens.js';
 import { Tap } from './Tap.js';
 import { Text } from './Text.js';
 
@@ -31,7 +31,7 @@ const useStyles = makeStyles((colors) => ({
 }));
 
 /** One of a few `{ value, label }` options: as equal parts of a bar, or as `chips` that wrap. */
-export function Segments({ label, options, value, onChange, onPressIn, chips }) {
+export function Segments({ label, options, value, onChange, chips }) {
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={label} style={chips ? styles.chips : styles.bar}>
@@ -42,7 +42,6 @@ export function Segments({ label, options, value, onChange, onPressIn, chips }) 
             key={String(option.value)}
             role="radio"
             aria-checked={chosen}
-            onPressIn={() => onPressIn?.(option.value)}
             onPress={() => onChange(option.value)}
             style={[chips ? styles.chip : styles.segment, chosen && styles.chosen]}
           >

@@ -1,11 +1,10 @@
-import { useRoute } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { SITE_STATUSES } from '../constants/kinds.js';
-import { space } from '../constants/theme.js';
+import { useOverlays } from '../contexts/overlays.js';
 import { useSites } from '../contexts/site.js';
 import { useAttempt } from '../hooks/useAction.js';
-import { useLink, useReadAhead } from '../hooks/useLink.js';
-import { useMenu } from '../hooks/useMenu.js';
+import { useLink } from '../hooks/useLink.js';
+import { space } from '../theme/tokens.js';
 import { Badge } from './Badge.js';
 import { Icon } from './Icon.js';
 import { Frame } from './Screen.js';
@@ -27,9 +26,7 @@ const styles = StyleSheet.create({
 function SiteSwitcher() {
   const link = useLink();
   const { site, sites, switchTo } = useSites();
-  const tab = useRoute().name;
-  const readAhead = useReadAhead();
-  const menu = useMenu();
+  const { menu } = useOverlays();
   const attempt = useAttempt();
   const open = () =>
     menu('Switch site', [
@@ -38,7 +35,6 @@ function SiteSwitcher() {
         .map(({ id, name }) => ({
           icon: id === site.id ? 'radiobox-marked' : 'radiobox-blank',
           label: name,
-          onPressIn: () => readAhead(tab, { siteId: id }),
           onPress: () => attempt(() => switchTo(id), 'Could not switch'),
         })),
       {

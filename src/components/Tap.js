@@ -1,5 +1,5 @@
 import { Pressable, StyleSheet } from 'react-native';
-import { size } from '../constants/theme.js';
+import { size } from '../theme/tokens.js';
 
 const styles = StyleSheet.create({
   target: { minHeight: size.target, justifyContent: 'center' },

@@ -1,6 +1,6 @@
 import { Text as NativeText } from 'react-native';
-import { typeScale } from '../constants/theme.js';
-import { makeStyles } from '../hooks/makeStyles.js';
+import { makeStyles } from '../theme/makeStyles.js';
+import { typeScale } from '../theme/tokens.js';
 
 const TONES = ['text', 'muted', 'primary', 'success', 'warning', 'error', 'onPrimary', 'onTint'];
 

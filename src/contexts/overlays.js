@@ -2,7 +2,8 @@ import { guardedContext } from './guardedContext.js';
 
 /**
  * `present(render)` shows the app's one dialog and resolves to what its `close` is given.
- * `notify(message, action)` shows the one snackbar.
+ * `ask(question)` and `menu(title, items)` are the usual ones. `wait(label, work)` holds the screen
+ * for work that nothing else may overlap. `notify(message, action)` shows the one snackbar.
  */
 export const [OverlayContext, useOverlays] = guardedContext('overlay');
 

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { dayOf } from '../utils/dates.js';
 import { guardedContext } from './guardedContext.js';
-import { useLedger } from './ledger.js';
+import { useServices } from './services.js';
 
 const [TodayContext, useToday] = guardedContext('today');
 export { useToday };
@@ -12,7 +12,7 @@ const LOOK_EVERY_MS = 1000;
 
 /** Follows the phone's calendar day, through midnight, sleep and a changed clock. */
 export function TodayProvider({ children }) {
-  const { now } = useLedger().device;
+  const { now } = useServices().device;
   const client = useQueryClient();
   const [today, setToday] = useState(() => dayOf(now()));
 

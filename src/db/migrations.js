@@ -1,4 +1,4 @@
-import { schema1 } from './schema1.js';
+import { schema1 } from './format1.js';
 
 // Step n takes a database from version n − 1 to version n.
 const STEPS = [schema1];

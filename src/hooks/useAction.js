@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
+import { useOverlays } from '../contexts/overlays.js';
 import { Refusal, saveWithConsent } from '../utils/refusal.js';
-import { useAsk } from './useAsk.js';
 
 export const explain = (error) =>
   error instanceof Refusal
@@ -9,7 +9,7 @@ export const explain = (error) =>
 
 /** Runs `work(confirmed)`, asks about its warnings, and tells the user when it fails. */
 export function useAttempt() {
-  const ask = useAsk();
+  const { ask } = useOverlays();
   return (work, failureTitle = 'Not saved') =>
     saveWithConsent(work, ask).catch((error) => {
       ask({ title: failureTitle, message: explain(error) });

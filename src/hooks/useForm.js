@@ -1,7 +1,15 @@
 import { useRef, useState } from 'react';
+import { useOverlays } from '../contexts/overlays.js';
 import { saveWithConsent } from '../utils/refusal.js';
 import { explain, useOnce } from './useAction.js';
-import { useAsk } from './useAsk.js';
+
+export const DISCARD = {
+  title: 'Discard changes?',
+  message: 'What you entered has not been saved.',
+  action: 'Discard',
+  cancel: 'Keep editing',
+  danger: true,
+};
 
 const NO_PROBLEM = { fields: {}, message: null };
 
@@ -17,7 +25,7 @@ export function useForm(draft, resumed = draft) {
   const [problem, setProblem] = useState(NO_PROBLEM);
   const lastSaved = useRef(null);
   const once = useOnce();
-  const ask = useAsk();
+  const { ask } = useOverlays();
 
   function set(changes) {
     setValues((current) => ({ ...current, ...changes }));

@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
-import { useLedger } from '../contexts/ledger.js';
+import { useServices } from '../contexts/services.js';
 
 export function useOnline() {
-  const { network } = useLedger().device;
+  const { network } = useServices().device;
   const [online, setOnline] = useState(true);
   useEffect(() => {
     network.isOnline().then(setOnline, () => setOnline(false));

@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
-import { useLedger } from '../contexts/ledger.js';
+import { useOverlays } from '../contexts/overlays.js';
+import { useServices } from '../contexts/services.js';
 import { useAttempt } from './useAction.js';
-import { useAsk } from './useAsk.js';
 
 // Long enough for the first screen to be drawn and tapped.
 const SETTLE_MS = 2500;
@@ -24,8 +24,8 @@ const DRIVE_QUESTIONS = {
 
 /** What happens by itself each time the app is opened or returned to: the daily backup and its copy. */
 export function useUpkeep() {
-  const { backups, photos } = useLedger();
-  const ask = useAsk();
+  const { backups, photos } = useServices();
+  const { ask } = useOverlays();
   const attempt = useAttempt();
 
   const run = useEffectEvent(async () => {

@@ -1,19 +1,19 @@
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useQueryClient } from '@tanstack/react-query';
-import { use, useEffect } from 'react';
+import { use } from 'react';
 import { useStore } from 'zustand';
-import { navigationThemeOf } from '../constants/theme.js';
-import { useLedger } from '../contexts/ledger.js';
 import { useOverlays } from '../contexts/overlays.js';
-import { SiteProvider, useSite } from '../contexts/site.js';
-import { ThemeContext } from '../hooks/makeStyles.js';
-import { catchUp } from '../hooks/readQueries.js';
-import { useReadAhead } from '../hooks/useLink.js';
+import { useServices } from '../contexts/services.js';
+import { useSite } from '../contexts/site.js';
 import { useUpkeep } from '../hooks/useUpkeep.js';
+import { catchUp } from '../queries/client.js';
 import { UnopenedScreen } from '../screens/backup/UnopenedScreen.js';
+import { ThemeContext } from '../theme/makeStyles.js';
+import { navigationThemeOf } from '../theme/tokens.js';
 import { screenLayout } from './screenLayout.js';
 import { GENERAL_SCREENS, SITE_SCREENS } from './screens.js';
+import { SiteProvider } from './SiteProvider.js';
 
 const Stack = createStackNavigator();
 
@@ -45,7 +45,7 @@ function Navigator({ screens, ...container }) {
 }
 
 function OpenBooks() {
-  const { photos } = useLedger();
+  const { photos } = useServices();
   const navigation = useNavigationContainerRef();
   const hasSite = Boolean(useSite());
   const { notify } = useOverlays();
@@ -69,13 +69,8 @@ function OpenBooks() {
 
 /** Each edition of the books starts from its first screen, so nothing outlives a restore. */
 export function Root() {
-  const { store, settings } = useLedger();
+  const { store } = useServices();
   const { edition, failure } = useStore(store);
-  const readAhead = useReadAhead();
-  useEffect(() => {
-    const { activeSiteId } = settings.get();
-    if (activeSiteId && !failure) readAhead('Dashboard', { siteId: activeSiteId });
-  }, [readAhead, settings, failure]);
   if (failure) return <Navigator key={edition} screens={UNOPENED_SCREENS} />;
   return (
     <SiteProvider key={edition}>

@@ -3,14 +3,14 @@ import { View } from 'react-native';
 import { Icon } from '../components/Icon.js';
 import { Tap } from '../components/Tap.js';
 import { Text } from '../components/Text.js';
-import { size } from '../constants/theme.js';
 import { useOverlays } from '../contexts/overlays.js';
-import { makeStyles } from '../hooks/makeStyles.js';
 import { AttendanceScreen } from '../screens/attendance/AttendanceScreen.js';
 import { DashboardScreen } from '../screens/dashboard/DashboardScreen.js';
 import { MaterialsScreen } from '../screens/materials/MaterialsScreen.js';
 import { MoreScreen } from '../screens/more/MoreScreen.js';
 import { SuppliersScreen } from '../screens/suppliers/SuppliersScreen.js';
+import { makeStyles } from '../theme/makeStyles.js';
+import { size } from '../theme/tokens.js';
 import { setPressedTab, tabLayout } from './tabLayout.js';
 
 const Tab = createBottomTabNavigator();

@@ -4,7 +4,7 @@ import { startTransition, use, useEffect, useState } from 'react';
 import { createStore } from 'zustand';
 import { ShownContext } from '../contexts/shown.js';
 import { SiteContext, useSites } from '../contexts/site.js';
-import { catchUp } from '../hooks/readQueries.js';
+import { catchUp } from '../queries/client.js';
 import { ScreenGuard } from './screenLayout.js';
 
 // When each hidden tab is built. Attendance is what the app is opened for, so it goes first.

@@ -4,11 +4,11 @@ import { dotted } from '../utils/text.js';
 import { dateCell, markup, numberCells, numberHeads, page, periodWords, textCell } from './page.js';
 import { khataDetail, openingLabel } from './wording.js';
 
-const figuresOf = ({ period, ledger }, money) => [
-  [openingLabel(period), balanceWords(ledger.broughtForward, money)],
-  ['Credit (bill)', money(ledger.credits)],
-  ['Debit (paid)', money(ledger.debits)],
-  ['Closing balance', balanceWords(ledger.closing, money)],
+const figuresOf = ({ period, khata }, money) => [
+  [openingLabel(period), balanceWords(khata.broughtForward, money)],
+  ['Credit (bill)', money(khata.credits)],
+  ['Debit (paid)', money(khata.debits)],
+  ['Closing balance', balanceWords(khata.closing, money)],
 ];
 
 function entryRow(entry, money) {
@@ -22,22 +22,22 @@ function entryRow(entry, money) {
   return markup`<tr>${dateCell(entry.date)}${textCell(label, khataDetail(entry, money))}${amounts}</tr>`;
 }
 
-/** `ledger` holds every entry of the period, newest first. */
-export function khataStatement({ site, supplier, period, ledger }, money) {
+/** `khata` holds every entry of the period, newest first. */
+export function khataStatement({ site, supplier, period, khata }, money) {
   return page({
     title: `Khata ${period.to} ${supplier.name}`,
     heading: supplier.name,
     subheading: dotted('Statement of account', supplier.phone),
     site,
     period,
-    figures: figuresOf({ period, ledger }, money),
+    figures: figuresOf({ period, khata }, money),
     body: markup`<table>
       <thead><tr><th>Date</th><th>Entry</th>${numberHeads('Debit (paid)', 'Credit (bill)', 'Balance')}</tr></thead>
       <tbody>
-        <tr><td colspan="4">${openingLabel(period)}</td>${numberCells(balanceWords(ledger.broughtForward, money))}</tr>
-        ${[...ledger.rows].reverse().map((entry) => entryRow(entry, money))}
+        <tr><td colspan="4">${openingLabel(period)}</td>${numberCells(balanceWords(khata.broughtForward, money))}</tr>
+        ${[...khata.rows].reverse().map((entry) => entryRow(entry, money))}
         <tr class="total"><td colspan="2">Total and closing balance</td>
-          ${numberCells(money(ledger.debits), money(ledger.credits), balanceWords(ledger.closing, money))}</tr>
+          ${numberCells(money(khata.debits), money(khata.credits), balanceWords(khata.closing, money))}</tr>
       </tbody></table>`,
     signatures: ['For the site', 'For the supplier'],
     footnote: '“Due” is owed to the supplier. “Advance” is held by the supplier.',

@@ -1,12 +1,12 @@
 import { dayOf } from '../utils/dates.js';
 import { formatMoney } from '../utils/money.js';
 import { attendance } from './attendance/attendance.js';
-import { expenses } from './expenses.js';
 import { khata } from './khata/khata.js';
 import { suppliers } from './khata/suppliers.js';
+import { expenses } from './money/expenses.js';
+import { spend } from './money/spend.js';
+import { spreadsheet } from './money/spreadsheet.js';
 import { sites } from './sites.js';
-import { spend } from './spend.js';
-import { spreadsheet } from './spreadsheet.js';
 import { consumption } from './stock/consumption.js';
 import { counts } from './stock/counts.js';
 import { deliveries } from './stock/deliveries.js';
@@ -16,9 +16,9 @@ import { stock } from './stock/stock.js';
 import { transfers } from './stock/transfers.js';
 import { passbook } from './wages/passbook.js';
 import { payday } from './wages/payday.js';
-import { wages } from './wages/payments.js';
 import { settlements } from './wages/settlements.js';
 import { wageSheets } from './wages/sheets.js';
+import { wages } from './wages/wages.js';
 import { rates } from './workers/rates.js';
 import { workers } from './workers/workers.js';
 
@@ -52,16 +52,14 @@ export const SUBJECTS = {
  */
 export function createBooks(database, settings, { now, newId }) {
   const money = (paise) => formatMoney(paise, settings.get().currencySymbol);
-  const bindAll = (functions, inTurn) =>
-    Object.entries(functions).map(([name, work]) => [
-      name,
-      (input = {}) =>
-        inTurn((statements) => work({ ...statements, today: dayOf(now()), money, newId }, input)),
-    ]);
-  return Object.fromEntries(
-    Object.entries(SUBJECTS).map(([subject, { reads, saves }]) => [
-      subject,
-      Object.fromEntries([...bindAll(reads, database.read), ...bindAll(saves, database.write)]),
-    ]),
-  );
+  const txOf = (statements) => ({ ...statements, today: dayOf(now()), money, newId });
+  const read = (work, input = {}) => database.read((statements) => work(txOf(statements), input));
+  const save = (work, input = {}) => database.write((statements) => work(txOf(statements), input));
+  const bindAll = (functions, run) =>
+    Object.entries(functions).map(([name, work]) => [name, (input) => run(work, input)]);
+  const subjects = Object.entries(SUBJECTS).map(([subject, { reads, saves }]) => [
+    subject,
+    Object.fromEntries([...bindAll(reads, read), ...bindAll(saves, save)]),
+  ]);
+  return { ...Object.fromEntries(subjects), read };
 }

@@ -4,7 +4,7 @@ import { parseMoney } from '../utils/money.js';
 import { toLatinDigits } from '../utils/numbers.js';
 import { parseQuantity } from '../utils/quantity.js';
 import { Refusal, refuse } from '../utils/refusal.js';
-import { keyOf, tidy } from '../utils/text.js';
+import { nameKeyOf, tidy } from '../utils/text.js';
 
 function applyRules(input, rules) {
   const values = {};
@@ -34,12 +34,12 @@ export const peek = (input, rules) => applyRules(input, rules).values;
 
 export const peekOne = (typed, rule) => peek({ typed }, { typed: rule }).typed;
 
-const required = (rule, message) => (typed) => (keyOf(typed) ? rule(typed) : refuse(message));
+const required = (rule, message) => (typed) => (nameKeyOf(typed) ? rule(typed) : refuse(message));
 
 export const optional =
   (rule, whenEmpty = null) =>
   (typed) =>
-    keyOf(typed) ? rule(typed) : whenEmpty;
+    nameKeyOf(typed) ? rule(typed) : whenEmpty;
 
 const aboveZero = (rule) => (typed) => rule(typed) || refuse('This must be more than zero');
 

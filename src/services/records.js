@@ -1,7 +1,7 @@
 // Look-ups and SQL that several subjects share.
 import { FIRST_DAY, LAST_DAY } from '../utils/dates.js';
 import { refuse, warn } from '../utils/refusal.js';
-import { keyOf } from '../utils/text.js';
+import { nameKeyOf } from '../utils/text.js';
 
 export async function mustFind(tx, table, id) {
   const record = await tx.get(`SELECT * FROM ${table} WHERE id = :id`, { id: id ?? null });
@@ -13,7 +13,7 @@ export const findEdited = (tx, table, id) => (id ? mustFind(tx, table, id) : nul
 
 const findNamesake = (tx, table, name, id) =>
   tx.get(`SELECT * FROM ${table} WHERE nameKey = :key AND id IS NOT :id`, {
-    key: keyOf(name),
+    key: nameKeyOf(name),
     id: id ?? null,
   });
 
@@ -26,7 +26,7 @@ export async function refuseNamesake(tx, table, name, id) {
 export async function warnOfNamesake(tx, table, input, message) {
   const before = await findEdited(tx, table, input.id);
   if (
-    before?.nameKey !== keyOf(input.name) &&
+    before?.nameKey !== nameKeyOf(input.name) &&
     (await findNamesake(tx, table, input.name, input.id))
   )
     warn(input, { code: 'namesake', title: 'Same name', message, action: 'Save anyway' });
@@ -41,7 +41,7 @@ export async function hasEntries(tx, column, id, tables) {
 export const bounded = ({ from, to }) => ({ from: from || FIRST_DAY, to: to || LAST_DAY });
 
 /** SQL that looks a number up in a table of kinds, so that the table stays its only statement. */
-export const lookUp = (column, table, key) =>
+export const sqlCaseOf = (column, table, key) =>
   `CASE ${column} ${Object.entries(table)
     .map(([kind, row]) => `WHEN '${kind}' THEN ${row[key]}`)
     .join(' ')} END`;

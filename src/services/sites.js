@@ -1,30 +1,30 @@
 import { SITE_STATUSES } from '../constants/kinds.js';
 import { moneyText, totalBalances } from '../utils/money.js';
-import { keyOf } from '../utils/text.js';
+import { nameKeyOf } from '../utils/text.js';
 import * as field from './fields.js';
 import { supplierBalances } from './khata/balances.js';
+import { siteSpend } from './money/spend.js';
 import { mustFind, warnOfNamesake } from './records.js';
-import { siteSpend } from './spend.js';
 import { stockSummaries } from './stock/summaries.js';
 import { workerBalances } from './wages/balances.js';
 
-const list = (tx) =>
+export const list = (tx) =>
   tx.all("SELECT * FROM sites ORDER BY status <> 'active', status DESC, nameKey");
 
-async function cards(tx) {
+export async function cards(tx) {
   const found = [];
   for (const site of await list(tx)) found.push({ ...site, spend: await siteSpend(tx, site) });
   return found;
 }
 
-async function draft(tx, { id }) {
+export async function draft(tx, { id }) {
   if (!id) return { startDate: tx.today, status: 'active' };
   const site = await mustFind(tx, 'sites', id);
   return { ...site, budget: site.budget ? moneyText(site.budget) : '' };
 }
 
 /** What is still owed and on hand at a site, which deleting it would forget. */
-async function unfinished(tx, { id: siteId }) {
+export async function unfinished(tx, { id: siteId }) {
   const workers = await workerBalances(tx, { siteId });
   const suppliers = await supplierBalances(tx, { siteId });
   return {
@@ -49,7 +49,7 @@ async function save(tx, input) {
     input,
     `There is already a site called ${site.name}. Two of one name are easy to mix up.`,
   );
-  return tx.put('sites', input.id, { ...site, nameKey: keyOf(site.name) });
+  return tx.put('sites', input.id, { ...site, nameKey: nameKeyOf(site.name) });
 }
 
 const remove = (tx, { id }) => tx.remove('sites', id);

@@ -10,7 +10,7 @@ export const tidy = (text) =>
     .trim();
 
 /** The form in which names are compared and searched. */
-export const keyOf = (text) =>
+export const nameKeyOf = (text) =>
   tidy(text)
     .normalize('NFKC')
     .toLowerCase()
@@ -18,7 +18,7 @@ export const keyOf = (text) =>
     .replace(/\u200c|\u200d/g, '');
 
 export const matches = (search, ...texts) =>
-  texts.some((text) => keyOf(text).includes(keyOf(search)));
+  texts.some((text) => nameKeyOf(text).includes(nameKeyOf(search)));
 
 export const counted = (count, one, many = `${one}s`) =>
   `${count} ${String(count) === '1' ? one : many}`;

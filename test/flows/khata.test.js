@@ -51,7 +51,7 @@ flow('an opening balance stays at its site, and one payment is split across site
 });
 
 flow(
-  'a long ledger loads its older pages as it is scrolled',
+  'a long khata loads its older pages as it is scrolled',
   async (app) => {
     await app.taps('Suppliers', /^Kaveri Traders/);
     await app.text('Debit (paid)').hover();

@@ -6,7 +6,7 @@ import { BackHandler } from 'react-native';
 import '../../index.js';
 import { fillWithSample, SAMPLES } from '../../dev/samples/index.js';
 import { GENERAL_SCREENS, SITE_SCREENS } from '../../src/navigation/screens.js';
-import { openLedger } from '../../src/services/ledger.js';
+import { openServices } from '../../src/services/services.js';
 import { dayOf } from '../../src/utils/dates.js';
 
 jest.mock('@react-navigation/native', () => ({
@@ -35,10 +35,10 @@ beforeEach(() => jest.spyOn(console, 'error'));
 afterEach(() => expect(console.error).not.toHaveBeenCalled());
 
 async function openWithSample() {
-  const ledger = await openLedger(Entry().props.device);
-  await fillWithSample(ledger, { ...SAMPLES.usual, days: 21 });
+  const services = await openServices(Entry().props.device);
+  await fillWithSample(services, { ...SAMPLES.usual, days: 21 });
   openDatabaseAsync.mockReturnValueOnce(openDatabaseAsync.mock.results.at(-1).value);
-  const { books } = ledger.store.getState();
+  const { books } = services.store.getState();
   const [{ id: siteId }, { id: fromSiteId }] = await books.sites.list();
   const [[worker], [material], [supplier]] = await Promise.all([
     books.workers.list({ siteId }),

@@ -9,8 +9,8 @@ const logOf = async ({ store }) =>
   ).map(({ kind, result }) => `${kind} ${result}`);
 
 test('opening backs up once a day and keeps seven, here and on the drive', async () => {
-  const { ledger, phone } = await newBooks();
-  const { backups } = ledger;
+  const { services, phone } = await newBooks();
+  const { backups } = services;
   phone.driveStore.set('theirs', {
     name: 'Sahul-2025-01-01-090000-1.zip',
     at: '2025-01-01',
@@ -26,10 +26,10 @@ test('opening backs up once a day and keeps seven, here and on the drive', async
     [9, 8, 7, 6, 5, 4, 3],
   );
   assert.deepEqual([phone.driveStore.size, phone.driveStore.has('theirs')], [8, true]);
-  assert.deepEqual(await logOf(ledger), Array(9).fill(['local ok', 'cloud ok']).flat());
+  assert.deepEqual(await logOf(services), Array(9).fill(['local ok', 'cloud ok']).flat());
 });
 
-test('an empty ledger is neither backed up nor uploaded', async () => {
+test('empty books are neither backed up nor uploaded', async () => {
   const phone = createPhone();
   const { backups } = await phone.start();
   await backups.cloud.connect();
@@ -38,8 +38,8 @@ test('an empty ledger is neither backed up nor uploaded', async () => {
 });
 
 test('offline waits, unreachable is logged and retried, and refusing disconnects', async () => {
-  const { ledger, phone } = await newBooks();
-  const { backups, settings } = ledger;
+  const { services, phone } = await newBooks();
+  const { backups, settings } = services;
   await backups.cloud.connect();
   for (const change of [{ online: false }, { online: true, drive: 'unreachable' }]) {
     Object.assign(phone, change);
@@ -48,7 +48,7 @@ test('offline waits, unreachable is logged and retried, and refusing disconnects
   assert.equal((await backups.health()).cloudFailure, 'The drive could not be reached');
   phone.drive = 'working';
   await backups.onOpen();
-  assert.deepEqual(await logOf(ledger), ['local ok', 'cloud failed', 'cloud ok']);
+  assert.deepEqual(await logOf(services), ['local ok', 'cloud failed', 'cloud ok']);
 
   phone.passDays(1);
   phone.drive = 'refusing';
@@ -61,7 +61,7 @@ test('offline waits, unreachable is logged and retried, and refusing disconnects
 
 test('a week with no copy off the phone is reported until one is known to have gone', async () => {
   const {
-    ledger: { backups },
+    services: { backups },
     phone,
   } = await newBooks();
   const overdue = async () => (await backups.health()).overdue;
@@ -75,17 +75,17 @@ test('a week with no copy off the phone is reported until one is known to have g
 });
 
 test('a fresh install gets back every row, photo and setting, but not the lock', async () => {
-  const { ledger, books, here, phone } = await fullBooks();
-  await ledger.settings.set({ appLock: true });
+  const { services, books, here, phone } = await fullBooks();
+  await services.settings.set({ appLock: true });
   await Promise.all([
     books.khata.save({ ...here, type: 'payment', amount: '77' }),
-    ledger.backups.connectAndCopy(),
+    services.backups.connectAndCopy(),
   ]);
 
   const fresh = await createPhone({ driveStore: phone.driveStore }).start();
   const [{ id }] = await fresh.backups.cloud.list();
   await fresh.restore(await fresh.inspectBackup(await fresh.backups.cloud.download(id)));
-  assert.deepEqual(await everything(fresh), await everything(ledger));
+  assert.deepEqual(await everything(fresh), await everything(services));
   assert.deepEqual(
     [fresh.settings.get().appLock, fresh.settings.get().cloudConnected],
     [false, false],
@@ -93,15 +93,15 @@ test('a fresh install gets back every row, photo and setting, but not the lock',
 });
 
 test('a deleted site comes back from its safety backup, and stays if that backup fails', async () => {
-  const { ledger, phone, siteId } = await fullBooks();
-  const original = await everything(ledger);
+  const { services, phone, siteId } = await fullBooks();
+  const original = await everything(services);
   phone.freeSpace = 0;
-  await assert.rejects(ledger.deleteSite(siteId), /safety backup failed/);
-  assert.deepEqual(await everything(ledger), original);
+  await assert.rejects(services.deleteSite(siteId), /safety backup failed/);
+  assert.deepEqual(await everything(services), original);
 
   phone.freeSpace = 2 ** 34;
-  await ledger.deleteSite(siteId);
-  const { rows, photos } = await everything(ledger);
+  await services.deleteSite(siteId);
+  const { rows, photos } = await everything(services);
   assert.deepEqual(
     [
       rows.sites.length,
@@ -112,16 +112,16 @@ test('a deleted site comes back from its safety backup, and stays if that backup
     ],
     [1, 2, 1, 1, {}],
   );
-  const [safety] = await ledger.backups.local.listSafety();
-  await ledger.restore(await ledger.inspectBackup(safety.uri));
-  assert.deepEqual(await everything(ledger), original);
+  const [safety] = await services.backups.local.listSafety();
+  await services.restore(await services.inspectBackup(safety.uri));
+  assert.deepEqual(await everything(services), original);
 
   for (const [days, kept] of [
     [29, 2],
     [2, 0],
   ]) {
     phone.passDays(days);
-    await ledger.backups.onOpen();
-    assert.equal((await ledger.backups.local.listSafety()).length, kept);
+    await services.backups.onOpen();
+    assert.equal((await services.backups.local.listSafety()).length, kept);
   }
 });

@@ -41,10 +41,10 @@ test('a newer or an unreadable database is reported and left byte for byte', asy
   }
 });
 
-test('the sample fills only an empty ledger, with books that keep the rules', async () => {
-  const ledger = await createPhone().start();
-  const { books, database } = ledger.store.getState();
-  assert.equal(await fillWithSample(ledger, SAMPLES.usual), true);
+test('the sample fills only empty books, with books that keep the rules', async () => {
+  const services = await createPhone().start();
+  const { books, database } = services.store.getState();
+  assert.equal(await fillWithSample(services, SAMPLES.usual), true);
   const sites = await books.sites.list();
   const siteId = sites[0].id;
   assert.deepEqual(
@@ -66,7 +66,7 @@ test('the sample fills only an empty ledger, with books that keep the rules', as
 
   const used = await newBooks();
   const before = await allRows(used.database);
-  assert.equal(await fillWithSample(used.ledger, SAMPLES.usual), false);
+  assert.equal(await fillWithSample(used.services, SAMPLES.usual), false);
   assert.deepEqual(await allRows(used.database), before);
 });
 

@@ -6,9 +6,9 @@ import { edit, everything, fullBooks } from '../support/books.js';
 import { withFaults } from '../support/faults.js';
 
 /** Fails each step of `work` in turn, from the same phone each time, and checks the app as it reopens. */
-async function failEachStep({ phone, ledger }, killed, work, check) {
+async function failEachStep({ phone, services }, killed, work, check) {
   const { sqlite, storage } = phone.device;
-  await ledger.close();
+  await services.close();
   const saved = {
     database: readFileSync(sqlite.path),
     disk: [...phone.disk],
@@ -37,18 +37,18 @@ for (const [cause, killed] of [
 ]) {
   test(`${cause} at any step of a backup loses no books and no good backup`, async () => {
     const start = await fullBooks();
-    for (let made = 0; made < 7; made += 1) await start.ledger.backups.backUpNow();
-    const original = await everything(start.ledger);
+    for (let made = 0; made < 7; made += 1) await start.services.backups.backUpNow();
+    const original = await everything(start.services);
     const steps = await failEachStep(
       start,
       killed,
       ({ backups }) => backups.backUpNow(),
-      async (ledger, error, step) => {
-        assert.deepEqual(await everything(ledger), original, step);
-        const backups = await ledger.backups.local.list();
+      async (services, error, step) => {
+        assert.deepEqual(await everything(services), original, step);
+        const backups = await services.backups.local.list();
         const numbers = backups.map(({ number }) => number).join('');
         assert.match(numbers, error ? /^(7654321|87654321?)$/ : /^8765432$/, step);
-        assert.equal((await ledger.inspectBackup(backups[0].uri)).photos.length, 1, step);
+        assert.equal((await services.inspectBackup(backups[0].uri)).photos.length, 1, step);
       },
     );
     assert.ok(steps > 20);
@@ -56,17 +56,17 @@ for (const [cause, killed] of [
 
   test(`${cause} at any step of a restore leaves the books wholly old or wholly new`, async () => {
     const start = await fullBooks();
-    const { ledger, books, ids } = start;
-    await ledger.backups.backUpNow();
-    const [{ uri }] = await ledger.backups.local.list();
-    const restored = await everything(ledger);
+    const { services, books, ids } = start;
+    await services.backups.backUpNow();
+    const [{ uri }] = await services.backups.local.list();
+    const restored = await everything(services);
     await edit(books.deliveries, ids.delivery, {
       rate: '999',
-      challanPhoto: await ledger.photos.pick('camera', {}),
+      challanPhoto: await services.photos.pick('camera', {}),
     });
-    await ledger.photos.release();
-    await ledger.settings.set({ currencySymbol: '$' });
-    const old = await everything(ledger);
+    await services.photos.release();
+    await services.settings.set({ currencySymbol: '$' });
+    const old = await everything(services);
 
     let outcomes = '';
     await failEachStep(

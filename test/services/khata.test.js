@@ -28,14 +28,14 @@ function unpaidByHand(opening, entries) {
   });
 }
 
-test('list, ledger pages, statement and ageing agree on any khata', async () => {
+test('list, pages, statement and ageing agree on any khata', async () => {
   const agree = fc.asyncProperty(
     fc.integer({ min: -2e9, max: 9e9 }),
     fc.array(entry, { maxLength: 90, size: 'max' }),
     daysAgo,
     daysAgo,
     async (opening, typed, ...ends) => {
-      const { books, ledger, siteId, supplierId } = await newBooks();
+      const { books, services, siteId, supplierId } = await newBooks();
       const scope = { siteId, supplierId };
       await books.suppliers.setOpening({
         ...scope,
@@ -60,7 +60,7 @@ test('list, ledger pages, statement and ageing agree on any khata', async () => 
         [listed.balance, listed.oldestUnpaidDays],
         [balance, unpaid[0]?.age ?? null],
       );
-      assert.equal((await books.khata.statement(scope)).ledger.closing, balance);
+      assert.equal((await books.khata.statement(scope)).khata.closing, balance);
       assert.deepEqual((await books.khata.ageing(scope)).buckets, [
         aged(0, 30),
         aged(31, 60),
@@ -74,7 +74,7 @@ test('list, ledger pages, statement and ageing agree on any khata', async () => 
         const inRange = entries.filter(({ date }) => date >= from && date <= to);
         const running = [];
         for (let offset = 0; offset !== null;) {
-          const page = await books.khata.ledger({ ...scope, from, to, offset, limit: 7 });
+          const page = await books.khata.page({ ...scope, from, to, offset, limit: 7 });
           assert.deepEqual(
             [page.broughtForward, page.closing],
             [broughtForward, broughtForward + net(inRange)],
@@ -87,7 +87,7 @@ test('list, ledger pages, statement and ageing agree on any khata', async () => 
           inRange.map((_, index) => broughtForward + net(inRange.slice(0, index + 1))),
         );
       }
-      await ledger.close();
+      await services.close();
     },
   );
   await fc.assert(agree, { seed: 2026, numRuns: 30, endOnFailure: true });
@@ -103,7 +103,7 @@ test('a payment can leave the rest as a discount, or be split across sites', asy
     discountRest: true,
   });
   async function latest() {
-    const [{ type, amount, balance }] = (await books.khata.ledger({ ...here, supplierId: raoId }))
+    const [{ type, amount, balance }] = (await books.khata.page({ ...here, supplierId: raoId }))
       .rows;
     return [type, amount, balance];
   }
@@ -124,7 +124,7 @@ test('an advance hides nothing that is owed, and a delivery’s bill cannot be c
   await books.khata.save({ ...here, supplierId: raoId, type: 'advance', amount: '20,000' });
   const { toPay, advances } = await books.suppliers.list(here);
   assert.deepEqual([toPay, advances], [4019000, 400000]);
-  const bill = (await books.khata.ledger(here)).rows.at(-1);
+  const bill = (await books.khata.page(here)).rows.at(-1);
   await assert.rejects(books.khata.remove(bill), /only through its delivery/);
 });
 

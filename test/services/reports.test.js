@@ -56,9 +56,9 @@ test('any name makes a valid file name', () => {
 });
 
 test('the export is one zip of CSV that Excel reads with Devanagari, numbers and no formulas', async () => {
-  const { books, ledger, phone, siteId, workerId } = await fullBooks();
+  const { books, services, phone, siteId, workerId } = await fullBooks();
   await edit(books.workers, workerId, { name: '=SUM(A1,"x")' });
-  await ledger.outbox.shareTables(
+  await services.outbox.shareTables(
     'Neem/Villa',
     csvTables(await books.spreadsheet.entries({ siteId })),
   );

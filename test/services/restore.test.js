@@ -21,10 +21,10 @@ const withManifest = (changes) =>
   altered({ 'manifest.json': strToU8(JSON.stringify({ ...manifest, ...changes })) });
 const overwritten = (bytes, value, from, to) => Uint8Array.from(bytes).fill(value, from, to);
 
-async function restoreFrom(ledger, bytes) {
-  const { files } = ledger.device;
+async function restoreFrom(services, bytes) {
+  const { files } = services.device;
   await files.write(`${files.cache}/picked`, new Blob([bytes]));
-  await ledger.restore(await ledger.inspectBackup(`${files.cache}/picked`));
+  await services.restore(await services.inspectBackup(`${files.cache}/picked`));
 }
 
 const schemaOf = ({ store }) =>
@@ -33,13 +33,13 @@ const schemaOf = ({ store }) =>
     .database.read((tx) => tx.all('SELECT name, sql FROM sqlite_schema ORDER BY name'));
 
 test('a format 1 backup restores to its known figures, in the schema of a fresh install', async () => {
-  const ledger = await createPhone().start();
-  const freshSchema = await schemaOf(ledger);
-  await restoreFrom(ledger, FORMAT_1);
-  assert.deepEqual(await schemaOf(ledger), freshSchema);
+  const services = await createPhone().start();
+  const freshSchema = await schemaOf(services);
+  await restoreFrom(services, FORMAT_1);
+  assert.deepEqual(await schemaOf(services), freshSchema);
 
-  const { books } = ledger.store.getState();
-  const { photos, settings } = await everything(ledger);
+  const { books } = services.store.getState();
+  const { photos, settings } = await everything(services);
   const siteId = settings.activeSiteId;
   const { workforce, material, other } = await books.spend.dashboard({ siteId });
   assert.deepEqual([workforce, material, other], [369333, 4734000, 975050]);
@@ -102,11 +102,11 @@ const BAD_FILES = {
 
 for (const [name, [bytes, message, freeSpace]] of Object.entries(BAD_FILES)) {
   test(`${name} gets its own message and changes nothing`, async () => {
-    const { ledger, phone } = await fullBooks();
+    const { services, phone } = await fullBooks();
     phone.freeSpace = freeSpace ?? phone.freeSpace;
-    const before = await everything(ledger);
-    await assert.rejects(restoreFrom(ledger, bytes), { name: 'Refusal', message });
-    assert.deepEqual(await everything(ledger), before);
+    const before = await everything(services);
+    await assert.rejects(restoreFrom(services, bytes), { name: 'Refusal', message });
+    assert.deepEqual(await everything(services), before);
   });
 }
 
@@ -119,10 +119,10 @@ for (const [name, from] of [
     const { sqlite, files } = phone.device;
     const damaged = overwritten(readFileSync(sqlite.path), 255, from, from + 4096);
     writeFileSync(sqlite.path, damaged);
-    const ledger = await phone.start();
-    assert.equal(Boolean(ledger.store.getState().failure), from === 0);
-    await restoreFrom(ledger, FORMAT_1);
-    assert.equal((await ledger.store.getState().books.sites.list()).length, 2);
+    const services = await phone.start();
+    assert.equal(Boolean(services.store.getState().failure), from === 0);
+    await restoreFrom(services, FORMAT_1);
+    assert.equal((await services.store.getState().books.sites.list()).length, 2);
     const shelf = `${foldersOf(files).damaged}/${phone.at.getTime()}`;
     assert.deepEqual(await files.list(shelf), [challanPhoto, 'sahul.db']);
     assert.deepEqual(await bytesOf(await files.read(`${shelf}/sahul.db`)), damaged);

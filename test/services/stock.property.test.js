@@ -57,7 +57,7 @@ async function perform({ books, here, siteId, lakeId, steelId }, step, { stockEn
   };
   if (GOING_OUT.includes(action)) {
     // What the form shows as on hand is exactly what the save allows.
-    const { available } = await books.stock.position(typed);
+    const { available } = await books.stock.available(typed);
     const saved = await agreed(books[action].save, typed).then(
       () => true,
       (refusal) => refusal,
@@ -147,7 +147,7 @@ test('through any adds, edits and deletes, stock holds, bills match, and a refus
           await checkRegister(start.books, { siteId, materialId }, rows.stockEntries);
       }
     }
-    await start.ledger.close();
+    await start.services.close();
   });
   await fc.assert(holds, { seed: 2026, numRuns: 20, endOnFailure: true });
   assert.ok(outcomes.saved > 300 && outcomes.refused > 100, JSON.stringify(outcomes));

@@ -8,7 +8,7 @@ test('the register says where six bags went and what they cost', async () => {
   assert.deepEqual(rows.map(({ after }) => after / 1000).reverse(), [100, 98, 58, 55, 50, 40, 34]);
   const { short, wasted, loss, underLevel } = await books.stock.summary(here);
   assert.deepEqual([short, wasted, loss, underLevel], [6000, 3000, 9 * 38000, true]);
-  const bookOf = async (count) => (await books.counts.book({ ...here, ...count })).book;
+  const bookOf = async (count) => (await books.counts.expected({ ...here, ...count })).book;
   assert.deepEqual(
     [
       await bookOf({}),
@@ -18,13 +18,13 @@ test('the register says where six bags went and what they cost', async () => {
     ],
     [34000, 40000, 40000, 55000],
   );
-  assert.equal((await books.counts.book({ ...here, date: march(1) })).isOpening, true);
+  assert.equal((await books.counts.expected({ ...here, date: march(1) })).isOpening, true);
 });
 
 test('"received less" follows its delivery’s date, supplier and rate, and cannot exceed it', async () => {
   const { books, here, ids, raoId } = await fullBooks();
   await edit(books.deliveries, ids.delivery, { date: march(1), supplierId: raoId, rate: '400' });
-  const { rows } = await books.khata.ledger({ ...here, supplierId: raoId, to: march(2) });
+  const { rows } = await books.khata.page({ ...here, supplierId: raoId, to: march(2) });
   assert.deepEqual(
     rows.map(({ type, date, amount }) => [type, date, amount]),
     [

@@ -20,8 +20,8 @@ export const agreed = async (save, input) =>
 
 /** Two sites, two workers and two suppliers, with no entries. Today is 14 March 2026. */
 export async function newBooks(phone = createPhone(), device = phone.device) {
-  const ledger = await phone.start(device);
-  const { books, database } = ledger.store.getState();
+  const services = await phone.start(device);
+  const { books, database } = services.store.getState();
   const site = (name) => books.sites.save({ name, budget: '1,00,000', startDate: '2025-11-01' });
   const [siteId, lakeId] = [await site('Neem Villa'), await site('Lakeview Flats')];
   const worker = (name, category, dailyRate, otHourlyRate) =>
@@ -36,18 +36,30 @@ export async function newBooks(phone = createPhone(), device = phone.device) {
   ];
   const [materialId, steelId, , sandId] = (await books.materials.list()).map(({ id }) => id);
   const here = { siteId, workerId, supplierId, materialId, date: march(14) };
-  return { phone, ledger, books, database, here, ...here, lakeId, rekhaId, raoId, steelId, sandId };
+  return {
+    phone,
+    services,
+    books,
+    database,
+    here,
+    ...here,
+    lakeId,
+    rekhaId,
+    raoId,
+    steelId,
+    sandId,
+  };
 }
 
 /** Books with one of every kind of record, and a photo. */
 export async function fullBooks(...setting) {
   const start = await newBooks(...setting);
-  const { ledger, books, here, siteId, lakeId, rekhaId, raoId, sandId } = start;
+  const { services, books, here, siteId, lakeId, rekhaId, raoId, sandId } = start;
   const on = (day, save, more) => agreed(save, { ...here, date: march(day), ...more });
   for (const day of [2, 3, 4]) await on(day, books.attendance.markAll);
   await on(3, books.attendance.mark, { workerId: rekhaId, status: 'half', hours: '2' });
   await on(4, books.attendance.mark, { workerId: rekhaId, status: 'absent' });
-  const challanPhoto = await ledger.photos.pick('camera', {});
+  const challanPhoto = await services.photos.pick('camera', {});
   const ids = {
     rate: await on(5, books.rates.change, {
       from: march(5),
@@ -110,8 +122,8 @@ export async function fullBooks(...setting) {
   });
   await on(1, books.suppliers.setOpening, { opening: '2,000' });
   await on(1, books.stock.setLowLevel, { quantity: '40' });
-  await ledger.settings.set({ currencySymbol: 'Rs', hoursPerDay: 9, activeSiteId: siteId });
-  await ledger.photos.release();
+  await services.settings.set({ currencySymbol: 'Rs', hoursPerDay: 9, activeSiteId: siteId });
+  await services.photos.release();
   return { ...start, ids, challanPhoto };
 }
 

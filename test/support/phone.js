@@ -5,7 +5,7 @@ import { createNodeSqlite } from '../../dev/node/sqlite.js';
 import { createMemoryStorage } from '../../dev/node/storage.js';
 import { createFiles } from '../../dev/standIns/files.js';
 import { createZip } from '../../dev/standIns/zip.js';
-import { openLedger } from '../../src/services/ledger.js';
+import { openServices } from '../../src/services/services.js';
 
 export function createPhone({ at = new Date('2026-03-14T10:00'), driveStore = new Map() } = {}) {
   const phone = {
@@ -50,7 +50,7 @@ export function createPhone({ at = new Date('2026-03-14T10:00'), driveStore = ne
   /** Opens the app, as after a kill if it was running. */
   phone.start = async (device = phone.device) => {
     await phone.device.sqlite.dropConnections();
-    return openLedger(device);
+    return openServices(device);
   };
   phone.passDays = (days) => (phone.at = new Date(phone.at.getTime() + days * 86_400_000));
   return phone;

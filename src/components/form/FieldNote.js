@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { space } from '../../constants/theme.js';
+import { space } from '../../theme/tokens.js';
 import { Text } from '../Text.js';
 
 const styles = StyleSheet.create({ note: { paddingHorizontal: space.xs, paddingTop: space.xs } });

@@ -1,24 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
 import { use, useEffect, useRef, useState } from 'react';
-import { useLedger } from '../../contexts/ledger.js';
 import { useOverlays } from '../../contexts/overlays.js';
+import { useServices } from '../../contexts/services.js';
 import { RestContext } from '../../contexts/shown.js';
 import { useSite } from '../../contexts/site.js';
 import { useAction } from '../../hooks/useAction.js';
-import { DISCARD, useAsk } from '../../hooks/useAsk.js';
-import { useReadOnce } from '../../hooks/useRead.js';
+import { DISCARD } from '../../hooks/useForm.js';
+import { useReadOnce } from '../../queries/useRead.js';
 import { Button, IconButton } from '../Button.js';
 import { Page, Row } from '../Layout.js';
 import { Screen } from '../Screen.js';
 import { FieldNote } from './FieldNote.js';
 
-/** Makes a screen of a form. Its `draft` is read once, from the subject's service and the route. */
-export function withDraft(subject, Form) {
+/** Makes a screen of a form. Its `draft` is read once, for the site and the route's params. */
+export function withDraft(readDraft, Form) {
   return function DraftLoader({ route }) {
     'use no memo';
     // The form keeps the site that it opened at, even if saving it changes the current one.
     const [siteId] = useState(useSite()?.id);
-    const draft = useReadOnce(`${subject}.draft`, { siteId, ...route.params });
+    const draft = useReadOnce(readDraft, { siteId, ...route.params });
     return draft && <Form draft={draft} params={route.params ?? {}} />;
   };
 }
@@ -26,7 +26,7 @@ export function withDraft(subject, Form) {
 /** Asks before a changed form is left. The function it returns leaves without asking. */
 export function useLeave(isChanged) {
   const navigation = useNavigation();
-  const ask = useAsk();
+  const { ask } = useOverlays();
   const finished = useRef(false);
   useEffect(
     () =>
@@ -60,9 +60,8 @@ export function FormScreen({
 }) {
   const leave = useLeave(form.isChanged);
   const restWhile = use(RestContext);
-  const { store } = useLedger();
-  const { notify } = useOverlays();
-  const ask = useAsk();
+  const { store } = useServices();
+  const { notify, ask } = useOverlays();
   const [act] = useAction();
 
   async function submit() {

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { radius, size, space, typeScale } from '../../constants/theme.js';
-import { makeStyles } from '../../hooks/makeStyles.js';
+import { makeStyles } from '../../theme/makeStyles.js';
+import { radius, size, space, typeScale } from '../../theme/tokens.js';
 import { Icon } from '../Icon.js';
 import { Tap } from '../Tap.js';
 import { Text } from '../Text.js';

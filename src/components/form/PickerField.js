@@ -1,7 +1,7 @@
 import { Picker } from '@react-native-picker/picker';
 import { optionsOf, PAYMENT_MODES } from '../../constants/kinds.js';
-import { size, space, typeScale } from '../../constants/theme.js';
-import { makeStyles, useColors } from '../../hooks/makeStyles.js';
+import { makeStyles, useColors } from '../../theme/makeStyles.js';
+import { size, space, typeScale } from '../../theme/tokens.js';
 import { Outline } from './Outline.js';
 
 const { fontFamily, fontSize } = typeScale.body;

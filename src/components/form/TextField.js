@@ -1,9 +1,9 @@
 import { useEffect, useRef, useState } from 'react';
 import { TextInput } from 'react-native-paper';
-import { radius, size, typeScale } from '../../constants/theme.js';
-import { useSetting } from '../../contexts/ledger.js';
-import { makeStyles } from '../../hooks/makeStyles.js';
+import { useSetting } from '../../contexts/services.js';
 import * as field from '../../services/fields.js';
+import { makeStyles } from '../../theme/makeStyles.js';
+import { radius, size, typeScale } from '../../theme/tokens.js';
 import { amountInWords } from '../../utils/money.js';
 import { dotted } from '../../utils/text.js';
 import { Outline } from './Outline.js';

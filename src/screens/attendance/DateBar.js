@@ -4,11 +4,12 @@ import { Icon } from '../../components/Icon.js';
 import { Row } from '../../components/Layout.js';
 import { Tap } from '../../components/Tap.js';
 import { Text } from '../../components/Text.js';
-import { radius, size, space } from '../../constants/theme.js';
 import { useToday } from '../../contexts/today.js';
-import { makeStyles } from '../../hooks/makeStyles.js';
 import { usePickDay } from '../../hooks/usePickDay.js';
-import { useRead } from '../../hooks/useRead.js';
+import { unmarkedDays } from '../../queries/attendance.js';
+import { useRead } from '../../queries/useRead.js';
+import { makeStyles } from '../../theme/makeStyles.js';
+import { radius, size, space } from '../../theme/tokens.js';
 import { daysIn, earlierOf, formatDay, shiftDay, weekOf } from '../../utils/dates.js';
 
 const useStyles = makeStyles((colors) => ({
@@ -64,7 +65,7 @@ export function DateBar({ siteId, date, onChange }) {
   const today = useToday();
   const pickDay = usePickDay();
   const week = weekOf(date);
-  const unmarked = useRead('attendance.unmarkedDays', { siteId, ...week });
+  const unmarked = useRead(unmarkedDays, { siteId, ...week });
   const isPast = date !== today;
   return (
     <View style={[styles.bar, isPast && styles.past]}>

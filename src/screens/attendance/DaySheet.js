@@ -6,12 +6,12 @@ import { Fill, Row } from '../../components/Layout.js';
 import { GroupHeading, List } from '../../components/List.js';
 import { Text } from '../../components/Text.js';
 import { CATEGORIES } from '../../constants/kinds.js';
-import { size, space } from '../../constants/theme.js';
-import { useMoney } from '../../contexts/ledger.js';
+import { useMoney } from '../../contexts/services.js';
 import { useSite } from '../../contexts/site.js';
-import { makeStyles } from '../../hooks/makeStyles.js';
 import { useLink } from '../../hooks/useLink.js';
 import { totalDay } from '../../services/attendance/marks.js';
+import { makeStyles } from '../../theme/makeStyles.js';
+import { size, space } from '../../theme/tokens.js';
 import { DateBar } from './DateBar.js';
 import { useDayActions } from './useDayActions.js';
 import { asTapped, useDayRows } from './useDayRows.js';
@@ -34,14 +34,14 @@ const linesOf = (rows) =>
     return members.length ? [{ heading: `${group} · ${members.length}` }, ...members] : [];
   });
 
-const keyOf = ({ heading, workerId }) => heading ?? workerId;
+const rowKey = ({ heading, workerId }) => heading ?? workerId;
 
 function CrewList({ saved, pending, actions }) {
   const link = useLink();
   return (
     <List
       rows={linesOf(saved)}
-      keyOf={keyOf}
+      rowKey={rowKey}
       renderRow={(line) =>
         line.heading ? (
           <GroupHeading>{line.heading}</GroupHeading>

@@ -1,12 +1,12 @@
 import { Button, IconButton } from '../../components/Button.js';
 import { FigureLine } from '../../components/Figures.js';
-import { FormDialog } from '../../components/form/FormDialog.js';
 import { NumberField } from '../../components/form/TextField.js';
 import { Row } from '../../components/Layout.js';
 import { Notice } from '../../components/Notice.js';
 import { Segments } from '../../components/Segments.js';
 import { MARKS, optionsOf } from '../../constants/kinds.js';
-import { useBooks, useMoney } from '../../contexts/ledger.js';
+import { useBooks, useMoney } from '../../contexts/services.js';
+import { FormDialog } from '../../dialogs/FormDialog.js';
 import { useForm } from '../../hooks/useForm.js';
 import {
   MOST_HALF_HOURS,

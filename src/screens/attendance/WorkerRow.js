@@ -5,9 +5,9 @@ import { useStore } from 'zustand';
 import { Tap } from '../../components/Tap.js';
 import { Text } from '../../components/Text.js';
 import { MARKS } from '../../constants/kinds.js';
-import { radius, size, space } from '../../constants/theme.js';
-import { useMoney } from '../../contexts/ledger.js';
-import { makeStyles } from '../../hooks/makeStyles.js';
+import { useMoney } from '../../contexts/services.js';
+import { makeStyles } from '../../theme/makeStyles.js';
+import { radius, size, space } from '../../theme/tokens.js';
 import { formatHalves } from '../../utils/numbers.js';
 import { asTapped } from './useDayRows.js';
 

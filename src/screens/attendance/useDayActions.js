@@ -1,11 +1,9 @@
 import { useEffect } from 'react';
-import { useBooks } from '../../contexts/ledger.js';
 import { useOverlays } from '../../contexts/overlays.js';
+import { useBooks } from '../../contexts/services.js';
 import { useToday } from '../../contexts/today.js';
 import { useAttempt } from '../../hooks/useAction.js';
-import { useAsk } from '../../hooks/useAsk.js';
 import { useLink } from '../../hooks/useLink.js';
-import { useMenu } from '../../hooks/useMenu.js';
 import { allPresent, markedElsewhere, withStatus } from '../../services/attendance/marks.js';
 import { formatHalves } from '../../utils/numbers.js';
 import { counted } from '../../utils/text.js';
@@ -16,10 +14,8 @@ export function useDayActions(day, shownRows, paintWhile) {
   const today = useToday();
   const link = useLink();
   const { attendance } = useBooks();
-  const { present, notify, withdrawAction } = useOverlays();
+  const { present, notify, withdrawAction, ask, menu } = useOverlays();
   const attempt = useAttempt();
-  const ask = useAsk();
-  const menu = useMenu();
   useEffect(() => withdrawAction, [withdrawAction]);
 
   const save = (work, input) => attempt((confirmed) => work({ ...day, ...input, confirmed }));

@@ -1,9 +1,10 @@
 import { notifyManager, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { createStore } from 'zustand';
-import { useLedger } from '../../contexts/ledger.js';
-import { queryOf } from '../../hooks/readQueries.js';
-import { useRead } from '../../hooks/useRead.js';
+import { useServices } from '../../contexts/services.js';
+import { daySheet } from '../../queries/attendance.js';
+import { queryOf } from '../../queries/client.js';
+import { useRead } from '../../queries/useRead.js';
 
 const byWorker = (rows) => new Map(rows.map((row) => [row.workerId, row]));
 
@@ -17,10 +18,10 @@ export const asTapped = (row, taps) =>
  */
 export function useDayRows(day) {
   const client = useQueryClient();
-  const { store } = useLedger();
-  const saved = useRead('attendance.sheet', day);
+  const { store } = useServices();
+  const saved = useRead(daySheet, day);
   const [pending] = useState(() => createStore(() => ({ taps: [] })));
-  const key = () => queryOf(store.getState(), 'attendance.sheet', day).queryKey;
+  const key = () => queryOf(store.getState(), daySheet, day).queryKey;
 
   /** Shows `rows` at once. When `saving` ends, the `rowsIn` its result take over, or the old ones are back. */
   function paintWhile(rows, saving, rowsIn) {

@@ -1,12 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 import { Notice } from '../../components/Notice.js';
-import { useLedger } from '../../contexts/ledger.js';
+import { useServices } from '../../contexts/services.js';
 import { useWhileShown } from '../../contexts/shown.js';
 
 /** What is wrong with the backups, if anything. */
 export function BackupNotices(props) {
-  const { backups, settings } = useLedger();
+  const { backups, settings } = useServices();
   const { lastCloudBackupAt, lastSentAt, cloudConnected } = useStore(settings.store);
   const needs = useStore(backups.cloud.store, (state) => state.needs);
   const { data: health = {} } = useQuery({

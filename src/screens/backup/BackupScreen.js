@@ -6,10 +6,9 @@ import { Notice } from '../../components/Notice.js';
 import { Progress } from '../../components/Progress.js';
 import { Screen } from '../../components/Screen.js';
 import { Text } from '../../components/Text.js';
-import { useLedger } from '../../contexts/ledger.js';
 import { useOverlays } from '../../contexts/overlays.js';
+import { useServices } from '../../contexts/services.js';
 import { useAction } from '../../hooks/useAction.js';
-import { useAsk } from '../../hooks/useAsk.js';
 import { useLink } from '../../hooks/useLink.js';
 import { useOnline } from '../../hooks/useOnline.js';
 import { formatMoment } from '../../utils/dates.js';
@@ -26,7 +25,7 @@ const WAS_IT_SENT = {
 const when = (at) => (at ? formatMoment(at) : 'Never');
 
 function CloudCard() {
-  const { backups, settings } = useLedger();
+  const { backups, settings } = useServices();
   const { cloudConnected, lastCloudBackupAt } = useStore(settings.store);
   const needsFolder = useStore(backups.cloud.store, ({ needs }) => needs === 'expired');
   const online = useOnline();
@@ -63,10 +62,9 @@ function CloudCard() {
 
 export function BackupScreen() {
   const link = useLink();
-  const { backups, settings } = useLedger();
+  const { backups, settings } = useServices();
   const { lastLocalBackupAt, lastSentAt } = useStore(settings.store);
-  const { notify } = useOverlays();
-  const ask = useAsk();
+  const { notify, ask } = useOverlays();
   const [act, busy] = useAction();
 
   async function backUp() {

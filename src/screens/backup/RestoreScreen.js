@@ -8,7 +8,7 @@ import { MenuRow } from '../../components/MenuRow.js';
 import { Notice } from '../../components/Notice.js';
 import { Screen } from '../../components/Screen.js';
 import { Text } from '../../components/Text.js';
-import { useLedger, useSetting } from '../../contexts/ledger.js';
+import { useServices, useSetting } from '../../contexts/services.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useOnline } from '../../hooks/useOnline.js';
 import { formatMoment } from '../../utils/dates.js';
@@ -40,7 +40,7 @@ function BackupList({ list, onChoose }) {
 }
 
 function DriveBackups({ restore }) {
-  const { cloud } = useLedger().backups;
+  const { cloud } = useServices().backups;
   const connected = useSetting('cloudConnected');
   const needs = useStore(cloud.store, (state) => state.needs);
   const online = useOnline();
@@ -66,7 +66,7 @@ function DriveBackups({ restore }) {
 const Place = (props) => <Card role="group" aria-label={props.title} {...props} />;
 
 export function RestoreScreen() {
-  const { backups, device } = useLedger();
+  const { backups, device } = useServices();
   const restore = useRestore();
   const fromPhone = ({ uri }) => restore(() => uri);
   return (

@@ -2,12 +2,12 @@ import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { Button } from '../../components/Button.js';
 import { Progress } from '../../components/Progress.js';
-import { useLedger } from '../../contexts/ledger.js';
+import { useServices } from '../../contexts/services.js';
 
 const CANCEL_AFTER_MS = 30_000;
 
 function Transfer({ label, since, cancel }) {
-  const { now } = useLedger().device;
+  const { now } = useServices().device;
   const [isSlow, setSlow] = useState(false);
   useEffect(() => {
     const timer = setTimeout(() => setSlow(true), since + CANCEL_AFTER_MS - now());
@@ -18,7 +18,7 @@ function Transfer({ label, since, cancel }) {
 
 /** Each call to the drive that is under way. A slow one can be cancelled. */
 export function Transfers() {
-  const transfers = useStore(useLedger().backups.cloud.store, (state) => state.transfers);
+  const transfers = useStore(useServices().backups.cloud.store, (state) => state.transfers);
   return transfers.map((transfer) => (
     <Transfer key={transfer.label + transfer.since} {...transfer} />
   ));

@@ -4,11 +4,11 @@ import { EmptyState } from '../../components/EmptyState.js';
 import { Page } from '../../components/Layout.js';
 import { Screen } from '../../components/Screen.js';
 import { Text } from '../../components/Text.js';
-import { useLedger } from '../../contexts/ledger.js';
+import { useServices } from '../../contexts/services.js';
 import { useAction } from '../../hooks/useAction.js';
 
 export function UnopenedScreen({ navigation }) {
-  const { store, reopen } = useLedger();
+  const { store, reopen } = useServices();
   const failure = useStore(store, (state) => state.failure);
   const [act] = useAction();
   return (

@@ -1,8 +1,6 @@
-import { useWait } from '../../components/Progress.js';
-import { useLedger } from '../../contexts/ledger.js';
 import { useOverlays } from '../../contexts/overlays.js';
+import { useServices } from '../../contexts/services.js';
 import { useAction } from '../../hooks/useAction.js';
-import { useAsk } from '../../hooks/useAsk.js';
 import { formatMoment } from '../../utils/dates.js';
 import { counted } from '../../utils/text.js';
 
@@ -26,10 +24,8 @@ function describe({ at, counts, photos, siteNames }) {
 
 /** Checks, describes, confirms and restores the backup whose address `find` resolves to. */
 export function useRestore() {
-  const { inspectBackup, discardInspection, restore } = useLedger();
-  const { notify } = useOverlays();
-  const ask = useAsk();
-  const wait = useWait();
+  const { inspectBackup, discardInspection, restore } = useServices();
+  const { notify, ask, wait } = useOverlays();
   const [act] = useAction();
 
   async function run(find) {

@@ -7,11 +7,12 @@ import { Card, Page } from '../../components/Layout.js';
 import { RangeFilter, useRange } from '../../components/RangeFilter.js';
 import { TabScreen } from '../../components/TabScreen.js';
 import { BUDGET_LEVELS } from '../../constants/kinds.js';
-import { useMoney } from '../../contexts/ledger.js';
+import { useMoney } from '../../contexts/services.js';
 import { useSite } from '../../contexts/site.js';
 import { useAfterPaint } from '../../hooks/useAfterPaint.js';
 import { useLink } from '../../hooks/useLink.js';
-import { useRead } from '../../hooks/useRead.js';
+import { dashboard } from '../../queries/money.js';
+import { useRead } from '../../queries/useRead.js';
 import { HeadcountChart } from './HeadcountChart.js';
 import { SpendDonut } from './SpendDonut.js';
 
@@ -40,7 +41,7 @@ export function DashboardScreen() {
   const filter = useRange();
   const [height, setHeight] = useState(0);
   const [isScrolled, setScrolled] = useState(false);
-  const spend = useRead('spend.dashboard', { siteId: site.id, ...filter.range }, { keep: true });
+  const spend = useRead(dashboard, { siteId: site.id, ...filter.range }, { keep: true });
   return (
     <TabScreen>
       <Page

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
 import { Card } from '../../components/Layout.js';
 import { Text } from '../../components/Text.js';
-import { FONT, size, space, typeScale } from '../../constants/theme.js';
-import { makeStyles, useColors } from '../../hooks/makeStyles.js';
+import { makeStyles, useColors } from '../../theme/makeStyles.js';
+import { FONT, size, space, typeScale } from '../../theme/tokens.js';
 import { formatDay, formatPeriod } from '../../utils/dates.js';
 
 const HEIGHT = 2 * size.field;

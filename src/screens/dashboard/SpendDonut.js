@@ -4,9 +4,9 @@ import { FigureLine } from '../../components/Figures.js';
 import { Icon } from '../../components/Icon.js';
 import { Card, Fill, Row } from '../../components/Layout.js';
 import { Text } from '../../components/Text.js';
-import { size } from '../../constants/theme.js';
-import { useMoney } from '../../contexts/ledger.js';
-import { makeStyles, useColors } from '../../hooks/makeStyles.js';
+import { useMoney } from '../../contexts/services.js';
+import { makeStyles, useColors } from '../../theme/makeStyles.js';
+import { size } from '../../theme/tokens.js';
 import { formatPercent, sumOf } from '../../utils/numbers.js';
 import { dotted } from '../../utils/text.js';
 

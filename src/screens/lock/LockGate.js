@@ -5,7 +5,7 @@ import { EmptyState } from '../../components/EmptyState.js';
 import { Page, useLayout } from '../../components/Layout.js';
 import { Frame, Heading } from '../../components/Screen.js';
 import { Text } from '../../components/Text.js';
-import { useLedger, useSetting } from '../../contexts/ledger.js';
+import { useServices, useSetting } from '../../contexts/services.js';
 
 function Cover({ children }) {
   return (
@@ -18,7 +18,7 @@ function Cover({ children }) {
 }
 
 function Locked({ problem }) {
-  const { lock, device } = useLedger();
+  const { lock, device } = useServices();
   useEffect(() => {
     Keyboard.dismiss();
     device.closeDatePicker();
@@ -45,7 +45,7 @@ function Locked({ problem }) {
 
 /** Hides the app without unmounting it, so that a half-filled form is there after the unlock. */
 export function LockGate({ children }) {
-  const { lock, device } = useLedger();
+  const { lock, device } = useServices();
   const appLock = useSetting('appLock');
   const layout = useLayout();
   const { locked, covered, problem, turnedOff } = useStore(lock.store);

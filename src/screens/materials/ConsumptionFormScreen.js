@@ -2,9 +2,10 @@ import { FormScreen, withDraft } from '../../components/form/FormScreen.js';
 import { TextField } from '../../components/form/TextField.js';
 import { Card } from '../../components/Layout.js';
 import { Segments, Suggestions } from '../../components/Segments.js';
-import { useBooks } from '../../contexts/ledger.js';
+import { useBooks } from '../../contexts/services.js';
 import { useForm } from '../../hooks/useForm.js';
-import { useRead } from '../../hooks/useRead.js';
+import { useRead } from '../../queries/useRead.js';
+import { consumptionDraft, recentPurposes } from '../../queries/works.js';
 import { OutgoingFields } from './EntryFields.js';
 
 const FATES = [
@@ -15,7 +16,7 @@ const FATES = [
 function ConsumptionForm({ draft }) {
   const { consumption, stock } = useBooks();
   const form = useForm(draft);
-  const purposes = useRead('consumption.recentPurposes', {
+  const purposes = useRead(recentPurposes, {
     siteId: draft.siteId,
     materialId: form.values.materialId,
   });
@@ -36,4 +37,4 @@ function ConsumptionForm({ draft }) {
   );
 }
 
-export const ConsumptionFormScreen = withDraft('consumption', ConsumptionForm);
+export const ConsumptionFormScreen = withDraft(consumptionDraft, ConsumptionForm);

@@ -3,9 +3,10 @@ import { FormScreen, withDraft } from '../../components/form/FormScreen.js';
 import { NoteField } from '../../components/form/PaymentDetails.js';
 import { Card } from '../../components/Layout.js';
 import { Text } from '../../components/Text.js';
-import { useBooks, useMoney } from '../../contexts/ledger.js';
+import { useBooks, useMoney } from '../../contexts/services.js';
 import { useForm } from '../../hooks/useForm.js';
-import { useRead } from '../../hooks/useRead.js';
+import { countDraft, expectedAtCount } from '../../queries/stock.js';
+import { useRead } from '../../queries/useRead.js';
 import { worthWords } from '../../reports/wording.js';
 import * as field from '../../services/fields.js';
 import { formatQuantity } from '../../utils/quantity.js';
@@ -43,7 +44,7 @@ function CountForm({ draft }) {
   const form = useForm(draft);
   const { id, siteId, materialId, date } = form.values;
   const material = useMaterial(materialId);
-  const standing = useRead('counts.book', { id, siteId, materialId, date });
+  const standing = useRead(expectedAtCount, { id, siteId, materialId, date });
   const counted = field.peekOne(form.values.quantity, field.quantity);
   const comparable = standing && !standing.isOpening;
   return (
@@ -77,4 +78,4 @@ function CountForm({ draft }) {
   );
 }
 
-export const CountFormScreen = withDraft('counts', CountForm);
+export const CountFormScreen = withDraft(countDraft, CountForm);

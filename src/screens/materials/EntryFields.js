@@ -5,15 +5,16 @@ import { NumberField } from '../../components/form/TextField.js';
 import { CheckField } from '../../components/form/Toggles.js';
 import { Fill, Row, useLayout } from '../../components/Layout.js';
 import { Text } from '../../components/Text.js';
-import { useRead } from '../../hooks/useRead.js';
+import { stockAvailable } from '../../queries/stock.js';
+import { useRead } from '../../queries/useRead.js';
 import { formatQuantity, unitWord } from '../../utils/quantity.js';
 import { MaterialField, useMaterial } from './MaterialField.js';
 
 const HALF_ROW_LETTERS = 11;
 
-function usePosition({ values: { id, siteId, toSiteId, materialId, date, beforeCount } }) {
+function useAvailability({ values: { id, siteId, toSiteId, materialId, date, beforeCount } }) {
   return useRead(
-    'stock.position',
+    stockAvailable,
     Boolean(materialId) && { id, siteId, toSiteId, materialId, date, beforeCount },
     { keep: true },
   );
@@ -36,13 +37,13 @@ export function MaterialAndDate({ form }) {
 }
 
 export function BeforeCountField({ form }) {
-  const position = usePosition(form);
-  if (!position?.hasCount) return null;
+  const availability = useAvailability(form);
+  if (!availability?.hasCount) return null;
   return (
     <CheckField
       label="Before that day’s count"
       hint="Tick if it happened before the stock was counted"
-      {...form.field('beforeCount', position.beforeCount)}
+      {...form.field('beforeCount', availability.beforeCount)}
     />
   );
 }
@@ -75,14 +76,14 @@ export function QuantityField({ form, label = 'Quantity', beside, level }) {
 
 /** What, when and how much, for stock that goes out. */
 export function OutgoingFields({ form }) {
-  const position = usePosition(form);
+  const availability = useAvailability(form);
   return (
     <>
       <MaterialAndDate form={form} />
       <QuantityField
         form={form}
         beside="On hand"
-        level={form.values.siteId ? position?.available : undefined}
+        level={form.values.siteId ? availability?.available : undefined}
       />
       <BeforeCountField form={form} />
     </>

@@ -1,16 +1,17 @@
-import { ChooserDialog, NamesakeOffer } from '../../components/form/ChooserDialog.js';
-import { FormDialog } from '../../components/form/FormDialog.js';
 import { OpenerField } from '../../components/form/Outline.js';
 import { PickerField } from '../../components/form/PickerField.js';
 import { NameField, TextField } from '../../components/form/TextField.js';
 import { UNITS } from '../../constants/units.js';
-import { useBooks } from '../../contexts/ledger.js';
 import { useOverlays } from '../../contexts/overlays.js';
+import { useBooks } from '../../contexts/services.js';
+import { ChooserDialog, NamesakeOffer } from '../../dialogs/ChooserDialog.js';
+import { FormDialog } from '../../dialogs/FormDialog.js';
 import { useForm } from '../../hooks/useForm.js';
-import { useRead, useReadOnce } from '../../hooks/useRead.js';
+import { materialList } from '../../queries/stock.js';
+import { useRead, useReadOnce } from '../../queries/useRead.js';
 
 export const useMaterial = (materialId) =>
-  useRead('materials.list')?.find(({ id }) => id === materialId);
+  useRead(materialList)?.find(({ id }) => id === materialId);
 
 export const UnitNameField = (props) => (
   <TextField
@@ -28,7 +29,7 @@ export function MaterialFields({ form, onTake }) {
       <NameField label="Material name" autoFocus={!id} {...form.field('name')} />
       <NamesakeOffer
         form={form}
-        records={useReadOnce('materials.list')}
+        records={useReadOnce(materialList)}
         action="Use that material"
         onTake={onTake}
       />
@@ -55,7 +56,7 @@ function NewMaterialDialog({ name, close }) {
 /** Resolves to the id of the material that the user picks or adds. */
 export function useChooseMaterial() {
   const { present } = useOverlays();
-  const materials = useRead('materials.list') ?? [];
+  const materials = useRead(materialList) ?? [];
   const add = (name) => present((close) => <NewMaterialDialog name={name} close={close} />);
   return () =>
     present((close) => (

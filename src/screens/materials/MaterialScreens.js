@@ -5,16 +5,17 @@ import { FormScreen, withDraft } from '../../components/form/FormScreen.js';
 import { Card } from '../../components/Layout.js';
 import { EntryRow, List } from '../../components/List.js';
 import { Screen } from '../../components/Screen.js';
-import { useBooks } from '../../contexts/ledger.js';
+import { useBooks } from '../../contexts/services.js';
 import { useForm } from '../../hooks/useForm.js';
 import { useLink } from '../../hooks/useLink.js';
-import { useRead } from '../../hooks/useRead.js';
+import { materialDraft, materialList } from '../../queries/stock.js';
+import { useRead } from '../../queries/useRead.js';
 import { unitWord } from '../../utils/quantity.js';
 import { MaterialFields } from './MaterialField.js';
 
 export function MaterialListScreen() {
   const link = useLink();
-  const materials = useRead('materials.list');
+  const materials = useRead(materialList);
   return (
     <Screen title="Materials and units">
       <List
@@ -55,4 +56,4 @@ function MaterialForm({ draft }) {
   );
 }
 
-export const MaterialFormScreen = withDraft('materials', MaterialForm);
+export const MaterialFormScreen = withDraft(materialDraft, MaterialForm);

@@ -2,7 +2,7 @@ import { FigureLine } from '../../components/Figures.js';
 import { EntryRow } from '../../components/List.js';
 import { Text } from '../../components/Text.js';
 import { STOCK_KINDS } from '../../constants/kinds.js';
-import { useMoney } from '../../contexts/ledger.js';
+import { useMoney } from '../../contexts/services.js';
 import { useLink } from '../../hooks/useLink.js';
 import { challanWords, otherSite, worthWords } from '../../reports/wording.js';
 import { formatDay } from '../../utils/dates.js';

@@ -1,17 +1,18 @@
 import { useState } from 'react';
 import { Button, IconButton } from '../../components/Button.js';
-import { FormDialog } from '../../components/form/FormDialog.js';
 import { NumberField } from '../../components/form/TextField.js';
 import { Row } from '../../components/Layout.js';
 import { List } from '../../components/List.js';
 import { Screen } from '../../components/Screen.js';
 import { Segments } from '../../components/Segments.js';
-import { useBooks } from '../../contexts/ledger.js';
 import { useOverlays } from '../../contexts/overlays.js';
+import { useBooks } from '../../contexts/services.js';
 import { useSites } from '../../contexts/site.js';
+import { FormDialog } from '../../dialogs/FormDialog.js';
 import { useForm } from '../../hooks/useForm.js';
 import { useLink } from '../../hooks/useLink.js';
-import { usePages, useRead } from '../../hooks/useRead.js';
+import { stockRegister, stockSummary } from '../../queries/stock.js';
+import { usePages, useRead } from '../../queries/useRead.js';
 import { quantityText, unitWord } from '../../utils/quantity.js';
 import { RegisterRow } from './RegisterRow.js';
 import { StockCard } from './StockCard.js';
@@ -49,8 +50,8 @@ export function RegisterScreen({ route }) {
   const [view, setView] = useState('entries');
   const { materialId } = route.params;
   const scope = { siteId: site.id, materialId };
-  const register = usePages('stock.register', scope);
-  const summary = useRead('stock.summary', scope);
+  const register = usePages(stockRegister, scope);
+  const summary = useRead(stockSummary, scope);
   if (!summary || !register) return null;
 
   const header = (

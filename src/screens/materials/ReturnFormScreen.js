@@ -4,8 +4,9 @@ import { NoteField } from '../../components/form/PaymentDetails.js';
 import { MoneyField } from '../../components/form/TextField.js';
 import { Card } from '../../components/Layout.js';
 import { Segments } from '../../components/Segments.js';
-import { useBooks } from '../../contexts/ledger.js';
-import { useRead } from '../../hooks/useRead.js';
+import { useBooks } from '../../contexts/services.js';
+import { returnDraft, returnOffers } from '../../queries/stock.js';
+import { useRead } from '../../queries/useRead.js';
 import { OutgoingFields, QuantityField } from './EntryFields.js';
 import { useMaterial } from './MaterialField.js';
 import { useValuedForm } from './useValuedForm.js';
@@ -15,7 +16,7 @@ function ReturnForm({ draft }) {
   const { form, valueField } = useValuedForm(draft);
   const { siteId, materialId, deliveryId, supplierId } = form.values;
   const material = useMaterial(materialId);
-  const offers = useRead('returns.offers', { siteId, materialId, deliveryId });
+  const offers = useRead(returnOffers, { siteId, materialId, deliveryId });
   // A supplier chosen for one material may never have delivered another.
   const keepsSupplier = draft.id && materialId === draft.materialId;
   const offer = offers?.find(({ id }) => id === supplierId) ?? offers?.[0];
@@ -62,4 +63,4 @@ function ReturnForm({ draft }) {
   );
 }
 
-export const ReturnFormScreen = withDraft('returns', ReturnForm);
+export const ReturnFormScreen = withDraft(returnDraft, ReturnForm);

@@ -3,19 +3,20 @@ import { Button } from '../../components/Button.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { FigureCard } from '../../components/Figures.js';
 import { List } from '../../components/List.js';
-import { useMoney } from '../../contexts/ledger.js';
+import { useMoney } from '../../contexts/services.js';
 import { useLink } from '../../hooks/useLink.js';
-import { useRead } from '../../hooks/useRead.js';
+import { stockOverview } from '../../queries/stock.js';
+import { useRead } from '../../queries/useRead.js';
 import { useChooseMaterial } from './MaterialField.js';
 import { StockCard } from './StockCard.js';
 
-const keyOf = ({ material }) => material.id;
+const rowKey = ({ material }) => material.id;
 
 export function StockList({ siteId }) {
   const link = useLink();
   const navigation = useNavigation();
   const money = useMoney();
-  const overview = useRead('stock.overview', { siteId });
+  const overview = useRead(stockOverview, { siteId });
   const chooseMaterial = useChooseMaterial();
   const countAnother = () =>
     chooseMaterial().then(
@@ -24,7 +25,7 @@ export function StockList({ siteId }) {
   return (
     <List
       rows={overview?.rows}
-      keyOf={keyOf}
+      rowKey={rowKey}
       firstRows={3}
       spaced
       header={

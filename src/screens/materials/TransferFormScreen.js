@@ -4,9 +4,10 @@ import { NoteField } from '../../components/form/PaymentDetails.js';
 import { MoneyField } from '../../components/form/TextField.js';
 import { Card } from '../../components/Layout.js';
 import { Segments } from '../../components/Segments.js';
-import { useBooks } from '../../contexts/ledger.js';
+import { useBooks } from '../../contexts/services.js';
 import { useSites } from '../../contexts/site.js';
-import { useRead } from '../../hooks/useRead.js';
+import { stockSummary, transferDraft } from '../../queries/stock.js';
+import { useRead } from '../../queries/useRead.js';
 import { otherSite } from '../../reports/wording.js';
 import { OutgoingFields } from './EntryFields.js';
 import { useValuedForm } from './useValuedForm.js';
@@ -20,7 +21,7 @@ function TransferForm({ draft }) {
     toSiteId: !draft.id && others.length === 1 ? others[0].id : draft.toSiteId,
   });
   const { siteId, materialId } = form.values;
-  const summary = useRead('stock.summary', siteId && { siteId, materialId });
+  const summary = useRead(stockSummary, siteId && { siteId, materialId });
   const amount = valueField(summary?.rate);
   const nameOf = (wanted) =>
     otherSite({ otherSiteName: sites.find(({ id }) => id === wanted)?.name });
@@ -61,4 +62,4 @@ function TransferForm({ draft }) {
   );
 }
 
-export const TransferFormScreen = withDraft('transfers', TransferForm);
+export const TransferFormScreen = withDraft(transferDraft, TransferForm);

@@ -1,8 +1,9 @@
 import { FigureLine, FigureLines } from '../../components/Figures.js';
 import { Card } from '../../components/Layout.js';
 import { Text } from '../../components/Text.js';
-import { useMoney } from '../../contexts/ledger.js';
-import { useRead } from '../../hooks/useRead.js';
+import { useMoney } from '../../contexts/services.js';
+import { useRead } from '../../queries/useRead.js';
+import { consumedByPurpose } from '../../queries/works.js';
 import { worthWords } from '../../reports/wording.js';
 import { formatPercent } from '../../utils/numbers.js';
 import { formatQuantity, ONE_UNIT, unitWord } from '../../utils/quantity.js';
@@ -10,7 +11,7 @@ import { dotted } from '../../utils/text.js';
 
 export function UseAndLoss({ scope, summary }) {
   const money = useMoney();
-  const purposes = useRead('consumption.byPurpose', scope) ?? [];
+  const purposes = useRead(consumedByPurpose, scope) ?? [];
   const { material, rate, received, consumed, wasted, short } = summary;
   const share = (quantity, whole) =>
     dotted(formatQuantity(quantity, material), whole > 0 && formatPercent(quantity, whole));

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 import { Card, Page } from '../../components/Layout.js';
 import { MenuRow } from '../../components/MenuRow.js';
-import { useWait } from '../../components/Progress.js';
 import { TabScreen } from '../../components/TabScreen.js';
-import { useBooks, useLedger } from '../../contexts/ledger.js';
+import { useOverlays } from '../../contexts/overlays.js';
+import { useBooks, useServices } from '../../contexts/services.js';
 import { useSite } from '../../contexts/site.js';
 import { useToday } from '../../contexts/today.js';
 import { useAction } from '../../hooks/useAction.js';
@@ -13,12 +13,12 @@ import { BackupNotices } from '../backup/BackupNotices.js';
 
 export function MoreScreen() {
   const link = useLink();
-  const { outbox } = useLedger();
+  const { outbox } = useServices();
   const { spreadsheet } = useBooks();
   const site = useSite();
   const today = useToday();
   const [act] = useAction();
-  const wait = useWait();
+  const { wait } = useOverlays();
   const share = async () =>
     outbox.shareTables(
       `Sahul ${today} ${site.name}`,

@@ -1,14 +1,14 @@
 import { View } from 'react-native';
 import app from '../../../app.json';
-import { FormDialog } from '../../components/form/FormDialog.js';
 import { TextField } from '../../components/form/TextField.js';
 import { SwitchField } from '../../components/form/Toggles.js';
 import { Card, Page } from '../../components/Layout.js';
 import { MenuRow } from '../../components/MenuRow.js';
 import { Screen } from '../../components/Screen.js';
 import { Text } from '../../components/Text.js';
-import { useLedger, useSetting } from '../../contexts/ledger.js';
 import { useOverlays } from '../../contexts/overlays.js';
+import { useServices, useSetting } from '../../contexts/services.js';
+import { FormDialog } from '../../dialogs/FormDialog.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useForm } from '../../hooks/useForm.js';
 
@@ -18,7 +18,7 @@ function PreferenceDialog({ name, value, close, ...input }) {
     <FormDialog
       title={input.label}
       form={form}
-      save={useLedger().settings.savePreferences}
+      save={useServices().settings.savePreferences}
       close={close}
     >
       <TextField autoFocus selectTextOnFocus {...input} {...form.field(name)} />
@@ -42,7 +42,7 @@ function PreferenceRow({ icon, ...preference }) {
 }
 
 export function SettingsScreen() {
-  const { lock } = useLedger();
+  const { lock } = useServices();
   const [act] = useAction();
   const appLock = useSetting('appLock');
   return (

@@ -1,9 +1,10 @@
 import { Button } from '../../components/Button.js';
-import { Dialog } from '../../components/Dialog.js';
 import { FigureLines } from '../../components/Figures.js';
 import { Text } from '../../components/Text.js';
-import { useMoney } from '../../contexts/ledger.js';
-import { useRead } from '../../hooks/useRead.js';
+import { useMoney } from '../../contexts/services.js';
+import { Dialog } from '../../dialogs/Dialog.js';
+import { unfinishedAtSite } from '../../queries/sites.js';
+import { useRead } from '../../queries/useRead.js';
 import { formatQuantity } from '../../utils/quantity.js';
 
 function Unfinished({ workers, suppliers, stock }) {
@@ -31,7 +32,7 @@ function Unfinished({ workers, suppliers, stock }) {
 
 /** Closes with "delete" or "complete". */
 export function DeleteSiteDialog({ site, close }) {
-  const unfinished = useRead('sites.unfinished', { id: site.id });
+  const unfinished = useRead(unfinishedAtSite, { id: site.id });
   return (
     <Dialog
       title={`Delete ${site.name}?`}

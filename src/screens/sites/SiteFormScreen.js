@@ -4,20 +4,19 @@ import { FormScreen, withDraft } from '../../components/form/FormScreen.js';
 import { PickerField } from '../../components/form/PickerField.js';
 import { MoneyField, NameField, TextField } from '../../components/form/TextField.js';
 import { Card, Row } from '../../components/Layout.js';
-import { useWait } from '../../components/Progress.js';
 import { SITE_STATUSES } from '../../constants/kinds.js';
-import { useBooks, useLedger } from '../../contexts/ledger.js';
 import { useOverlays } from '../../contexts/overlays.js';
+import { useBooks, useServices } from '../../contexts/services.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useForm } from '../../hooks/useForm.js';
+import { siteDraft } from '../../queries/sites.js';
 import { DeleteSiteDialog } from './DeleteSiteDialog.js';
 
 function SiteForm({ draft }) {
-  const { deleteSite } = useLedger();
+  const { deleteSite } = useServices();
   const { sites } = useBooks();
-  const { present } = useOverlays();
+  const { present, wait } = useOverlays();
   const [act] = useAction();
-  const wait = useWait();
   const form = useForm(draft);
 
   async function offerDeletion(leave) {
@@ -61,4 +60,4 @@ function SiteForm({ draft }) {
   );
 }
 
-export const SiteFormScreen = withDraft('sites', SiteForm);
+export const SiteFormScreen = withDraft(siteDraft, SiteForm);

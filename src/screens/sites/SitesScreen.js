@@ -9,12 +9,13 @@ import { Frame, Screen } from '../../components/Screen.js';
 import { Tap } from '../../components/Tap.js';
 import { Text } from '../../components/Text.js';
 import { SITE_STATUSES } from '../../constants/kinds.js';
-import { radius, size, space } from '../../constants/theme.js';
 import { useSites } from '../../contexts/site.js';
-import { makeStyles } from '../../hooks/makeStyles.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useLink } from '../../hooks/useLink.js';
-import { useRead } from '../../hooks/useRead.js';
+import { siteCards } from '../../queries/sites.js';
+import { useRead } from '../../queries/useRead.js';
+import { makeStyles } from '../../theme/makeStyles.js';
+import { radius, size, space } from '../../theme/tokens.js';
 import { dotted } from '../../utils/text.js';
 
 const useStyles = makeStyles((colors) => ({
@@ -87,7 +88,7 @@ function FirstRun() {
 export function SitesScreen({ navigation }) {
   const link = useLink();
   const { site: current, switchTo } = useSites();
-  const cards = useRead('sites.cards');
+  const cards = useRead(siteCards);
   const [act] = useAction();
   if (!current) return <FirstRun />;
 

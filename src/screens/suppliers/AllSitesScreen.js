@@ -4,10 +4,11 @@ import { FormScreen } from '../../components/form/FormScreen.js';
 import { PaymentDetails } from '../../components/form/PaymentDetails.js';
 import { MoneyField } from '../../components/form/TextField.js';
 import { Card } from '../../components/Layout.js';
-import { useBooks, useMoney } from '../../contexts/ledger.js';
+import { useBooks, useMoney } from '../../contexts/services.js';
 import { useToday } from '../../contexts/today.js';
 import { useForm } from '../../hooks/useForm.js';
-import { useReadOnce } from '../../hooks/useRead.js';
+import { khataAtAllSites } from '../../queries/khata.js';
+import { useReadOnce } from '../../queries/useRead.js';
 import { splitOutcome } from '../../services/khata/khata.js';
 import { moneyText } from '../../utils/money.js';
 
@@ -18,7 +19,7 @@ export function AllSitesScreen({ route }) {
   const money = useMoney();
   const balance = useBalance();
   const form = useForm({ supplierId, date: useToday(), mode: 'cash' });
-  const standing = useReadOnce('khata.allSites', { supplierId });
+  const standing = useReadOnce(khataAtAllSites, { supplierId });
   if (!standing) return null;
 
   const { accounts, total } = standing;

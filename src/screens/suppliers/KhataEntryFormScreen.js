@@ -6,9 +6,11 @@ import { MoneyField } from '../../components/form/TextField.js';
 import { CheckField, SwitchField } from '../../components/form/Toggles.js';
 import { Card } from '../../components/Layout.js';
 import { Text } from '../../components/Text.js';
-import { useBooks, useMoney } from '../../contexts/ledger.js';
+import { useBooks, useMoney } from '../../contexts/services.js';
 import { useForm } from '../../hooks/useForm.js';
-import { useRead } from '../../hooks/useRead.js';
+import { deliveryList } from '../../queries/challans.js';
+import { khataEntryDraft } from '../../queries/khata.js';
+import { useRead } from '../../queries/useRead.js';
 import { challanWords } from '../../reports/wording.js';
 import { movesMoney, outcomeOf } from '../../services/khata/khata.js';
 import { formatDay } from '../../utils/dates.js';
@@ -17,7 +19,7 @@ import { dotted } from '../../utils/text.js';
 
 function AlreadyBilled({ siteId, supplierId }) {
   const money = useMoney();
-  const rows = useRead('deliveries.list', { siteId, supplierId, limit: 5 })?.rows;
+  const rows = useRead(deliveryList, { siteId, supplierId, limit: 5 })?.rows;
   if (!rows?.length) return null;
   return (
     <Card title="Already billed">
@@ -88,4 +90,4 @@ function KhataEntryForm({ draft }) {
   );
 }
 
-export const KhataEntryFormScreen = withDraft('khata', KhataEntryForm);
+export const KhataEntryFormScreen = withDraft(khataEntryDraft, KhataEntryForm);

@@ -6,12 +6,13 @@ import { RangeFilter, useRange } from '../../components/RangeFilter.js';
 import { Screen } from '../../components/Screen.js';
 import { Text } from '../../components/Text.js';
 import { AGE_BUCKETS } from '../../constants/kinds.js';
-import { useMoney } from '../../contexts/ledger.js';
+import { useOverlays } from '../../contexts/overlays.js';
+import { useMoney } from '../../contexts/services.js';
 import { useSites } from '../../contexts/site.js';
 import { useLink } from '../../hooks/useLink.js';
-import { useMenu } from '../../hooks/useMenu.js';
-import { usePages, useRead } from '../../hooks/useRead.js';
-import { LedgerHead, LedgerRow } from './LedgerRow.js';
+import { khataAgeing, khataPage } from '../../queries/khata.js';
+import { usePages, useRead } from '../../queries/useRead.js';
+import { KhataHead, KhataRow } from './KhataRow.js';
 import { useStatementMenu } from './useStatementMenu.js';
 
 function BalanceCard({ account, buckets, onAllSites }) {
@@ -40,14 +41,14 @@ function BalanceCard({ account, buckets, onAllSites }) {
 export function KhataScreen({ navigation, route }) {
   const link = useLink();
   const { site, sites } = useSites();
-  const menu = useMenu();
+  const { menu } = useOverlays();
   const filter = useRange();
   const { supplierId } = route.params;
   const scope = { siteId: site.id, supplierId };
-  const ledger = usePages('khata.ledger', { ...scope, ...filter.range });
-  const { account, buckets } = useRead('khata.ageing', scope) ?? {};
+  const khata = usePages(khataPage, { ...scope, ...filter.range });
+  const { account, buckets } = useRead(khataAgeing, scope) ?? {};
   const offerStatement = useStatementMenu(account, filter.range);
-  if (!account || !ledger) return null;
+  if (!account || !khata) return null;
 
   const add = (type) => link('KhataEntryForm', { supplierId, type });
   const more = () =>
@@ -80,7 +81,7 @@ export function KhataScreen({ navigation, route }) {
         onAllSites={sites.length > 1 && (() => navigation.navigate('AllSites', { supplierId }))}
       />
       <RangeFilter {...filter} />
-      <LedgerHead ledger={ledger} range={filter.range} />
+      <KhataHead khata={khata} range={filter.range} />
     </>
   );
   const footer = (
@@ -93,11 +94,11 @@ export function KhataScreen({ navigation, route }) {
   return (
     <Screen title={account.name} subtitle={site.name} actions={actions} footer={footer}>
       <List
-        rows={ledger.rows}
-        onEnd={ledger.more}
+        rows={khata.rows}
+        onEnd={khata.more}
         firstRows={5}
         header={header}
-        renderRow={(entry) => <LedgerRow entry={entry} />}
+        renderRow={(entry) => <KhataRow entry={entry} />}
         empty={
           <Text variant="caption" align="center">
             {filter.range.from

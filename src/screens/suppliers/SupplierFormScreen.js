@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { NamesakeOffer } from '../../components/form/ChooserDialog.js';
 import { FormScreen, withDraft } from '../../components/form/FormScreen.js';
 import { MoneyField, NameField, TextField } from '../../components/form/TextField.js';
 import { Card } from '../../components/Layout.js';
 import { Segments } from '../../components/Segments.js';
-import { useBooks } from '../../contexts/ledger.js';
+import { useBooks } from '../../contexts/services.js';
 import { useSite } from '../../contexts/site.js';
+import { NamesakeOffer } from '../../dialogs/ChooserDialog.js';
 import { useForm } from '../../hooks/useForm.js';
-import { useReadOnce } from '../../hooks/useRead.js';
+import { supplierDraft, supplierNames } from '../../queries/khata.js';
+import { useReadOnce } from '../../queries/useRead.js';
 
 const SIDES = [
   { value: false, label: 'I owe this' },
@@ -20,7 +21,7 @@ export function SupplierFields({ form, onTake }) {
       <NameField label="Supplier name" autoFocus={!form.values.id} {...form.field('name')} />
       <NamesakeOffer
         form={form}
-        records={useReadOnce('suppliers.names')}
+        records={useReadOnce(supplierNames)}
         action="Use that supplier"
         onTake={onTake}
       />
@@ -65,4 +66,4 @@ function SupplierForm({ draft }) {
   );
 }
 
-export const SupplierFormScreen = withDraft('suppliers', SupplierForm);
+export const SupplierFormScreen = withDraft(supplierDraft, SupplierForm);

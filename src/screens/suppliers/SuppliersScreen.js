@@ -4,10 +4,11 @@ import { FigureCard, FigureGrid, useBalance } from '../../components/Figures.js'
 import { EntryRow } from '../../components/List.js';
 import { SearchField } from '../../components/SearchField.js';
 import { TabScreen } from '../../components/TabScreen.js';
-import { useMoney } from '../../contexts/ledger.js';
+import { useMoney } from '../../contexts/services.js';
 import { useSite } from '../../contexts/site.js';
 import { useLink } from '../../hooks/useLink.js';
-import { useRead } from '../../hooks/useRead.js';
+import { supplierList } from '../../queries/khata.js';
+import { useRead } from '../../queries/useRead.js';
 import { counted, matches } from '../../utils/text.js';
 
 function captionOf({ oldestUnpaidDays: days, materialsSupplied }) {
@@ -15,14 +16,14 @@ function captionOf({ oldestUnpaidDays: days, materialsSupplied }) {
   return `Oldest unpaid bill: ${days === 0 ? 'today' : counted(days, 'day')}`;
 }
 
-const keyOf = ({ supplierId }) => supplierId;
+const rowKey = ({ supplierId }) => supplierId;
 
 export function SuppliersScreen() {
   const link = useLink();
   const money = useMoney();
   const balance = useBalance();
   const [search, setSearch] = useState('');
-  const list = useRead('suppliers.list', { siteId: useSite().id });
+  const list = useRead(supplierList, { siteId: useSite().id });
   const header = list && (
     <>
       <FigureGrid>
@@ -38,7 +39,7 @@ export function SuppliersScreen() {
         rows={list?.rows.filter(({ name, materialsSupplied, phone }) =>
           matches(search, name, materialsSupplied, phone),
         )}
-        keyOf={keyOf}
+        rowKey={rowKey}
         header={header}
         renderRow={(row) => (
           <EntryRow

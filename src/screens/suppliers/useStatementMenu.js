@@ -1,15 +1,15 @@
-import { useBooks, useLedger, useMoney } from '../../contexts/ledger.js';
+import { useOverlays } from '../../contexts/overlays.js';
+import { useBooks, useServices, useMoney } from '../../contexts/services.js';
 import { useAction } from '../../hooks/useAction.js';
-import { useMenu } from '../../hooks/useMenu.js';
 import { khataStatement, khataSummary } from '../../reports/khataStatement.js';
 import { formatPeriod } from '../../utils/dates.js';
 
 /** Offers the ways to hand over an account's statement for a range. */
 export function useStatementMenu(account, range) {
-  const { outbox } = useLedger();
+  const { outbox } = useServices();
   const { khata } = useBooks();
   const money = useMoney();
-  const menu = useMenu();
+  const { menu } = useOverlays();
   const [act] = useAction();
   const send = (how, write) => () =>
     act(

@@ -3,11 +3,12 @@ import { PaymentDetails } from '../../components/form/PaymentDetails.js';
 import { MoneyField } from '../../components/form/TextField.js';
 import { Card } from '../../components/Layout.js';
 import { Text } from '../../components/Text.js';
-import { useBooks, useMoney } from '../../contexts/ledger.js';
+import { useBooks, useMoney } from '../../contexts/services.js';
 import { useSite } from '../../contexts/site.js';
 import { useToday } from '../../contexts/today.js';
 import { useForm } from '../../hooks/useForm.js';
-import { useRead } from '../../hooks/useRead.js';
+import { useRead } from '../../queries/useRead.js';
+import { workerDetails } from '../../queries/workers.js';
 import { moneyText } from '../../utils/money.js';
 
 export function MoveAdvanceScreen({ route }) {
@@ -15,7 +16,7 @@ export function MoveAdvanceScreen({ route }) {
   const { wages } = useBooks();
   const site = useSite();
   const money = useMoney();
-  const worker = useRead('workers.get', { id: workerId });
+  const worker = useRead(workerDetails, { id: workerId });
   const form = useForm({
     siteId: fromSiteId,
     toSiteId: site.id,

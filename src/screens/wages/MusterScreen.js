@@ -6,10 +6,11 @@ import { PERIOD_OF, PeriodStepper } from '../../components/PeriodStepper.js';
 import { Screen } from '../../components/Screen.js';
 import { Segments } from '../../components/Segments.js';
 import { Text } from '../../components/Text.js';
-import { useMoney } from '../../contexts/ledger.js';
+import { useMoney } from '../../contexts/services.js';
 import { useSite } from '../../contexts/site.js';
 import { useToday } from '../../contexts/today.js';
-import { useRead } from '../../hooks/useRead.js';
+import { useRead } from '../../queries/useRead.js';
+import { musterOfPeriod } from '../../queries/wages.js';
 import { musterFigures, musterSheet } from '../../reports/musterSheet.js';
 
 const SPANS = [
@@ -23,7 +24,7 @@ export function MusterScreen() {
   const [span, setSpan] = useState('week');
   const [day, setDay] = useState(useToday());
   const muster = useRead(
-    'wageSheets.muster',
+    musterOfPeriod,
     { siteId: site.id, ...PERIOD_OF[span](day) },
     { keep: true },
   );

@@ -6,36 +6,35 @@ import { useLeave } from '../../components/form/FormScreen.js';
 import { List } from '../../components/List.js';
 import { Screen } from '../../components/Screen.js';
 import { PAYMENT_MODES } from '../../constants/kinds.js';
-import { useBooks, useMoney } from '../../contexts/ledger.js';
 import { useOverlays } from '../../contexts/overlays.js';
+import { useBooks, useMoney } from '../../contexts/services.js';
 import { useSite } from '../../contexts/site.js';
 import { useToday } from '../../contexts/today.js';
 import { useAttempt, useOnce } from '../../hooks/useAction.js';
-import { useAsk } from '../../hooks/useAsk.js';
 import { useLink } from '../../hooks/useLink.js';
 import { usePickDay } from '../../hooks/usePickDay.js';
-import { useRead } from '../../hooks/useRead.js';
+import { useRead } from '../../queries/useRead.js';
+import { paydaySheet } from '../../queries/wages.js';
 import { planPayday } from '../../services/wages/payday.js';
 import { formatDay } from '../../utils/dates.js';
 import { counted } from '../../utils/text.js';
 import { PaydayRow } from './PaydayRow.js';
 
-const keyOf = ({ workerId }) => workerId;
+const rowKey = ({ workerId }) => workerId;
 
 export function PaydayScreen() {
   const link = useLink();
   const site = useSite();
   const { payday } = useBooks();
-  const { notify } = useOverlays();
+  const { notify, ask } = useOverlays();
   const money = useMoney();
-  const ask = useAsk();
   const attempt = useAttempt();
   const pickDay = usePickDay();
   const once = useOnce();
   const [to, setTo] = useState(useToday());
   const [changes, setChanges] = useState({});
   useLeave(Object.keys(changes).length > 0);
-  const sheet = useRead('payday.sheet', { siteId: site.id, to });
+  const sheet = useRead(paydaySheet, { siteId: site.id, to });
   const { payments, total, byMode } = planPayday(sheet?.rows ?? [], changes);
   const whom = counted(payments.length, 'worker');
   const modeLines = Object.entries(byMode)
@@ -100,7 +99,7 @@ export function PaydayScreen() {
     >
       <List
         rows={sheet?.rows}
-        keyOf={keyOf}
+        rowKey={rowKey}
         header={header}
         firstRows={2}
         spaced

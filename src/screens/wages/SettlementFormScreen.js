@@ -7,9 +7,10 @@ import { MoneyField } from '../../components/form/TextField.js';
 import { Card, Page } from '../../components/Layout.js';
 import { Notice } from '../../components/Notice.js';
 import { Screen } from '../../components/Screen.js';
-import { useBooks, useMoney } from '../../contexts/ledger.js';
+import { useBooks, useMoney } from '../../contexts/services.js';
 import { useForm } from '../../hooks/useForm.js';
-import { useRead } from '../../hooks/useRead.js';
+import { useRead } from '../../queries/useRead.js';
+import { settlementDraft, settlementFigures } from '../../queries/wages.js';
 import { settlementChange } from '../../reports/wording.js';
 import { moneyText } from '../../utils/money.js';
 import { WagePaymentForm } from './WagePaymentFormScreen.js';
@@ -23,7 +24,7 @@ function SettlementForm({ draft }) {
   const { from, to } = form.values;
   const isMoved = from !== draft.from || to !== draft.to;
   const figures =
-    useRead('settlements.figures', isMoved && { id, siteId, workerId, from, to }, { keep: true }) ??
+    useRead(settlementFigures, isMoved && { id, siteId, workerId, from, to }, { keep: true }) ??
     draft.figures;
   const paid = form.field('paid', moneyText(figures.payable));
   const change = settlementChange(figures, money);
@@ -76,4 +77,4 @@ function SettlementOrBalance({ draft }) {
   );
 }
 
-export const SettlementFormScreen = withDraft('settlements', SettlementOrBalance);
+export const SettlementFormScreen = withDraft(settlementDraft, SettlementOrBalance);

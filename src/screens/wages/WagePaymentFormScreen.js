@@ -5,8 +5,9 @@ import { MoneyField } from '../../components/form/TextField.js';
 import { Card } from '../../components/Layout.js';
 import { Notice } from '../../components/Notice.js';
 import { WAGE_KINDS } from '../../constants/kinds.js';
-import { useBooks } from '../../contexts/ledger.js';
+import { useBooks } from '../../contexts/services.js';
 import { useForm } from '../../hooks/useForm.js';
+import { wageEntryDraft } from '../../queries/wages.js';
 
 export function WagePaymentForm({ draft, notice }) {
   const { wages } = useBooks();
@@ -41,4 +42,4 @@ export function WagePaymentForm({ draft, notice }) {
   );
 }
 
-export const WagePaymentFormScreen = withDraft('wages', WagePaymentForm);
+export const WagePaymentFormScreen = withDraft(wageEntryDraft, WagePaymentForm);

@@ -3,9 +3,10 @@ import { FigureLines } from '../../components/Figures.js';
 import { Card, Page } from '../../components/Layout.js';
 import { RangeFilter, useRange } from '../../components/RangeFilter.js';
 import { Screen } from '../../components/Screen.js';
-import { useMoney } from '../../contexts/ledger.js';
+import { useMoney } from '../../contexts/services.js';
 import { useSite } from '../../contexts/site.js';
-import { useRead } from '../../hooks/useRead.js';
+import { useRead } from '../../queries/useRead.js';
+import { statementOfWorker } from '../../queries/wages.js';
 import { statementFigures, wageStatement } from '../../reports/wageStatement.js';
 import { workedWords } from '../../reports/wording.js';
 
@@ -13,7 +14,7 @@ export function WageStatementScreen({ route }) {
   const money = useMoney();
   const filter = useRange('month');
   const statement = useRead(
-    'wageSheets.statement',
+    statementOfWorker,
     { siteId: useSite().id, workerId: route.params.workerId, ...filter.range },
     { keep: true },
   );

@@ -7,10 +7,11 @@ import { GroupHeading, List } from '../../components/List.js';
 import { Screen } from '../../components/Screen.js';
 import { SearchField } from '../../components/SearchField.js';
 import { CATEGORIES } from '../../constants/kinds.js';
-import { useBooks } from '../../contexts/ledger.js';
+import { useBooks } from '../../contexts/services.js';
 import { useSite } from '../../contexts/site.js';
 import { useAction } from '../../hooks/useAction.js';
-import { useReadOnce } from '../../hooks/useRead.js';
+import { useReadOnce } from '../../queries/useRead.js';
+import { workerList } from '../../queries/workers.js';
 import { searchWorkers } from '../../services/workers/workers.js';
 import { counted, dotted } from '../../utils/text.js';
 import { WorkerFormScreen } from './WorkerFormScreen.js';
@@ -84,7 +85,7 @@ function Chooser({ navigation, site, candidates }) {
 /** With nobody to assign, it goes straight to the form for a new worker. */
 export function AssignWorkersScreen({ navigation, route }) {
   const site = useSite();
-  const workers = useReadOnce('workers.list', { siteId: site.id });
+  const workers = useReadOnce(workerList, { siteId: site.id });
   if (!workers) return null;
   const candidates = workers.filter(({ active, assigned }) => active && !assigned);
   return candidates.length ? (

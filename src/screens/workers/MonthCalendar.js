@@ -7,13 +7,14 @@ import { PeriodStepper } from '../../components/PeriodStepper.js';
 import { Tap } from '../../components/Tap.js';
 import { Text } from '../../components/Text.js';
 import { MARKS } from '../../constants/kinds.js';
-import { size, space } from '../../constants/theme.js';
-import { useMoney } from '../../contexts/ledger.js';
+import { useMoney } from '../../contexts/services.js';
 import { useToday } from '../../contexts/today.js';
-import { makeStyles } from '../../hooks/makeStyles.js';
 import { useAfterPaint } from '../../hooks/useAfterPaint.js';
-import { useRead } from '../../hooks/useRead.js';
+import { useRead } from '../../queries/useRead.js';
+import { markedDays } from '../../queries/wages.js';
 import { workedWords } from '../../reports/wording.js';
+import { makeStyles } from '../../theme/makeStyles.js';
+import { size, space } from '../../theme/tokens.js';
 import { daysBetween, daysIn, formatDay, monthOf, weekOf } from '../../utils/dates.js';
 import { formatHalves } from '../../utils/numbers.js';
 
@@ -65,7 +66,7 @@ export function useMonth(scope) {
     shown,
     setShown,
     month,
-    worked: useRead('passbook.markedDays', { ...scope, ...month }, { keep: true }),
+    worked: useRead(markedDays, { ...scope, ...month }, { keep: true }),
   };
 }
 

@@ -4,8 +4,9 @@ import { MoneyField } from '../../components/form/TextField.js';
 import { CheckField } from '../../components/form/Toggles.js';
 import { Row } from '../../components/Layout.js';
 import { Text } from '../../components/Text.js';
-import { useMoney } from '../../contexts/ledger.js';
-import { useRead } from '../../hooks/useRead.js';
+import { useMoney } from '../../contexts/services.js';
+import { useRead } from '../../queries/useRead.js';
+import { previewCorrection, rateHistory } from '../../queries/workers.js';
 import { moreOrLess } from '../../reports/wording.js';
 import { formatDay } from '../../utils/dates.js';
 import { counted, dotted } from '../../utils/text.js';
@@ -49,11 +50,11 @@ function CorrectionPreview({ days, difference }) {
 export function RateChangeFields({ form, workerId }) {
   const { from, dailyRate, otHourlyRate, correctMarked } = form.values;
   const preview = useRead(
-    'rates.previewCorrection',
+    previewCorrection,
     { workerId, from, dailyRate, otHourlyRate },
     { keep: true },
   );
-  const next = useRead('rates.history', { workerId })?.findLast((rate) => rate.from > from);
+  const next = useRead(rateHistory, { workerId })?.findLast((rate) => rate.from > from);
   const marked = preview?.days.length;
   return (
     <>

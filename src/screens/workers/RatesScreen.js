@@ -2,11 +2,12 @@ import { IconButton } from '../../components/Button.js';
 import { FormScreen, withDraft } from '../../components/form/FormScreen.js';
 import { Card, Fill, Row } from '../../components/Layout.js';
 import { Text } from '../../components/Text.js';
-import { useBooks, useMoney } from '../../contexts/ledger.js';
+import { useOverlays } from '../../contexts/overlays.js';
+import { useBooks, useMoney } from '../../contexts/services.js';
 import { useAction } from '../../hooks/useAction.js';
-import { useAsk } from '../../hooks/useAsk.js';
 import { useForm } from '../../hooks/useForm.js';
-import { useRead } from '../../hooks/useRead.js';
+import { useRead } from '../../queries/useRead.js';
+import { rateHistory, workerDraft } from '../../queries/workers.js';
 import { ratesWords } from '../../reports/wording.js';
 import { formatDay } from '../../utils/dates.js';
 import { RateChangeFields, RateFields } from './RateFields.js';
@@ -21,11 +22,11 @@ const REMOVAL = {
 function Rates({ draft }) {
   const { rates } = useBooks();
   const money = useMoney();
-  const ask = useAsk();
+  const { ask } = useOverlays();
   const [act] = useAction();
   const workerId = draft.id;
   const form = useForm({ ...draft, workerId });
-  const history = useRead('rates.history', { workerId });
+  const history = useRead(rateHistory, { workerId });
   const remove = async (id) =>
     (await ask(REMOVAL)) && act(() => rates.remove({ id }), 'Not deleted');
   return (
@@ -58,4 +59,4 @@ function Rates({ draft }) {
   );
 }
 
-export const RatesScreen = withDraft('workers', Rates);
+export const RatesScreen = withDraft(workerDraft, Rates);

@@ -6,9 +6,10 @@ import { NameField, TextField } from '../../components/form/TextField.js';
 import { CheckField, SwitchField, toggled } from '../../components/form/Toggles.js';
 import { Card, Row } from '../../components/Layout.js';
 import { CATEGORIES } from '../../constants/kinds.js';
-import { useBooks, useSetting } from '../../contexts/ledger.js';
+import { useBooks, useSetting } from '../../contexts/services.js';
 import { useSites } from '../../contexts/site.js';
 import { useForm } from '../../hooks/useForm.js';
+import { workerDraft } from '../../queries/workers.js';
 import { ratesDiffer, suggestOvertimeRate } from '../../services/workers/workers.js';
 import { tidy } from '../../utils/text.js';
 import { RateChangeFields, RateFields } from './RateFields.js';
@@ -81,4 +82,4 @@ function WorkerForm({ draft }) {
   );
 }
 
-export const WorkerFormScreen = withDraft('workers', WorkerForm);
+export const WorkerFormScreen = withDraft(workerDraft, WorkerForm);

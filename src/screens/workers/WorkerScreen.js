@@ -5,11 +5,13 @@ import { EntryRow, GroupHeading, List } from '../../components/List.js';
 import { Notice } from '../../components/Notice.js';
 import { Screen } from '../../components/Screen.js';
 import { Text } from '../../components/Text.js';
-import { useMoney } from '../../contexts/ledger.js';
+import { useOverlays } from '../../contexts/overlays.js';
+import { useMoney } from '../../contexts/services.js';
 import { useSite } from '../../contexts/site.js';
 import { useLink } from '../../hooks/useLink.js';
-import { useMenu } from '../../hooks/useMenu.js';
-import { usePages, useRead } from '../../hooks/useRead.js';
+import { usePages, useRead } from '../../queries/useRead.js';
+import { paymentsPage, workerAccount } from '../../queries/wages.js';
+import { workerDetails } from '../../queries/workers.js';
 import {
   ratesWords,
   settlementChange,
@@ -67,12 +69,12 @@ function Summary({ worker, account }) {
 export function WorkerScreen({ route }) {
   const link = useLink();
   const site = useSite();
-  const menu = useMenu();
+  const { menu } = useOverlays();
   const { workerId } = route.params;
   const scope = { siteId: site.id, workerId };
-  const worker = useRead('workers.get', { id: workerId });
-  const account = useRead('wages.account', scope);
-  const payments = usePages('passbook.payments', scope);
+  const worker = useRead(workerDetails, { id: workerId });
+  const account = useRead(workerAccount, scope);
+  const payments = usePages(paymentsPage, scope);
   const calendar = useMonth(scope);
   if (!worker || !account) return null;
 

@@ -3,10 +3,11 @@ import { Directory } from '../../components/Directory.js';
 import { EntryRow } from '../../components/List.js';
 import { Screen } from '../../components/Screen.js';
 import { SearchField } from '../../components/SearchField.js';
-import { useMoney } from '../../contexts/ledger.js';
+import { useMoney } from '../../contexts/services.js';
 import { useSite } from '../../contexts/site.js';
 import { useLink } from '../../hooks/useLink.js';
-import { useRead } from '../../hooks/useRead.js';
+import { useRead } from '../../queries/useRead.js';
+import { workerList } from '../../queries/workers.js';
 import { searchWorkers } from '../../services/workers/workers.js';
 import { WorkerBadges } from './WorkerBadges.js';
 
@@ -14,7 +15,7 @@ export function WorkersScreen() {
   const link = useLink();
   const money = useMoney();
   const [search, setSearch] = useState('');
-  const workers = useRead('workers.list', { siteId: useSite().id });
+  const workers = useRead(workerList, { siteId: useSite().id });
   return (
     <Screen title="Workers">
       <Directory

@@ -27,14 +27,14 @@ const ROWS = `
   ${RATE_ON_DATE}`;
 
 /** The site's crew, and anyone else who has a mark here that day. */
-const sheet = (tx, { siteId, date }) =>
+export const sheet = (tx, { siteId, date }) =>
   tx.all(`${ROWS} WHERE onCrew OR mark.siteId = :siteId ORDER BY nameKey, worker.id`, {
     siteId,
     date,
   });
 
 /** The days of a range, since the site began, on which nobody was marked. */
-async function unmarkedDays(tx, { siteId, from, to }) {
+export async function unmarkedDays(tx, { siteId, from, to }) {
   const days = await tx.all(
     `SELECT value FROM json_each(:days)
      WHERE value >= (SELECT startDate FROM sites WHERE id = :siteId)

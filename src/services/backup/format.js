@@ -24,7 +24,7 @@ export async function countRecords(tx) {
   );
 }
 
-/** When the first site, worker or supplier was entered. Null for an empty ledger. */
+/** When the first site, worker or supplier was entered. Null for empty books. */
 export const booksBegan = (tx) =>
   tx.value(
     `SELECT min(createdAt) FROM (SELECT createdAt FROM sites

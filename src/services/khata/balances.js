@@ -1,8 +1,8 @@
 import { KHATA_TYPES } from '../../constants/kinds.js';
 import { refuse } from '../../utils/refusal.js';
-import { lookUp } from '../records.js';
+import { sqlCaseOf } from '../records.js';
 
-const SIGN = lookUp('type', KHATA_TYPES, 'sign');
+const SIGN = sqlCaseOf('type', KHATA_TYPES, 'sign');
 export const IS_CREDIT = `${SIGN} = 1`;
 /** What a set of khata entries adds to the balance. */
 export const NET_OWED = `coalesce(sum(amount * ${SIGN}), 0)`;

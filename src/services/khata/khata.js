@@ -6,7 +6,7 @@ import * as field from '../fields.js';
 import { findEdited, mustFind } from '../records.js';
 import { ageing } from './ageing.js';
 import { supplierAccount, supplierBalances } from './balances.js';
-import { ledger, statement } from './ledger.js';
+import { khataPage, statement } from './pages.js';
 
 const { bill, payment, advance, discount, refund } = KHATA_TYPES;
 
@@ -43,7 +43,7 @@ async function standingWithout(tx, account, edited) {
   return { supplierName: name, balanceBefore, toSettle, discountId: forgiven?.id };
 }
 
-async function draft(tx, { id, siteId, supplierId, type }) {
+export async function draft(tx, { id, siteId, supplierId, type }) {
   const saved = await findEdited(tx, 'ledgerEntries', id);
   const entry = saved
     ? { ...saved, amount: moneyText(saved.amount), inSpend: saved.inSpend === 1 }
@@ -92,7 +92,7 @@ async function save(tx, input) {
   return id;
 }
 
-async function allSites(tx, { supplierId }) {
+export async function allSites(tx, { supplierId }) {
   const accounts = await supplierBalances(tx, { supplierId });
   return { accounts, total: sumOf(accounts, 'balance') };
 }
@@ -139,6 +139,6 @@ async function remove(tx, { id }) {
 }
 
 export const khata = {
-  reads: { allSites, ledger, statement, ageing, draft },
+  reads: { allSites, page: khataPage, statement, ageing, draft },
   saves: { save, payAcrossSites, remove },
 };

@@ -1,15 +1,15 @@
 import { moneyText, totalBalances } from '../../utils/money.js';
 import { refuse } from '../../utils/refusal.js';
-import { keyOf } from '../../utils/text.js';
+import { nameKeyOf } from '../../utils/text.js';
 import * as field from '../fields.js';
 import { findEdited, hasEntries, mustFind, refuseNamesake } from '../records.js';
 import { withOldestUnpaid } from './ageing.js';
 import { KHATA, supplierAccount, supplierBalances } from './balances.js';
 
-const names = (tx) => tx.all('SELECT id, name FROM suppliers ORDER BY nameKey');
+export const names = (tx) => tx.all('SELECT id, name FROM suppliers ORDER BY nameKey');
 
 /** Every supplier's balance at a site, largest first. */
-async function list(tx, { siteId }) {
+export async function list(tx, { siteId }) {
   const rows = await withOldestUnpaid(tx, siteId, await supplierBalances(tx, { siteId }));
   rows.sort((a, b) => b.balance - a.balance);
   return { rows, ...totalBalances(rows.map(({ balance }) => balance)) };
@@ -17,7 +17,7 @@ async function list(tx, { siteId }) {
 
 const inUse = (tx, id) => hasEntries(tx, 'supplierId', id, ['ledgerEntries', 'openingBalances']);
 
-async function draft(tx, { id, siteId }) {
+export async function draft(tx, { id, siteId }) {
   if (!id) return { siteId, isAdvance: false };
   const supplier = await mustFind(tx, 'suppliers', id);
   if (!siteId) return supplier;
@@ -58,7 +58,7 @@ async function save(tx, input) {
   await refuseNamesake(tx, 'suppliers', name, input.id);
   const supplierId = await tx.put('suppliers', input.id, {
     name,
-    nameKey: keyOf(name),
+    nameKey: nameKeyOf(name),
     phone,
     materialsSupplied,
   });

@@ -1,15 +1,15 @@
-import { keyOf } from '../../utils/text.js';
+import { nameKeyOf } from '../../utils/text.js';
 import * as field from '../fields.js';
 import { findEdited } from '../records.js';
 import { entryDraft, entryRules, guardStock, putStockEntry } from './entries.js';
 import { REGISTER } from './levels.js';
 
-async function draft(tx, input) {
+export async function draft(tx, input) {
   const entry = await entryDraft(tx, input);
   return { ...entry, wasted: entry.kind === 'waste' };
 }
 
-async function recentPurposes(tx, { siteId, materialId }) {
+export async function recentPurposes(tx, { siteId, materialId }) {
   const rows = await tx.all(
     `SELECT purpose, max(seq) AS latest FROM (
        SELECT purpose, purposeKey, seq FROM stockEntries
@@ -21,7 +21,7 @@ async function recentPurposes(tx, { siteId, materialId }) {
 }
 
 /** What was consumed for each purpose, largest first. */
-const byPurpose = (tx, { siteId, materialId }) =>
+export const byPurpose = (tx, { siteId, materialId }) =>
   tx.all(
     `SELECT min(purpose) AS purpose, sum(quantity) AS quantity FROM stockEntries
      WHERE ${REGISTER} AND kind IN ('use', 'waste') GROUP BY purposeKey ORDER BY 2 DESC`,
@@ -35,7 +35,7 @@ async function save(tx, input) {
     ...typed,
     siteId: input.siteId,
     kind: input.wasted ? 'waste' : 'use',
-    purposeKey: keyOf(typed.purpose) || null,
+    purposeKey: nameKeyOf(typed.purpose) || null,
   };
   const saved = await putStockEntry(tx, before, entry, input.beforeCount);
   await guardStock(tx, input, { saved: [saved], gone: [before] });

@@ -16,7 +16,7 @@ import { NET_QUANTITY, PLACE, REGISTER } from './levels.js';
 import { stockSummary } from './summaries.js';
 
 /** What the book says at the point where a form's count would lie. */
-async function book(tx, { id = null, siteId, materialId, date }) {
+export async function expectedAtCount(tx, { id = null, siteId, materialId, date }) {
   const day = { siteId, materialId, date };
   const edited = await findEdited(tx, 'stockEntries', id);
   // An edited count keeps its place. Any other goes after all of its day's entries.
@@ -59,4 +59,4 @@ async function save(tx, input) {
   return id;
 }
 
-export const counts = { reads: { draft: entryDraft, book }, saves: { save } };
+export const counts = { reads: { draft: entryDraft, expected: expectedAtCount }, saves: { save } };

@@ -4,7 +4,7 @@ import { moneyText, withinMoneyLimit } from '../../utils/money.js';
 import { toLatinDigits } from '../../utils/numbers.js';
 import { quantityText, unitWord, withinQuantityLimit } from '../../utils/quantity.js';
 import { refuse, warn } from '../../utils/refusal.js';
-import { keyOf } from '../../utils/text.js';
+import { nameKeyOf } from '../../utils/text.js';
 import * as field from '../fields.js';
 import { findEdited, mustFind, readPage } from '../records.js';
 import { deliveryFigures, factorQuestion, figureRules } from './deliveryFigures.js';
@@ -12,12 +12,12 @@ import { entryDraft, entryRules, guardStock, putStockEntry } from './entries.js'
 import { sameUnit } from './materials.js';
 import { followDelivery } from './returns.js';
 
-const challanKeyOf = (text) => keyOf(toLatinDigits(text ?? ''));
+const challanKeyOf = (text) => nameKeyOf(toLatinDigits(text ?? ''));
 
 const paidWith = (tx, id) => tx.get('SELECT * FROM ledgerEntries WHERE paidWithId = :id', { id });
 
 /** A site's deliveries, newest first. `search` looks in suppliers' names and challan numbers. */
-const list = (tx, { siteId, materialId, supplierId, search = '', ...page }) =>
+export const list = (tx, { siteId, materialId, supplierId, search = '', ...page }) =>
   readPage(
     tx,
     `SELECT entry.id, date, amount, challanNo, challanPhoto, typedQuantity AS quantity, unitRate,
@@ -35,13 +35,13 @@ const list = (tx, { siteId, materialId, supplierId, search = '', ...page }) =>
       siteId,
       materialId: materialId || null,
       supplierId: supplierId || null,
-      name: keyOf(search),
+      name: nameKeyOf(search),
       challan: challanKeyOf(search),
     },
     page,
   );
 
-async function draft(tx, input) {
+export async function draft(tx, input) {
   const entry = await entryDraft(tx, input);
   if (!input.id) return { ...entry, mode: 'cash' };
   const delivery = await mustFind(tx, 'deliveries', input.id);
@@ -60,7 +60,7 @@ async function draft(tx, input) {
 }
 
 /** The supplier, unit and rate of a material's last delivery: to this site if it has had one. */
-async function lastTerms(tx, { siteId, materialId }) {
+export async function lastTerms(tx, { siteId, materialId }) {
   const latest = (where) =>
     tx.get(
       `SELECT supplierId, unit, unitName, unitRate FROM stockEntries JOIN deliveries USING (id)
@@ -80,7 +80,7 @@ async function lastTerms(tx, { siteId, materialId }) {
 }
 
 /** The last answer to "cft in one truck?" for a supplier and a material. */
-async function lastFactor(tx, { supplierId, materialId, unit, unitName }) {
+export async function lastFactor(tx, { supplierId, materialId, unit, unitName }) {
   const recent = await tx.all(
     `SELECT unit, unitName, perNumerator FROM stockEntries JOIN deliveries USING (id)
      WHERE supplierId = :supplierId AND materialId = :materialId AND kind = 'delivery' AND unit = :unit

@@ -125,7 +125,7 @@ export async function levelsAhead(tx, entry, edited) {
 }
 
 /** Where a form's entry would lie, and the most that could go out there. */
-export async function position(tx, { id, siteId, toSiteId, materialId, date, beforeCount }) {
+export async function stockAvailable(tx, { id, siteId, toSiteId, materialId, date, beforeCount }) {
   const entry = { siteId: siteId ?? toSiteId, materialId, date };
   const edited = await findEdited(tx, 'stockEntries', id);
   const place = await placeFor(tx, entry, edited, beforeCount);

@@ -1,12 +1,12 @@
 // How much is on hand at a point in a register. Entries lie in order of (date, place, seq).
 import { STOCK_KINDS } from '../../constants/kinds.js';
-import { lookUp } from '../records.js';
+import { sqlCaseOf } from '../records.js';
 
 /** An entry's place in its day. On a day with no count, every entry is `beforeCount`. */
 export const PLACE = { beforeCount: 0, count: 1, afterCount: 2 };
 
 export const REGISTER = 'siteId = :siteId AND materialId = :materialId';
-export const STOCK_SIGN = lookUp('kind', STOCK_KINDS, 'sign');
+export const STOCK_SIGN = sqlCaseOf('kind', STOCK_KINDS, 'sign');
 export const NET_QUANTITY = `coalesce(sum(quantity * ${STOCK_SIGN}), 0)`;
 
 /** On hand just before a point: the last count before it, and what has moved since. */

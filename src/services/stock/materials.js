@@ -1,6 +1,6 @@
 import { UNITS } from '../../constants/units.js';
 import { refuse } from '../../utils/refusal.js';
-import { keyOf } from '../../utils/text.js';
+import { nameKeyOf } from '../../utils/text.js';
 import * as field from '../fields.js';
 import { findEdited, hasEntries, mustFind, refuseNamesake } from '../records.js';
 
@@ -11,7 +11,7 @@ export const unitRules = ({ unit }) => ({
 });
 
 export const sameUnit = (a, b) =>
-  a.unit === b.unit && (a.unit !== 'other' || keyOf(a.unitName) === keyOf(b.unitName));
+  a.unit === b.unit && (a.unit !== 'other' || nameKeyOf(a.unitName) === nameKeyOf(b.unitName));
 
 const inUse = (tx, id) => hasEntries(tx, 'materialId', id, ['stockEntries']);
 
@@ -20,7 +20,7 @@ export const listMaterials = (tx) =>
     'SELECT id, name, unit, unitName FROM materials ORDER BY isPreset DESC, iif(isPreset, id, nameKey)',
   );
 
-async function draft(tx, { id }) {
+export async function draft(tx, { id }) {
   if (!id) return { unit: 'bag' };
   return { ...(await mustFind(tx, 'materials', id)), inUse: await inUse(tx, id) };
 }
@@ -32,7 +32,7 @@ async function save(tx, input) {
   if (before && !sameUnit(before, material) && (await inUse(tx, before.id))) {
     refuse(`${before.name} has entries, so its unit cannot change`, 'unit');
   }
-  return tx.put('materials', input.id, { ...material, nameKey: keyOf(material.name) });
+  return tx.put('materials', input.id, { ...material, nameKey: nameKeyOf(material.name) });
 }
 
 async function remove(tx, { id }) {

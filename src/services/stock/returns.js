@@ -14,7 +14,7 @@ const inheritedFrom = ({ id, siteId, supplierId, materialId, date, place }) => (
   place,
 });
 
-async function draft(tx, input) {
+export async function draft(tx, input) {
   if (input.deliveryId && !input.id)
     return inheritedFrom(await mustFind(tx, 'stockEntries', input.deliveryId));
   return entryDraft(tx, input);
@@ -24,7 +24,7 @@ async function draft(tx, input) {
  * Who has delivered a material to a site, latest first, each with the `rate` of their last
  * delivery. With a `deliveryId`, that delivery's supplier and rate alone.
  */
-async function offers(tx, { siteId, materialId, deliveryId = null }) {
+export async function offers(tx, { siteId, materialId, deliveryId = null }) {
   const rows = await tx.all(
     `SELECT supplier.id, supplier.name, last.amount, last.quantity
      FROM suppliers supplier CROSS JOIN stockEntries last
@@ -39,7 +39,7 @@ async function offers(tx, { siteId, materialId, deliveryId = null }) {
   return rows.map(({ id, name, ...rate }) => ({ id, name, rate }));
 }
 
-const ofDelivery = (tx, { deliveryId }) =>
+export const ofDelivery = (tx, { deliveryId }) =>
   tx.all('SELECT * FROM stockEntries WHERE deliveryId = :deliveryId ORDER BY seq', { deliveryId });
 
 async function refuseAboveDelivery(tx, delivery) {

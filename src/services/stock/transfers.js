@@ -7,7 +7,7 @@ const savedHalves = async (tx, id) =>
   id ? halvesOf(tx, await mustFind(tx, 'stockEntries', id)) : [];
 
 /** Either half opens the whole transfer, from `siteId` to `toSiteId`. A deleted site is null. */
-async function draft(tx, input) {
+export async function draft(tx, input) {
   const [first] = await savedHalves(tx, input.id);
   const entry = await entryDraft(tx, first ?? input);
   return entry.kind === 'transferIn'

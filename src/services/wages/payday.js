@@ -4,7 +4,7 @@ import { moneyText } from '../../utils/money.js';
 import { sumOf } from '../../utils/numbers.js';
 import { refuse } from '../../utils/refusal.js';
 import * as field from '../fields.js';
-import { lookUp } from '../records.js';
+import { sqlCaseOf } from '../records.js';
 import { PAID } from './balances.js';
 
 const ACCOUNT = 'siteId = :siteId AND workerId = worker.id';
@@ -18,7 +18,7 @@ const standing = (whichWorkers) => `
        WHERE ${ACCOUNT} AND kind IN ('settlement', 'balance')) AS lastPaidSeq
     FROM workers worker WHERE ${whichWorkers})
   SELECT worker.id AS workerId, name, category, settledTo, min(mark.date) AS firstMark,
-    coalesce(sum(${lookUp('mark.status', MARKS, 'halfDays')}), 0) AS halfDays,
+    coalesce(sum(${sqlCaseOf('mark.status', MARKS, 'halfDays')}), 0) AS halfDays,
     coalesce(sum(mark.otHalfHours), 0) AS otHalfHours,
     coalesce(sum(mark.amount), 0) AS earned,
     (SELECT coalesce(sum(amount), 0) FROM attendance
@@ -67,7 +67,7 @@ const advancesElsewhere = (tx, siteId, workerIds) =>
     { siteId, workerIds },
   );
 
-async function sheet(tx, input) {
+export async function sheet(tx, input) {
   const { siteId } = input;
   const { to } = field.read(input, { to: field.dayUpTo(tx.today) });
   const rows = (await paydayRows(tx, { siteId, to })).filter(

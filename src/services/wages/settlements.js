@@ -36,7 +36,7 @@ async function fieldsOf(tx, { id, siteId, workerId }) {
 }
 
 /** A settlement keeps the earned figure that it was saved with until its period is changed. */
-async function figures(tx, { id, siteId, workerId, from, to }) {
+export async function figures(tx, { id, siteId, workerId, from, to }) {
   const saved = await findEdited(tx, 'wagePayments', id);
   const earnedNow = await earnedIn(tx, { siteId, workerId, from, to });
   // What was paid for later periods is set against those periods, not against this one.
@@ -54,7 +54,7 @@ async function figures(tx, { id, siteId, workerId, from, to }) {
 }
 
 /** A form's fields, with the `figures` of the period that it opens on, if there is one. */
-async function draft(tx, input) {
+export async function draft(tx, input) {
   const fields = await fieldsOf(tx, input);
   const { workerName, due } = await workerAccount(tx, fields);
   return { ...fields, workerName, due, figures: fields.from && (await figures(tx, fields)) };

@@ -6,7 +6,7 @@ import { mustFind } from '../records.js';
 import { ACCOUNT, earnedIn, PAID } from './balances.js';
 import { markedDays, paymentsPage, totalMarks } from './passbook.js';
 
-async function statement(tx, { siteId, workerId, from, to }) {
+export async function statement(tx, { siteId, workerId, from, to }) {
   const scope = { siteId, workerId, from: from ?? FIRST_DAY, to: to ?? tx.today };
   const days = await markedDays(tx, scope);
   const { rows } = await paymentsPage(tx, { ...scope, limit: Infinity });
@@ -32,7 +32,7 @@ async function statement(tx, { siteId, workerId, from, to }) {
 }
 
 /** A settlement belongs to the sheet in which its period ends, even if it was paid later. */
-async function muster(tx, { siteId, from, to }) {
+export async function muster(tx, { siteId, from, to }) {
   // The + keeps SQLite on the index by date. Grouping by the bare column reads every payment.
   const workers = await tx.all(
     `SELECT id, name, category,

@@ -1,10 +1,10 @@
 import { FIRST_DAY, LAST_DAY } from '../../utils/dates.js';
 import { sumOf } from '../../utils/numbers.js';
+import { refuse } from '../../utils/refusal.js';
 import { priced } from '../attendance/marks.js';
 import * as field from '../fields.js';
 import { mustFind } from '../records.js';
 import { warnIfSettled } from '../wages/periods.js';
-import { refuse } from '../../utils/refusal.js';
 
 export const RATE_RULES = { dailyRate: field.money, otHourlyRate: field.moneyOrZero };
 
@@ -14,7 +14,7 @@ export const RATE_ON_DATE = `
     (SELECT max(fromDate) FROM workerRates WHERE workerId = worker.id AND fromDate <= :date)`;
 
 /** Newest first. The oldest has no `from`: it holds for every earlier day. */
-const history = (tx, { workerId }) =>
+export const history = (tx, { workerId }) =>
   tx.all(
     `SELECT id, nullif(fromDate, :first) AS "from", dailyRate, otHourlyRate
      FROM workerRates WHERE workerId = :workerId ORDER BY fromDate DESC`,
@@ -39,7 +39,7 @@ async function correctedMarks(tx, { workerId, from, dailyRate, otHourlyRate }) {
   }));
 }
 
-async function previewCorrection(tx, input) {
+export async function previewCorrection(tx, input) {
   const typed = field.peek(input, { ...RATE_RULES, from: field.dayUpTo(tx.today) });
   const days = Object.values(typed).includes(null)
     ? []

@@ -2,13 +2,13 @@ import { CATEGORIES } from '../../constants/kinds.js';
 import { moneyText } from '../../utils/money.js';
 import { multiplyDivide } from '../../utils/numbers.js';
 import { refuse } from '../../utils/refusal.js';
-import { keyOf, matches } from '../../utils/text.js';
+import { nameKeyOf, matches } from '../../utils/text.js';
 import * as field from '../fields.js';
 import { hasEntries, mustFind, warnOfNamesake } from '../records.js';
 import { changeRates, RATE_ON_DATE, RATE_RULES } from './rates.js';
 
 /** Every worker with today's rates, and whether each is assigned to the site. */
-const list = (tx, { siteId }) =>
+export const list = (tx, { siteId }) =>
   tx.all(
     `SELECT worker.id, name, phone, category, trade, active, dailyRate,
        worker.id IN (SELECT workerId FROM siteWorkers WHERE siteId = :siteId) AS assigned
@@ -21,7 +21,7 @@ export const searchWorkers = (found, search) =>
     ({ name, trade, category, phone }) => !search || matches(search, name, trade, category, phone),
   );
 
-async function getWorker(tx, { id }) {
+export async function getWorker(tx, { id }) {
   const worker = await tx.get(
     `SELECT worker.*, dailyRate, otHourlyRate,
        (SELECT json_group_array(siteId) FROM siteWorkers WHERE workerId = :id) AS siteIds
@@ -34,7 +34,7 @@ async function getWorker(tx, { id }) {
 
 const inUse = (tx, id) => hasEntries(tx, 'workerId', id, ['attendance', 'wagePayments']);
 
-async function draft(tx, { id, siteId }) {
+export async function draft(tx, { id, siteId }) {
   if (!id) return { category: 'mistri', active: true, siteIds: [siteId] };
   const worker = await getWorker(tx, { id });
   return {
@@ -85,7 +85,7 @@ async function save(tx, input) {
   );
   const workerId = await tx.put('workers', input.id, {
     name,
-    nameKey: keyOf(name),
+    nameKey: nameKeyOf(name),
     phone,
     category,
     trade,

@@ -1,0 +1,17 @@
+import { useEffect, useState } from 'react';
+import { openServices } from '../services/services.js';
+
+/** The `services` over a device once it is open, or the `error` that stopped it. The splash stays until then. */
+export function useOpenedServices(device) {
+  const [outcome, setOutcome] = useState({});
+  const [tries, setTries] = useState(1);
+  useEffect(() => {
+    const opening = openServices(device).then(
+      (services) => ({ services }),
+      (error) => ({ error }),
+    );
+    opening.then(setOutcome).finally(device.hideSplash);
+    return () => void opening.then(({ services }) => services?.close());
+  }, [device, tries]);
+  return { ...outcome, retry: () => setTries(tries + 1) };
+}

@@ -1,0 +1,20 @@
+import { notifyManager, QueryClientProvider } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+import { ServicesContext } from '../contexts/services.js';
+import { createReadClient } from './client.js';
+
+export function ServicesProvider({ services, children }) {
+  const [client] = useState(createReadClient);
+  const database = useStore(services.store, (state) => state.database);
+  useEffect(() => {
+    // Reads that were asked for together are drawn together, in one frame.
+    notifyManager.setScheduler((draw) => Promise.resolve(database?.whenIdle()).then(draw));
+    return database?.onChange(() => client.invalidateQueries());
+  }, [database, client]);
+  return (
+    <ServicesContext value={services}>
+      <QueryClientProvider client={client}>{children}</QueryClientProvider>
+    </ServicesContext>
+  );
+}

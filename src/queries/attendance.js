@@ -1,0 +1,1 @@
+export { sheet as daySheet, unmarkedDays } from '../services/attendance/attendance.js';

@@ -1,0 +1,6 @@
+export {
+  draft as deliveryDraft,
+  lastFactor,
+  lastTerms,
+  list as deliveryList,
+} from '../services/stock/deliveries.js';

@@ -1,0 +1,5 @@
+import { DayScreen } from './AttendanceScreen.js';
+
+export const attendanceRoutes = {
+  Day: () => DayScreen,
+};

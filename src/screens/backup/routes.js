@@ -1,0 +1,5 @@
+import { BackupScreen } from './BackupScreen.js';
+
+export const backupRoutes = {
+  Backup: () => BackupScreen,
+};

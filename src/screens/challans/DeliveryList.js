@@ -1,0 +1,100 @@
+import { useState } from 'react';
+import { Button, IconButton } from '../../components/Button.js';
+import { EmptyState } from '../../components/EmptyState.js';
+import { Fill, Row } from '../../components/Layout.js';
+import { EntryRow, GroupHeading, List } from '../../components/List.js';
+import { SearchField } from '../../components/SearchField.js';
+import { useOverlays } from '../../contexts/overlays.js';
+import { useMoney } from '../../contexts/services.js';
+import { useLink } from '../../hooks/useLink.js';
+import { deliveryList } from '../../queries/challans.js';
+import { materialList } from '../../queries/stock.js';
+import { usePages, useRead } from '../../queries/useRead.js';
+import { challanWords } from '../../reports/wording.js';
+import { formatDay } from '../../utils/dates.js';
+import { formatQuantity } from '../../utils/quantity.js';
+import { dotted } from '../../utils/text.js';
+
+function DeliveryRow({ delivery, startsDay }) {
+  const link = useLink();
+  const money = useMoney();
+  return (
+    <>
+      {startsDay && <GroupHeading>{formatDay(delivery.date, 'EEE, d MMM yyyy')}</GroupHeading>}
+      <EntryRow
+        title={`${delivery.materialName}, ${formatQuantity(delivery.quantity, delivery)}`}
+        value={money(delivery.amount)}
+        caption={dotted(
+          delivery.supplierName,
+          challanWords(delivery),
+          delivery.challanPhoto && 'photo',
+        )}
+        {...link('DeliveryForm', { id: delivery.id })}
+      />
+    </>
+  );
+}
+
+export function DeliveryList({ siteId }) {
+  const link = useLink();
+  const { menu } = useOverlays();
+  const [search, setSearch] = useState('');
+  const [material, setMaterial] = useState(null);
+  const list = usePages(deliveryList, { siteId, search, materialId: material?.id });
+  const materials = useRead(materialList) ?? [];
+  const isNarrowed = search !== '' || material !== null;
+  const chooseMaterial = () =>
+    menu(
+      'Show only',
+      materials.map((choice) => ({ label: choice.name, onPress: () => setMaterial(choice) })),
+    );
+
+  const header = (isNarrowed || list?.rows.length > 0) && (
+    <>
+      <Row>
+        <Fill>
+          <SearchField label="Supplier or challan" value={search} onChange={setSearch} />
+        </Fill>
+        <IconButton
+          icon="filter-variant"
+          tone="primary"
+          label="Filter by material"
+          onPress={chooseMaterial}
+        />
+      </Row>
+      {material && (
+        <Button
+          mode="tonal"
+          icon="close"
+          label={`Only ${material.name}`}
+          onPress={() => setMaterial(null)}
+        />
+      )}
+    </>
+  );
+  return (
+    <List
+      rows={list?.rows}
+      onEnd={list?.more}
+      header={header}
+      renderRow={(delivery, index) => (
+        <DeliveryRow
+          delivery={delivery}
+          startsDay={delivery.date !== list?.rows[index - 1]?.date}
+        />
+      )}
+      empty={
+        isNarrowed ? (
+          <EmptyState icon="magnify" message="No delivery matches." />
+        ) : (
+          <EmptyState
+            icon="truck-outline"
+            message="No deliveries yet. Each one adds to your stock and to the supplier’s khata."
+            action="Log the first delivery"
+            {...link('DeliveryForm')}
+          />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,40 @@
+import { OpenerField } from '../../components/form/Outline.js';
+import { useOverlays } from '../../contexts/overlays.js';
+import { useBooks } from '../../contexts/services.js';
+import { ChooserDialog } from '../../dialogs/ChooserDialog.js';
+import { FormDialog } from '../../dialogs/FormDialog.js';
+import { useForm } from '../../hooks/useForm.js';
+import { supplierNames } from '../../queries/khata.js';
+import { useRead } from '../../queries/useRead.js';
+import { SupplierFields } from '../suppliers/SupplierFormScreen.js';
+
+function NewSupplierDialog({ name, close }) {
+  const form = useForm({ name });
+  return (
+    <FormDialog title="New supplier" form={form} save={useBooks().suppliers.save} close={close}>
+      <SupplierFields form={form} onTake={close} />
+    </FormDialog>
+  );
+}
+
+export function SupplierField({ value, onChange, ...outline }) {
+  const { present } = useOverlays();
+  const suppliers = useRead(supplierNames) ?? [];
+  const add = (name) => present((close) => <NewSupplierDialog name={name} close={close} />);
+  const choose = () =>
+    suppliers.length
+      ? present((close) => (
+          <ChooserDialog what="supplier" records={suppliers} add={add} close={close} />
+        ))
+      : add('');
+  const text = suppliers.find(({ id }) => id === value)?.name ?? 'Choose or add';
+  return (
+    <OpenerField
+      label="Supplier"
+      text={text}
+      icon="menu-down"
+      onPress={() => choose().then((id) => id && onChange(id))}
+      {...outline}
+    />
+  );
+}

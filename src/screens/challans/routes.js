@@ -1,0 +1,5 @@
+import { DeliveryFormScreen } from './DeliveryFormScreen.js';
+
+export const challansRoutes = {
+  DeliveryForm: () => DeliveryFormScreen,
+};

@@ -1,0 +1,5 @@
+import { SettingsScreen } from './SettingsScreen.js';
+
+export const moreRoutes = {
+  Settings: () => SettingsScreen,
+};

@@ -1,0 +1,5 @@
+import { PhotoScreen } from './PhotoScreen.js';
+
+export const photosRoutes = {
+  Photo: () => PhotoScreen,
+};

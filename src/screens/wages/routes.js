@@ -1,0 +1,15 @@
+import { MoveAdvanceScreen } from './MoveAdvanceScreen.js';
+import { MusterScreen } from './MusterScreen.js';
+import { PaydayScreen } from './PaydayScreen.js';
+import { SettlementFormScreen } from './SettlementFormScreen.js';
+import { WagePaymentFormScreen } from './WagePaymentFormScreen.js';
+import { WageStatementScreen } from './WageStatementScreen.js';
+
+export const wagesRoutes = {
+  SettlementForm: () => SettlementFormScreen,
+  WagePaymentForm: () => WagePaymentFormScreen,
+  MoveAdvance: () => MoveAdvanceScreen,
+  Payday: () => PaydayScreen,
+  Muster: () => MusterScreen,
+  WageStatement: () => WageStatementScreen,
+};

@@ -1,0 +1,21 @@
+import { createContext, use } from 'react';
+import { StyleSheet, useColorScheme } from 'react-native';
+import { THEMES } from './tokens.js';
+
+// Paper's own hook merges themes on every call, which adds up over a list of rows.
+export const ThemeContext = createContext(THEMES.light);
+
+export const useSystemTheme = () => THEMES[useColorScheme()] ?? THEMES.light;
+
+export const useColors = () => use(ThemeContext).colors;
+
+/** A hook that gives a style sheet built once for each theme. */
+export function makeStyles(describe) {
+  const sheets = new Map();
+  return function useStyles() {
+    'use no memo';
+    const colors = useColors();
+    if (!sheets.has(colors)) sheets.set(colors, StyleSheet.create(describe(colors)));
+    return sheets.get(colors);
+  };
+}
