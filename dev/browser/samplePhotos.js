@@ -26,14 +26,13 @@ export async function addSamplePhotos({ device, store }, count) {
   const picture = await drawChallan();
   await files.makeFolder(folder);
   await store.getState().database.write(async (tx) => {
-    const latest = await tx.all(
-      "SELECT id FROM stockEntries WHERE kind = 'delivery' ORDER BY date DESC LIMIT :count",
-      { count },
-    );
+    const latest = await tx.all('SELECT id FROM challans ORDER BY date DESC LIMIT :count', {
+      count,
+    });
     for (const { id } of latest) {
-      const challanPhoto = `${newId()}.jpg`;
-      await files.write(`${folder}/${challanPhoto}`, picture);
-      await tx.update('deliveries', id, { challanPhoto });
+      const name = `${newId()}.jpg`;
+      await files.write(`${folder}/${name}`, picture);
+      await tx.insert('photos', { challanId: id, name });
     }
   });
 }

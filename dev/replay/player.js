@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { openDatabase } from '../../src/db/database.js';
-import { createBooks } from '../../src/services/books.js';
+import { createBooks, openBooksDatabase } from '../../src/services/books.js';
 import { openSettings } from '../../src/services/settings.js';
 import { Refusal, saveWithConsent } from '../../src/utils/refusal.js';
 import { createMemoryStorage } from '../node/storage.js';
-import { ACTIONS, QUESTIONS, RECORDS } from './steps.js';
+import { createLabels } from './labels.js';
+import { ACTIONS, QUESTIONS, RECORDS } from './steps/index.js';
 
 const LABELLED = {
   site: 'siteId',
@@ -12,59 +12,56 @@ const LABELLED = {
   worker: 'workerId',
   supplier: 'supplierId',
   material: 'materialId',
+  work: 'workId',
   record: 'id',
 };
+
+/** How a kind of record is added, edited and deleted: through its form, unless it says otherwise. */
+const waysOf = ({ subject, madeBy = 'save', removedBy = subject, fixed, ...own }) => ({
+  add: (books, input) => books[subject][madeBy]({ ...input, ...fixed }),
+  edit: async (books, input) =>
+    books[subject].save({ ...(await books[subject].draft({ id: input.id })), ...input }),
+  remove: (books, input) => books[removedBy].remove(input),
+  ...own,
+});
 
 /** Plays the steps of a case through the services, on the database behind `driver`. */
 export async function createPlayer(driver) {
   let today = null;
   const clock = { now: () => (today ? new Date(`${today}T12:00`) : new Date()), newId: randomUUID };
-  const database = await openDatabase(driver, clock);
+  const database = await openBooksDatabase(driver, clock);
   const books = createBooks(database, await openSettings(createMemoryStorage()), clock);
 
-  const labelled = new Map();
-  for (const { id, name } of await books.materials.list())
-    labelled.set(name.toLowerCase(), { id, kind: 'material' });
+  const labels = await createLabels(books);
 
-  function idOf(label) {
-    if (!labelled.has(label)) throw new Error(`No record is labelled "${label}"`);
-    return labelled.get(label).id;
-  }
-  const labelOf = (id) => [...labelled].find(([, record]) => record.id === id)?.[0] ?? id;
-
-  function inputOf(step) {
+  async function inputOf(step) {
     const input = { ...step };
-    for (const [name, idName] of Object.entries(LABELLED))
-      if (name in step) input[idName] = idOf(step[name]);
-    if (step.sites) input.siteIds = step.sites.map(idOf);
+    for (const [name, idName] of Object.entries(LABELLED)) {
+      if (name in step) input[idName] = step[name] && (await labels.find(step[name], name)).id;
+    }
+    if (step.sites)
+      input.siteIds = await Promise.all(
+        step.sites.map(async (site) => (await inputOf({ site })).siteId),
+      );
+    if (step.lines) input.lines = await Promise.all(step.lines.map(inputOf));
     return input;
   }
 
-  async function change(step, input) {
-    const { subject, removedBy = subject } = RECORDS[labelled.get(step.record).kind];
-    if (step.do === 'delete') return books[removedBy].remove(input);
-    const workOutAgain = ('quantity' in step || 'rate' in step) && { total: '' };
-    return books[subject].save({
-      ...(await books[subject].draft({ id: input.id })),
-      ...workOutAgain,
-      ...input,
-    });
-  }
-
   async function perform(step, input) {
-    if (step.do === 'edit' || step.do === 'delete') return change(step, input);
-    if (ACTIONS[step.do]) return ACTIONS[step.do](books, input);
+    if (ACTIONS[step.do]) return ACTIONS[step.do](books, input, labels);
+    if (step.do === 'edit' || step.do === 'delete') {
+      const { edit, remove } = waysOf(RECORDS[(await labels.find(step.record, 'record')).kind]);
+      return (step.do === 'edit' ? edit : remove)(books, input, labels);
+    }
     if (!RECORDS[step.do]) throw new Error(`Unknown step: ${JSON.stringify(step)}`);
-    const { subject, madeBy = 'save', fixed } = RECORDS[step.do];
-    const id = await books[subject][madeBy]({ ...input, ...fixed });
-    if (step.as) labelled.set(step.as, { id, kind: step.do });
+    labels.set(step.as, await waysOf(RECORDS[step.do]).add(books, input, labels), step.do);
   }
 
   /** The answer to an `ask`, nothing for a saved `do`, or the refusal's message. */
   async function play(step) {
     try {
-      const input = inputOf(step);
-      if (QUESTIONS[step.ask]) return await QUESTIONS[step.ask](books, input, labelOf);
+      const input = await inputOf(step);
+      if (QUESTIONS[step.ask]) return await QUESTIONS[step.ask](books, input, labels);
       if (step.do === 'today') today = step.date;
       else
         await saveWithConsent(
@@ -78,7 +75,7 @@ export async function createPlayer(driver) {
     }
   }
 
-  return { play, idOf, books, database };
+  return { play, labels, books, database };
 }
 
 export const parseSteps = (text) =>

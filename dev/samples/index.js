@@ -57,7 +57,7 @@ async function addStrandedAdvance(tx, date) {
          ORDER BY site.rowid, worker.nameKey LIMIT 1) AS workerId,
        (SELECT id FROM sites ORDER BY rowid DESC LIMIT 1) AS siteId`,
   );
-  await tx.putEntry('wagePayments', null, {
+  await tx.putEntry('wageEntries', null, {
     ...account,
     date,
     kind: 'advance',
@@ -76,7 +76,7 @@ export async function fillWithSample({ store, device }, sample, seed = 1) {
   }));
   const dice = createDice(seed);
 
-  return store.getState().database?.write(async (tx) => {
+  return store.getState().books?.save(async (tx) => {
     if (await booksBegan(tx)) return false;
     const suppliers = await addSuppliers(tx);
     let firstWorker = 0;

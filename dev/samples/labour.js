@@ -104,6 +104,6 @@ export async function addLabour(tx, plan) {
     'siteWorkers',
     all('worker').map(({ id }) => ({ siteId, workerId: id })),
   );
-  await tx.insertMany('attendance', inDayOrder(all('marks')));
-  await tx.insertEntries('wagePayments', inDayOrder(all('payments')));
+  await tx.insertEntries('attendance', inDayOrder(all('marks')));
+  await tx.insertEntries('wageEntries', inDayOrder(all('payments')));
 }

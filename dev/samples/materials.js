@@ -41,27 +41,23 @@ export const addSuppliers = (tx) =>
 
 /** Collects a site's stock and khata rows, and tracks what each supplier is owed. */
 function createJournal({ siteId, newId }) {
-  const journal = { stock: [], deliveries: [], khata: [], owed: new Map() };
-  journal.post = (entry) => {
-    journal.khata.push({
-      siteId,
-      mode: null,
-      note: null,
-      inSpend: 0,
-      stockEntryId: null,
-      ...entry,
-    });
+  const journal = { stock: [], challans: [], lines: [], khata: [], owed: new Map() };
+  const owe = ({ supplierId, type, amount }) =>
     journal.owed.set(
-      entry.supplierId,
-      (journal.owed.get(entry.supplierId) ?? 0) + KHATA_TYPES[entry.type].sign * entry.amount,
+      supplierId,
+      (journal.owed.get(supplierId) ?? 0) + KHATA_TYPES[type].sign * amount,
     );
+  journal.post = (entry) => {
+    journal.khata.push({ siteId, mode: null, note: null, head: null, ...entry });
+    owe(entry);
   };
   journal.enter = ({ units, ...entry }, khataType) => {
-    const { date, supplierId = null, amount = null, purpose = null } = entry;
+    const { supplierId = null, amount = null, purpose = null } = entry;
     const row = {
       id: newId(),
       siteId,
       place: PLACE.beforeCount,
+      challanId: null,
       ...entry,
       supplierId,
       amount,
@@ -72,28 +68,38 @@ function createJournal({ siteId, newId }) {
       quantity: units * ONE_UNIT,
       purposeKey: purpose && nameKeyOf(purpose),
     });
-    if (khataType)
-      journal.post({ date, supplierId, amount, type: khataType, stockEntryId: row.id });
+    if (khataType) owe({ supplierId, amount, type: khataType });
     return row.id;
   };
   return journal;
 }
 
-function deliver({ dice, suppliers }, journal, pile, date) {
+function deliver({ dice, suppliers, siteId, newId }, journal, pile, date) {
   const { price, use, specialist } = TERMS[pile.name];
   const supplierId = suppliers[dice.chance(0.86) ? 0 : specialist];
   const unitRate = Math.round((price * dice.between(96, 106)) / 50) * 50;
   const units = use * dice.between(2, 4);
   const shared = { date, materialId: pile.id, supplierId };
+  const challanId = newId();
   const id = journal.enter(
-    { ...shared, kind: 'delivery', units, amount: units * unitRate },
+    { ...shared, id: challanId, challanId, kind: 'delivery', units, amount: units * unitRate },
     'bill',
   );
-  const challanNo = String(1000 + journal.deliveries.length);
-  journal.deliveries.push({
-    id,
+  const challanNo = String(1000 + journal.challans.length);
+  journal.challans.push({
+    id: challanId,
+    siteId,
+    date,
+    source: 'supplier',
+    supplierId,
     challanNo,
     challanKey: challanNo,
+    bill: units * unitRate,
+  });
+  journal.lines.push({
+    id,
+    position: 1,
+    price: units * unitRate,
     typedQuantity: units * ONE_UNIT,
     unit: pile.unit,
     unitRate,
@@ -157,7 +163,7 @@ export async function addMaterials(tx, plan) {
         note,
         type: 'bill',
         amount: dice.between(4, 24) * 500_00,
-        inSpend: 1,
+        head: 'other',
       });
     }
     for (const [supplierId, owed] of date.endsWith('-10') ? journal.owed : []) {
@@ -165,8 +171,13 @@ export async function addMaterials(tx, plan) {
       if (amount > 0) journal.post({ date, supplierId, type: 'payment', amount, mode: 'bank' });
     }
   }
-  await tx.insert('openingBalances', { siteId, supplierId: suppliers[1], amount: 18_500_00 });
+  await tx.insertEntries('challans', journal.challans);
+  await tx.putEntry('openingBalances', null, {
+    siteId,
+    supplierId: suppliers[1],
+    amount: 18_500_00,
+  });
   await tx.insertEntries('stockEntries', journal.stock);
-  await tx.insertMany('deliveries', journal.deliveries);
-  await tx.insertEntries('ledgerEntries', journal.khata);
+  await tx.insertMany('challanLines', journal.lines);
+  await tx.insertEntries('khataEntries', journal.khata);
 }

@@ -2,13 +2,13 @@ import { Mutex } from 'async-mutex';
 import { migrate } from './migrations.js';
 import { createStatements } from './statements.js';
 
-const PRAGMAS = 'PRAGMA foreign_keys = ON; PRAGMA synchronous = FULL; PRAGMA cache_size = -32000';
+const PRAGMAS = 'PRAGMA synchronous = FULL; PRAGMA cache_size = -32000';
 
 /**
  * One connection behind one queue: work runs in the order it was asked for, and a read never
  * sees half a save.
  */
-export async function openDatabase(driver, { now, newId }) {
+export async function openDatabase(driver, { now, newId }, upgrade) {
   const queue = new Mutex();
   const listeners = new Set();
   const statements = createStatements(driver, { now, newId });
@@ -45,7 +45,8 @@ export async function openDatabase(driver, { now, newId }) {
 
   try {
     await driver.exec(PRAGMAS);
-    await migrate(database);
+    await migrate(database, upgrade);
+    await driver.exec('PRAGMA foreign_keys = ON');
   } catch (error) {
     await driver.close();
     throw error;

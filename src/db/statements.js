@@ -44,6 +44,17 @@ export function createStatements(driver, { now, newId }) {
     return id;
   }
 
+  /** Finds each row `by` some columns and `set`s others, in one statement. */
+  function updateMany(table, rows, { by, set }) {
+    const columns = [...by, ...set];
+    const given = (column) => `${column} = given.value ->> ${columns.indexOf(column)}`;
+    return run(
+      `UPDATE ${table} SET updatedAt = :at, ${set.map(given)} FROM json_each(:rows) given
+       WHERE ${by.map((column) => `${table}.${given(column)}`).join(' AND ')}`,
+      { at: now().toISOString(), rows: rows.map((row) => columns.map((column) => row[column])) },
+    );
+  }
+
   /** Entries take the next sequence numbers, which keep their order within a day. */
   async function insertEntries(table, rows) {
     const first = await value(
@@ -66,6 +77,7 @@ export function createStatements(driver, { now, newId }) {
     insertMany,
     insertEntries,
     update,
+    updateMany,
     put: (table, id, row) => (id ? update(table, id, row) : insert(table, row)),
     putEntry: async (table, id, row) =>
       id ? update(table, id, row) : (await insertEntries(table, [row]))[0],

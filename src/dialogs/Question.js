@@ -2,12 +2,12 @@ import { Button } from '../components/Button.js';
 import { Text } from '../components/Text.js';
 import { Dialog } from './Dialog.js';
 
-/** A yes-or-no question. With no `action` it only tells. */
-export function Question({ title, message, action, cancel, danger, close }) {
+/** A question with one `action` or several `choices`. With neither it only tells. */
+export function Question({ title, message, action, choices, cancel, danger, close }) {
   return (
     <Dialog
       title={title}
-      cancel={cancel ?? (action ? 'Cancel' : 'OK')}
+      cancel={cancel ?? (action || choices ? 'Cancel' : 'OK')}
       onCancel={close}
       actions={
         action && (
@@ -16,6 +16,9 @@ export function Question({ title, message, action, cancel, danger, close }) {
       }
     >
       <Text>{message}</Text>
+      {choices?.map(({ value, label }) => (
+        <Button key={value} mode="tonal" label={label} onPress={() => close(value)} />
+      ))}
     </Dialog>
   );
 }

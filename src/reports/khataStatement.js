@@ -1,4 +1,4 @@
-import { KHATA_TYPES } from '../constants/kinds.js';
+import { ENTRY_KINDS } from '../constants/entries.js';
 import { balanceWords } from '../utils/money.js';
 import { dotted } from '../utils/text.js';
 import { dateCell, markup, numberCells, numberHeads, page, periodWords, textCell } from './page.js';
@@ -12,14 +12,15 @@ const figuresOf = ({ period, khata }, money) => [
 ];
 
 function entryRow(entry, money) {
-  const { label, sign } = KHATA_TYPES[entry.type];
+  const { label } = ENTRY_KINDS[entry.kind];
+  const sign = entry.owed < 0 ? -1 : 1;
   const amount = money(entry.amount);
   const amounts = numberCells(
     sign < 0 && amount,
     sign > 0 && amount,
     balanceWords(entry.balance, money),
   );
-  return markup`<tr>${dateCell(entry.date)}${textCell(label, khataDetail(entry, money))}${amounts}</tr>`;
+  return markup`<tr>${dateCell(entry.date)}${textCell(label, khataDetail(entry))}${amounts}</tr>`;
 }
 
 /** `khata` holds every entry of the period, newest first. */

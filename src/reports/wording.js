@@ -2,32 +2,20 @@
 import { PAYMENT_MODES, WAGE_KINDS } from '../constants/kinds.js';
 import { formatPeriod } from '../utils/dates.js';
 import { formatHalves } from '../utils/numbers.js';
-import { formatQuantity, valueAt } from '../utils/quantity.js';
+import { valueAt } from '../utils/quantity.js';
 import { counted, dotted } from '../utils/text.js';
 
 export const otherSite = ({ otherSiteName }) => otherSiteName ?? 'a deleted site';
 
 export const challanWords = ({ challanNo }) => challanNo && `Challan ${challanNo}`;
 
-/** "100 bags × ₹380" for a delivery, and the quantity alone for a return. */
-const quantityAtRate = (entry, money) =>
-  formatQuantity(entry.quantity, entry) +
-  (entry.unitRate === null ? '' : ` × ${money(entry.unitRate)}`);
-
 export const worthWords = (rate, quantity, money) =>
   rate ? money(valueAt(rate, quantity)) : 'No rate yet';
 
 export const openingLabel = ({ from }) => (from ? 'Brought forward' : 'Opening balance');
 
-export const khataDetail = (entry, money) =>
-  dotted(
-    entry.deliveryId && 'Received less',
-    challanWords(entry),
-    entry.materialName && `${entry.materialName}, ${quantityAtRate(entry, money)}`,
-    PAYMENT_MODES[entry.mode]?.label,
-    entry.paidWithId && 'paid on delivery',
-    entry.note,
-  );
+export const khataDetail = ({ detail, mode, note }) =>
+  dotted(detail, PAYMENT_MODES[mode]?.label, note);
 
 export function wagePaymentName(payment) {
   if (!payment.moveId) return WAGE_KINDS[payment.kind].label;

@@ -1,3 +1,4 @@
+import { openDatabase } from '../db/database.js';
 import { dayOf } from '../utils/dates.js';
 import { formatMoney } from '../utils/money.js';
 import { attendance } from './attendance/attendance.js';
@@ -6,6 +7,7 @@ import { suppliers } from './khata/suppliers.js';
 import { expenses } from './money/expenses.js';
 import { spend } from './money/spend.js';
 import { spreadsheet } from './money/spreadsheet.js';
+import { rebuild, saveAndPost } from './posting.js';
 import { sites } from './sites.js';
 import { consumption } from './stock/consumption.js';
 import { counts } from './stock/counts.js';
@@ -46,6 +48,10 @@ export const SUBJECTS = {
   spreadsheet,
 };
 
+/** Opens a database of books, in today's format. `watchers` are `migrate`'s hooks. */
+export const openBooksDatabase = (driver, clock, watchers) =>
+  openDatabase(driver, clock, { ...watchers, rebuild });
+
 /**
  * Binds every subject's `(tx, input)` functions to a database, as `books.subject.name(input)`.
  * Each save is one transaction.
@@ -54,12 +60,13 @@ export function createBooks(database, settings, { now, newId }) {
   const money = (paise) => formatMoney(paise, settings.get().currencySymbol);
   const txOf = (statements) => ({ ...statements, today: dayOf(now()), money, newId });
   const read = (work, input = {}) => database.read((statements) => work(txOf(statements), input));
-  const save = (work, input = {}) => database.write((statements) => work(txOf(statements), input));
+  const save = (work, input = {}) =>
+    database.write((statements) => saveAndPost(txOf(statements), work, input));
   const bindAll = (functions, run) =>
     Object.entries(functions).map(([name, work]) => [name, (input) => run(work, input)]);
   const subjects = Object.entries(SUBJECTS).map(([subject, { reads, saves }]) => [
     subject,
     Object.fromEntries([...bindAll(reads, read), ...bindAll(saves, save)]),
   ]);
-  return { ...Object.fromEntries(subjects), read };
+  return { ...Object.fromEntries(subjects), read, save };
 }

@@ -1,10 +1,9 @@
 // The rules for typed input. Each takes what a field holds, and returns its value or refuses.
 import { isDay } from '../utils/dates.js';
 import { parseMoney } from '../utils/money.js';
-import { toLatinDigits } from '../utils/numbers.js';
 import { parseQuantity } from '../utils/quantity.js';
 import { Refusal, refuse } from '../utils/refusal.js';
-import { nameKeyOf, tidy } from '../utils/text.js';
+import { nameKeyOf, tidy, toLatinDigits } from '../utils/text.js';
 
 function applyRules(input, rules) {
   const values = {};

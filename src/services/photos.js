@@ -12,10 +12,15 @@ const TRIES = [
   [1200, 0.35],
 ];
 
-export const photoNamesIn = async (tx) =>
-  (await tx.all('SELECT challanPhoto FROM deliveries WHERE challanPhoto IS NOT NULL')).map(
-    ({ challanPhoto }) => challanPhoto,
+/** The photos that some books name. A backup, or books about to be upgraded, can be in format 1. */
+export async function photoNamesIn(tx) {
+  const rows = await tx.all(
+    (await tx.value('PRAGMA user_version')) === 1
+      ? 'SELECT challanPhoto AS name FROM deliveries WHERE challanPhoto IS NOT NULL'
+      : 'SELECT name FROM photos',
   );
+  return rows.map(({ name }) => name);
+}
 
 /** Challan photos. The books hold a photo's file name only, since the folder's path can change. */
 export function createPhotos({ device, fileQueue, database }) {
@@ -79,14 +84,14 @@ export function createPhotos({ device, fileQueue, database }) {
     async interruptedDraft() {
       const draft = JSON.parse(await storage.getItem(DRAFT_KEY));
       if (!draft) return null;
-      held.add(draft.challanPhoto);
+      draft.photos?.forEach((name) => held.add(name));
       // What was typed comes back even if the photo cannot.
       const taken = await camera
         .pending()
         .then(keep)
         .catch(() => null);
       await storage.removeItem(DRAFT_KEY);
-      return { ...draft, challanPhoto: taken ?? draft.challanPhoto };
+      return { ...draft, photos: taken ? [taken] : draft.photos };
     },
 
     /** For when a form closes, saved or not. */

@@ -11,26 +11,26 @@ export async function mustFind(tx, table, id) {
 /** The record that a form edits, or null when the form adds one. */
 export const findEdited = (tx, table, id) => (id ? mustFind(tx, table, id) : null);
 
-const findNamesake = (tx, table, name, id) =>
-  tx.get(`SELECT * FROM ${table} WHERE nameKey = :key AND id IS NOT :id`, {
-    key: nameKeyOf(name),
-    id: id ?? null,
-  });
+/** The other record that has a name. One that keeps its own name is not held up by it. */
+async function findNamesake(tx, table, name, id) {
+  const key = nameKeyOf(name);
+  if ((await findEdited(tx, table, id))?.nameKey === key) return null;
+  return tx.get(`SELECT * FROM ${table} WHERE nameKey = :key`, { key });
+}
 
 export async function refuseNamesake(tx, table, name, id) {
   const existing = await findNamesake(tx, table, name, id);
   if (existing) refuse(`${existing.name} is already in the books`, 'name');
 }
 
-/** Asks before a record takes a name that another has. One that keeps its name is not asked again. */
 export async function warnOfNamesake(tx, table, input, message) {
-  const before = await findEdited(tx, table, input.id);
-  if (
-    before?.nameKey !== nameKeyOf(input.name) &&
-    (await findNamesake(tx, table, input.name, input.id))
-  )
+  if (await findNamesake(tx, table, input.name, input.id))
     warn(input, { code: 'namesake', title: 'Same name', message, action: 'Save anyway' });
 }
+
+/** Whether a worker or a supplier has an entry at any site. */
+export const hasAccount = async (tx, id) =>
+  Boolean(await tx.get('SELECT 1 FROM accounts WHERE holderId = :id', { id }));
 
 export async function hasEntries(tx, column, id, tables) {
   const anywhere = tables.map((table) => `EXISTS (SELECT 1 FROM ${table} WHERE ${column} = :id)`);

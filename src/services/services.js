@@ -1,10 +1,9 @@
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
-import { openDatabase } from '../db/database.js';
 import { createBackups } from './backup/backups.js';
 import { finishRestore, replaceBooks } from './backup/restore.js';
 import { unpackBackup } from './backup/unpack.js';
-import { createBooks } from './books.js';
+import { createBooks, openBooksDatabase } from './books.js';
 import { foldersOf } from './folders.js';
 import { createLock } from './lock.js';
 import { createOutbox } from './outbox.js';
@@ -29,7 +28,7 @@ export async function openServices(device) {
   async function openBooks() {
     const edition = store.getState().edition + 1;
     try {
-      database = await openDatabase(await device.sqlite.open(), device);
+      database = await openBooksDatabase(await device.sqlite.open(), device);
       await finishRestore(database, settings);
       store.setState({
         edition,

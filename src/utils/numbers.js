@@ -1,23 +1,17 @@
 import { refuse } from './refusal.js';
-import { tidy } from './text.js';
+import { tidy, toLatinDigits } from './text.js';
 
-// Devanagari to Malayalam: each script's zero sits at xx66 or xxE6.
-const INDIAN_DIGIT = /[०-९০-৯੦-੯૦-૯୦-୯௦-௯౦-౯೦-೯൦-൯]/g;
-const FULL_WIDTH = /[！-～]/g;
 const CURRENCY = '(?:[₹₨$€£৳]|rupees?|rs|inr|रुपये|रुपए|रु|रू)';
-// The point in "Rs.500" ends the word; the one in "₹.50" is a decimal point.
-const BEFORE = new RegExp(`^(?:(?:rs|inr|रु|रू) ?\\.|${CURRENCY}) ?`, 'i');
+// Hindi shortens a word with a small circle, which people type as a zero.
+const SHORTENED = /(र[ुू])[०॰]/g;
+// The points in "Rs.500" and "₹. 500" end the word; the one in "₹.50" is a decimal point.
+const BEFORE = new RegExp(`^(?:(?:rs|inr|रु|रू) ?\\.|${CURRENCY}(?: ?\\.(?= |[\\d,]{3}))?) ?`, 'i');
 const AFTER = new RegExp(` ?(?:/ ?[-–=])? ?(?:${CURRENCY}\\.?)?$`, 'i');
 const GROUPED = /^(?:[1-9]\d{0,2}|[1-9]\d*(?:[, ]\d{2,3})+)[, ]\d{3}$/;
 
-export const toLatinDigits = (text) =>
-  text
-    .replace(FULL_WIDTH, (character) => character.normalize('NFKC'))
-    .replace(INDIAN_DIGIT, (digit) => (digit.charCodeAt(0) % 16) - 6);
-
 /** Reads a typed number as an integer count of 10^-places, or refuses with the cause. */
 export function parseScaled(typed, places, tooFine) {
-  const text = tidy(toLatinDigits(String(typed ?? '')))
+  const text = toLatinDigits(tidy(typed).replace(SHORTENED, '$1.'))
     .replace(BEFORE, '')
     .replace(AFTER, '')
     .replace(/ ?([.,]) ?/g, '$1');

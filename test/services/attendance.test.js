@@ -54,9 +54,9 @@ test('"Mark all present" names newcomers on a past day and those it skips, and U
     [['Gopal', 'Lakeview Flats']],
   );
 
-  const { markIds } = await books.attendance.markAll(here);
+  const { workerIds } = await books.attendance.markAll(here);
   await books.attendance.mark({ ...here, workerId: rekhaId, status: 'half' });
-  await books.attendance.undoMarkAll({ ...here, markIds });
+  await books.attendance.undoMarkAll({ ...here, workerIds });
   assert.deepEqual(
     (await books.attendance.sheet(here)).map(({ status }) => status),
     [null, 'half'],

@@ -107,7 +107,7 @@ test('a deleted site comes back from its safety backup, and stays if that backup
       rows.sites.length,
       rows.workers.length,
       rows.stockEntries.length,
-      rows.wagePayments.length,
+      rows.wageEntries.length,
       photos,
     ],
     [1, 2, 1, 1, {}],

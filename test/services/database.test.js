@@ -29,9 +29,9 @@ test('every table is strict, and the schema refuses what the services would', as
 test('a newer or an unreadable database is reported and left byte for byte', async () => {
   const { phone, database } = await newBooks();
   const { path } = phone.device.sqlite;
-  await database.write((tx) => tx.exec('PRAGMA user_version = 2'));
+  await database.write((tx) => tx.exec('PRAGMA user_version = 3'));
   for (const [bytes, failure] of [
-    [readFileSync(path), /format 2/],
+    [readFileSync(path), /format 3/],
     [Buffer.from('not a database '.repeat(99)), /not a database/],
   ]) {
     writeFileSync(path, bytes);

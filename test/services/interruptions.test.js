@@ -62,7 +62,7 @@ for (const [cause, killed] of [
     const restored = await everything(services);
     await edit(books.deliveries, ids.delivery, {
       rate: '999',
-      challanPhoto: await services.photos.pick('camera', {}),
+      photos: [await services.photos.pick('camera', {})],
     });
     await services.photos.release();
     await services.settings.set({ currencySymbol: '$' });

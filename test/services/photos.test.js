@@ -12,13 +12,13 @@ test('a replaced, abandoned or deleted photo leaves no file, and one held by a f
     ...here,
     quantity: '1',
     rate: '1',
-    challanPhoto: await take(),
+    photos: [await take()],
   });
   await services.photos.release();
   const [, second] = [await take(), await take()];
   await services.photos.sweep();
   assert.equal((await photosOf(services)).length, 3);
-  await edit(books.deliveries, id, { challanPhoto: second });
+  await edit(books.deliveries, id, { photos: [second] });
   await services.photos.release();
   assert.deepEqual(await photosOf(services), [second]);
   await agreed(books.stock.remove, { id });
@@ -37,6 +37,6 @@ test('a form comes back once, with its photo, after the app is killed behind the
   const draft = await reopened.photos.interruptedDraft();
   await reopened.photos.sweep();
   assert.equal(draft.quantity, '40');
-  assert.deepEqual(await photosOf(reopened), [draft.challanPhoto]);
+  assert.deepEqual(await photosOf(reopened), draft.photos);
   assert.equal(await reopened.photos.interruptedDraft(), null);
 });

@@ -111,14 +111,25 @@ async function checkRegister(books, scope, stockEntries) {
   );
 }
 
-function checkBills({ stockEntries, ledgerEntries }) {
-  const line = (id, type, { siteId, supplierId, date, amount }) =>
-    [id, type, siteId, supplierId, date, amount].join();
+function checkBills({ stockEntries, postings, accounts }) {
+  const accountOf = ({ account }) => accounts.find(({ number }) => number === account);
   assert.deepEqual(
-    ledgerEntries.map((entry) => line(entry.stockEntryId, entry.type, entry)).sort(),
+    postings
+      .filter(({ owed }) => owed !== null)
+      .map((posting) =>
+        [
+          accountOf(posting).siteId,
+          accountOf(posting).supplierId,
+          posting.date,
+          posting.owed,
+        ].join(),
+      )
+      .sort(),
     stockEntries
       .filter(({ supplierId }) => supplierId)
-      .map((entry) => line(entry.id, entry.kind === 'delivery' ? 'bill' : 'return', entry))
+      .map(({ siteId, supplierId, date, kind, amount }) =>
+        [siteId, supplierId, date, kind === 'return' ? -amount : amount].join(),
+      )
       .sort(),
   );
 }

@@ -26,11 +26,11 @@ test('"received less" follows its delivery’s date, supplier and rate, and cann
   await edit(books.deliveries, ids.delivery, { date: march(1), supplierId: raoId, rate: '400' });
   const { rows } = await books.khata.page({ ...here, supplierId: raoId, to: march(2) });
   assert.deepEqual(
-    rows.map(({ type, date, amount }) => [type, date, amount]),
+    rows.map(({ kind: type, date, amount }) => [type, date, amount]),
     [
       ['payment', march(2), 500000],
-      ['return', march(1), 80000],
-      ['bill', march(1), 4000000],
+      ['receivedLess', march(1), 80000],
+      ['challan', march(1), 4000000],
     ],
   );
   await assert.rejects(

@@ -79,15 +79,15 @@ export function useDayActions(day, shownRows, paintWhile) {
     const { result } = await save((input) =>
       paintWhile(painted, attendance.markAll(input), ({ marked }) => marked),
     );
-    if (!result?.markIds.length) return;
-    const { markIds, skipped } = result;
+    if (!result?.workerIds.length) return;
+    const { workerIds, skipped } = result;
     if (skipped.length) {
       const message = skipped
         .map(({ name, elsewhere }) => `${name} is marked at ${elsewhere}.`)
         .join('\n');
       await ask({ title: `${counted(skipped.length, 'worker')} skipped`, message });
     }
-    offerUndo(`${markIds.length} marked present`, attendance.undoMarkAll, { markIds });
+    offerUndo(`${workerIds.length} marked present`, attendance.undoMarkAll, { workerIds });
   }
 
   const onRow = (action) => (workerId, status) =>

@@ -14,7 +14,7 @@ export function ChallanPhotoField({ form }) {
   const { photos } = useServices();
   const [act] = useAction();
   const { wait } = useOverlays();
-  const name = form.values.challanPhoto;
+  const [name] = form.values.photos ?? [];
 
   useEffect(() => () => void photos.release(), [photos]);
 
@@ -24,7 +24,7 @@ export function ChallanPhotoField({ form }) {
       () => wait('Adding the photo', () => photos.pick(from, form.values)),
       'No photo',
     );
-    if (result) form.set({ challanPhoto: result });
+    if (result) form.set({ photos: [result] });
   }
   return (
     <>
@@ -39,7 +39,7 @@ export function ChallanPhotoField({ form }) {
             icon="trash-can-outline"
             tone="error"
             label="Remove photo"
-            onPress={() => form.set({ challanPhoto: null })}
+            onPress={() => form.set({ photos: [] })}
           />
         </Row>
       )}

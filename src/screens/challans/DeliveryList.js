@@ -27,7 +27,7 @@ function DeliveryRow({ delivery, startsDay }) {
         caption={dotted(
           delivery.supplierName,
           challanWords(delivery),
-          delivery.challanPhoto && 'photo',
+          delivery.hasPhoto && 'photo',
         )}
         {...link('DeliveryForm', { id: delivery.id })}
       />

@@ -2,7 +2,8 @@ import { FigureLine, useBalance } from '../../components/Figures.js';
 import { Row } from '../../components/Layout.js';
 import { ListRow } from '../../components/List.js';
 import { Text } from '../../components/Text.js';
-import { KHATA_TYPES, PAYMENT_MODES } from '../../constants/kinds.js';
+import { ENTRY_KINDS } from '../../constants/entries.js';
+import { PAYMENT_MODES } from '../../constants/kinds.js';
 import { useMoney } from '../../contexts/services.js';
 import { useLink } from '../../hooks/useLink.js';
 import { khataDetail, openingLabel } from '../../reports/wording.js';
@@ -58,17 +59,11 @@ export function KhataRow({ entry }) {
   const link = useLink();
   const money = useMoney();
   const balance = useBalance();
-  const { label, sign } = KHATA_TYPES[entry.type];
-  const detail = dotted(
-    khataDetail({ ...entry, mode: null }, money),
-    entry.challanPhoto && 'photo',
-  );
-  const stockForm = entry.type === 'bill' ? 'DeliveryForm' : 'ReturnForm';
-  const opening = entry.stockEntryId
-    ? link(stockForm, { id: entry.stockEntryId })
-    : link('KhataEntryForm', { id: entry.id });
+  const { label, form } = ENTRY_KINDS[entry.kind];
+  const sign = entry.owed < 0 ? -1 : 1;
+  const detail = khataDetail({ ...entry, mode: null });
   return (
-    <ListRow {...opening}>
+    <ListRow {...link(form, { id: entry.id })}>
       <Columns
         variant="heading"
         title={label}

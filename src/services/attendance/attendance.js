@@ -13,6 +13,7 @@ import {
   takesOvertime,
   withStatus,
 } from './marks.js';
+import { addMarks, updateMarks } from './savedMarks.js';
 
 // A worker's row for a day. An unmarked row carries the rates that a mark would copy.
 const ROWS = `
@@ -38,7 +39,7 @@ export async function unmarkedDays(tx, { siteId, from, to }) {
   const days = await tx.all(
     `SELECT value FROM json_each(:days)
      WHERE value >= (SELECT startDate FROM sites WHERE id = :siteId)
-       AND NOT EXISTS (SELECT 1 FROM attendance WHERE siteId = :siteId AND date = value)`,
+       AND NOT EXISTS (SELECT 1 FROM dayTotals WHERE siteId = :siteId AND date = value AND item = 'marks')`,
     { siteId, days: daysIn({ from, to: earlierOf(to, tx.today) }) },
   );
   return days.map(({ value }) => value);
@@ -51,7 +52,7 @@ async function findRow(tx, input) {
   if (!row) refuse('This worker is no longer in the books');
   if (row.elsewhere && !input.moveHere) refuse(markedElsewhere(row, date));
   const saved = await tx.get(
-    'SELECT id, siteId, workerId, date FROM attendance WHERE workerId = :workerId AND date = :date',
+    'SELECT siteId, workerId, date FROM attendance WHERE workerId = :workerId AND date = :date',
     day,
   );
   return { day, row, saved };
@@ -74,7 +75,7 @@ async function mark(tx, input) {
   const next = withStatus({ ...row, otHalfHours: typed.hours ?? row.otHalfHours }, status);
   if (row.elsewhere || next.status !== row.status || next.otHalfHours !== row.otHalfHours) {
     await warnIfSettled(tx, input, [day, saved ?? day]);
-    await tx.put('attendance', saved?.id, { ...day, ...next });
+    await (saved ? updateMarks : addMarks)(tx, [{ ...day, ...next }]);
   }
   return { ...row, ...next, elsewhere: null };
 }
@@ -84,14 +85,14 @@ async function clear(tx, input) {
   const { row, saved } = await findRow(tx, input);
   if (!saved) return null;
   await warnIfSettled(tx, input, [saved]);
-  await tx.remove('attendance', saved.id);
+  await tx.run('DELETE FROM attendance WHERE workerId = :workerId AND date = :date', saved);
   return row;
 }
 
 /** Puts a cleared mark back with the rates that it had, unless the day has been marked again. */
 async function undoClear(tx, input) {
   const { day, saved } = await findRow(tx, input);
-  if (!saved) await tx.insert('attendance', { ...day, ...priced(input.cleared) });
+  if (!saved) await addMarks(tx, [{ ...day, ...priced(input.cleared) }]);
 }
 
 async function warnOfPastDay(tx, input, rows) {
@@ -120,8 +121,9 @@ async function markAll(tx, input) {
   const marks = marked.map((row) => ({ siteId, date, workerId: row.workerId, ...priced(row) }));
   if (marks.length && date < tx.today) await warnOfPastDay(tx, input, marked);
   await warnIfSettled(tx, input, marks);
+  await addMarks(tx, marks);
   return {
-    markIds: await tx.insertMany('attendance', marks),
+    workerIds: marks.map(({ workerId }) => workerId),
     marked,
     skipped: rows.filter(({ elsewhere }) => elsewhere),
   };
@@ -130,8 +132,8 @@ async function markAll(tx, input) {
 /** Takes back "Mark all present", but leaves any mark that has been changed since. */
 async function undoMarkAll(tx, input) {
   const removed = await tx.all(
-    `DELETE FROM attendance WHERE id IN (SELECT value FROM json_each(:markIds))
-       AND +siteId = :siteId AND status = 'full' AND otHalfHours = 0
+    `DELETE FROM attendance WHERE workerId IN (SELECT value FROM json_each(:workerIds))
+       AND date = :date AND siteId = :siteId AND status = 'full' AND otHalfHours = 0
      RETURNING siteId, workerId, date`,
     input,
   );

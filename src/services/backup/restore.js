@@ -1,4 +1,4 @@
-import { openDatabase } from '../../db/database.js';
+import { openBooksDatabase } from '../books.js';
 import { foldersOf } from '../folders.js';
 import { booksBegan, PARTS } from './format.js';
 
@@ -54,7 +54,7 @@ export async function replaceBooks({ device, database, fileQueue, closeBooks }, 
   await fileQueue.runExclusive(async () => {
     await addPhotos(device.files, backup);
     const source = await device.sqlite.openCopy(`${backup.folder}/${PARTS.database}`);
-    const incoming = await openDatabase(source, device);
+    const incoming = await openBooksDatabase(source, device);
     try {
       await incoming.write((tx) =>
         tx.run('INSERT INTO restoreMarker VALUES (:settings)', {

@@ -1,7 +1,10 @@
 // Debits clear the oldest credits first, so what is still owed is always the newest credits.
 import { AGE_BUCKETS } from '../../constants/kinds.js';
 import { daysBetween, FIRST_DAY, LAST_DAY, shiftDay } from '../../utils/dates.js';
-import { IS_CREDIT, KHATA, supplierAccount } from './balances.js';
+import { accountOf } from '../postings/totals.js';
+import { KHATA_ROWS, supplierAccount } from './balances.js';
+
+const IS_CREDIT = `owed > 0 AND date > '${FIRST_DAY}'`;
 
 /** An account, and what is owed in each of the age buckets, newest first. */
 export async function ageing(tx, { siteId, supplierId }) {
@@ -11,8 +14,8 @@ export async function ageing(tx, { siteId, supplierId }) {
     upTo === Infinity ? FIRST_DAY : shiftDay(tx.today, -upTo),
   );
   const credits = await tx.all(
-    `SELECT (SELECT coalesce(sum(amount), 0) FROM ledgerEntries
-             WHERE ${KHATA} AND ${IS_CREDIT} AND date >= value ->> 0 AND date < value ->> 1) AS billed
+    `SELECT (SELECT coalesce(sum(owed), 0) FROM postings
+             WHERE ${KHATA_ROWS} AND ${IS_CREDIT} AND date >= value ->> 0 AND date < value ->> 1) AS billed
      FROM json_each(:spans) ORDER BY key`,
     { siteId, supplierId, spans: edges.map((from, index) => [from, edges[index - 1] ?? LAST_DAY]) },
   );
@@ -32,8 +35,8 @@ export async function ageing(tx, { siteId, supplierId }) {
 export async function withOldestUnpaid(tx, siteId, accounts) {
   const oldest = await tx.all(
     `SELECT (SELECT date FROM (
-               SELECT date, sum(amount) OVER (ORDER BY date DESC, seq DESC) AS billedSince
-               FROM ledgerEntries WHERE siteId = :siteId AND supplierId = value ->> 0 AND ${IS_CREDIT})
+               SELECT date, sum(owed) OVER (ORDER BY date DESC, seq DESC) AS billedSince
+               FROM postings WHERE account = ${accountOf('value ->> 0')} AND ${IS_CREDIT})
              WHERE billedSince >= value ->> 1 LIMIT 1) AS date
      FROM json_each(:owed) ORDER BY key`,
     { siteId, owed: accounts.map(({ supplierId, balance }) => [supplierId, balance]) },

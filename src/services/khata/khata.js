@@ -19,15 +19,6 @@ const detailRules = (tx) => ({
   note: field.note,
 });
 
-function refuseIfFromStock(entry) {
-  if (!entry?.stockEntryId) return;
-  refuse(
-    entry.type === 'bill'
-      ? 'This bill changes only through its delivery'
-      : 'Change this return in the material’s register',
-  );
-}
-
 /**
  * An account without the entry being edited. `toSettle` is what a payment and its discount cover
  * between them, so correcting one moves the other.
@@ -35,7 +26,7 @@ function refuseIfFromStock(entry) {
 async function standingWithout(tx, account, edited) {
   const { name, balance } = await supplierAccount(tx, account);
   const forgiven =
-    edited && (await tx.get('SELECT * FROM ledgerEntries WHERE restOfId = :id', edited));
+    edited && (await tx.get('SELECT * FROM khataEntries WHERE restOfId = :id', edited));
   const balanceBefore = [edited, forgiven]
     .filter(Boolean)
     .reduce((left, { type, amount }) => left - KHATA_TYPES[type].sign * amount, balance);
@@ -44,9 +35,9 @@ async function standingWithout(tx, account, edited) {
 }
 
 export async function draft(tx, { id, siteId, supplierId, type }) {
-  const saved = await findEdited(tx, 'ledgerEntries', id);
+  const saved = await findEdited(tx, 'khataEntries', id);
   const entry = saved
-    ? { ...saved, amount: moneyText(saved.amount), inSpend: saved.inSpend === 1 }
+    ? { ...saved, amount: moneyText(saved.amount), inSpend: saved.head !== null }
     : { siteId, supplierId, type, date: tx.today, mode: 'cash', inSpend: true };
   const standing = await standingWithout(tx, entry, saved);
   return { ...entry, ...standing, discountRest: Boolean(standing.discountId) };
@@ -72,22 +63,21 @@ async function save(tx, input) {
     amount: field.positiveMoney,
     inSpend: field.flag(true),
   });
-  const before = await findEdited(tx, 'ledgerEntries', input.id);
-  refuseIfFromStock(before);
+  const before = await findEdited(tx, 'khataEntries', input.id);
   const entry = { ...typed, siteId: input.siteId };
   const standing = await standingWithout(tx, entry, before);
   const { discount: forgiven } = outcomeOf(standing, input);
-  const id = await tx.putEntry('ledgerEntries', input.id, {
+  const id = await tx.putEntry('khataEntries', input.id, {
     ...entry,
     mode: movesMoney(entry.type) ? mode : null,
-    inSpend: entry.type === 'bill' ? inSpend : 0,
-    paidWithId: before?.supplierId === entry.supplierId ? before.paidWithId : null,
+    head: entry.type === 'bill' && inSpend ? 'other' : null,
+    challanId: before?.supplierId === entry.supplierId ? before.challanId : null,
   });
   if (forgiven) {
     const rest = { ...entry, type: 'discount', amount: forgiven, note: null, restOfId: id };
-    await tx.putEntry('ledgerEntries', standing.discountId, rest);
+    await tx.putEntry('khataEntries', standing.discountId, rest);
   } else if (standing.discountId) {
-    await tx.remove('ledgerEntries', standing.discountId);
+    await tx.remove('khataEntries', standing.discountId);
   }
   return id;
 }
@@ -130,12 +120,12 @@ async function payAcrossSites(tx, input) {
     }))
     .filter(({ amount }) => amount > 0);
   if (!entries.length) refuse('Enter an amount for at least one site');
-  return tx.insertEntries('ledgerEntries', entries);
+  return tx.insertEntries('khataEntries', entries);
 }
 
 async function remove(tx, { id }) {
-  refuseIfFromStock(await mustFind(tx, 'ledgerEntries', id));
-  await tx.remove('ledgerEntries', id);
+  await mustFind(tx, 'khataEntries', id);
+  await tx.remove('khataEntries', id);
 }
 
 export const khata = {

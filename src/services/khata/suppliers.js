@@ -2,7 +2,7 @@ import { moneyText, totalBalances } from '../../utils/money.js';
 import { refuse } from '../../utils/refusal.js';
 import { nameKeyOf } from '../../utils/text.js';
 import * as field from '../fields.js';
-import { findEdited, hasEntries, mustFind, refuseNamesake } from '../records.js';
+import { findEdited, hasAccount, mustFind, refuseNamesake } from '../records.js';
 import { withOldestUnpaid } from './ageing.js';
 import { KHATA, supplierAccount, supplierBalances } from './balances.js';
 
@@ -15,8 +15,6 @@ export async function list(tx, { siteId }) {
   return { rows, ...totalBalances(rows.map(({ balance }) => balance)) };
 }
 
-const inUse = (tx, id) => hasEntries(tx, 'supplierId', id, ['ledgerEntries', 'openingBalances']);
-
 export async function draft(tx, { id, siteId }) {
   if (!id) return { siteId, isAdvance: false };
   const supplier = await mustFind(tx, 'suppliers', id);
@@ -27,7 +25,7 @@ export async function draft(tx, { id, siteId }) {
     siteId,
     opening: opening ? moneyText(opening) : '',
     isAdvance: opening < 0,
-    inUse: await inUse(tx, id),
+    inUse: await hasAccount(tx, id),
   };
 }
 
@@ -39,7 +37,7 @@ async function setOpening(tx, { siteId, supplierId, isAdvance, ...input }) {
   });
   if (opening === 0) await tx.remove('openingBalances', id);
   else
-    await tx.put('openingBalances', id, {
+    await tx.putEntry('openingBalances', id, {
       siteId,
       supplierId,
       amount: isAdvance ? -opening : opening,
@@ -68,7 +66,7 @@ async function save(tx, input) {
 
 async function remove(tx, { id }) {
   const { name } = await mustFind(tx, 'suppliers', id);
-  if (await inUse(tx, id)) {
+  if (await hasAccount(tx, id)) {
     refuse(
       `${name} has khata entries or an opening balance, here or at another site, and cannot be deleted.`,
     );

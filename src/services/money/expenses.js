@@ -1,8 +1,8 @@
 import { moneyText } from '../../utils/money.js';
 import { nameKeyOf } from '../../utils/text.js';
 import * as field from '../fields.js';
-import { bounded, findEdited, mustFind, readPage } from '../records.js';
-import { OTHER_SPEND } from './spend.js';
+import { findEdited, mustFind, readPage } from '../records.js';
+import { siteSpend } from './spend.js';
 
 const USUAL_CATEGORIES = ['Transport', 'Tools', 'Tea and food', 'Fuel'];
 
@@ -14,13 +14,13 @@ export async function list(tx, { siteId, ...page }) {
      FROM expenses WHERE siteId = :siteId
      UNION ALL
      SELECT bill.id, date, seq, supplier.name, amount, note, supplierId
-     FROM ledgerEntries bill JOIN suppliers supplier ON supplier.id = supplierId
-     WHERE siteId = :siteId AND inSpend = 1
+     FROM khataEntries bill JOIN suppliers supplier ON supplier.id = supplierId
+     WHERE siteId = :siteId AND head = 'other'
      ORDER BY date DESC, seq DESC`,
     { siteId },
     page,
   );
-  return { ...entries, total: await tx.value(`SELECT ${OTHER_SPEND}`, { siteId, ...bounded({}) }) };
+  return { ...entries, total: (await siteSpend(tx, await mustFind(tx, 'sites', siteId))).other };
 }
 
 export async function recentCategories(tx) {

@@ -1,23 +1,16 @@
+import { SPEND_HEADS } from '../../constants/entries.js';
 import { daysIn, shiftDay } from '../../utils/dates.js';
-import { multiplyDivide } from '../../utils/numbers.js';
-import { bounded, hasEntries, mustFind } from '../records.js';
-
-const IN_RANGE = 'siteId = :siteId AND date BETWEEN :from AND :to';
-const sum = (table, which = 'TRUE') =>
-  `(SELECT coalesce(sum(amount), 0) FROM ${table} WHERE ${IN_RANGE} AND ${which})`;
-
-export const OTHER_SPEND = `${sum('expenses')} + ${sum('ledgerEntries', 'inSpend = 1')}`;
+import { multiplyDivide, sumOf } from '../../utils/numbers.js';
+import { siteTotals } from '../postings/totals.js';
+import { hasEntries, mustFind } from '../records.js';
 
 async function spendIn(tx, siteId, range) {
-  const spend = await tx.get(
-    `SELECT ${sum('attendance')} AS workforce,
-       ${sum('stockEntries', "kind IN ('delivery', 'transferIn')")}
-         - ${sum('stockEntries', "kind IN ('return', 'transferOut')")}
-         - ${sum('ledgerEntries', "type = 'discount'")} AS material,
-       ${OTHER_SPEND} AS other`,
-    { siteId, ...bounded(range) },
-  );
-  return { ...spend, total: spend.workforce + spend.material + spend.other };
+  const totals = await siteTotals(tx, { siteId, ...range }, 'head');
+  const heads = Object.keys(SPEND_HEADS).map((name) => [
+    name,
+    totals.find(({ head }) => head === name)?.cost ?? 0,
+  ]);
+  return { ...Object.fromEntries(heads), total: sumOf(totals, 'cost') };
 }
 
 function judgeBudget(budget, spent) {
@@ -39,17 +32,14 @@ export async function siteSpend(tx, site, range = {}) {
 
 async function headcount(tx, siteId) {
   const range = { from: shiftDay(tx.today, -13), to: tx.today };
-  const counts = await tx.all(
-    `SELECT date, count(*) AS present FROM attendance
-     WHERE ${IN_RANGE} AND status <> 'absent' GROUP BY date`,
-    { siteId, ...range },
-  );
-  return daysIn(range).map(
-    (date) => counts.find((day) => day.date === date) ?? { date, present: 0 },
-  );
+  const days = await siteTotals(tx, { siteId, ...range }, 'date');
+  return daysIn(range).map((date) => ({
+    date,
+    present: days.find((day) => day.date === date)?.heads ?? 0,
+  }));
 }
 
-const ENTRY_TABLES = ['attendance', 'wagePayments', 'stockEntries', 'ledgerEntries', 'expenses'];
+const ENTRY_TABLES = ['siteTotals', 'stockEntries'];
 
 export async function dashboard(tx, { siteId, from, to }) {
   return {

@@ -1,4 +1,5 @@
 import { supplierBalances } from '../khata/balances.js';
+import { describeEntries } from '../postings/sources.js';
 
 const nameOf = (table, column) => `(SELECT name FROM ${table} WHERE id = ${column})`;
 
@@ -15,17 +16,22 @@ async function entries(tx, { siteId }) {
       'attendance',
       'date, name',
     ),
-    wagePayments: await all(`*, ${worker}, ${otherSite}`, 'wagePayments'),
+    wageEntries: await all(`*, ${worker}, ${otherSite}`, 'wageEntries'),
     stock: await all(
-      `entry.*, material.name, material.unit, material.unitName, challanNo, ${supplier}, ${otherSite}`,
-      `stockEntries entry JOIN materials material ON material.id = materialId
-       LEFT JOIN deliveries delivery ON delivery.id = entry.id`,
+      `entry.*, material.name, material.unit, material.unitName, ${supplier}, ${otherSite},
+       (SELECT challanNo FROM challans WHERE id = challanId) AS challanNo`,
+      `stockEntries entry JOIN materials material ON material.id = materialId`,
       'date, place, seq',
     ),
     openings: (await supplierBalances(tx, { siteId })).filter(({ opening }) => opening !== 0),
-    khata: await all(
-      `*, ${supplier}, (SELECT challanNo FROM deliveries WHERE id = stockEntryId) AS challanNo`,
-      'ledgerEntries',
+    khata: await describeEntries(
+      tx,
+      await tx.all(
+        `SELECT postings.* FROM accounts JOIN postings ON account = number
+       WHERE accounts.siteId = :siteId AND supplierId IS NOT NULL AND postings.owed IS NOT NULL
+         AND source <> 'openingBalances' ORDER BY date, seq`,
+        { siteId },
+      ),
     ),
     expenses: await all('*', 'expenses'),
   };

@@ -1,10 +1,10 @@
 import { PAYMENT_MODES } from '../../constants/kinds.js';
 import { formatDay } from '../../utils/dates.js';
 import { moneyText, withinMoneyLimit } from '../../utils/money.js';
-import { toLatinDigits } from '../../utils/numbers.js';
 import { quantityText, unitWord, withinQuantityLimit } from '../../utils/quantity.js';
 import { refuse, warn } from '../../utils/refusal.js';
 import { nameKeyOf } from '../../utils/text.js';
+import { photosOf, setPhotos } from '../entryPhotos.js';
 import * as field from '../fields.js';
 import { findEdited, mustFind, readPage } from '../records.js';
 import { deliveryFigures, factorQuestion, figureRules } from './deliveryFigures.js';
@@ -12,31 +12,30 @@ import { entryDraft, entryRules, guardStock, putStockEntry } from './entries.js'
 import { sameUnit } from './materials.js';
 import { followDelivery } from './returns.js';
 
-const challanKeyOf = (text) => nameKeyOf(toLatinDigits(text ?? ''));
-
-const paidWith = (tx, id) => tx.get('SELECT * FROM ledgerEntries WHERE paidWithId = :id', { id });
+const paidWith = (tx, id) => tx.get('SELECT * FROM khataEntries WHERE challanId = :id', { id });
 
 /** A site's deliveries, newest first. `search` looks in suppliers' names and challan numbers. */
 export const list = (tx, { siteId, materialId, supplierId, search = '', ...page }) =>
   readPage(
     tx,
-    `SELECT entry.id, date, amount, challanNo, challanPhoto, typedQuantity AS quantity, unitRate,
+    `SELECT entry.id, entry.date, amount, challanNo, typedQuantity AS quantity, unitRate,
+       EXISTS (SELECT 1 FROM photos WHERE challanId = challan.id) AS hasPhoto,
        delivery.unit, delivery.unitName, material.name AS materialName, supplier.name AS supplierName
-     FROM stockEntries entry INDEXED BY deliveriesInOrder
-     CROSS JOIN deliveries delivery ON delivery.id = entry.id
+     FROM challans challan CROSS JOIN stockEntries entry ON entry.challanId = challan.id
+     CROSS JOIN challanLines delivery ON delivery.id = entry.id
      CROSS JOIN materials material ON material.id = materialId
-     CROSS JOIN suppliers supplier ON supplier.id = supplierId
-     WHERE siteId = :siteId AND kind = 'delivery'
+     CROSS JOIN suppliers supplier ON supplier.id = entry.supplierId
+     WHERE challan.siteId = :siteId
        AND materialId = coalesce(:materialId, materialId)
-       AND supplierId = coalesce(:supplierId, supplierId)
+       AND supplier.id = coalesce(:supplierId, supplier.id)
        AND (instr(supplier.nameKey, :name) OR instr(challanKey, :challan))
-     ORDER BY date DESC, seq DESC`,
+     ORDER BY challan.date DESC, challan.seq DESC`,
     {
       siteId,
       materialId: materialId || null,
       supplierId: supplierId || null,
       name: nameKeyOf(search),
-      challan: challanKeyOf(search),
+      challan: nameKeyOf(search),
     },
     page,
   );
@@ -44,16 +43,18 @@ export const list = (tx, { siteId, materialId, supplierId, search = '', ...page 
 export async function draft(tx, input) {
   const entry = await entryDraft(tx, input);
   if (!input.id) return { ...entry, mode: 'cash' };
-  const delivery = await mustFind(tx, 'deliveries', input.id);
+  const delivery = await mustFind(tx, 'challanLines', input.id);
   const material = await mustFind(tx, 'materials', entry.materialId);
   const payment = await paidWith(tx, input.id);
   return {
     ...entry,
     ...delivery,
+    ...(await mustFind(tx, 'challans', input.id)),
+    photos: await photosOf(tx, { challanId: input.id }),
     quantity: quantityText(delivery.typedQuantity),
     rate: moneyText(delivery.unitRate),
     per: factorQuestion(delivery, material) ? quantityText(delivery.perNumerator) : '',
-    total: delivery.totalTyped ? entry.amount : '',
+    total: delivery.typedAmount !== null ? entry.amount : '',
     paidNow: payment ? moneyText(payment.amount) : '',
     mode: payment?.mode ?? 'cash',
   };
@@ -63,7 +64,7 @@ export async function draft(tx, input) {
 export async function lastTerms(tx, { siteId, materialId }) {
   const latest = (where) =>
     tx.get(
-      `SELECT supplierId, unit, unitName, unitRate FROM stockEntries JOIN deliveries USING (id)
+      `SELECT supplierId, unit, unitName, unitRate FROM stockEntries JOIN challanLines USING (id)
        WHERE ${where} AND kind = 'delivery' AND materialId = :materialId
        ORDER BY date DESC, seq DESC LIMIT 1`,
       { siteId, materialId },
@@ -82,7 +83,7 @@ export async function lastTerms(tx, { siteId, materialId }) {
 /** The last answer to "cft in one truck?" for a supplier and a material. */
 export async function lastFactor(tx, { supplierId, materialId, unit, unitName }) {
   const recent = await tx.all(
-    `SELECT unit, unitName, perNumerator FROM stockEntries JOIN deliveries USING (id)
+    `SELECT unit, unitName, perNumerator FROM stockEntries JOIN challanLines USING (id)
      WHERE supplierId = :supplierId AND materialId = :materialId AND kind = 'delivery' AND unit = :unit
      ORDER BY date DESC, seq DESC LIMIT 20`,
     { supplierId, materialId, unit },
@@ -94,9 +95,9 @@ export async function lastFactor(tx, { supplierId, materialId, unit, unitName })
 
 async function warnOfRepeatedChallan(tx, input, { id, supplierId, materialId }, challanKey) {
   const twin = await tx.get(
-    `SELECT challanNo, date, site.name FROM deliveries
-     CROSS JOIN stockEntries entry USING (id) JOIN sites site ON site.id = siteId
-     WHERE challanKey = :challanKey AND supplierId = :supplierId AND materialId = :materialId
+    `SELECT challanNo, entry.date, site.name FROM challans
+     CROSS JOIN stockEntries entry USING (id) JOIN sites site ON site.id = entry.siteId
+     WHERE challanKey = :challanKey AND entry.supplierId = :supplierId AND materialId = :materialId
        AND entry.id <> :id LIMIT 1`,
     { id, supplierId, materialId, challanKey },
   );
@@ -113,17 +114,17 @@ async function warnOfRepeatedChallan(tx, input, { id, supplierId, materialId }, 
 async function putPaidNow(tx, { id, siteId, supplierId, date }, { paidNow, mode }) {
   const payment = await paidWith(tx, id);
   if (paidNow > 0) {
-    await tx.putEntry('ledgerEntries', payment?.id, {
+    await tx.putEntry('khataEntries', payment?.id, {
       siteId,
       supplierId,
       date: payment?.date ?? date,
       type: 'payment',
       amount: paidNow,
       mode,
-      paidWithId: id,
+      challanId: id,
     });
   } else if (payment) {
-    await tx.remove('ledgerEntries', payment.id);
+    await tx.remove('khataEntries', payment.id);
   }
 }
 
@@ -155,30 +156,41 @@ async function save(tx, input) {
   const { typed, factor, quantity, amount } = await readDelivery(tx, input);
   const { materialId, supplierId, date, note, challanNo, unit, unitName } = typed;
   const before = await findEdited(tx, 'stockEntries', input.id);
+  const challanKey = nameKeyOf(challanNo) || null;
+  const challanId = await tx.putEntry('challans', before?.id, {
+    siteId: input.siteId,
+    source: 'supplier',
+    supplierId,
+    date,
+    challanNo,
+    challanKey,
+    bill: amount,
+    note,
+  });
+  await setPhotos(tx, { challanId }, input.photos);
   const entry = {
+    id: challanId,
+    challanId,
     siteId: input.siteId,
     kind: 'delivery',
     materialId,
     supplierId,
     date,
-    note,
     quantity,
     amount,
   };
   const saved = await putStockEntry(tx, before, entry, input.beforeCount);
-  const challanKey = challanKeyOf(challanNo) || null;
-  await tx.put('deliveries', before?.id, {
+  await tx.put('challanLines', before?.id, {
     id: saved.id,
-    challanNo,
-    challanKey,
-    challanPhoto: input.challanPhoto ?? null,
+    position: 1,
     typedQuantity: typed.quantity,
     unit,
     unitName,
     unitRate: typed.rate,
     perNumerator: factor[0],
     perDenominator: factor[1],
-    totalTyped: typed.total !== null,
+    typedAmount: typed.total,
+    price: amount,
   });
   if (before) await followDelivery(tx, before, saved);
   await putPaidNow(tx, saved, typed);

@@ -1,4 +1,4 @@
-// What every stock entry shares: its place in the day, its khata entry, and the guards on a save.
+// What every stock entry shares: its place in the day and the guards on a save.
 import { STOCK_KINDS } from '../../constants/kinds.js';
 import { earlierOf, formatDay } from '../../utils/dates.js';
 import { moneyText } from '../../utils/money.js';
@@ -43,26 +43,10 @@ async function placeFor(tx, entry, before, beforeCount) {
   return (beforeCount ?? stays) ? PLACE.beforeCount : PLACE.afterCount;
 }
 
-const KHATA_TYPE_OF = { delivery: 'bill', return: 'return' };
-
-/** Saves any entry but a count, and keeps the khata entry of a delivery or a return in step. */
+/** Saves any entry but a count. */
 export async function putStockEntry(tx, before, entry, beforeCount) {
   const place = entry.place ?? (await placeFor(tx, entry, before, beforeCount));
   const id = await tx.putEntry('stockEntries', before?.id, { ...entry, place });
-  const type = KHATA_TYPE_OF[entry.kind];
-  if (type) {
-    const { siteId, supplierId, date, amount } = entry;
-    const postedId =
-      before && (await tx.value('SELECT id FROM ledgerEntries WHERE stockEntryId = :id', { id }));
-    await tx.putEntry('ledgerEntries', postedId, {
-      siteId,
-      supplierId,
-      date,
-      amount,
-      type,
-      stockEntryId: id,
-    });
-  }
   return { ...entry, id, place };
 }
 
@@ -156,11 +140,11 @@ export const gatherDay = (tx, { siteId, materialId, date }) =>
     { siteId, materialId, date },
   );
 
-/** Deletes any entry. Its khata entry and a delivery's "received less" go with it. */
+/** Deletes any entry. A delivery's "received less" goes with it. */
 export async function removeStockEntry(tx, input) {
   const gone = await halvesOf(tx, await mustFind(tx, 'stockEntries', input.id));
   for (const entry of gone) {
-    await tx.remove('stockEntries', entry.id);
+    await tx.remove(entry.challanId ? 'challans' : 'stockEntries', entry.id);
     if (entry.kind === 'count') await gatherDay(tx, entry);
   }
   await guardStock(tx, input, { gone });

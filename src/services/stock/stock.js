@@ -15,10 +15,11 @@ export async function overview(tx, { siteId }) {
 export async function register(tx, { siteId, materialId, ...page }) {
   const { rows, next } = await readPage(
     tx,
-    `SELECT entry.id, date, place, seq, kind, quantity, amount, purpose, note, deliveryId, challanNo,
+    `SELECT entry.id, date, place, seq, kind, quantity, amount, purpose, note, deliveryId,
+       (SELECT challanNo FROM challans WHERE id = challanId) AS challanNo,
        (SELECT name FROM suppliers WHERE id = supplierId) AS supplierName,
        (SELECT name FROM sites WHERE id = otherSiteId) AS otherSiteName
-     FROM stockEntries entry LEFT JOIN deliveries delivery ON delivery.id = entry.id
+     FROM stockEntries entry
      WHERE ${REGISTER} ORDER BY date DESC, place DESC, seq DESC`,
     { siteId, materialId },
     page,

@@ -29,14 +29,14 @@ export async function paymentsPage(tx, { siteId, workerId, from, to, ...page }) 
        (SELECT name FROM sites WHERE id = otherSiteId) AS otherSiteName,
        ${earnedOn('BETWEEN periodStart AND periodEnd')} AS earnedNow,
        ${earnedOn('<= payment.date')} AS earnedToDate
-     FROM wagePayments payment WHERE ${ACCOUNT} AND date BETWEEN :from AND :to
+     FROM wageEntries payment WHERE ${ACCOUNT} AND date BETWEEN :from AND :to
      ORDER BY date DESC, seq DESC`,
     { ...account, ...bounded({ from, to }) },
     page,
   );
   if (!rows.length) return { rows, next };
   let paid = await tx.value(
-    `SELECT sum(${PAID}) FROM wagePayments WHERE ${ACCOUNT} AND (date, seq) <= (:date, :seq)`,
+    `SELECT sum(${PAID}) FROM wageEntries WHERE ${ACCOUNT} AND (date, seq) <= (:date, :seq)`,
     { ...rows[0], ...account },
   );
   for (const row of rows) {

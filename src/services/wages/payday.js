@@ -13,8 +13,8 @@ const ACCOUNT = 'siteId = :siteId AND workerId = worker.id';
 const standing = (whichWorkers) => `
   WITH worker AS MATERIALIZED (
     SELECT id, name, nameKey, category,
-      (SELECT max(periodEnd) FROM wagePayments WHERE ${ACCOUNT} AND periodEnd IS NOT NULL) AS settledTo,
-      (SELECT coalesce(max(seq), 0) FROM wagePayments
+      (SELECT max(periodEnd) FROM wageEntries WHERE ${ACCOUNT} AND periodEnd IS NOT NULL) AS settledTo,
+      (SELECT coalesce(max(seq), 0) FROM wageEntries
        WHERE ${ACCOUNT} AND kind IN ('settlement', 'balance')) AS lastPaidSeq
     FROM workers worker WHERE ${whichWorkers})
   SELECT worker.id AS workerId, name, category, settledTo, min(mark.date) AS firstMark,
@@ -23,8 +23,8 @@ const standing = (whichWorkers) => `
     coalesce(sum(mark.amount), 0) AS earned,
     (SELECT coalesce(sum(amount), 0) FROM attendance
      WHERE ${ACCOUNT} AND date <= min(settledTo, :to)) AS earnedBefore,
-    (SELECT coalesce(sum(${PAID}), 0) FROM wagePayments WHERE ${ACCOUNT}) AS paid,
-    (SELECT coalesce(sum(${PAID}), 0) FROM wagePayments
+    (SELECT coalesce(sum(${PAID}), 0) FROM wageEntries WHERE ${ACCOUNT}) AS paid,
+    (SELECT coalesce(sum(${PAID}), 0) FROM wageEntries
      WHERE ${ACCOUNT} AND kind IN ('advance', 'repayment') AND seq > lastPaidSeq) AS kharchi
   FROM worker LEFT JOIN attendance mark ON mark.workerId = worker.id AND mark.siteId = :siteId
     AND mark.date > coalesce(settledTo, '') AND mark.date <= :to
@@ -59,7 +59,7 @@ const advancesElsewhere = (tx, siteId, workerIds) =>
        SELECT workerId, site.id AS siteId, site.name AS siteName, sum(${PAID}) -
          (SELECT coalesce(sum(amount), 0) FROM attendance
           WHERE workerId = payment.workerId AND siteId = site.id) AS advance
-       FROM sites site CROSS JOIN wagePayments payment
+       FROM sites site CROSS JOIN wageEntries payment
        WHERE site.id <> :siteId AND payment.siteId = site.id
          AND workerId IN (SELECT value FROM json_each(:workerIds))
        GROUP BY site.id, workerId)
@@ -134,7 +134,7 @@ async function payAll(tx, { siteId, to, payments }) {
       : { kind: 'balance', periodStart: null, periodEnd: null, earned: null };
     return { siteId, workerId, date: tx.today, ...paid, ...period };
   });
-  return tx.insertEntries('wagePayments', entries);
+  return tx.insertEntries('wageEntries', entries);
 }
 
 export const payday = { reads: { sheet }, saves: { payAll } };

@@ -7,7 +7,7 @@ export async function warnIfSettled(tx, input, days) {
   const settled = await tx.all(
     `SELECT (SELECT name FROM workers WHERE id = workerId) AS name,
        min(periodStart) AS "from", max(periodEnd) AS "to"
-     FROM json_each(:days) CROSS JOIN wagePayments
+     FROM json_each(:days) CROSS JOIN wageEntries
      WHERE siteId = value ->> 0 AND workerId = value ->> 1
        AND periodEnd >= value ->> 2 AND periodStart <= value ->> 2
      GROUP BY workerId`,

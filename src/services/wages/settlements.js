@@ -10,7 +10,7 @@ import { paydayRows } from './payday.js';
 /** The first run of unsettled days between settlements. Its `from` is null when there is none. */
 async function firstGap(tx, account) {
   const gap = await tx.get(
-    `SELECT date, (SELECT min(periodStart) FROM wagePayments
+    `SELECT date, (SELECT min(periodStart) FROM wageEntries
                    WHERE ${ACCOUNT} AND periodEnd >= mark.date) AS settledFrom
      FROM attendance mark WHERE ${ACCOUNT} AND settledFrom > date ORDER BY date LIMIT 1`,
     account,
@@ -20,7 +20,7 @@ async function firstGap(tx, account) {
 
 async function fieldsOf(tx, { id, siteId, workerId }) {
   if (id) {
-    const saved = await mustFind(tx, 'wagePayments', id);
+    const saved = await mustFind(tx, 'wageEntries', id);
     return {
       ...saved,
       from: saved.periodStart,
@@ -37,11 +37,11 @@ async function fieldsOf(tx, { id, siteId, workerId }) {
 
 /** A settlement keeps the earned figure that it was saved with until its period is changed. */
 export async function figures(tx, { id, siteId, workerId, from, to }) {
-  const saved = await findEdited(tx, 'wagePayments', id);
+  const saved = await findEdited(tx, 'wageEntries', id);
   const earnedNow = await earnedIn(tx, { siteId, workerId, from, to });
   // What was paid for later periods is set against those periods, not against this one.
   const horizon = await tx.value(
-    `SELECT coalesce(max(periodEnd), :to) FROM wagePayments WHERE ${ACCOUNT} AND periodEnd > :to`,
+    `SELECT coalesce(max(periodEnd), :to) FROM wageEntries WHERE ${ACCOUNT} AND periodEnd > :to`,
     { siteId, workerId, to },
   );
   const [{ payable }] = await paydayRows(tx, { siteId, workerId, to: horizon });
@@ -70,7 +70,7 @@ async function save(tx, input) {
   });
   const { from, to } = field.period(input, tx.today);
   const clash = await tx.get(
-    `SELECT periodStart AS "from", periodEnd AS "to" FROM wagePayments
+    `SELECT periodStart AS "from", periodEnd AS "to" FROM wageEntries
      WHERE siteId = :siteId AND workerId = :workerId AND id IS NOT :id
        AND periodEnd >= :from AND periodStart <= :to ORDER BY periodEnd LIMIT 1`,
     { id, siteId, workerId, from, to },
@@ -78,9 +78,9 @@ async function save(tx, input) {
   if (clash)
     refuse(`${formatPeriod(clash)} is already settled`, clash.from <= from ? 'from' : 'to');
 
-  const before = await findEdited(tx, 'wagePayments', id);
+  const before = await findEdited(tx, 'wageEntries', id);
   const { earned } = await figures(tx, input);
-  const savedId = await tx.putEntry('wagePayments', id, {
+  const savedId = await tx.putEntry('wageEntries', id, {
     ...details,
     siteId,
     workerId,

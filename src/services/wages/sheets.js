@@ -14,7 +14,7 @@ export async function statement(tx, { siteId, workerId, from, to }) {
     ? await earnedIn(tx, { ...scope, from: FIRST_DAY, to: shiftDay(from, -1) })
     : 0;
   const paidBefore = await tx.value(
-    `SELECT coalesce(sum(${PAID}), 0) FROM wagePayments WHERE ${ACCOUNT} AND date < :from`,
+    `SELECT coalesce(sum(${PAID}), 0) FROM wageEntries WHERE ${ACCOUNT} AND date < :from`,
     scope,
   );
   const broughtForward = earnedBefore - paidBefore;
@@ -44,7 +44,7 @@ export async function muster(tx, { siteId, from, to }) {
      FROM workers worker LEFT JOIN (
        SELECT workerId, sum(${PAID}) FILTER (WHERE kind IN ('advance', 'repayment')) AS advances,
          sum(amount) FILTER (WHERE kind IN ('settlement', 'balance')) AS paid
-       FROM wagePayments WHERE siteId = :siteId AND coalesce(periodEnd, date) BETWEEN :from AND :to
+       FROM wageEntries WHERE siteId = :siteId AND coalesce(periodEnd, date) BETWEEN :from AND :to
        GROUP BY +workerId) ON workerId = worker.id
      ORDER BY nameKey, id`,
     { siteId, from, to },

@@ -17,11 +17,11 @@ const entryRules = (tx) => ({
 /** A payment, or both halves of a moved advance: the repayment there, then the advance here. */
 const halvesOf = (tx, payment) =>
   payment.moveId
-    ? tx.all('SELECT * FROM wagePayments WHERE moveId = :moveId ORDER BY seq', payment)
+    ? tx.all('SELECT * FROM wageEntries WHERE moveId = :moveId ORDER BY seq', payment)
     : [payment];
 
 export async function draft(tx, { id, siteId, workerId, kind }) {
-  const saved = await findEdited(tx, 'wagePayments', id);
+  const saved = await findEdited(tx, 'wageEntries', id);
   const payment = saved
     ? { ...saved, amount: moneyText(saved.amount) }
     : { siteId, workerId, kind, date: tx.today, mode: 'cash' };
@@ -47,13 +47,13 @@ async function editMove(tx, input, before) {
   const [source] = halves;
   if (source.kind === 'repayment')
     await refuseAboveAdvance(tx, source, changes.amount, source.amount);
-  for (const half of halves) await tx.update('wagePayments', half.id, changes);
+  for (const half of halves) await tx.update('wageEntries', half.id, changes);
   await guardPaid(tx, halves, 'amount');
   return before.id;
 }
 
 async function save(tx, input) {
-  const before = await findEdited(tx, 'wagePayments', input.id);
+  const before = await findEdited(tx, 'wageEntries', input.id);
   if (before?.moveId) return editMove(tx, input, before);
   const account = { siteId: input.siteId, workerId: input.workerId };
   const payment = field.read(input, {
@@ -61,7 +61,7 @@ async function save(tx, input) {
     kind: field.oneOf({ advance, balance, repayment }),
     mode: field.oneOf(PAYMENT_MODES, 'cash'),
   });
-  const id = await tx.putEntry('wagePayments', input.id, { ...account, ...payment });
+  const id = await tx.putEntry('wageEntries', input.id, { ...account, ...payment });
   await guardPaid(tx, [account, before], 'amount');
   return id;
 }
@@ -71,7 +71,7 @@ async function moveAdvance(tx, input) {
   const move = { ...field.read(input, entryRules(tx)), workerId, moveId: tx.newId() };
   if (siteId === toSiteId) refuse('Choose another site', 'siteId');
   await refuseAboveAdvance(tx, { siteId, workerId }, move.amount);
-  const [, arrivedId] = await tx.insertEntries('wagePayments', [
+  const [, arrivedId] = await tx.insertEntries('wageEntries', [
     { ...move, kind: 'repayment', siteId, otherSiteId: toSiteId },
     { ...move, kind: 'advance', siteId: toSiteId, otherSiteId: siteId },
   ]);
@@ -80,8 +80,8 @@ async function moveAdvance(tx, input) {
 
 /** Deletes any wage payment, a settlement included. */
 async function remove(tx, { id }) {
-  const halves = await halvesOf(tx, await mustFind(tx, 'wagePayments', id));
-  for (const half of halves) await tx.remove('wagePayments', half.id);
+  const halves = await halvesOf(tx, await mustFind(tx, 'wageEntries', id));
+  for (const half of halves) await tx.remove('wageEntries', half.id);
   await guardPaid(tx, halves);
 }
 

@@ -2,6 +2,7 @@ import { FIRST_DAY, LAST_DAY } from '../../utils/dates.js';
 import { sumOf } from '../../utils/numbers.js';
 import { refuse } from '../../utils/refusal.js';
 import { priced } from '../attendance/marks.js';
+import { updateMarks } from '../attendance/savedMarks.js';
 import * as field from '../fields.js';
 import { mustFind } from '../records.js';
 import { warnIfSettled } from '../wages/periods.js';
@@ -67,7 +68,7 @@ export async function changeRates(tx, input) {
   if (input.correctMarked) {
     const marks = await correctedMarks(tx, { workerId, from, ...rates });
     await warnIfSettled(tx, input, marks);
-    for (const mark of marks) await tx.update('attendance', mark.id, priced(mark));
+    await updateMarks(tx, marks);
   }
   return id;
 }

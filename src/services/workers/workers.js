@@ -4,7 +4,7 @@ import { multiplyDivide } from '../../utils/numbers.js';
 import { refuse } from '../../utils/refusal.js';
 import { nameKeyOf, matches } from '../../utils/text.js';
 import * as field from '../fields.js';
-import { hasEntries, mustFind, warnOfNamesake } from '../records.js';
+import { hasAccount, mustFind, warnOfNamesake } from '../records.js';
 import { changeRates, RATE_ON_DATE, RATE_RULES } from './rates.js';
 
 /** Every worker with today's rates, and whether each is assigned to the site. */
@@ -32,8 +32,6 @@ export async function getWorker(tx, { id }) {
   return { ...worker, active: worker.active === 1, siteIds: JSON.parse(worker.siteIds) };
 }
 
-const inUse = (tx, id) => hasEntries(tx, 'workerId', id, ['attendance', 'wagePayments']);
-
 export async function draft(tx, { id, siteId }) {
   if (!id) return { category: 'mistri', active: true, siteIds: [siteId] };
   const worker = await getWorker(tx, { id });
@@ -42,7 +40,7 @@ export async function draft(tx, { id, siteId }) {
     dailyRate: moneyText(worker.dailyRate),
     otHourlyRate: moneyText(worker.otHourlyRate),
     from: tx.today,
-    inUse: await inUse(tx, id),
+    inUse: await hasAccount(tx, id),
   };
 }
 
@@ -106,7 +104,7 @@ async function save(tx, input) {
 
 async function remove(tx, { id }) {
   const { name } = await mustFind(tx, 'workers', id);
-  if (await inUse(tx, id)) {
+  if (await hasAccount(tx, id)) {
     refuse(`${name} has attendance or payments in the books. Turn off Active instead.`);
   }
   await tx.remove('workers', id);

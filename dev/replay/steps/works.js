@@ -1,0 +1,5 @@
+export const works = {
+  records: {
+    consume: { subject: 'consumption', removedBy: 'stock' },
+  },
+};

@@ -1,0 +1,53 @@
+/** Every kind of entry that a list can show: its `label`, and the `form` that opens it by its id. */
+export const ENTRY_KINDS = {
+  // The day sheet
+  mark: { label: 'Attendance', form: 'Day' },
+
+  // Wages
+  settlement: { label: 'Wages paid', form: 'SettlementForm' },
+  kharchi: { label: 'Kharchi', form: 'WagePaymentForm' },
+  balancePaid: { label: 'Balance paid', form: 'WagePaymentForm' },
+  repayment: { label: 'Repayment', form: 'WagePaymentForm' },
+
+  // Challans
+  challan: { label: 'Delivery', form: 'DeliveryForm' },
+
+  // Stock
+  count: { label: 'Count', form: 'CountForm' },
+  return: { label: 'Return', form: 'ReturnForm' },
+  receivedLess: { label: 'Received less', form: 'ReturnForm' },
+  transferIn: { label: 'Transfer in', form: 'TransferForm' },
+  transferOut: { label: 'Transfer out', form: 'TransferForm' },
+
+  // Use
+  use: { label: 'Use', form: 'ConsumptionForm' },
+  waste: { label: 'Waste', form: 'ConsumptionForm' },
+
+  // The khata
+  supplierOpening: { label: 'Opening balance', form: 'SupplierForm' },
+  bill: { label: 'Bill', form: 'KhataEntryForm' },
+  payment: { label: 'Payment', form: 'KhataEntryForm' },
+  advance: { label: 'Advance', form: 'KhataEntryForm' },
+  discount: { label: 'Discount', form: 'KhataEntryForm' },
+  refund: { label: 'Refund', form: 'KhataEntryForm' },
+
+  // The site's own money
+  expense: { label: 'Expense', form: 'ExpenseForm' },
+};
+
+export const SPEND_HEADS = {
+  workforce: { label: 'Workforce' },
+  material: { label: 'Material' },
+  other: { label: 'Other' },
+};
+
+/** The items of spend that are not a material, a supplier or an expense's category. */
+export const COST_ITEMS = {
+  marks: { label: 'Daily wages' },
+  extraPay: { label: 'Extra pay' },
+  cuts: { label: 'Cuts' },
+  writeOffs: { label: 'Advances written off' },
+  dayLabour: { label: 'Day labour' },
+  charges: { label: 'Charges and lump sums' },
+  discounts: { label: 'Discounts' },
+};

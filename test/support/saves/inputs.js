@@ -1,0 +1,11 @@
+// Each makes a save's input from books that hold one of every kind of record.
+
+export const march = (day) => `2026-03-${String(day).padStart(2, '0')}`;
+
+export const adding =
+  (typed) =>
+  ({ here }) => ({ ...here, ...typed });
+export const editing =
+  (subject, record, changes) =>
+  async ({ books, ids }) => ({ ...(await books[subject].draft({ id: ids[record] })), ...changes });
+export const removing = (...records) => records.map((record) => ({ ids }) => ({ id: ids[record] }));
