@@ -6,7 +6,7 @@ import { findEdited, hasAccount, mustFind, refuseNamesake } from '../records.js'
 import { withOldestUnpaid } from './ageing.js';
 import { KHATA, supplierAccount, supplierBalances } from './balances.js';
 
-export const names = (tx) => tx.all('SELECT id, name FROM suppliers ORDER BY nameKey');
+export const names = (tx) => tx.all('SELECT id, name, gang FROM suppliers ORDER BY nameKey');
 
 /** Every supplier's balance at a site, largest first. */
 export async function list(tx, { siteId }) {
@@ -46,10 +46,11 @@ async function setOpening(tx, { siteId, supplierId, isAdvance, ...input }) {
 
 /** With a `siteId`, it also sets that site's opening balance. */
 async function save(tx, input) {
-  const { name, phone, materialsSupplied } = field.read(input, {
+  const { name, phone, materialsSupplied, gang } = field.read(input, {
     name: field.name,
     phone: field.phone,
     materialsSupplied: field.note,
+    gang: field.flag(false),
     opening: field.moneyOrZero,
   });
   await findEdited(tx, 'suppliers', input.id);
@@ -59,6 +60,7 @@ async function save(tx, input) {
     nameKey: nameKeyOf(name),
     phone,
     materialsSupplied,
+    gang,
   });
   if (input.siteId) await setOpening(tx, { ...input, supplierId });
   return supplierId;
