@@ -1,11 +1,13 @@
 import { MoveAdvanceScreen } from './MoveAdvanceScreen.js';
 import { MusterScreen } from './MusterScreen.js';
+import { PassbookScreen } from './PassbookScreen.js';
 import { PaydayScreen } from './PaydayScreen.js';
 import { SettlementFormScreen } from './SettlementFormScreen.js';
 import { WagePaymentFormScreen } from './WagePaymentFormScreen.js';
 import { WageStatementScreen } from './WageStatementScreen.js';
 
 export const wagesRoutes = {
+  Worker: () => PassbookScreen,
   SettlementForm: () => SettlementFormScreen,
   WagePaymentForm: () => WagePaymentFormScreen,
   MoveAdvance: () => MoveAdvanceScreen,

@@ -1,12 +1,10 @@
 import { AssignWorkersScreen } from './AssignWorkersScreen.js';
 import { RatesScreen } from './RatesScreen.js';
 import { WorkerFormScreen } from './WorkerFormScreen.js';
-import { WorkerScreen } from './WorkerScreen.js';
 import { WorkersScreen } from './WorkersScreen.js';
 
 export const workersRoutes = {
   Workers: () => WorkersScreen,
-  Worker: () => WorkerScreen,
   WorkerForm: () => WorkerFormScreen,
   AssignWorkers: () => AssignWorkersScreen,
   Rates: () => RatesScreen,

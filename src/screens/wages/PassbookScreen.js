@@ -20,9 +20,9 @@ import {
 } from '../../reports/wording.js';
 import { formatDay } from '../../utils/dates.js';
 import { dotted } from '../../utils/text.js';
-import { BalanceElsewhere } from '../wages/BalanceElsewhere.js';
+import { WorkerBadges } from '../workers/WorkerBadges.js';
+import { BalanceElsewhere } from './BalanceElsewhere.js';
 import { MonthCalendar, useMonth } from './MonthCalendar.js';
-import { WorkerBadges } from './WorkerBadges.js';
 
 function PaymentRow({ payment, ...link }) {
   const money = useMoney();
@@ -66,7 +66,7 @@ function Summary({ worker, account }) {
 }
 
 /** A worker's passbook at the current site. */
-export function WorkerScreen({ route }) {
+export function PassbookScreen({ route }) {
   const link = useLink();
   const site = useSite();
   const { menu } = useOverlays();
