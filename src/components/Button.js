@@ -34,7 +34,7 @@ const useStyles = makeStyles((colors) => ({
 }));
 
 /** Material's four buttons. Paper's own is 40 dp high and cuts its label short, amounts included. */
-export function Button({ label, icon, mode = 'text', danger, grow, ...props }) {
+export function Button({ label, icon, mode = 'text', danger, grow, style, ...props }) {
   const styles = useStyles();
   const filled = mode === 'contained';
   const accent = danger ? 'error' : 'primary';
@@ -42,7 +42,13 @@ export function Button({ label, icon, mode = 'text', danger, grow, ...props }) {
   return (
     <Tap
       {...props}
-      style={[styles.button, styles[mode], filled && danger && styles.danger, grow && styles.grow]}
+      style={[
+        styles.button,
+        styles[mode],
+        filled && danger && styles.danger,
+        grow && styles.grow,
+        style,
+      ]}
     >
       {icon && <Icon name={icon} tone={tone} size={size.smallIcon} />}
       <Text variant="label" tone={tone} align="center" style={styles.label}>

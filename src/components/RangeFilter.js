@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useOverlays } from '../contexts/overlays.js';
 import { useToday } from '../contexts/today.js';
-import { formatPeriod, monthOf } from '../utils/dates.js';
+import { formatPeriod, monthOf, shiftDay } from '../utils/dates.js';
 import { Stack } from './Layout.js';
 import { Segments } from './Segments.js';
 import { Text } from './Text.js';
@@ -9,15 +9,30 @@ import { Text } from './Text.js';
 const OPTIONS = [
   { value: 'all', label: 'All time' },
   { value: 'month', label: 'This month' },
+  { value: 'lastMonth', label: 'Last month' },
   { value: 'custom', label: 'Custom' },
 ];
 
-/** A `range` of days, open at both ends for all time, and the state behind its RangeFilter. */
-export function useRange(startKind = 'all') {
-  const today = useToday();
-  const [{ kind, custom }, choose] = useState({ kind: startKind });
-  const month = { from: monthOf(today).from, to: today };
-  return { range: { all: {}, month, custom }[kind], kind, choose, proposal: custom ?? month };
+function namedRanges(today) {
+  const { from } = monthOf(today);
+  return { all: {}, month: { from, to: today }, lastMonth: monthOf(shiftDay(from, -1)) };
+}
+
+function choiceOf(start, named) {
+  if (typeof start === 'string') return { kind: start };
+  const { from, to } = start;
+  const kind = Object.keys(named).find((one) => named[one].from === from && named[one].to === to);
+  return kind ? { kind } : { kind: 'custom', custom: { from, to } };
+}
+
+/**
+ * A `range` of days, open at both ends for all time, and the state behind its RangeFilter. It starts
+ * from one of the filter's options, or from a `{ from, to }` that another screen handed over.
+ */
+export function useRange(start) {
+  const named = namedRanges(useToday());
+  const [{ kind, custom }, choose] = useState(() => choiceOf(start ?? 'all', named));
+  return { range: custom ?? named[kind], kind, choose, proposal: custom ?? named.month };
 }
 
 export function RangeFilter({ range, kind, choose, proposal }) {

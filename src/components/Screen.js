@@ -47,9 +47,11 @@ export function Heading({ title, subtitle, onBack }) {
     <>
       {onBack && <IconButton icon="arrow-left" label="Back" tone="text" onPress={onBack} />}
       <View style={[styles.titles, !onBack && styles.alone]}>
-        <Text variant="title" role="heading" numberOfLines={1}>
-          {title}
-        </Text>
+        {Boolean(title) && (
+          <Text variant="title" role="heading" numberOfLines={1}>
+            {title}
+          </Text>
+        )}
         {subtitle && (
           <Text variant="caption" numberOfLines={1}>
             {subtitle}

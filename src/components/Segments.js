@@ -7,13 +7,16 @@ import { Text } from './Text.js';
 const useStyles = makeStyles((colors) => ({
   bar: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     borderRadius: radius.card,
     borderWidth: size.hairline,
     borderColor: colors.line,
     backgroundColor: colors.card,
   },
   segment: {
-    flex: 1,
+    flexGrow: 1,
+    minWidth: size.target,
+    paddingHorizontal: size.outline,
     borderRadius: radius.card,
     borderWidth: size.outline,
     borderColor: 'transparent',
@@ -30,7 +33,7 @@ const useStyles = makeStyles((colors) => ({
   chosen: { borderColor: colors.primary, backgroundColor: colors.tint },
 }));
 
-/** One of a few `{ value, label }` options: as equal parts of a bar, or as `chips` that wrap. */
+/** One of a few `{ value, label }` options: as parts of a bar, or as `chips` that wrap. */
 export function Segments({ label, options, value, onChange, chips }) {
   const styles = useStyles();
   return (

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { Button } from '../components/Button.js';
-import { FieldNote } from '../components/form/FieldNote.js';
+import { FormProblem, MarkedErrors } from '../components/form/FormProblem.js';
 import { useDismissGuard, useOverlays } from '../contexts/overlays.js';
 import { DISCARD } from '../hooks/useForm.js';
 import { Dialog } from './Dialog.js';
@@ -22,8 +22,10 @@ export function FormDialog({ title, action = 'Save', form, save, close, children
       onCancel={close}
       actions={<Button mode="contained" label={action} onPress={submit} />}
     >
-      {children}
-      <FieldNote error={form.message} />
+      <MarkedErrors>
+        {children}
+        <FormProblem problem={form.problem} />
+      </MarkedErrors>
     </Dialog>
   );
 }

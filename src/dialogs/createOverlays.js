@@ -36,6 +36,7 @@ export function createOverlays() {
       }
       const dialog = {
         key,
+        close,
         content: render(close),
         guard: (check) => void (mayDismiss = check),
         dismiss: async () => (await mayDismiss()) && close(),
@@ -72,6 +73,7 @@ export function createOverlays() {
     menu: (title, items) => show(Menu, { title, items }),
     showCalendar: (calendar) => show(CalendarDialog, calendar),
     chooseRange: (proposal) => show(RangeDialog, { proposal }),
+    closeDialogs: () => store.getState().dialogs.forEach(({ close }) => close()),
     shield,
     touched: (point) => void (lastTouch = point),
     notify: (message, action) => store.setState({ note: { key: (count += 1), message, action } }),

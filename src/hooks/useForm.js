@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 import { useOverlays } from '../contexts/overlays.js';
+import { isWithin, readsDifferently, valueAt, withChanges } from '../utils/paths.js';
 import { saveWithConsent } from '../utils/refusal.js';
 import { explain, useOnce } from './useAction.js';
 
@@ -13,11 +14,24 @@ export const DISCARD = {
 
 const NO_PROBLEM = { fields: {}, message: null };
 
-const asText = (value) => String(value || '');
+const without = (errors, paths) =>
+  Object.fromEntries(
+    Object.entries(errors).filter(([wrong]) => !paths.some((path) => isWithin(wrong, path))),
+  );
+
+/** One `onChange` for each path, so that typing in a field redraws no other. */
+function createSetters(set) {
+  const setters = new Map();
+  return (path) => {
+    if (!setters.has(path)) setters.set(path, (value) => set({ [path]: value }));
+    return setters.get(path);
+  };
+}
 
 /**
  * What a form holds, as typed. The service that saves it is its only validator. A field that the
  * user has not touched stays undefined, so a screen can show a suggestion in its place.
+ * `field` and `set` take a name or a path ('lines.2.rate'), and a refusal names the same.
  */
 export function useForm(draft, resumed = draft) {
   const [start, setStart] = useState(draft);
@@ -28,19 +42,18 @@ export function useForm(draft, resumed = draft) {
   const { ask } = useOverlays();
 
   function set(changes) {
-    setValues((current) => ({ ...current, ...changes }));
-    setProblem(({ fields }) => ({
-      message: null,
-      fields: Object.fromEntries(Object.entries(fields).filter(([name]) => !(name in changes))),
-    }));
+    setValues((current) => withChanges(current, changes));
+    setProblem(({ fields }) => ({ message: null, fields: without(fields, Object.keys(changes)) }));
   }
+  const [setterOf] = useState(() => createSetters(set));
 
   function show(error) {
     const fields = error.fields ?? {};
     const [first] = Object.keys(fields);
     setProblem({
       fields,
-      focus: { name: first },
+      entry: error.entry,
+      focus: { path: first },
       message: first ? 'Check what is marked in red.' : explain(error),
     });
     return { saved: false };
@@ -62,13 +75,14 @@ export function useForm(draft, resumed = draft) {
     values,
     set,
     submit,
+    problem,
     message: problem.message,
-    isChanged: Object.keys(values).some((name) => asText(values[name]) !== asText(start[name])),
-    field: (name, suggestion) => ({
-      value: values[name] ?? suggestion,
-      onChange: (value) => set({ [name]: value }),
-      error: problem.fields[name],
-      focusRequest: problem.focus?.name === name ? problem.focus : null,
+    isChanged: Object.keys(values).some((name) => readsDifferently(values[name], start[name])),
+    field: (path, suggestion) => ({
+      value: valueAt(values, path) ?? suggestion,
+      onChange: setterOf(path),
+      error: problem.fields[path],
+      focusRequest: problem.focus?.path === path ? problem.focus : null,
     }),
     restart(next) {
       setStart(next);

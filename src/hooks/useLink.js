@@ -1,5 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { ENTRY_KINDS } from '../constants/entries.js';
+import { navigationRef } from '../contexts/navigation.js';
 
 /** `link(screen, params)` gives the props of a control that opens a screen. */
 export function useLink() {
@@ -7,10 +8,12 @@ export function useLink() {
   return (screen, params) => ({ onPress: () => navigation.navigate(screen, params) });
 }
 
-/** The same, for the form of any entry that a service has described. */
-export function useEntryLink() {
-  const navigation = useNavigation();
-  return ({ kind, id, params = { id } }) => ({
-    onPress: () => navigation.push(ENTRY_KINDS[kind].form, params),
-  });
-}
+export const openEntry = ({ kind, id, params = { id } }) =>
+  navigationRef.dispatch(StackActions.push(ENTRY_KINDS[kind].form, params));
+
+export const openEntryLabel = ({ kind }) => `Open ${ENTRY_KINDS[kind].label.toLowerCase()}`;
+
+const entryLink = (entry) => ({ onPress: () => openEntry(entry) });
+
+/** Like `useLink`, for the form of any entry that a service has described. */
+export const useEntryLink = () => entryLink;

@@ -1,8 +1,9 @@
-import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useQueryClient } from '@tanstack/react-query';
 import { use } from 'react';
 import { useStore } from 'zustand';
+import { navigationRef } from '../contexts/navigation.js';
 import { useOverlays } from '../contexts/overlays.js';
 import { useServices } from '../contexts/services.js';
 import { useSite } from '../contexts/site.js';
@@ -30,6 +31,7 @@ function Navigator({ screens, ...container }) {
   }
   return (
     <NavigationContainer
+      ref={navigationRef}
       theme={navigationThemeOf(use(ThemeContext))}
       documentTitle={{ enabled: false }}
       onStateChange={screenChanged}
@@ -46,7 +48,6 @@ function Navigator({ screens, ...container }) {
 
 function OpenBooks() {
   const { photos } = useServices();
-  const navigation = useNavigationContainerRef();
   const hasSite = Boolean(useSite());
   const { notify } = useOverlays();
   useUpkeep();
@@ -54,13 +55,12 @@ function OpenBooks() {
   async function resumeDelivery() {
     const resumed = await photos.interruptedDraft();
     if (!resumed || !hasSite) return;
-    navigation.navigate('DeliveryForm', { id: resumed.id, resumed });
+    navigationRef.navigate('DeliveryForm', { id: resumed.id, resumed });
     notify('This delivery is not saved yet. Check its photo.');
   }
 
   return (
     <Navigator
-      ref={navigation}
       onReady={resumeDelivery}
       screens={{ ...(hasSite && SITE_SCREENS), ...GENERAL_SCREENS }}
     />

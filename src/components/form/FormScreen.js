@@ -10,7 +10,7 @@ import { useReadOnce } from '../../queries/useRead.js';
 import { Button, IconButton } from '../Button.js';
 import { Page, Row } from '../Layout.js';
 import { Screen } from '../Screen.js';
-import { FieldNote } from './FieldNote.js';
+import { FormProblem, MarkedErrors } from './FormProblem.js';
 
 /** Makes a screen of a form. Its `draft` is read once, for the site and the route's params. */
 export function withDraft(readDraft, Form) {
@@ -19,7 +19,7 @@ export function withDraft(readDraft, Form) {
     // The form keeps the site that it opened at, even if saving it changes the current one.
     const [siteId] = useState(useSite()?.id);
     const draft = useReadOnce(readDraft, { siteId, ...route.params });
-    return draft && <Form draft={draft} params={route.params ?? {}} />;
+    return draft ? <Form draft={draft} params={route.params ?? {}} /> : <Screen />;
   };
 }
 
@@ -92,7 +92,7 @@ export function FormScreen({
   );
   const footer = (
     <>
-      <FieldNote error={form.message} />
+      <FormProblem problem={form.problem} />
       <Row>
         {secondary}
         <Button grow mode="contained" label={saveLabel} onPress={submit} />
@@ -100,8 +100,10 @@ export function FormScreen({
     </>
   );
   return (
-    <Screen {...screen} actions={actions ? actions(leave) : deletion} footer={footer}>
-      <Page>{children}</Page>
-    </Screen>
+    <MarkedErrors>
+      <Screen {...screen} actions={actions ? actions(leave) : deletion} footer={footer}>
+        <Page>{children}</Page>
+      </Screen>
+    </MarkedErrors>
   );
 }
