@@ -2,12 +2,12 @@ import { attendanceRoutes } from '../screens/attendance/routes.js';
 import { RestoreScreen } from '../screens/backup/RestoreScreen.js';
 import { backupRoutes } from '../screens/backup/routes.js';
 import { challansRoutes } from '../screens/challans/routes.js';
-import { materialsRoutes } from '../screens/materials/routes.js';
 import { moneyRoutes } from '../screens/money/routes.js';
 import { moreRoutes } from '../screens/more/routes.js';
 import { photosRoutes } from '../screens/photos/routes.js';
 import { SiteFormScreen } from '../screens/sites/SiteFormScreen.js';
 import { SitesScreen } from '../screens/sites/SitesScreen.js';
+import { stockRoutes } from '../screens/stock/routes.js';
 import { suppliersRoutes } from '../screens/suppliers/routes.js';
 import { wagesRoutes } from '../screens/wages/routes.js';
 import { workersRoutes } from '../screens/workers/routes.js';
@@ -22,7 +22,7 @@ export const SITE_SCREENS = {
   ...workersRoutes,
   ...wagesRoutes,
   ...challansRoutes,
-  ...materialsRoutes,
+  ...stockRoutes,
   ...photosRoutes,
   ...suppliersRoutes,
   ...moneyRoutes,

@@ -3,7 +3,7 @@ import { lastFactor, lastTerms } from '../../queries/challans.js';
 import { useRead } from '../../queries/useRead.js';
 import { deliveryFigures, factorQuestion } from '../../services/stock/deliveryFigures.js';
 import { sameUnit } from '../../services/stock/materials.js';
-import { useMaterial } from '../materials/MaterialField.js';
+import { useMaterial } from '../stock/MaterialField.js';
 
 /**
  * A delivery's form. `terms` are what its fields show: what was typed, or else what the last

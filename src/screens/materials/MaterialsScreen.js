@@ -7,7 +7,7 @@ import { TabScreen } from '../../components/TabScreen.js';
 import { useSite } from '../../contexts/site.js';
 import { useLink } from '../../hooks/useLink.js';
 import { DeliveryList } from '../challans/DeliveryList.js';
-import { StockList } from './StockList.js';
+import { StockList } from '../stock/StockList.js';
 
 const VIEWS = [
   { value: 'Deliveries', label: 'Deliveries' },

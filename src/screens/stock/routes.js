@@ -5,7 +5,7 @@ import { RegisterScreen } from './RegisterScreen.js';
 import { ReturnFormScreen } from './ReturnFormScreen.js';
 import { TransferFormScreen } from './TransferFormScreen.js';
 
-export const materialsRoutes = {
+export const stockRoutes = {
   ConsumptionForm: () => ConsumptionFormScreen,
   CountForm: () => CountFormScreen,
   ReturnForm: () => ReturnFormScreen,
