@@ -1,34 +1,15 @@
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
-import { parseScaled } from '../utils/numbers.js';
-import { refuse } from '../utils/refusal.js';
 import * as field from './fields.js';
+import { DEFAULT_PREFERENCES, PREFERENCE_RULES } from './preferences.js';
 
 const KEY = 'sahul.settings';
 
 const DEFAULTS = {
-  currencySymbol: '₹',
-  hoursPerDay: 8,
+  ...DEFAULT_PREFERENCES,
   activeSiteId: null,
   appLock: false,
   cloudConnected: false,
-};
-
-/** The settings that a user types. */
-export const PREFERENCE_RULES = {
-  currencySymbol(typed) {
-    const symbol = field.named('Enter a symbol, such as ₹ or Rs')(typed);
-    if ([...symbol].length > 4) refuse('Use at most 4 characters');
-    // Beside an amount, these would read as part of it.
-    return /[\d०-९,\-−–]|^\.+$/.test(symbol)
-      ? refuse('A symbol cannot hold digits, commas or a minus sign')
-      : symbol;
-  },
-  hoursPerDay(typed) {
-    const wholeHours = 'Enter whole hours, from 1 to 24';
-    const hours = parseScaled(typed, 2, wholeHours) / 100;
-    return Number.isInteger(hours) && hours >= 1 && hours <= 24 ? hours : refuse(wholeHours);
-  },
 };
 
 /** Settings live outside the database. A change shows only once it is stored. */

@@ -108,7 +108,7 @@ test('the directory warns of a namesake, searches loosely, and suggests an overt
     ['Gopal'],
   );
   assert.deepEqual(
-    [suggestOvertimeRate('900', 8), suggestOvertimeRate('500', 9), suggestOvertimeRate('9k', 8)],
-    ['112.50', '55.56', ''],
+    [suggestOvertimeRate('900', 8), suggestOvertimeRate('700', 8.5), suggestOvertimeRate('9k', 8)],
+    ['113', '82', ''],
   );
 });

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
 import * as field from '../../src/services/fields.js';
-import { PREFERENCE_RULES } from '../../src/services/settings.js';
+import { PREFERENCE_RULES } from '../../src/services/preferences.js';
 import { amountInWords, balanceWords, parseMoney } from '../../src/utils/money.js';
 import { multiplyDivide } from '../../src/utils/numbers.js';
 import { formatQuantity, parseQuantity, quantityText } from '../../src/utils/quantity.js';
@@ -103,12 +103,16 @@ test('a form gets all of its errors at once, and limits count characters', () =>
 });
 
 test('settings refuse what would garble an amount or a rate', () => {
-  assert.deepEqual(field.read({ currencySymbol: ' Rs. ', hoursPerDay: '९' }, PREFERENCE_RULES), {
+  assert.deepEqual(field.read({ currencySymbol: ' Rs. ', hoursPerDay: '८.५' }, PREFERENCE_RULES), {
     currencySymbol: 'Rs.',
-    hoursPerDay: 9,
+    hoursPerDay: 8.5,
+    contractorName: '',
+    contractorPhone: '',
   });
   for (const symbol of ['', '1', '.', '-', 'rupees'])
     assert.throws(() => PREFERENCE_RULES.currencySymbol(symbol), { name: 'Refusal' });
-  for (const hours of ['0', '25', '7.5'])
-    assert.throws(() => PREFERENCE_RULES.hoursPerDay(hours), /whole hours/);
+  for (const hours of ['0', '25', '7.555'])
+    assert.throws(() => PREFERENCE_RULES.hoursPerDay(hours), /from 1 to 24/);
+  assert.throws(() => PREFERENCE_RULES.hoursPerDay('8.30'), /30 minutes is 8.5/);
+  assert.throws(() => PREFERENCE_RULES.contractorPhone('ask Raju'), /digits/);
 });

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import app from '../../../app.json';
-import { TextField } from '../../components/form/TextField.js';
+import { NameField, TextField } from '../../components/form/TextField.js';
 import { SwitchField } from '../../components/form/Toggles.js';
 import { Card, Page } from '../../components/Layout.js';
 import { MenuRow } from '../../components/MenuRow.js';
@@ -11,6 +11,7 @@ import { useServices, useSetting } from '../../contexts/services.js';
 import { FormDialog } from '../../dialogs/FormDialog.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useForm } from '../../hooks/useForm.js';
+import { dotted } from '../../utils/text.js';
 
 function PreferenceDialog({ name, value, close, ...input }) {
   const form = useForm({ [name]: value });
@@ -41,6 +42,32 @@ function PreferenceRow({ icon, ...preference }) {
   );
 }
 
+function ContractorDialog({ contractor, close }) {
+  const form = useForm(contractor);
+  const { settings } = useServices();
+  return (
+    <FormDialog title="Name on printouts" form={form} save={settings.savePreferences} close={close}>
+      <NameField autoFocus label="Your name or firm" {...form.field('contractorName')} />
+      <TextField label="Your phone" inputMode="tel" {...form.field('contractorPhone')} />
+    </FormDialog>
+  );
+}
+
+function ContractorRow() {
+  const { present } = useOverlays();
+  const contractorName = useSetting('contractorName');
+  const contractorPhone = useSetting('contractorPhone');
+  const contractor = { contractorName, contractorPhone };
+  return (
+    <MenuRow
+      icon="card-account-details-outline"
+      label="Name on printouts"
+      caption={dotted(contractorName, contractorPhone) || 'Add your name and phone'}
+      onPress={() => present((close) => <ContractorDialog contractor={contractor} close={close} />)}
+    />
+  );
+}
+
 export function SettingsScreen() {
   const { lock } = useServices();
   const [act] = useAction();
@@ -50,6 +77,7 @@ export function SettingsScreen() {
       <Page>
         <Card>
           <View>
+            <ContractorRow />
             <PreferenceRow
               name="currencySymbol"
               icon="currency-inr"
@@ -60,8 +88,8 @@ export function SettingsScreen() {
               name="hoursPerDay"
               icon="clock-outline"
               label="Hours per day"
-              inputMode="numeric"
-              hint="Used only to suggest a new worker’s overtime rate"
+              inputMode="decimal"
+              hint="Used only to suggest a worker’s overtime rate"
             />
             <SwitchField
               icon="lock-outline"

@@ -1,4 +1,5 @@
 // What a backup holds. docs/backup.md describes it.
+import { preferencesIn } from '../preferences.js';
 
 export const APP_ID = 'app.sahul.ledger';
 export const PARTS = {
@@ -9,10 +10,9 @@ export const PARTS = {
 };
 
 /** The lock and the drive connection belong to the phone, so they stay out. */
-export const portableSettings = ({ currencySymbol, hoursPerDay, activeSiteId = null }) => ({
-  currencySymbol,
-  hoursPerDay,
-  activeSiteId,
+export const portableSettings = (settings) => ({
+  ...preferencesIn(settings),
+  activeSiteId: settings.activeSiteId ?? null,
 });
 
 export async function countRecords(tx) {

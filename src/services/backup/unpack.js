@@ -6,7 +6,7 @@ import { Refusal, refuse } from '../../utils/refusal.js';
 import * as field from '../fields.js';
 import { emptyFolder, foldersOf } from '../folders.js';
 import { photoNamesIn } from '../photos.js';
-import { PREFERENCE_RULES } from '../settings.js';
+import { PREFERENCE_RULES } from '../preferences.js';
 import { APP_ID, countRecords, PARTS, portableSettings } from './format.js';
 
 export const FAULTS = {

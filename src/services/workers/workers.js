@@ -44,10 +44,12 @@ export async function draft(tx, { id, siteId }) {
   };
 }
 
-/** Daily rate ÷ hours as a field's text, or nothing while the daily rate cannot be read. */
+/** Daily rate ÷ hours to the nearest rupee, as a field's text. Nothing while the rate is unreadable. */
 export function suggestOvertimeRate(typedDailyRate, hoursPerDay) {
   const dailyRate = field.peekOne(typedDailyRate, RATE_RULES.dailyRate);
-  return dailyRate === null ? '' : moneyText(multiplyDivide(dailyRate, 1, hoursPerDay));
+  if (dailyRate === null) return '';
+  const rupees = multiplyDivide(dailyRate, 1, Math.round(hoursPerDay * 100));
+  return moneyText(rupees * 100);
 }
 
 async function assign(tx, { siteId, workerIds }) {
