@@ -12,10 +12,12 @@ export const UNITS = {
   other: { label: 'Other', one: 'unit', many: 'units' },
 };
 
-/** Stock units in one delivered unit, as [numerator, denominator]. */
-export const KNOWN_FACTORS = {
-  tonne: { kg: [1000, 1] },
-  kg: { tonne: [1, 1000] },
-  cum: { cft: [353147, 10000] },
-  cft: { cum: [10000, 353147] },
-};
+/** Units that convert by themselves, each with its size against the others of its family. */
+export const UNIT_FAMILIES = [
+  { kg: 1, quintal: 100, tonne: 1000 },
+  { cft: 10_000, cum: 353_147, brass: 1_000_000 },
+  { piece: 1, thousand: 1000 },
+];
+
+/** The units in which people say how much a bag, a drum or a truck holds. */
+export const SMALL_UNITS = ['kg', 'cft', 'piece'];

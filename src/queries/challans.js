@@ -1,6 +1,5 @@
-export {
-  draft as deliveryDraft,
-  lastFactor,
-  lastTerms,
-  list as deliveryList,
-} from '../services/stock/deliveries.js';
+export { countedMaterial, list as challanList } from '../services/challans/challans.js';
+export { lastLines, lastSupplier } from '../services/challans/lastTerms.js';
+export { receivedLessByLine } from '../services/challans/lines.js';
+export { pendingCount, pendingRates } from '../services/challans/pending.js';
+export { draft as challanDraft } from '../services/challans/save.js';

@@ -2,6 +2,7 @@ import { openDatabase } from '../db/database.js';
 import { dayOf } from '../utils/dates.js';
 import { formatMoney } from '../utils/money.js';
 import { attendance } from './attendance/attendance.js';
+import { challans } from './challans/challans.js';
 import { khata } from './khata/khata.js';
 import { suppliers } from './khata/suppliers.js';
 import { expenses } from './money/expenses.js';
@@ -11,7 +12,6 @@ import { rebuild, saveAndPost } from './posting.js';
 import { sites } from './sites.js';
 import { consumption } from './stock/consumption.js';
 import { counts } from './stock/counts.js';
-import { deliveries } from './stock/deliveries.js';
 import { materials } from './stock/materials.js';
 import { returns } from './stock/returns.js';
 import { stock } from './stock/stock.js';
@@ -38,7 +38,7 @@ export const SUBJECTS = {
   wageSheets,
   materials,
   stock,
-  deliveries,
+  challans,
   consumption,
   counts,
   returns,

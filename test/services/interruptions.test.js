@@ -60,8 +60,8 @@ for (const [cause, killed] of [
     await services.backups.backUpNow();
     const [{ uri }] = await services.backups.local.list();
     const restored = await everything(services);
-    await edit(books.deliveries, ids.delivery, {
-      rate: '999',
+    await edit(books.challans, ids.delivery, {
+      total: '999',
       photos: [await services.photos.pick('camera', {})],
     });
     await services.photos.release();

@@ -8,20 +8,19 @@ const photosOf = async (services) => Object.keys((await everything(services)).ph
 test('a replaced, abandoned or deleted photo leaves no file, and one held by a form stays', async () => {
   const { services, books, here } = await newBooks();
   const take = () => services.photos.pick('camera', {});
-  const id = await books.deliveries.save({
+  const id = await books.challans.save({
     ...here,
-    quantity: '1',
-    rate: '1',
+    lines: [{ materialId: here.materialId, quantity: '1', rate: '1' }],
     photos: [await take()],
   });
   await services.photos.release();
   const [, second] = [await take(), await take()];
   await services.photos.sweep();
   assert.equal((await photosOf(services)).length, 3);
-  await edit(books.deliveries, id, { photos: [second] });
+  await edit(books.challans, id, { photos: [second] });
   await services.photos.release();
   assert.deepEqual(await photosOf(services), [second]);
-  await agreed(books.stock.remove, { id });
+  await agreed(books.challans.remove, { id });
   await services.photos.release();
   assert.deepEqual(await photosOf(services), []);
 });

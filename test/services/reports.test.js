@@ -16,7 +16,7 @@ test('names, notes and the currency symbol stay text in every document', async (
   await edit(books.sites, siteId, { name });
   await edit(books.workers, workerId, { name, trade: name });
   await edit(books.suppliers, supplierId, { name });
-  await edit(books.deliveries, ids.delivery, { challanNo: name, note: name });
+  await edit(books.challans, ids.delivery, { challanNo: name, note: name });
   await edit(books.settlements, ids.settlement, { note: name });
   const scope = { ...here, from: march(1), to: march(14) };
   const money = (paise) => `<i>${paise}`;

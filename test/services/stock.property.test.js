@@ -2,10 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
 import { Refusal } from '../../src/utils/refusal.js';
-import { agreed, allRows, edit, march, newBooks } from '../support/books.js';
+import { agreed, allRows, edit, editLine, march, newBooks, oneLine } from '../support/books.js';
 
 const SUBJECT_OF = {
-  delivery: 'deliveries',
   use: 'consumption',
   waste: 'consumption',
   count: 'counts',
@@ -19,8 +18,8 @@ const steps = fc.array(
   fc.noBias(
     fc.record({
       action: fc.constantFrom(
-        'deliveries',
-        'deliveries',
+        'challans',
+        'challans',
         ...GOING_OUT,
         'counts',
         'less',
@@ -66,6 +65,7 @@ async function perform({ books, here, siteId, lakeId, steelId }, step, { stockEn
     assert.match(saved.message, new RegExp(`^Only ${available / 1000} bags? on hand$`));
     throw saved;
   }
+  if (action === 'challans') return agreed(books.challans.save, oneLine({ ...typed, amount: '' }));
   if (books[action]) return agreed(books[action].save, typed);
 
   const targets = stockEntries
@@ -74,12 +74,15 @@ async function perform({ books, here, siteId, lakeId, steelId }, step, { stockEn
   const target = targets[step.which % targets.length];
   if (!target) return;
   if (action === 'less') return agreed(books.returns.save, { ...typed, deliveryId: target.id });
+  if (action === 'delete' && target.challanId)
+    return agreed(books.challans.remove, { id: target.challanId });
   if (action === 'delete') return agreed(books.stock.remove, target);
   const changes = {
     resize: { quantity },
     move: { date, beforeCount },
     relabel: { materialId: steelId, unit: 'kg' },
   };
+  if (target.challanId) return editLine(books, target.challanId, changes[action], changes[action]);
   return edit(books[SUBJECT_OF[target.kind]], target.id, changes[action]);
 }
 

@@ -6,10 +6,10 @@ import { formatMoney } from '../../src/utils/money.js';
 import { saveWithConsent } from '../../src/utils/refusal.js';
 import { createPhone } from './phone.js';
 import { AREAS } from './saves/index.js';
-import { march } from './saves/inputs.js';
+import { march, oneLine } from './saves/inputs.js';
 
 export const rupees = (paise) => formatMoney(paise, '₹');
-export { march };
+export { march, oneLine };
 
 /** Saves, saying yes to every warning. */
 export const agreed = async (save, input) =>
@@ -95,3 +95,9 @@ export async function everything({ store, device: { files }, settings }) {
 
 export const edit = async (subject, id, changes) =>
   agreed(subject.save, { ...(await subject.draft({ id })), ...changes });
+
+/** Edits a challan's first line, and any of its own fields. */
+export async function editLine(books, id, lineChanges, changes) {
+  const [first, ...others] = (await books.challans.draft({ id })).lines;
+  return edit(books.challans, id, { ...changes, lines: [{ ...first, ...lineChanges }, ...others] });
+}

@@ -22,6 +22,7 @@ const DELIVERIES = `(
   JOIN old_ledgerEntries bill ON bill.stockEntryId = delivery.id)`;
 
 // A line is a stock entry, which holds its stock quantity and value, with the terms on the paper.
+// Its `gst` is in hundredths of a percent, and its `price` is null while it has none.
 export const challans = {
   replaces: ['deliveries'],
   tables: `
@@ -29,9 +30,12 @@ export const challans = {
       ${ENTRY}, ${SITE}, ${day('date')},
       source TEXT NOT NULL CHECK (source IN ('supplier', 'cash', 'client')),
       supplierId TEXT REFERENCES suppliers, challanNo TEXT, challanKey TEXT,
+      ${whole('charges')} DEFAULT 0, typedTotal INTEGER CHECK (typedTotal >= 0),
       ${whole('bill')}, unshared INTEGER NOT NULL DEFAULT 0, ${flag('pending')},
       ${MODE}, ${NOTE}, ${STAMPS},
-      CHECK ((source = 'supplier') = (supplierId IS NOT NULL))
+      CHECK ((source = 'supplier') = (supplierId IS NOT NULL)),
+      CHECK (source = 'supplier' OR NOT pending),
+      CHECK (source <> 'client' OR bill = 0)
     ) STRICT;
     CREATE INDEX challansInOrder ON challans (siteId, date);
     CREATE INDEX challansByNumber ON challans (challanKey) WHERE challanKey IS NOT NULL;
@@ -42,6 +46,7 @@ export const challans = {
       ${ID} REFERENCES stockEntries (id) ON DELETE CASCADE, ${whole('position', 1)},
       ${whole('typedQuantity', 1)}, ${UNIT}, ${whole('perNumerator', 1)}, ${whole('perDenominator', 1)},
       unitRate INTEGER CHECK (unitRate >= 0), typedAmount INTEGER CHECK (typedAmount >= 0),
+      gst INTEGER NOT NULL DEFAULT 0 CHECK (gst BETWEEN 0 AND 10000),
       price INTEGER CHECK (price >= 0), ${STAMPS}
     ) STRICT;`,
   async fill(tx) {
@@ -53,8 +58,14 @@ export const challans = {
       ${copy(
         DELIVERIES,
         'challanLines',
-        'id, typedQuantity, unit, unitName, perNumerator, perDenominator, unitRate',
-        { position: 1, typedAmount: 'iif(totalTyped, amount, NULL)', price: 'amount' },
+        'id, typedQuantity, unit, unitName, perNumerator, perDenominator',
+        {
+          position: 1,
+          // Format 1 demanded a rate, so a lump sum was entered with a rate of 0.
+          unitRate: 'iif(totalTyped, nullif(unitRate, 0), unitRate)',
+          typedAmount: 'iif(totalTyped, amount, NULL)',
+          price: 'amount',
+        },
       )}`);
     await renewKeys(tx, 'challans', 'challanNo', 'challanKey');
   },

@@ -1,125 +1,93 @@
-import { Button } from '../../components/Button.js';
-import { FigureLine } from '../../components/Figures.js';
+import { DateField } from '../../components/form/DateField.js';
 import { FormScreen, withDraft } from '../../components/form/FormScreen.js';
 import { NoteField } from '../../components/form/PaymentDetails.js';
-import { ModeField, PickerField } from '../../components/form/PickerField.js';
-import { MoneyField, NumberField, TextField } from '../../components/form/TextField.js';
+import { ModeField } from '../../components/form/PickerField.js';
+import { MoneyField, TextField } from '../../components/form/TextField.js';
 import { Card, Row } from '../../components/Layout.js';
-import { MenuRow } from '../../components/MenuRow.js';
-import { UNITS } from '../../constants/units.js';
-import { useBooks, useMoney } from '../../contexts/services.js';
-import { useLink } from '../../hooks/useLink.js';
-import { deliveryDraft } from '../../queries/challans.js';
-import { receivedLessOf } from '../../queries/stock.js';
+import { Notice } from '../../components/Notice.js';
+import { CHALLAN_SOURCES } from '../../constants/challans.js';
+import { useBooks } from '../../contexts/services.js';
+import { challanDraft, countedMaterial } from '../../queries/challans.js';
 import { useRead } from '../../queries/useRead.js';
-import { sameUnit } from '../../services/stock/materials.js';
-import { moneyText } from '../../utils/money.js';
-import { formatQuantity, ONE_UNIT, unitWord } from '../../utils/quantity.js';
+import { lineField } from '../../services/challans/typed.js';
 import { BeforeCountField, MaterialAndDate } from '../stock/EntryFields.js';
-import { UnitNameField } from '../stock/MaterialField.js';
+import { SupplierField } from '../suppliers/SupplierField.js';
 import { ChallanPhotoField } from './ChallanPhotoField.js';
-import { SupplierField } from './SupplierField.js';
+import { Items } from './Items.js';
+import { ReceivedLess } from './ReceivedLess.js';
 import { useDeliveryForm } from './useDeliveryForm.js';
 
 const REMOVAL =
-  'Its bill leaves the supplier’s khata, along with its photo and anything received less. A payment made with it stays.';
+  'Its goods leave the stock and its bill leaves the books, along with its photos and anything received less.';
 
-function Amounts({ form, material, terms, question, figures }) {
-  const money = useMoney();
-  const { workedOut = null, stockQuantity } = figures;
-  const unit = terms.unit ?? 'bag';
-  const isTyped = form.values.total !== undefined && workedOut !== null;
+const NO_SUPPLIER = ['cash', 'client'].map((id) => ({ id, name: CHALLAN_SOURCES[id].name }));
+
+function SourceField({ delivery: { form, shown } }) {
+  const choose = (id) =>
+    form.set(
+      id in CHALLAN_SOURCES
+        ? { source: id, supplierId: null }
+        : { source: 'supplier', supplierId: id },
+    );
   return (
-    <Card>
-      <Row top>
-        <NumberField half label="Quantity" {...form.field('quantity')} />
-        <PickerField
-          half
-          label="Unit"
-          table={UNITS}
-          {...form.field('unit', unit)}
-          onChange={(next) => form.set({ unit: next, per: undefined })}
-        />
-      </Row>
-      {unit === 'other' && <UnitNameField {...form.field('unitName', terms.unitName)} />}
-      {question && <NumberField label={question} {...form.field('per', terms.per)} />}
-      {stockQuantity > 0 && !sameUnit(terms, material) && (
-        <FigureLine
-          label="Adds to stock"
-          tone="primary"
-          value={formatQuantity(stockQuantity, material)}
-        />
-      )}
-      <Row top>
-        <MoneyField
-          half
-          label="Rate"
-          hint={`For one ${unitWord({ ...terms, unit }, ONE_UNIT)}`}
-          {...form.field('rate', terms.rate)}
-        />
-        <MoneyField
-          half
-          label="Total"
-          {...form.field('total', workedOut === null ? '' : moneyText(workedOut))}
-        />
-      </Row>
-      {isTyped && (
-        <Button
-          mode="tonal"
-          label={`Work it out again: ${money(workedOut)}`}
-          onPress={() => form.set({ total: undefined })}
-        />
-      )}
-    </Card>
+    <SupplierField
+      others={NO_SUPPLIER}
+      {...form.field('supplierId', shown.supplierId ?? shown.source)}
+      onChange={choose}
+    />
   );
 }
 
-function ReceivedLess({ deliveryId, material }) {
-  const link = useLink();
-  const money = useMoney();
-  const entries = useRead(receivedLessOf, { deliveryId });
-  if (!entries || !material) return null;
+/** One tick serves the whole challan, so it goes by any line whose material was counted that day. */
+function CountTick({ delivery: { form, materialIds } }) {
+  const { siteId, date, lines } = form.values;
+  const counted = useRead(countedMaterial, materialIds.length > 0 && { siteId, date, materialIds });
+  const line = counted && lines.find(({ materialId }) => materialId === counted);
+  if (!line) return null;
+  const values = { ...form.values, id: line.id, materialId: counted };
+  return <BeforeCountField form={{ ...form, values }} />;
+}
+
+function PaymentFields({ form }) {
+  const { source } = form.values;
+  if (source === 'client') return null;
+  if (source === 'cash') return <ModeField label="Paid by" {...form.field('mode')} />;
   return (
-    <Card>
-      {entries.map(({ id, quantity, amount }) => (
-        <MenuRow
-          key={id}
-          icon="keyboard-return"
-          label={`Received ${formatQuantity(quantity, material)} less`}
-          caption={`${money(amount)} off the khata`}
-          {...link('ReturnForm', { id })}
-        />
-      ))}
-      {!entries.length && (
-        <MenuRow
-          icon="keyboard-return"
-          label="Received less"
-          caption="If less came than the challan says"
-          {...link('ReturnForm', { deliveryId })}
-        />
-      )}
-    </Card>
+    <Row top>
+      <MoneyField half label="Paid now" {...form.field('paidNow')} />
+      <ModeField half {...form.field('mode')} />
+    </Row>
   );
 }
 
 function DeliveryForm({ draft, params }) {
-  const { deliveries, stock } = useBooks();
+  const { challans } = useBooks();
   const delivery = useDeliveryForm(draft, params.resumed);
-  const { form, terms, material } = delivery;
+  const { form, shown, figures } = delivery;
   return (
     <FormScreen
       title={draft.id ? 'Edit delivery' : 'New delivery'}
       form={form}
-      save={(typed) => deliveries.save({ ...typed, ...terms })}
-      removal={{ what: 'delivery', message: REMOVAL, remove: stock.remove }}
+      save={({ confirmed }) => challans.save({ ...shown, confirmed })}
+      removal={{ what: 'delivery', message: REMOVAL, remove: challans.remove }}
     >
       <Card>
-        <MaterialAndDate form={form} />
-        <SupplierField {...form.field('supplierId', terms.supplierId)} />
-        <BeforeCountField form={form} />
+        {shown.lines.length === 1 ? (
+          <MaterialAndDate form={form} materialPath={lineField(0, 'materialId')} />
+        ) : (
+          <DateField
+            {...form.field('date')}
+            onChange={(date) => form.set({ date, beforeCount: undefined })}
+          />
+        )}
+        <SourceField delivery={delivery} />
+        <CountTick delivery={delivery} />
+        <Items delivery={delivery} />
+        {figures.pending && shown.source === 'supplier' && figures.lines[0].quantity > 0 && (
+          <Notice message="Rate pending. The goods go into stock now, and the rate can be filled in later." />
+        )}
       </Card>
-      <Amounts {...delivery} />
-      <Card title="Challan">
+      <Card>
         <TextField
           label="Challan number"
           autoCapitalize="characters"
@@ -127,17 +95,12 @@ function DeliveryForm({ draft, params }) {
           {...form.field('challanNo')}
         />
         <ChallanPhotoField form={form} />
-      </Card>
-      <Card title="Optional">
-        <Row top>
-          <MoneyField half label="Paid now" {...form.field('paidNow')} />
-          <ModeField half {...form.field('mode')} />
-        </Row>
+        <PaymentFields form={form} />
         <NoteField form={form} />
       </Card>
-      {draft.id && <ReceivedLess deliveryId={draft.id} material={material} />}
+      {draft.id && <ReceivedLess id={draft.id} />}
     </FormScreen>
   );
 }
 
-export const DeliveryFormScreen = withDraft(deliveryDraft, DeliveryForm);
+export const DeliveryFormScreen = withDraft(challanDraft, DeliveryForm);

@@ -4,16 +4,16 @@ import { EmptyState } from '../../components/EmptyState.js';
 import { Fill, Row } from '../../components/Layout.js';
 import { EntryRow, GroupHeading, List } from '../../components/List.js';
 import { SearchField } from '../../components/SearchField.js';
+import { Text } from '../../components/Text.js';
 import { useOverlays } from '../../contexts/overlays.js';
 import { useMoney } from '../../contexts/services.js';
 import { useLink } from '../../hooks/useLink.js';
-import { deliveryList } from '../../queries/challans.js';
+import { challanList, pendingCount } from '../../queries/challans.js';
 import { materialList } from '../../queries/stock.js';
 import { usePages, useRead } from '../../queries/useRead.js';
 import { challanWords } from '../../reports/wording.js';
 import { formatDay } from '../../utils/dates.js';
-import { formatQuantity } from '../../utils/quantity.js';
-import { dotted } from '../../utils/text.js';
+import { counted, dotted } from '../../utils/text.js';
 
 function DeliveryRow({ delivery, startsDay }) {
   const link = useLink();
@@ -22,15 +22,17 @@ function DeliveryRow({ delivery, startsDay }) {
     <>
       {startsDay && <GroupHeading>{formatDay(delivery.date, 'EEE, d MMM yyyy')}</GroupHeading>}
       <EntryRow
-        title={`${delivery.materialName}, ${formatQuantity(delivery.quantity, delivery)}`}
-        value={money(delivery.amount)}
-        caption={dotted(
-          delivery.supplierName,
-          challanWords(delivery),
-          delivery.hasPhoto && 'photo',
-        )}
+        title={delivery.goods}
+        value={delivery.amount === null ? '' : money(delivery.amount)}
+        caption={dotted(delivery.name, challanWords(delivery), delivery.hasPhoto && 'photo')}
         {...link('DeliveryForm', { id: delivery.id })}
-      />
+      >
+        {delivery.pending && (
+          <Text variant="caption" tone="warning">
+            Rate pending
+          </Text>
+        )}
+      </EntryRow>
     </>
   );
 }
@@ -40,8 +42,9 @@ export function DeliveryList({ siteId }) {
   const { menu } = useOverlays();
   const [search, setSearch] = useState('');
   const [material, setMaterial] = useState(null);
-  const list = usePages(deliveryList, { siteId, search, materialId: material?.id });
+  const list = usePages(challanList, { siteId, search, materialId: material?.id });
   const materials = useRead(materialList) ?? [];
+  const pending = useRead(pendingCount, { siteId });
   const isNarrowed = search !== '' || material !== null;
   const chooseMaterial = () =>
     menu(
@@ -62,6 +65,14 @@ export function DeliveryList({ siteId }) {
           onPress={chooseMaterial}
         />
       </Row>
+      {pending > 0 && (
+        <Button
+          mode="tonal"
+          icon="pencil-outline"
+          label={`Fill in rates for ${counted(pending, 'challan')}`}
+          {...link('PendingRates')}
+        />
+      )}
       {material && (
         <Button
           mode="tonal"

@@ -1,37 +1,52 @@
 import { useForm } from '../../hooks/useForm.js';
-import { lastFactor, lastTerms } from '../../queries/challans.js';
+import { lastLines, lastSupplier } from '../../queries/challans.js';
+import { materialList } from '../../queries/stock.js';
 import { useRead } from '../../queries/useRead.js';
-import { deliveryFigures, factorQuestion } from '../../services/stock/deliveryFigures.js';
-import { sameUnit } from '../../services/stock/materials.js';
-import { useMaterial } from '../stock/MaterialField.js';
+import { withSuggestions } from '../../services/challans/lastTerms.js';
+import { lineField, peekChallan } from '../../services/challans/typed.js';
+import { amountStamp, totalStamp } from '../../services/challans/typedSums.js';
+import { withChanges } from '../../utils/paths.js';
 
 /**
- * A delivery's form. `terms` are what its fields show: what was typed, or else what the last
- * delivery of the material suggests.
+ * A challan's form. `shown` is what its fields show, and what is saved: what was typed, or else
+ * what the supplier's `earlier` lines suggest. `figures` are worked out from that.
  */
 export function useDeliveryForm(draft, resumed) {
-  const form = useForm({ ...draft, rate: undefined, total: draft.total || undefined }, resumed);
-  const { values } = form;
-  const { siteId, materialId } = values;
-  const material = useMaterial(materialId);
-  const last = useRead(lastTerms, Boolean(materialId) && { siteId, materialId });
-  const [supplierId, unit, unitName] = ['supplierId', 'unit', 'unitName'].map(
-    (name) => values[name] ?? last?.[name],
+  const form = useForm(draft, resumed);
+  const { id, siteId, date, source, lines } = form.values;
+  const materials = useRead(materialList) ?? [];
+  const materialIds = [...new Set(lines.map(({ materialId }) => materialId).filter(Boolean))];
+  const suggests = source === 'supplier' && materialIds.length > 0;
+  const usualSupplier = useRead(
+    lastSupplier,
+    suggests && !form.values.supplierId && { siteId, materialId: materialIds[0] },
   );
-  const question = material && unit && factorQuestion({ unit, unitName }, material);
-  const lastPer = useRead(
-    lastFactor,
-    Boolean(question && supplierId) && { supplierId, materialId, unit, unitName },
+  const supplierId = form.values.supplierId ?? usualSupplier;
+  const history = useRead(
+    lastLines,
+    suggests && Boolean(supplierId) && { id, supplierId, materialIds, date },
+    { keep: true },
   );
-  const earlier = draft.id ? draft : last;
-  const terms = {
-    supplierId,
-    unit,
-    unitName,
-    // An earlier rate was for its own unit, and would be wrong for any other.
-    rate: values.rate ?? (earlier && sameUnit(earlier, { unit, unitName }) ? earlier.rate : ''),
-    per: values.per ?? lastPer,
+  const earlier = lines.map(({ materialId }) => history?.[materialId] ?? []);
+  const suggest = (line, at) => {
+    const material = materials.find((each) => each.id === line.materialId);
+    return material ? withSuggestions(line, material, earlier[at]) : line;
   };
-  const figures = material && unit ? deliveryFigures({ ...values, ...terms }, material) : {};
-  return { form, material, terms, question, figures };
+  const shown = { ...form.values, supplierId, lines: lines.map(suggest) };
+  const figuresWith = (changes) => peekChallan(withChanges(shown, changes), materials);
+
+  return {
+    form,
+    shown,
+    earlier,
+    materialIds,
+    figures: figuresWith({}),
+    typeAmount(at, amount) {
+      const typed = { [lineField(at, 'amount')]: amount };
+      const line = suggest({ ...lines[at], amount }, at);
+      const stamp = amountStamp(figuresWith({ lines: [line] }).lines[0]);
+      form.set({ ...typed, [lineField(at, 'amountFor')]: stamp });
+    },
+    typeTotal: (total) => form.set({ total, totalFor: totalStamp(figuresWith({ total })) }),
+  };
 }

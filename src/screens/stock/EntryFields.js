@@ -20,17 +20,17 @@ function useAvailability({ values: { id, siteId, toSiteId, materialId, date, bef
   );
 }
 
-export function MaterialAndDate({ form }) {
+export function MaterialAndDate({ form, materialPath = 'materialId' }) {
   // A tick given for one day's count says nothing about another's.
   const moving = (name) => ({
     ...form.field(name),
     onChange: (value) => form.set({ [name]: value, beforeCount: undefined }),
   });
   const layout = useLayout();
-  const half = (useMaterial(form.values.materialId)?.name.length ?? 0) <= HALF_ROW_LETTERS;
+  const half = (useMaterial(form.field(materialPath).value)?.name.length ?? 0) <= HALF_ROW_LETTERS;
   return (
     <View style={half ? [layout.row, layout.top] : layout.stack}>
-      <MaterialField half={half} {...moving('materialId')} />
+      <MaterialField half={half} {...moving(materialPath)} />
       <DateField half={half} {...moving('date')} />
     </View>
   );

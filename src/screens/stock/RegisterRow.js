@@ -63,7 +63,7 @@ export function RegisterRow({ entry, material, rate }) {
       value={formatQuantity(entry.quantity, material)}
       tone={STOCK_KINDS[kind].tone}
       caption={caption}
-      {...link(FORMS[kind], { id: entry.id })}
+      {...link(FORMS[kind], { id: entry.challanId ?? entry.id })}
     >
       {kind === 'count' && !entry.isOpening && (
         <CountResult entry={entry} material={material} rate={rate} />

@@ -8,7 +8,7 @@ import { Card } from '../../components/Layout.js';
 import { Text } from '../../components/Text.js';
 import { useBooks, useMoney } from '../../contexts/services.js';
 import { useForm } from '../../hooks/useForm.js';
-import { deliveryList } from '../../queries/challans.js';
+import { challanList } from '../../queries/challans.js';
 import { khataEntryDraft } from '../../queries/khata.js';
 import { useRead } from '../../queries/useRead.js';
 import { challanWords } from '../../reports/wording.js';
@@ -19,7 +19,7 @@ import { dotted } from '../../utils/text.js';
 
 function AlreadyBilled({ siteId, supplierId }) {
   const money = useMoney();
-  const rows = useRead(deliveryList, { siteId, supplierId, limit: 5 })?.rows;
+  const rows = useRead(challanList, { siteId, supplierId, limit: 5 })?.rows;
   if (!rows?.length) return null;
   return (
     <Card title="Already billed">
@@ -28,7 +28,7 @@ function AlreadyBilled({ siteId, supplierId }) {
       </Text>
       <FigureLines
         lines={rows.map((row) => [
-          dotted(formatDay(row.date, 'd MMM'), row.materialName, challanWords(row)),
+          dotted(formatDay(row.date, 'd MMM'), row.goods, challanWords(row)),
           money(row.amount),
         ])}
       />

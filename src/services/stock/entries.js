@@ -140,11 +140,11 @@ export const gatherDay = (tx, { siteId, materialId, date }) =>
     { siteId, materialId, date },
   );
 
-/** Deletes any entry. A delivery's "received less" goes with it. */
+/** Deletes any entry but a challan's line. */
 export async function removeStockEntry(tx, input) {
   const gone = await halvesOf(tx, await mustFind(tx, 'stockEntries', input.id));
   for (const entry of gone) {
-    await tx.remove(entry.challanId ? 'challans' : 'stockEntries', entry.id);
+    await tx.remove('stockEntries', entry.id);
     if (entry.kind === 'count') await gatherDay(tx, entry);
   }
   await guardStock(tx, input, { gone });

@@ -15,7 +15,7 @@ export async function overview(tx, { siteId }) {
 export async function register(tx, { siteId, materialId, ...page }) {
   const { rows, next } = await readPage(
     tx,
-    `SELECT entry.id, date, place, seq, kind, quantity, amount, purpose, note, deliveryId,
+    `SELECT entry.id, date, place, seq, kind, quantity, amount, purpose, note, deliveryId, challanId,
        (SELECT challanNo FROM challans WHERE id = challanId) AS challanNo,
        (SELECT name FROM suppliers WHERE id = supplierId) AS supplierName,
        (SELECT name FROM sites WHERE id = otherSiteId) AS otherSiteName

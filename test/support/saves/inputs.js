@@ -9,3 +9,9 @@ export const editing =
   (subject, record, changes) =>
   async ({ books, ids }) => ({ ...(await books[subject].draft({ id: ids[record] })), ...changes });
 export const removing = (...records) => records.map((record) => ({ ids }) => ({ id: ids[record] }));
+
+/** A challan of one line, from the line's fields given beside its own. */
+export const oneLine = ({ materialId, quantity, unit, per, rate, amount, gst, ...challan }) => ({
+  ...challan,
+  lines: [{ materialId, quantity, unit, per, rate, amount, gst }],
+});

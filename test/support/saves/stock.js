@@ -10,7 +10,7 @@ export async function addRecords({ books, on, ids, lakeId }) {
   ids.count = await on(7, books.counts.save, { quantity: '34' });
   ids.material = await books.materials.save({ name: 'Primer', unit: 'other', unitName: 'litre' });
   ids.less = await on(2, books.returns.save, {
-    deliveryId: ids.delivery,
+    deliveryId: ids.line,
     quantity: '2',
     amount: '760',
   });
@@ -21,7 +21,7 @@ export const INPUTS = {
   'materials.save': [adding({ name: 'Lime', unit: 'kg' })],
   'materials.remove': removing('material'),
   'stock.setLowLevel': [adding({ quantity: '5' }), adding({ quantity: '' })],
-  'stock.remove': removing('truck', 'transfer', 'count', 'return', 'use'),
+  'stock.remove': removing('transfer', 'count', 'return', 'use'),
   'counts.save': [
     adding({ date: march(7), quantity: '30' }),
     editing('counts', 'count', { date: march(8) }),

@@ -6,7 +6,7 @@ import { FormDialog } from '../../dialogs/FormDialog.js';
 import { useForm } from '../../hooks/useForm.js';
 import { supplierNames } from '../../queries/khata.js';
 import { useRead } from '../../queries/useRead.js';
-import { SupplierFields } from '../suppliers/SupplierFormScreen.js';
+import { SupplierFields } from './SupplierFormScreen.js';
 
 function NewSupplierDialog({ name, close }) {
   const form = useForm({ name });
@@ -17,9 +17,10 @@ function NewSupplierDialog({ name, close }) {
   );
 }
 
-export function SupplierField({ value, onChange, ...outline }) {
+/** `others` are choices that are not suppliers, each with an `id` and a `name`. */
+export function SupplierField({ value, onChange, others = [], ...outline }) {
   const { present } = useOverlays();
-  const suppliers = useRead(supplierNames) ?? [];
+  const suppliers = [...others, ...(useRead(supplierNames) ?? [])];
   const add = (name) => present((close) => <NewSupplierDialog name={name} close={close} />);
   const choose = () =>
     suppliers.length

@@ -1,0 +1,131 @@
+import { moneyText } from '../../utils/money.js';
+import { nameKeyOf } from '../../utils/text.js';
+import { photosOf, setPhotos } from '../entryPhotos.js';
+import { askAboutPaidNow, paidNowOf, putPaidNow } from '../khata/paidNow.js';
+import { mustFind } from '../records.js';
+import { guardStock, putStockEntry } from '../stock/entries.js';
+import { listMaterials } from '../stock/materials.js';
+import { followDelivery } from '../stock/returns.js';
+import { findChallan, receivedLessByLine } from './lines.js';
+import { warnOfLostPayment, warnOfLostReturns, warnOfSlips } from './slips.js';
+import { lineAsTyped, moneyOrEmpty, readChallan, typedSum } from './typed.js';
+import { amountStamp, totalStamp, withSumsConfirmed } from './typedSums.js';
+
+const TERMS = [
+  'position',
+  'typedQuantity',
+  'unit',
+  'unitName',
+  'perNumerator',
+  'perDenominator',
+  'unitRate',
+  'typedAmount',
+  'gst',
+  'price',
+];
+
+/** A saved challan as its form holds it, or the start of a new one. */
+export async function draft(tx, { id, siteId, supplierId, materialId }) {
+  if (!id) {
+    const lines = [{ materialId }];
+    return { siteId, supplierId, date: tx.today, source: 'supplier', mode: 'cash', lines };
+  }
+  const saved = await findChallan(tx, id);
+  const payment = await paidNowOf(tx, { challanId: id });
+  return {
+    id,
+    siteId: saved.siteId,
+    date: saved.date,
+    source: saved.source,
+    supplierId: saved.supplierId,
+    challanNo: saved.challanNo,
+    note: saved.note,
+    lines: saved.lines.map((line) => ({ ...lineAsTyped(line), amountFor: amountStamp(line) })),
+    charges: moneyOrEmpty(saved.charges || null),
+    total: typedSum(saved.typedTotal),
+    totalFor: totalStamp(saved),
+    paidNow: payment ? moneyText(payment.amount) : '',
+    mode: payment?.mode ?? saved.mode ?? 'cash',
+    photos: await photosOf(tx, { challanId: id }),
+  };
+}
+
+const stockEntriesOf = (tx, { id }) =>
+  tx.all('SELECT * FROM stockEntries WHERE challanId = :id', { id });
+
+/** A line that was there before keeps its id, and so its place in the register and its returns. */
+async function putLines(tx, input, { id: challanId, siteId, supplierId, date, lines }, former) {
+  const kept = [];
+  const added = [];
+  const saved = [];
+  for (const [index, line] of lines.entries()) {
+    const { materialId, quantity, value: amount } = line;
+    const before = former.find(({ id }) => id === line.id);
+    const entry = await putStockEntry(
+      tx,
+      before,
+      { kind: 'delivery', challanId, siteId, supplierId, date, materialId, quantity, amount },
+      input.beforeCount,
+    );
+    const terms = Object.fromEntries(TERMS.map((name) => [name, line[name]]));
+    (before ? kept : added).push({ ...terms, id: entry.id, position: index + 1 });
+    saved.push(entry);
+    if (before) await followDelivery(tx, before, entry);
+  }
+  await tx.insertMany('challanLines', added);
+  if (kept.length) await tx.updateMany('challanLines', kept, { by: ['id'], set: TERMS });
+  if (kept.length < former.length) {
+    await tx.run(
+      `DELETE FROM stockEntries
+       WHERE challanId = :challanId AND id NOT IN (SELECT value FROM json_each(:ids))`,
+      { challanId, ids: saved.map(({ id }) => id) },
+    );
+  }
+  await guardStock(tx, input, { saved, gone: former });
+}
+
+/** What an edit would take out of the books, besides what the form shows. */
+async function lostWith(tx, before, { lines, supplierId }) {
+  const isDropped = ({ id }) => !lines.some((line) => line.id === id);
+  const former = before.lines.some(isDropped) ? await receivedLessByLine(tx, before) : [];
+  return {
+    line: former.find((line) => isDropped(line) && line.less.length),
+    payment: !supplierId && (await paidNowOf(tx, { challanId: before.id })),
+  };
+}
+
+export async function save(tx, input) {
+  const before = input.id ? await findChallan(tx, input.id) : null;
+  const { lines, paidNow, mode, ...terms } = withSumsConfirmed(
+    tx,
+    input,
+    readChallan(tx, input, await listMaterials(tx)),
+  );
+  const row = {
+    ...terms,
+    siteId: input.siteId,
+    challanKey: nameKeyOf(terms.challanNo) || null,
+    mode: terms.source === 'cash' ? mode : null,
+  };
+  const lost = before && (await lostWith(tx, before, { ...row, lines }));
+  const challanId = await tx.putEntry('challans', before?.id, row);
+  const challan = { ...row, id: challanId, lines };
+  await setPhotos(tx, { challanId }, input.photos);
+  await putPaidNow(tx, input, { ...row, challanId, formerDate: before?.date }, { paidNow, mode });
+  await putLines(tx, input, challan, before ? await stockEntriesOf(tx, before) : []);
+  if (lost?.line) warnOfLostReturns(input, lost.line);
+  if (lost?.payment) warnOfLostPayment(tx, input, lost.payment);
+  await warnOfSlips(tx, input, challan, before);
+  return challanId;
+}
+
+/** Its lines, their "Received less" and its photos go with it. */
+export async function remove(tx, input) {
+  const challan = await mustFind(tx, 'challans', input.id);
+  const gone = await stockEntriesOf(tx, challan);
+  await tx.run('DELETE FROM stockEntries WHERE challanId = :id', challan);
+  // The stock comes first, so that nobody is asked about the payment and then refused.
+  await guardStock(tx, input, { gone });
+  await askAboutPaidNow(tx, input, { challanId: challan.id });
+  await tx.remove('challans', challan.id);
+}
