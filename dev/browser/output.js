@@ -13,6 +13,7 @@ function download(blob, name) {
 }
 
 export const createPrinter = (files) => ({
+  repeatsHeadings: true,
   async print(html) {
     failIfSet();
     document.getElementById('printed')?.remove();

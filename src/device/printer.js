@@ -1,4 +1,5 @@
 import { printAsync, printToFileAsync } from 'expo-print';
+import { Platform } from 'react-native';
 
 const SETUP = {
   // iOS takes margins here. Android takes them from the page's CSS.
@@ -10,6 +11,8 @@ const SETUP = {
 const toPdf = async (html, page) => (await printToFileAsync({ html, ...page, ...SETUP })).uri;
 
 export const printer = {
+  // WebKit prints a table's headings once, however many pages it fills.
+  repeatsHeadings: Platform.OS === 'android',
   toPdf,
   async print(html, page) {
     const orientation = page.width > page.height ? 'landscape' : 'portrait';

@@ -1,4 +1,5 @@
 import escapeHtml from 'escape-html';
+import { SEAMS } from '../constants/seams.js';
 import { formatDay, formatPeriod } from '../utils/dates.js';
 
 class Markup {
@@ -17,6 +18,8 @@ function render(value) {
 export const markup = (strings, ...values) =>
   new Markup(strings.reduce((text, next, index) => text + render(values[index - 1]) + next));
 
+const seam = (name) => new Markup(SEAMS[name]);
+
 export const periodWords = ({ from, to }) =>
   from ? formatPeriod({ from, to }) : `Up to ${formatDay(to)}`;
 
@@ -26,11 +29,13 @@ const STYLE = markup`
   header div:last-child { text-align: right; }
   h1 { margin: 0; font-size: 16pt; }
   h2 { margin: 14pt 0 4pt; font-size: 11pt; break-after: avoid; }
+  .letterhead { margin-bottom: 4pt; font-size: 11pt; font-weight: 700; color: #1565c0; }
   h1, p, .text { overflow-wrap: anywhere; }
   p { margin: 0; }
   small { display: block; color: #444; font-size: 85%; }
   .figures { display: flex; gap: 6pt; margin: 10pt 0; }
   .figures div { flex: 1; border: 0.5pt solid #999; border-radius: 4pt; padding: 5pt 7pt; }
+  .table { margin-top: 10pt; }
   table { width: calc(100% - 1pt); border-collapse: collapse; }
   thead { display: table-header-group; }
   tr, footer { break-inside: avoid; }
@@ -50,14 +55,17 @@ const STYLE = markup`
   .signatures p { width: 40%; border-top: 0.5pt solid #111; }
 `;
 
-/** An A4 document. `title` names its file, and `figures` are [label, value] pairs. */
+/**
+ * An A4 document. `title` names its file, and `figures` are [label, value] pairs. With no `site`,
+ * it is for all sites.
+ */
 export function page({
   title,
   heading,
   subheading,
   site,
   period,
-  figures,
+  figures = [],
   body,
   signatures = [],
   footnote,
@@ -68,9 +76,10 @@ export function page({
 <html lang="en"><head><meta charset="utf-8"><title>${title}</title>
 <style>@page { size: A4 ${orientation}; margin: ${landscape ? 10 : 14}mm; } ${STYLE}</style></head>
 <body class="${orientation}">
+${seam('letterhead')}
 <header>
   <div><h1>${heading}</h1><p>${subheading}</p></div>
-  <div><p><b>${site.name}</b></p><p class="date">${periodWords(period)}</p></div>
+  <div><p><b>${site?.name ?? 'All sites'}</b></p><p class="date">${period && periodWords(period)}</p></div>
 </header>
 <section class="figures">${figures.map(([label, value]) => markup`<div><small>${label}</small><b>${value}</b></div>`)}</section>
 ${body}
@@ -82,6 +91,21 @@ ${body}
   return { title, html: text, landscape };
 }
 
+/** A table whose `head` cells top every page that its `rows` reach, on any phone. */
+export function table({ title, className, head, rows }) {
+  const top = markup`<div class="table">${title && markup`<h2>${title}</h2>`}
+    <table class="${className}"><thead><tr>${head}</tr></thead><tbody>`;
+  const body = rows
+    .flat(Infinity)
+    .filter(Boolean)
+    .map((line) => [seam('row'), line]);
+  return markup`${seam('table')}${top}${body}${seam('tableEnd')}</tbody></table></div>`;
+}
+
+export const row = (...cells) => markup`<tr>${cells}</tr>`;
+export const totalRow = (...cells) => markup`<tr class="total">${cells}</tr>`;
+export const wideCell = (text, columns) => markup`<td colspan="${columns}">${text}</td>`;
+export const textHeads = (...labels) => labels.map((label) => markup`<th>${label}</th>`);
 export const numberCells = (...values) =>
   values.map((value) => markup`<td class="number">${value}</td>`);
 export const numberHeads = (...labels) =>

@@ -1,6 +1,7 @@
 import sanitize from 'sanitize-filename';
 import { tidy } from '../utils/text.js';
 import { emptyFolder, foldersOf } from './folders.js';
+import { printout } from './printout.js';
 
 const A4 = { short: 595, long: 842 };
 // A file name takes 255 bytes, and a character takes up to four.
@@ -15,8 +16,9 @@ const pageOf = ({ landscape }) =>
   landscape ? { width: A4.long, height: A4.short } : { width: A4.short, height: A4.long };
 
 /** Hands documents to the printer or the share sheet. */
-export function createOutbox({ files, printer, sharing, zip }) {
+export function createOutbox({ files, printer, sharing, zip }, settings) {
   const { outbox } = foldersOf(files);
+  const htmlOf = (document) => printout(document, settings.get(), printer);
 
   // The last file stays until the next is made: the app it went to may still be reading it.
   async function send(name, mimeType, make) {
@@ -27,10 +29,10 @@ export function createOutbox({ files, printer, sharing, zip }) {
   }
 
   return {
-    print: (document) => printer.print(document.html, pageOf(document)),
+    print: (document) => printer.print(htmlOf(document), pageOf(document)),
     sharePdf: (document) =>
       send(fileName(document.title, 'pdf'), 'application/pdf', async (uri) =>
-        files.move(await printer.toPdf(document.html, pageOf(document)), uri),
+        files.move(await printer.toPdf(htmlOf(document), pageOf(document)), uri),
       ),
     shareTables: (title, tables) =>
       send(fileName(title, 'zip'), 'application/zip', async (uri) => {

@@ -63,7 +63,7 @@ export async function openServices(device) {
     photos,
     backups,
     lock: createLock(device, settings),
-    outbox: createOutbox(device),
+    outbox: createOutbox(device, settings),
     close: closeBooks,
     reopen: openBooks,
 
