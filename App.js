@@ -7,6 +7,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import regularFont from './assets/fonts/Hind-Regular.ttf';
 import strongFont from './assets/fonts/Hind-SemiBold.ttf';
 import { CrashGuard, CrashScreen } from './src/components/Crash.js';
+import { SplashContext } from './src/contexts/splash.js';
 import { TodayProvider } from './src/contexts/today.js';
 import { Overlays } from './src/dialogs/Overlays.js';
 import { useAfterPaint } from './src/hooks/useAfterPaint.js';
@@ -33,7 +34,9 @@ function Themed({ device, children }) {
       <ThemeContext value={theme}>
         <PaperProvider theme={theme}>
           <StatusBar style="auto" />
-          <CrashGuard>{children}</CrashGuard>
+          <SplashContext value={device.hideSplash}>
+            <CrashGuard>{children}</CrashGuard>
+          </SplashContext>
         </PaperProvider>
       </ThemeContext>
     </SafeAreaProvider>

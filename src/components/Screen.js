@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useHideSplash } from '../contexts/splash.js';
 import { makeStyles } from '../theme/makeStyles.js';
 import { size, space } from '../theme/tokens.js';
 import { IconButton } from './Button.js';
@@ -30,6 +31,7 @@ const useStyles = makeStyles((colors) => ({
 export function Frame({ header, footer, overTabs, children }) {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  useHideSplash();
   return (
     <View style={[styles.screen, { paddingTop: top, paddingBottom: overTabs ? 0 : bottom }]}>
       <View style={styles.header}>{header}</View>

@@ -10,7 +10,7 @@ export function useOpenedServices(device) {
       (services) => ({ services }),
       (error) => ({ error }),
     );
-    opening.then(setOutcome).finally(device.hideSplash);
+    opening.then(setOutcome);
     return () => void opening.then(({ services }) => services?.close());
   }, [device, tries]);
   return { ...outcome, retry: () => setTries(tries + 1) };
