@@ -18,12 +18,12 @@ export function createLock({ lock: phone, now }, settings) {
     turnedOff: false,
   }));
   let leftAt = null;
-  let asking = false;
+  let inBackground = false;
+  let asksOnReturn = false;
+  let prompts = 0;
 
   async function ask(prompt) {
-    asking = true;
     const answer = await phone.authenticate(prompt).catch(() => 'failed');
-    asking = false;
     // Android's PIN screen sends the app away. That time must not lock it again.
     if (answer === 'passed') leftAt = null;
     return answer;
@@ -35,8 +35,13 @@ export function createLock({ lock: phone, now }, settings) {
       store.setState({ locked: false, turnedOff: true });
       return settings.set({ appLock: false });
     }
-    if (asking) return;
+    // A prompt started in the background never appears, and never answers.
+    asksOnReturn = inBackground;
+    if (asksOnReturn) return;
+    const prompt = (prompts += 1);
     const answer = await ask('Unlock Sahul');
+    // A later prompt cancels this one, which is no failure of the user's.
+    if (prompt !== prompts && answer !== 'passed') return;
     store.setState({ locked: answer !== 'passed', problem: WHY_NOT[answer] ?? null });
   }
 
@@ -54,13 +59,15 @@ export function createLock({ lock: phone, now }, settings) {
 
   function appStateChanged(state) {
     const { appLock } = settings.get();
-    if (state === 'background') leftAt ??= now();
+    inBackground = state === 'background';
+    if (inBackground) leftAt ??= now();
     if (state !== 'active') return store.setState({ covered: appLock });
     const away = leftAt ? now() - leftAt : 0;
     leftAt = null;
     // A clock set back locks too.
     const expired = appLock && (away >= GRACE_MS || away < 0);
     store.setState({ covered: false, locked: store.getState().locked || expired });
+    if (asksOnReturn) unlock();
   }
 
   return { store, unlock, setEnabled, appStateChanged };

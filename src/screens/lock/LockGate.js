@@ -50,11 +50,13 @@ export function LockGate({ children }) {
   const layout = useLayout();
   const { locked, covered, problem, turnedOff } = useStore(lock.store);
   useEffect(() => {
+    if (AppState.currentState === 'background') lock.appStateChanged('background');
     const subscription = AppState.addEventListener('change', lock.appStateChanged);
     return () => subscription.remove();
   }, [lock]);
   useEffect(() => {
-    if (!covered) device.lock.hideFromSwitcher(appLock);
+    // This fails while Android has no activity, and is tried again when the app returns.
+    if (!covered) device.lock.hideFromSwitcher(appLock).catch(() => {});
   }, [device, appLock, covered]);
   const hidden = locked || turnedOff;
   return (
