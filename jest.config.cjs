@@ -1,3 +1,10 @@
+const { readdirSync } = require('node:fs');
+const { join } = require('node:path');
+
+// What Jest has in place of native code: a file for each module.
+const mocksFolder = join(__dirname, 'test/phone/mocks');
+const mocks = readdirSync(mocksFolder).map((name) => join(mocksFolder, name));
+
 // Jest runs only the phone's entry. Everything else is tested with `node --test`.
 module.exports = {
   testTimeout: 180_000,
@@ -5,7 +12,7 @@ module.exports = {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/phone/*.test.js'],
-    setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/phone/nativeModules.js'],
+    setupFiles: ['react-native-gesture-handler/jestSetup', ...mocks],
     transformIgnorePatterns: [
       '/node_modules/(?!@?react-native|@?expo|@react-navigation|standard-navigation|gifted-charts-core|react-error-boundary)',
     ],

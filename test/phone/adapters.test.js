@@ -22,12 +22,6 @@ import { sharing } from '../../src/device/sharing.js';
 import { sqlite } from '../../src/device/sqlite.js';
 import { zip } from '../../src/device/zip.js';
 
-jest.mock('expo-image-picker');
-jest.mock('expo-local-authentication', () => ({
-  SecurityLevel: { NONE: 0 },
-  authenticateAsync: jest.fn(),
-  getEnrolledLevelAsync: jest.fn(),
-}));
 jest.mock('expo-print', () => ({ printAsync: jest.fn(), printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('react-native-zip-archive');

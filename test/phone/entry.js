@@ -1,0 +1,67 @@
+// Starts the app through the phone's entry, and works it as a user would.
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { registerRootComponent } from 'expo';
+import { openDatabaseAsync } from 'expo-sqlite';
+import '../../index.js';
+import { fillWithSample, SAMPLES } from '../../dev/samples/index.js';
+import { openServices } from '../../src/services/services.js';
+import { dayOf } from '../../src/utils/dates.js';
+
+jest.useFakeTimers({
+  now: new Date('2026-03-14T10:00'),
+  doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
+});
+
+const [[Entry]] = registerRootComponent.mock.calls;
+export const { device } = Entry().props;
+
+/** Does something, then lets the reads, renders and animations that follow it finish. */
+export async function settled(action) {
+  await act(async () => void action?.());
+  for (let round = 0; round < 5; round += 1) await act(() => jest.advanceTimersByTimeAsync(200));
+}
+
+export const see = (words) =>
+  expect(screen.getAllByText(words, { exact: false })[0]).toBeOnTheScreen();
+export const press = (role, name) =>
+  settled(() => fireEvent.press(screen.getByRole(role, { name })));
+export const type = (label, text) =>
+  settled(() => fireEvent.changeText(screen.getByLabelText(label), text));
+
+export async function start() {
+  render(<Entry />);
+  await settled();
+}
+
+/** The next start finds the books of the last one. */
+export function keepBooks() {
+  const { calls, results } = openDatabaseAsync.mock;
+  openDatabaseAsync.mockReturnValueOnce(
+    results[calls.findLastIndex(([, , folder]) => !folder)].value,
+  );
+}
+
+beforeEach(() => jest.spyOn(console, 'error'));
+afterEach(() => expect(console.error).not.toHaveBeenCalled());
+
+export async function openWithSample() {
+  const services = await openServices(device);
+  await fillWithSample(services, { ...SAMPLES.usual, days: 21 });
+  keepBooks();
+  const { books } = services.store.getState();
+  const [{ id: siteId }, { id: fromSiteId }] = await books.sites.list();
+  const [[worker], [material], [supplier]] = await Promise.all([
+    books.workers.list({ siteId }),
+    books.materials.list(),
+    books.suppliers.names(),
+  ]);
+  await start();
+  see('Total spend');
+  return {
+    fromSiteId,
+    workerId: worker.id,
+    materialId: material.id,
+    supplierId: supplier.id,
+    date: dayOf(new Date()),
+  };
+}
