@@ -37,6 +37,12 @@ export async function pickFile(files) {
 export const createCamera = (files) => ({
   ...camera,
   askPermission: async () => behaviourOf('camera') === 'granted',
-  resize: async (...request) =>
-    intoCache(files, await (await fetch(await camera.resize(...request))).blob()),
+  withDecoded: (uri, work) =>
+    camera.withDecoded(uri, (picture) =>
+      work({
+        ...picture,
+        save: async (...request) =>
+          intoCache(files, await (await fetch(await picture.save(...request))).blob()),
+      }),
+    ),
 });

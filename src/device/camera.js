@@ -14,17 +14,42 @@ const OPTIONS = {
 
 const pictureIn = (result) => result?.assets?.[0] ?? null;
 
+// Like the picker's own flag, this outlives an activity that Android destroys.
+let waiting = false;
+
+async function launch(picker) {
+  waiting = true;
+  try {
+    return pictureIn(await picker(OPTIONS));
+  } finally {
+    waiting = false;
+  }
+}
+
 export const camera = {
   askPermission: async () => (await requestCameraPermissionsAsync()).granted,
-  take: async () => pictureIn(await launchCameraAsync(OPTIONS)),
-  choose: async () => pictureIn(await launchImageLibraryAsync(OPTIONS)),
+  take: () => launch(launchCameraAsync),
+  choose: () => launch(launchImageLibraryAsync),
+  isWaiting: () => waiting,
   pending: async () => pictureIn(await getPendingResultAsync()),
-  async resize(uri, size, compress) {
+
+  /** Decodes a picture once, for `work` to save at smaller and smaller sizes. */
+  async withDecoded(uri, work) {
     const context = ImageManipulator.manipulate(uri);
-    const image = await context.resize(size).renderAsync();
-    const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress });
-    context.release();
-    image.release();
-    return saved.uri;
+    const images = [];
+    async function render() {
+      images.push(await context.renderAsync());
+      return images.at(-1);
+    }
+    async function save(size, compress) {
+      context.resize(size);
+      return (await (await render()).saveAsync({ format: SaveFormat.JPEG, compress })).uri;
+    }
+    try {
+      const { width, height } = await render();
+      return await work({ width, height, save });
+    } finally {
+      [context, ...images].forEach((native) => native.release());
+    }
   },
 };

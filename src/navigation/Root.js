@@ -15,6 +15,7 @@ import { navigationThemeOf } from '../theme/tokens.js';
 import { screenLayout } from './screenLayout.js';
 import { GENERAL_SCREENS, SITE_SCREENS } from './screens.js';
 import { SiteProvider } from './SiteProvider.js';
+import { usePhotoForms } from './usePhotoForms.js';
 
 const Stack = createStackNavigator();
 
@@ -47,21 +48,13 @@ function Navigator({ screens, ...container }) {
 }
 
 function OpenBooks() {
-  const { photos } = useServices();
   const hasSite = Boolean(useSite());
-  const { notify } = useOverlays();
+  const resumeForm = usePhotoForms();
   useUpkeep();
-
-  async function resumeDelivery() {
-    const resumed = await photos.interruptedDraft();
-    if (!resumed || !hasSite) return;
-    navigationRef.navigate('DeliveryForm', { id: resumed.id, resumed });
-    notify('This delivery is not saved yet. Check its photo.');
-  }
 
   return (
     <Navigator
-      onReady={resumeDelivery}
+      onReady={resumeForm}
       screens={{ ...(hasSite && SITE_SCREENS), ...GENERAL_SCREENS }}
     />
   );

@@ -16,7 +16,7 @@ flow(
     await app.holds('Total', '38,000');
     await app.type('Challan number', '12/3');
     await app.give('Camera', await cameraShot(app));
-    await app.control('View challan photo').waitFor();
+    await app.control('View photo 1').waitFor();
     await app.taps('Save', 'Stock');
     await app.see('100 bags on hand');
 
@@ -32,9 +32,9 @@ flow(
       'Suppliers',
       /^Supplier S/,
       /^Bill ₹38,000.*Challan 12\/3 · Cement, 100 bags × ₹380/,
-      'View challan photo',
+      'View photo 1',
     );
-    await app.see(/^Challan photo$/);
+    await app.see(/^Photo$/);
     const { bytes, height } = await app.page
       .locator('img[src^="blob:"]')
       .last()

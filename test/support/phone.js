@@ -20,6 +20,12 @@ export function createPhone({ at = new Date('2026-03-14T10:00'), driveStore = ne
   const files = createFiles(phone.disk, { freeSpace: () => phone.freeSpace });
   const clock = { now: () => phone.at, newId: randomUUID };
 
+  async function savePicture() {
+    const uri = `${files.cache}/${randomUUID()}.jpg`;
+    await files.writeText(uri, `picture ${uri}`);
+    return uri;
+  }
+
   phone.device = {
     ...clock,
     files,
@@ -37,13 +43,10 @@ export function createPhone({ at = new Date('2026-03-14T10:00'), driveStore = ne
     }),
     camera: {
       askPermission: async () => true,
-      take: async () => ({ uri: `${files.cache}/shot.jpg`, width: 4000, height: 3000 }),
+      take: async () => ({ uri: `${files.cache}/shot.jpg` }),
       pending: async () => null,
-      async resize() {
-        const uri = `${files.cache}/${randomUUID()}.jpg`;
-        await files.writeText(uri, `picture ${uri}`);
-        return uri;
-      },
+      isWaiting: () => false,
+      withDecoded: (_, work) => work({ width: 4000, height: 3000, save: savePicture }),
     },
   };
 

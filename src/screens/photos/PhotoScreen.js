@@ -1,38 +1,13 @@
-import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { Image, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { IconButton } from '../../components/Button.js';
 import { Fill } from '../../components/Layout.js';
 import { Notice } from '../../components/Notice.js';
 import { Screen } from '../../components/Screen.js';
-import { useServices } from '../../contexts/services.js';
 import { space } from '../../theme/tokens.js';
+import { Photo } from './Photo.js';
 
 const CLOSE_UP = 2.5;
-
-export function Photo({ name, width = '100%', height }) {
-  const { photos } = useServices();
-  const { data: source, isError } = useQuery({
-    queryKey: ['photo', name],
-    queryFn: () => photos.source(name),
-    staleTime: 'static',
-  });
-  if (isError) {
-    return (
-      <View style={{ width, padding: space.md }}>
-        <Notice message="This photo is no longer on the phone." />
-      </View>
-    );
-  }
-  return (
-    <Image
-      accessibilityLabel="Challan photo"
-      source={source}
-      resizeMode="contain"
-      style={{ width, height }}
-    />
-  );
-}
 
 export function PhotoScreen({ route }) {
   const [zoom, setZoom] = useState(1);
@@ -43,12 +18,24 @@ export function PhotoScreen({ route }) {
     ) : (
       <IconButton icon="magnify-minus-outline" label="Zoom out" onPress={() => setZoom(1)} />
     );
+  const missing = (
+    <View style={{ width, padding: space.md }}>
+      <Notice message="This photo is no longer on the phone." />
+    </View>
+  );
   return (
-    <Screen title="Challan photo" actions={toggle}>
+    <Screen title="Photo" actions={toggle}>
       <Fill onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}>
         <ScrollView>
           <ScrollView horizontal>
-            <Photo name={route.params.name} width={width * zoom} height={height * zoom} />
+            <Photo
+              name={route.params.name}
+              resizeMode="contain"
+              // Otherwise Android decodes it at its first size, and zooming enlarges that.
+              resizeMethod="none"
+              style={{ width: width * zoom, height: height * zoom }}
+              whenMissing={missing}
+            />
           </ScrollView>
         </ScrollView>
       </Fill>
