@@ -7,7 +7,7 @@ const photosOf = async (services) => Object.keys((await everything(services)).ph
 
 test('a replaced, abandoned or deleted photo leaves no file, and one held by a form stays', async () => {
   const { services, books, here } = await newBooks();
-  const take = () => services.photos.pick('camera', {});
+  const take = () => services.photos.pick('camera', { key: 'form' });
   const id = await books.challans.save({
     ...here,
     lines: [{ materialId: here.materialId, quantity: '1', rate: '1' }],
