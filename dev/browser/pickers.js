@@ -8,7 +8,7 @@ function DateInput({ value, max, onChange }) {
       type="date"
       aria-label="Calendar"
       defaultValue={dayOf(value)}
-      max={dayOf(max)}
+      max={max && dayOf(max)}
       onChange={({ target }) => isDay(target.value) && onChange(momentOf(target.value))}
       style={{ font: '18px Hind-Regular', padding: 12, colorScheme: 'light dark' }}
     />

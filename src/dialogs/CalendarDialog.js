@@ -6,7 +6,7 @@ import { Dialog } from './Dialog.js';
 
 export function CalendarDialog({ Calendar, value, max, close }) {
   const [picked, setPicked] = useState(value);
-  const tooLate = dayOf(picked) > dayOf(max);
+  const tooLate = Boolean(max) && dayOf(picked) > dayOf(max);
   return (
     <Dialog
       title="Choose a date"

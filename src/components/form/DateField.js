@@ -3,8 +3,8 @@ import { formatDay } from '../../utils/dates.js';
 import { Row } from '../Layout.js';
 import { OpenerField } from './Outline.js';
 
-export function DateField({ label = 'Date', value, onChange, ...outline }) {
-  const pickDay = usePickDay();
+export function DateField({ label = 'Date', value, onChange, ahead, ...outline }) {
+  const pickDay = usePickDay({ ahead });
   return (
     <OpenerField
       label={label}
