@@ -2,6 +2,7 @@
 export const ENTRY_KINDS = {
   // The day sheet
   mark: { label: 'Attendance', form: 'Day' },
+  dayLabour: { label: 'Day labour', form: 'DayLabourForm' },
 
   // Wages
   settlement: { label: 'Wages paid', form: 'SettlementForm' },

@@ -7,9 +7,9 @@ export const SITE_STATUSES = {
 };
 
 export const CATEGORIES = {
-  mistri: { label: 'Mistri', group: 'Mistri' },
-  skilled: { label: 'Skilled', group: 'Skilled labour' },
-  helper: { label: 'Helper', group: 'Helpers' },
+  mistri: { label: 'Mistri', group: 'Mistri', hired: ['mistri', 'mistris'] },
+  skilled: { label: 'Skilled', group: 'Skilled labour', hired: ['skilled', 'skilled'] },
+  helper: { label: 'Helper', group: 'Helpers', hired: ['helper', 'helpers'] },
 };
 
 export const MARKS = {

@@ -1,4 +1,5 @@
 // How entries are described, on screen and on paper alike.
+import { moreOrLess } from '../utils/money.js';
 import { PAYMENT_MODES, WAGE_KINDS } from '../constants/kinds.js';
 import { formatPeriod } from '../utils/dates.js';
 import { formatHalves } from '../utils/numbers.js';
@@ -28,9 +29,6 @@ export const wagePaymentDetail = (payment, money) =>
     PAYMENT_MODES[payment.mode]?.label,
     payment.note,
   );
-
-export const moreOrLess = (paise, money) =>
-  `${money(Math.abs(paise))} ${paise < 0 ? 'less' : 'more'}`;
 
 export const settlementChange = ({ earned, earnedNow }, money) =>
   earned !== null &&

@@ -2,6 +2,7 @@ import { openDatabase } from '../db/database.js';
 import { dayOf } from '../utils/dates.js';
 import { formatMoney } from '../utils/money.js';
 import { attendance } from './attendance/attendance.js';
+import { dayLabour } from './attendance/dayLabour.js';
 import { challans } from './challans/challans.js';
 import { khata } from './khata/khata.js';
 import { suppliers } from './khata/suppliers.js';
@@ -21,7 +22,7 @@ import { payday } from './wages/payday.js';
 import { settlements } from './wages/settlements.js';
 import { wageSheets } from './wages/sheets.js';
 import { wages } from './wages/wages.js';
-import { rates } from './workers/rates.js';
+import { workerRates } from './workers/rates.js';
 import { workers } from './workers/workers.js';
 
 export const SUBJECTS = {
@@ -29,8 +30,9 @@ export const SUBJECTS = {
   spend,
   expenses,
   workers,
-  rates,
+  rates: workerRates,
   attendance,
+  dayLabour,
   wages,
   settlements,
   payday,

@@ -28,6 +28,9 @@ export function balanceWords(paise, money) {
   return paise > 0 ? `${money(paise)} due` : `advance ${money(-paise)}`;
 }
 
+export const moreOrLess = (paise, money) =>
+  `${money(Math.abs(paise))} ${paise < 0 ? 'less' : 'more'}`;
+
 /** "1 crore 25 lakh", so that a stray zero is noticed. Empty below a lakh. */
 export function amountInWords(paise) {
   if (paise < LAKH) return '';

@@ -1,4 +1,4 @@
-import { copyAsEntries, day, postedWhenChanged, SITE, STAMPS, whole } from './columns.js';
+import { copyAsEntries, day, ENTRY, MODE, NOTE, postedWhenChanged, SITE, STAMPS, whole } from './columns.js';
 
 // Marks are most of the books, so they have one index: a mark is found by its worker and its day.
 export const attendance = {
@@ -13,7 +13,20 @@ export const attendance = {
       UNIQUE (workerId, date),
       CHECK (status <> 'absent' OR (otHalfHours = 0 AND amount = 0))
     ) STRICT;
-    ${postedWhenChanged('attendance')}`,
+    ${postedWhenChanged('attendance')}
+
+    CREATE TABLE dayLabour (
+      ${ENTRY}, ${SITE}, ${day('date')},
+      category TEXT NOT NULL CHECK (category IN ('mistri', 'skilled', 'helper')),
+      heads INTEGER NOT NULL CHECK (heads BETWEEN 1 AND 999),
+      rate INTEGER CHECK (rate >= 0), total INTEGER CHECK (total >= 0), ${whole('amount')},
+      supplierId TEXT REFERENCES suppliers, ${MODE}, ${NOTE}, ${STAMPS},
+      CHECK (amount = coalesce(total, heads * rate, 0)),
+      CHECK ((supplierId IS NULL) = (mode IS NOT NULL)),
+      CHECK (supplierId IS NOT NULL OR amount > 0)
+    ) STRICT;
+    CREATE INDEX dayLabourInOrder ON dayLabour (siteId, date);
+    ${postedWhenChanged('dayLabour')}`,
   fill: (tx) =>
     tx.exec(
       copyAsEntries(

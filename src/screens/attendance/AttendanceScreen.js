@@ -1,13 +1,14 @@
 import { Button, IconButton } from '../../components/Button.js';
 import { Screen } from '../../components/Screen.js';
 import { TabScreen } from '../../components/TabScreen.js';
-import { useSite } from '../../contexts/site.js';
+import { useSite, useSites } from '../../contexts/site.js';
 import { useToday } from '../../contexts/today.js';
 import { useLink } from '../../hooks/useLink.js';
 import { DaySheet } from './DaySheet.js';
 
 export function AttendanceScreen() {
   const link = useLink();
+  const site = useSite();
   const today = useToday();
   const actions = (
     <>
@@ -23,16 +24,19 @@ export function AttendanceScreen() {
   // Keyed by today, so that a sheet left open overnight starts the new day on the new day.
   return (
     <TabScreen actions={actions}>
-      <DaySheet key={today} startDate={today} />
+      <DaySheet key={today} siteId={site.id} startDate={today} />
     </TabScreen>
   );
 }
 
-/** One day's sheet, opened from a worker's calendar. */
+/** One day's sheet, opened at a worker from their calendar or from a list of entries. */
 export function DayScreen({ route }) {
+  const { site: current, sites } = useSites();
+  const { date, workerId, siteId } = route.params;
+  const site = sites.find(({ id }) => id === siteId) ?? current;
   return (
-    <Screen title="Attendance" subtitle={useSite().name}>
-      <DaySheet startDate={route.params.date} />
+    <Screen title="Attendance" subtitle={site.name}>
+      <DaySheet siteId={site.id} startDate={date} startWorkerId={workerId} />
     </Screen>
   );
 }

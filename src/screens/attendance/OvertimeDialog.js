@@ -1,6 +1,5 @@
-import { Button, IconButton } from '../../components/Button.js';
+import { Button } from '../../components/Button.js';
 import { FigureLine } from '../../components/Figures.js';
-import { NumberField } from '../../components/form/TextField.js';
 import { Row } from '../../components/Layout.js';
 import { Notice } from '../../components/Notice.js';
 import { Segments } from '../../components/Segments.js';
@@ -8,14 +7,10 @@ import { MARKS, optionsOf } from '../../constants/kinds.js';
 import { useBooks, useMoney } from '../../contexts/services.js';
 import { FormDialog } from '../../dialogs/FormDialog.js';
 import { useForm } from '../../hooks/useForm.js';
-import {
-  MOST_HALF_HOURS,
-  parseHalfHours,
-  priced,
-  takesOvertime,
-} from '../../services/attendance/marks.js';
-import { peekOne } from '../../services/fields.js';
+import { presentChanged, presentHere, priced, takesOvertime, totalDay } from '../../services/attendance/marks.js';
 import { formatHalves } from '../../utils/numbers.js';
+import { counted } from '../../utils/text.js';
+import { halfHoursIn, HoursFields } from './HoursFields.js';
 
 const WORKED = optionsOf({ full: MARKS.full, half: MARKS.half });
 
@@ -27,8 +22,7 @@ export function OvertimeDialog({ day, row, pressed, onClear, close }) {
     status: [row.status, pressed, 'full'].find(takesOvertime),
     hours: formatHalves(row.otHalfHours),
   });
-  const otHalfHours = peekOne(form.values.hours, parseHalfHours) ?? 0;
-  const step = (halves) => form.set({ hours: formatHalves(otHalfHours + halves) });
+  const { amount } = priced({ ...row, status: form.values.status, otHalfHours: halfHoursIn(form) });
   const save = (typed) =>
     attendance.mark({ ...day, ...typed, workerId: row.workerId, hours: typed.hours.trim() || '0' });
 
@@ -39,39 +33,37 @@ export function OvertimeDialog({ day, row, pressed, onClear, close }) {
   return (
     <FormDialog title={`Overtime for ${row.name}`} form={form} save={save} close={close}>
       <Segments label="Attendance" options={WORKED} {...form.field('status')} />
-      <Row top>
-        <IconButton
-          icon="minus"
-          tone="primary"
-          label="Half an hour less"
-          disabled={otHalfHours === 0}
-          onPress={() => step(-1)}
-        />
-        <NumberField
-          half
-          label="Overtime hours"
-          hint={`${money(row.otRateSnapshot)} an hour`}
-          {...form.field('hours')}
-        />
-        <IconButton
-          icon="plus"
-          tone="primary"
-          label="Half an hour more"
-          disabled={otHalfHours === MOST_HALF_HOURS}
-          onPress={() => step(1)}
-        />
-      </Row>
+      <HoursFields form={form} hint={`${money(row.otRateSnapshot)} an hour`} />
       {row.otRateSnapshot === 0 && (
         <Notice message="This day has no overtime rate, so hours add nothing. Change it under Rates in the passbook." />
       )}
-      <FigureLine
-        strong
-        label="Wage for the day"
-        value={money(priced({ ...row, status: form.values.status, otHalfHours }).amount)}
-      />
+      <FigureLine strong label="Wage for the day" value={money(amount)} />
       {row.status && (
-        <Button mode="outlined" danger icon="eraser" label="Clear mark" onPress={clear} />
+        <Row>
+          <Button danger label="Clear mark" onPress={clear} />
+        </Row>
       )}
+    </FormDialog>
+  );
+}
+
+/** The same hours for everyone present. It closes with the changes that it made. */
+export function CrewOvertimeDialog({ day, rows, close }) {
+  const { attendance } = useBooks();
+  const money = useMoney();
+  const crew = presentHere(rows);
+  const isEven = crew.every(({ otHalfHours }) => otHalfHours === crew[0].otHalfHours);
+  const form = useForm({ ...day, hours: isEven ? formatHalves(crew[0].otHalfHours) : '' });
+  const changes = presentChanged(rows, { otHalfHours: halfHoursIn(form) });
+  const { wages } = totalDay(changes.map(({ after }) => after));
+  const unpaid = crew.filter(({ otRateSnapshot }) => otRateSnapshot === 0).length;
+  return (
+    <FormDialog title={`Overtime for ${crew.length} present`} form={form} save={attendance.overtimeAll} close={close}>
+      <HoursFields form={form} hint={isEven ? 'For each of them' : 'Replaces the hours entered'} />
+      {unpaid > 0 && (
+        <Notice message={`Hours add nothing for ${counted(unpaid, 'worker')} with no overtime rate.`} />
+      )}
+      <FigureLine strong label="Their wages for the day" value={money(wages)} />
     </FormDialog>
   );
 }

@@ -40,13 +40,18 @@ const useStyles = makeStyles((colors) => ({
 function Wage({ row }) {
   const money = useMoney();
   if (row.elsewhere)
-    return <Text variant="label" tone="warning" numberOfLines={1}>{`At ${row.elsewhere}`}</Text>;
+    return <Text variant="label" tone="warning" numberOfLines={1}>{`${MARKS[row.status].label} at ${row.elsewhere}`}</Text>;
   if (!row.status) return <Text variant="caption">Not marked</Text>;
   return (
     <Text variant="label" tone={MARKS[row.status].tone}>
       {money(row.amount)}
     </Text>
   );
+}
+
+function Kharchi({ amount }) {
+  const money = useMoney();
+  return <Text variant="tag" tone="muted">{`Kharchi ${money(amount)}`}</Text>;
 }
 
 function OvertimeButton({ workerId, name, halfHours, actions }) {
@@ -96,6 +101,7 @@ export const WorkerRow = memo(function Row({ saved, pending, actions }) {
       >
         <Text variant="heading">{name}</Text>
         <Wage row={row} />
+        {row.kharchi > 0 && <Kharchi amount={row.kharchi} />}
       </Tap>
       <OvertimeButton {...worker} halfHours={elsewhere ? 0 : row.otHalfHours} />
       <View role="radiogroup" aria-label={name} style={styles.letters}>

@@ -1,45 +1,64 @@
 import { notifyManager, useQueryClient } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { createStore } from 'zustand';
-import { useServices } from '../../contexts/services.js';
+import { useOverlays } from '../../contexts/overlays.js';
+import { useBooks, useServices } from '../../contexts/services.js';
+import { useAttempt, useUndo } from '../../hooks/useAction.js';
 import { daySheet } from '../../queries/attendance.js';
 import { queryOf } from '../../queries/client.js';
 import { useRead } from '../../queries/useRead.js';
 
-const byWorker = (rows) => new Map(rows.map((row) => [row.workerId, row]));
+const rowsAfter = (changes) => new Map(changes.map(({ after }) => [after.workerId, after]));
 
 /** A row as the latest tap on it has painted it. Each tap is a map of rows by worker. */
 export const asTapped = (row, taps) =>
   taps.findLast((tap) => tap.has(row.workerId))?.get(row.workerId) ?? row;
 
 /**
- * A day's `saved` rows, and a store of the taps that are still being saved. Rows and the footer
- * follow that store themselves, so a tap redraws nothing else.
+ * A day's `saved` rows, a store of the taps that are `pending`, and the `sheet` that actions work on.
+ * Rows and the footer follow that store themselves, so a tap redraws nothing else.
  */
 export function useDayRows(day) {
   const client = useQueryClient();
   const { store } = useServices();
+  const { attendance } = useBooks();
+  const { withdrawAction } = useOverlays();
+  const attempt = useAttempt();
+  const showUndo = useUndo();
+  useEffect(() => withdrawAction, [withdrawAction]);
   const saved = useRead(daySheet, day);
   const [pending] = useState(() => createStore(() => ({ taps: [] })));
   const key = () => queryOf(store.getState(), daySheet, day).queryKey;
 
-  /** Shows `rows` at once. When `saving` ends, the `rowsIn` its result take over, or the old ones are back. */
-  function paintWhile(rows, saving, rowsIn) {
-    const tap = byWorker(rows);
+  /** Shows changes at once. When `saving` ends, those that it made take over, or the old rows are back. */
+  function paintWhile(painted, saving) {
+    const tap = rowsAfter(painted);
     const lift = () =>
       pending.setState(({ taps }) => ({ taps: taps.filter((other) => other !== tap) }));
-    function keep(result) {
-      const kept = [byWorker(rowsIn(result))];
+    function keep(changes) {
+      const kept = [rowsAfter(changes)];
       client.setQueryData(key(), (all) => all?.map((row) => asTapped(row, kept)));
-      return result;
+      return changes;
     }
     pending.setState(({ taps }) => ({ taps: [...taps, tap] }));
     // Lifted in the frame that draws the saved rows, so that the old ones never show in between.
     return saving.then(keep).finally(() => notifyManager.schedule(lift));
   }
 
-  const shownRows = () =>
-    client.getQueryData(key()).map((row) => asTapped(row, pending.getState().taps));
+  /** Runs one of the sheet's saves, and resolves to the changes that it made. */
+  async function save(work, input, painted = []) {
+    const { result = [] } = await attempt((confirmed) =>
+      paintWhile(painted, work({ ...day, ...input, confirmed })),
+    );
+    return result;
+  }
 
-  return { saved, pending, paintWhile, shownRows };
+  function offerUndo(message, changes) {
+    if (changes.length)
+      showUndo(message, (confirmed) => attendance.undo({ ...day, changes, confirmed }));
+  }
+
+  const rows = () => client.getQueryData(key()).map((row) => asTapped(row, pending.getState().taps));
+
+  return { saved, pending, sheet: { rows, save, offerUndo } };
 }

@@ -1,3 +1,5 @@
+import { standingElsewhere } from './standing.js';
+import { balanceWords } from '../../utils/money.js';
 import { useState } from 'react';
 import { Button } from '../../components/Button.js';
 import { NoMatches } from '../../components/EmptyState.js';
@@ -7,7 +9,7 @@ import { GroupHeading, List } from '../../components/List.js';
 import { Screen } from '../../components/Screen.js';
 import { SearchField } from '../../components/SearchField.js';
 import { CATEGORIES } from '../../constants/kinds.js';
-import { useBooks } from '../../contexts/services.js';
+import { useBooks, useMoney } from '../../contexts/services.js';
 import { useSite } from '../../contexts/site.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useReadOnce } from '../../queries/useRead.js';
@@ -18,16 +20,21 @@ import { WorkerFormScreen } from './WorkerFormScreen.js';
 
 function Chooser({ navigation, site, candidates }) {
   const { workers } = useBooks();
+  const money = useMoney();
   const [search, setSearch] = useState('');
   const [workerIds, setWorkerIds] = useState([]);
   const leave = useLeave(workerIds.length > 0);
   const [act] = useAction();
   const shown = searchWorkers(candidates, search);
-  const shownIds = shown.map(({ id }) => id);
-  const tickShown = (ticked) =>
+  // "Select all" passes over those who left: each is brought back on purpose.
+  const shownIds = shown.filter(({ active }) => active).map(({ id }) => id);
+  const ticked = candidates.filter(({ id }) => workerIds.includes(id));
+  const isReturn = ticked.length > 0 && ticked.every(({ active }) => !active);
+  const firstFormer = shown.find(({ active }) => !active);
+  const tickShown = (all) =>
     setWorkerIds([
       ...workerIds.filter((id) => !shownIds.includes(id)),
-      ...(ticked ? shownIds : []),
+      ...(all ? shownIds : []),
     ]);
 
   async function assign() {
@@ -43,7 +50,7 @@ function Chooser({ navigation, site, candidates }) {
       />
       <GroupHeading>Or assign workers you already have</GroupHeading>
       <SearchField label="Search workers" value={search} onChange={setSearch} />
-      {shown.length > 1 && (
+      {shownIds.length > 1 && (
         <CheckField
           label="Select all"
           value={shownIds.every((id) => workerIds.includes(id))}
@@ -59,7 +66,7 @@ function Chooser({ navigation, site, candidates }) {
       footer={
         <Button
           mode="contained"
-          label={`Assign ${counted(workerIds.length, 'worker')}`}
+          label={`${isReturn ? 'Bring back' : 'Assign'} ${counted(workerIds.length, 'worker')}`}
           disabled={!workerIds.length}
           onPress={assign}
         />
@@ -68,13 +75,16 @@ function Chooser({ navigation, site, candidates }) {
       <List
         rows={shown}
         header={header}
-        renderRow={({ id, name, category, trade }) => (
-          <CheckField
-            label={name}
-            hint={dotted(CATEGORIES[category].label, trade)}
-            value={workerIds.includes(id)}
-            onChange={() => setWorkerIds(toggled(workerIds, id))}
-          />
+        renderRow={(worker) => (
+          <>
+            {worker === firstFormer && <GroupHeading>Left earlier: tick to bring back</GroupHeading>}
+            <CheckField
+              label={worker.name}
+              hint={dotted(CATEGORIES[worker.category].label, worker.trade, worker.due && balanceWords(worker.due, money), standingElsewhere(worker, money))}
+              value={workerIds.includes(worker.id)}
+              onChange={() => setWorkerIds(toggled(workerIds, worker.id))}
+            />
+          </>
         )}
         empty={<NoMatches />}
       />
@@ -82,12 +92,12 @@ function Chooser({ navigation, site, candidates }) {
   );
 }
 
-/** With nobody to assign, it goes straight to the form for a new worker. */
+/** With nobody to assign or bring back, it goes straight to the form for a new worker. */
 export function AssignWorkersScreen({ navigation, route }) {
   const site = useSite();
   const workers = useReadOnce(workerList, { siteId: site.id });
-  if (!workers) return null;
-  const candidates = workers.filter(({ active, assigned }) => active && !assigned);
+  if (!workers) return <Screen title="Add workers" subtitle={site.name} />;
+  const candidates = workers.filter(({ active, assigned }) => !active || !assigned);
   return candidates.length ? (
     <Chooser navigation={navigation} site={site} candidates={candidates} />
   ) : (

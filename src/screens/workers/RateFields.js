@@ -6,23 +6,18 @@ import { Row } from '../../components/Layout.js';
 import { Text } from '../../components/Text.js';
 import { useMoney } from '../../contexts/services.js';
 import { useRead } from '../../queries/useRead.js';
-import { previewCorrection, rateHistory } from '../../queries/workers.js';
-import { moreOrLess } from '../../reports/wording.js';
+import { previewCorrection } from '../../queries/workers.js';
 import { formatDay } from '../../utils/dates.js';
+import { moreOrLess } from '../../utils/money.js';
 import { counted, dotted } from '../../utils/text.js';
 
 const DAYS_LISTED = 10;
 
-export function RateFields({ form, suggestedOvertime }) {
+export function RateFields({ form, rates }) {
   return (
     <Row top>
       <MoneyField half label="Daily rate" {...form.field('dailyRate')} />
-      <MoneyField
-        half
-        label="Overtime"
-        hint="For each hour"
-        {...form.field('otHourlyRate', suggestedOvertime)}
-      />
+      <MoneyField half label="Overtime" hint="For each hour" {...form.field('otHourlyRate', rates.otHourlyRate)} />
     </Row>
   );
 }
@@ -35,42 +30,50 @@ function CorrectionPreview({ days, difference }) {
       dotted(formatDay(day.date, 'd MMM'), day.siteName),
       `${money(day.was)} to ${money(day.amount)}`,
     ]);
+  const rest = days.slice(DAYS_LISTED);
+  const restSites = [...new Set(rest.map(({ siteName }) => siteName))].join(', ');
   return (
     <>
+      <FigureLine strong label={counted(days.length, 'marked day')} value={moreOrLess(difference, money)} />
       <FigureLines lines={lines} />
-      {days.length > DAYS_LISTED && (
-        <Text variant="caption">{`and ${days.length - DAYS_LISTED} more, up to ${formatDay(days.at(-1).date)}`}</Text>
+      {rest.length > 0 && (
+        <Text variant="caption">{`and ${rest.length} more up to ${formatDay(rest.at(-1).date)}, at ${restSites}`}</Text>
       )}
-      <FigureLine strong label="Earned" value={moreOrLess(difference, money)} />
     </>
   );
 }
 
-/** From when new rates apply, and whether the days already marked take them. */
-export function RateChangeFields({ form, workerId }) {
-  const { from, dailyRate, otHourlyRate, correctMarked } = form.values;
-  const preview = useRead(
-    previewCorrection,
-    { workerId, from, dailyRate, otHourlyRate },
-    { keep: true },
+/** What a fix will do to the marked days. `change` is the input of its save. */
+export function FixPreview({ change }) {
+  const preview = useRead(previewCorrection, change, { keep: true });
+  return preview?.days.length ? (
+    <CorrectionPreview {...preview} />
+  ) : (
+    <Text variant="caption">Every day that had the wrong rates takes these.</Text>
   );
-  const next = useRead(rateHistory, { workerId })?.findLast((rate) => rate.from > from);
+}
+
+/** The date of a raise, and whether the days already marked take it. An edit that `isFix` leaves no choice. */
+export function RaiseFields({ form, change, isFix }) {
+  const { from, correctMarked } = form.values;
+  const preview = useRead(previewCorrection, { ...change, from }, { keep: true });
   const marked = preview?.days.length;
   return (
     <>
       <DateField
+        ahead
         label="New rates apply from"
-        hint={next && `Only until the next change, on ${formatDay(next.from)}`}
+        hint={preview?.nextFrom && `Until the next raise, on ${formatDay(preview.nextFrom)}`}
         {...form.field('from')}
       />
-      {marked > 0 && (
+      {marked > 0 && !isFix && (
         <CheckField
           label="Correct marked days"
-          hint={`${counted(marked, 'marked day')} will ${correctMarked ? 'take the new' : 'keep the old'} rates`}
+          hint={!correctMarked && `Otherwise ${counted(marked, 'marked day')} will not change`}
           {...form.field('correctMarked')}
         />
       )}
-      {marked > 0 && correctMarked && <CorrectionPreview {...preview} />}
+      {marked > 0 && (correctMarked || isFix) && <CorrectionPreview {...preview} />}
     </>
   );
 }

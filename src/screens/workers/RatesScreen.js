@@ -1,62 +1,46 @@
-import { IconButton } from '../../components/Button.js';
-import { FormScreen, withDraft } from '../../components/form/FormScreen.js';
-import { Card, Fill, Row } from '../../components/Layout.js';
+import { Badge } from '../../components/Badge.js';
+import { Button } from '../../components/Button.js';
+import { Row } from '../../components/Layout.js';
+import { EntryRow, List } from '../../components/List.js';
+import { Screen } from '../../components/Screen.js';
 import { Text } from '../../components/Text.js';
-import { useOverlays } from '../../contexts/overlays.js';
-import { useBooks, useMoney } from '../../contexts/services.js';
-import { useAction } from '../../hooks/useAction.js';
-import { useForm } from '../../hooks/useForm.js';
+import { useMoney } from '../../contexts/services.js';
+import { useLink } from '../../hooks/useLink.js';
 import { useRead } from '../../queries/useRead.js';
-import { rateHistory, workerDraft } from '../../queries/workers.js';
-import { ratesWords } from '../../reports/wording.js';
+import { rateHistory, workerDetails } from '../../queries/workers.js';
 import { formatDay } from '../../utils/dates.js';
-import { RateChangeFields, RateFields } from './RateFields.js';
 
-const REMOVAL = {
-  title: 'Delete this change?',
-  message: 'New marks will take the earlier rates. Days already marked keep theirs.',
-  action: 'Delete',
-  danger: true,
-};
-
-function Rates({ draft }) {
-  const { rates } = useBooks();
+export function RatesScreen({ route }) {
+  const { workerId } = route.params;
+  const link = useLink();
   const money = useMoney();
-  const { ask } = useOverlays();
-  const [act] = useAction();
-  const workerId = draft.id;
-  const form = useForm({ ...draft, workerId });
+  const worker = useRead(workerDetails, { id: workerId });
   const history = useRead(rateHistory, { workerId });
-  const remove = async (id) =>
-    (await ask(REMOVAL)) && act(() => rates.remove({ id }), 'Not deleted');
+  const current = history?.find(({ isCurrent }) => isCurrent);
+  const footer = (
+    <Row>
+      <Button grow mode="outlined" label="Fix a mistake" disabled={!current} {...link('RateForm', { id: current?.id })} />
+      <Button grow mode="contained" label="Give a raise" {...link('RateForm', { workerId })} />
+    </Row>
+  );
   return (
-    <FormScreen title="Rates" subtitle={draft.name} form={form} save={rates.change}>
-      <Card title="Change the rates">
-        <RateFields form={form} />
-        <RateChangeFields form={form} workerId={workerId} />
-      </Card>
-      <Card title="Rates so far">
-        {history?.map((rate) => (
-          <Row key={rate.id}>
-            <Fill>
-              <Text variant="label">
-                {rate.from ? `From ${formatDay(rate.from)}` : 'From the start'}
-              </Text>
-              <Text variant="caption">{ratesWords(rate, money)}</Text>
-            </Fill>
-            {rate.from && (
-              <IconButton
-                icon="trash-can-outline"
-                tone="error"
-                label={`Delete the rates from ${formatDay(rate.from)}`}
-                onPress={() => remove(rate.id)}
-              />
-            )}
-          </Row>
-        ))}
-      </Card>
-    </FormScreen>
+    <Screen title="Rates" subtitle={worker?.name} footer={footer}>
+      <List
+        rows={history}
+        header={history?.length > 1 && <Text variant="caption">Tap a raise to fix, re-date or delete it.</Text>}
+        renderRow={({ id, from, dailyRate, otHourlyRate, isCurrent }) => (
+          <EntryRow
+            title={from ? `From ${formatDay(from)}` : 'From the start'}
+            value={`${money(dailyRate)} a day`}
+            {...link('RateForm', { id })}
+          >
+            <Row wrap between>
+              <Text variant="caption">{`Overtime ${money(otHourlyRate)} an hour`}</Text>
+              {isCurrent && <Badge label="Today’s rates" />}
+            </Row>
+          </EntryRow>
+        )}
+      />
+    </Screen>
   );
 }
-
-export const RatesScreen = withDraft(workerDraft, Rates);

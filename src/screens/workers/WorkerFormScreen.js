@@ -5,31 +5,46 @@ import { PickerField } from '../../components/form/PickerField.js';
 import { NameField, TextField } from '../../components/form/TextField.js';
 import { CheckField, SwitchField, toggled } from '../../components/form/Toggles.js';
 import { Card, Row } from '../../components/Layout.js';
+import { Segments } from '../../components/Segments.js';
+import { Text } from '../../components/Text.js';
 import { CATEGORIES } from '../../constants/kinds.js';
-import { useBooks, useSetting } from '../../contexts/services.js';
+import { useBooks } from '../../contexts/services.js';
 import { useSites } from '../../contexts/site.js';
-import { useForm } from '../../hooks/useForm.js';
 import { workerDraft } from '../../queries/workers.js';
-import { ratesDiffer, suggestOvertimeRate } from '../../services/workers/workers.js';
+import { ratesDiffer } from '../../services/workers/rates.js';
+import { RATE_QUESTION } from '../../services/workers/workers.js';
 import { tidy } from '../../utils/text.js';
-import { RateChangeFields, RateFields } from './RateFields.js';
+import { FixPreview, RaiseFields, RateFields } from './RateFields.js';
+import { useRatesForm } from './useRatesForm.js';
+
+function RateQuestion({ form, rates }) {
+  const { id: workerId, reason } = form.values;
+  const { title, choices } = RATE_QUESTION;
+  const change = { workerId, reason, ...rates };
+  return (
+    <>
+      <Text variant="label">{title}</Text>
+      <Segments chips label={title} options={choices} {...form.field('reason')} />
+      {reason === 'raise' && <RaiseFields form={form} change={change} />}
+      {reason === 'fix' && <FixPreview change={change} />}
+    </>
+  );
+}
 
 function WorkerForm({ draft }) {
   const { workers } = useBooks();
   const { sites } = useSites();
-  const hoursPerDay = useSetting('hoursPerDay');
-  const form = useForm(draft);
+  const { form, rates, startAnother } = useRatesForm(draft);
   const [added, setAdded] = useState([]);
   const { values } = form;
-  const otHourlyRate = values.otHourlyRate ?? suggestOvertimeRate(values.dailyRate, hoursPerDay);
-  const save = (typed) => workers.save({ ...typed, otHourlyRate });
+  const save = (typed) => workers.save({ ...typed, ...rates });
   const isCrewDone = added.length > 0 && !form.isChanged;
 
   // A crew shares its category, rates and sites, so those stay for the next worker.
   async function saveAndContinue() {
     if (!(await form.submit(save)).saved) return;
     setAdded([...added, tidy(values.name)]);
-    form.restart({ ...values, name: '', phone: '' });
+    startAnother({ name: '', phone: '' });
   }
 
   return (
@@ -57,10 +72,8 @@ function WorkerForm({ draft }) {
           <PickerField half label="Category" table={CATEGORIES} {...form.field('category')} />
           <NameField half label="Trade" {...form.field('trade')} />
         </Row>
-        <RateFields form={form} suggestedOvertime={otHourlyRate} />
-        {draft.id && ratesDiffer(values, draft) && (
-          <RateChangeFields form={form} workerId={draft.id} />
-        )}
+        <RateFields form={form} rates={rates} />
+        {draft.id && ratesDiffer(rates, draft) && <RateQuestion form={form} rates={rates} />}
         <TextField label="Phone" inputMode="tel" {...form.field('phone')} />
       </Card>
       <Card title="Works at">

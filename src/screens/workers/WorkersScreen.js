@@ -1,3 +1,6 @@
+import { standingElsewhere } from './standing.js';
+import { dotted } from '../../utils/text.js';
+import { useBalance } from '../../components/Figures.js';
 import { useState } from 'react';
 import { Directory } from '../../components/Directory.js';
 import { EntryRow } from '../../components/List.js';
@@ -14,10 +17,12 @@ import { WorkerBadges } from './WorkerBadges.js';
 export function WorkersScreen() {
   const link = useLink();
   const money = useMoney();
+  const balance = useBalance();
+  const site = useSite();
   const [search, setSearch] = useState('');
-  const workers = useRead(workerList, { siteId: useSite().id });
+  const workers = useRead(workerList, { siteId: site.id });
   return (
-    <Screen title="Workers">
+    <Screen title="Workers" subtitle={site.name}>
       <Directory
         rows={workers && searchWorkers(workers, search)}
         isEmpty={workers?.length === 0}
@@ -28,8 +33,8 @@ export function WorkersScreen() {
         renderRow={(worker) => (
           <EntryRow
             title={worker.name}
-            value={`${money(worker.dailyRate)} a day`}
-            tone="muted"
+            {...balance(worker.due)}
+            caption={dotted(`${money(worker.dailyRate)} a day`, standingElsewhere(worker, money))}
             {...link('Worker', { workerId: worker.id })}
           >
             <WorkerBadges worker={worker} atThisSite={worker.assigned} />

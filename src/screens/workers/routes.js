@@ -1,4 +1,5 @@
 import { AssignWorkersScreen } from './AssignWorkersScreen.js';
+import { RateFormScreen } from './RateFormScreen.js';
 import { RatesScreen } from './RatesScreen.js';
 import { WorkerFormScreen } from './WorkerFormScreen.js';
 import { WorkersScreen } from './WorkersScreen.js';
@@ -8,4 +9,5 @@ export const workersRoutes = {
   WorkerForm: () => WorkerFormScreen,
   AssignWorkers: () => AssignWorkersScreen,
   Rates: () => RatesScreen,
+  RateForm: () => RateFormScreen,
 };

@@ -1,4 +1,4 @@
-import { markSource } from '../attendance/postings.js';
+import { dayLabourSource, markSource } from '../attendance/postings.js';
 import { challanSource } from '../challans/postings.js';
 import { khataSource, openingBalanceSource } from '../khata/postings.js';
 import { expenseSource } from '../money/postings.js';
@@ -13,6 +13,7 @@ import { wageSource } from '../wages/postings.js';
  */
 export const SOURCES = {
   attendance: markSource,
+  dayLabour: dayLabourSource,
   wageEntries: wageSource,
   challans: challanSource,
   stockEntries: stockSource,

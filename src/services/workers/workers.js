@@ -1,18 +1,21 @@
 import { CATEGORIES } from '../../constants/kinds.js';
-import { moneyText } from '../../utils/money.js';
-import { multiplyDivide } from '../../utils/numbers.js';
-import { refuse } from '../../utils/refusal.js';
-import { nameKeyOf, matches } from '../../utils/text.js';
+import { balanceWords, moreOrLess } from '../../utils/money.js';
+import { choose, refuse } from '../../utils/refusal.js';
+import { counted, matches, nameKeyOf } from '../../utils/text.js';
 import * as field from '../fields.js';
 import { hasAccount, mustFind, warnOfNamesake } from '../records.js';
-import { changeRates, RATE_ON_DATE, RATE_RULES } from './rates.js';
+import { addFirstRates, previewCorrection, RATE_ON_DATE, RATE_RULES, ratesAsText, ratesDiffer, saveRates } from './rates.js';
 
-/** Every worker with today's rates, and whether each is assigned to the site. */
+/** Every worker with today's rate, whether they are assigned to the site, and what stands here and elsewhere. */
 export const list = (tx, { siteId }) =>
   tx.all(
     `SELECT worker.id, name, phone, category, trade, active, dailyRate,
-       worker.id IN (SELECT workerId FROM siteWorkers WHERE siteId = :siteId) AS assigned
-     FROM workers worker ${RATE_ON_DATE} ORDER BY active DESC, assigned DESC, nameKey`,
+       worker.id IN (SELECT workerId FROM siteWorkers WHERE siteId = :siteId) AS assigned,
+       coalesce(sum(owed) FILTER (WHERE siteId = :siteId), 0) AS due,
+       coalesce(sum(owed) FILTER (WHERE siteId <> :siteId AND owed > 0), 0) AS dueElsewhere,
+       coalesce(sum(owed) FILTER (WHERE siteId <> :siteId AND owed < 0), 0) AS advanceElsewhere
+     FROM workers worker ${RATE_ON_DATE} LEFT JOIN accounts ON holderId = worker.id
+     GROUP BY worker.id ORDER BY active DESC, assigned DESC, nameKey`,
     { siteId, date: tx.today },
   );
 
@@ -37,22 +40,13 @@ export async function draft(tx, { id, siteId }) {
   const worker = await getWorker(tx, { id });
   return {
     ...worker,
-    dailyRate: moneyText(worker.dailyRate),
-    otHourlyRate: moneyText(worker.otHourlyRate),
+    ...ratesAsText(worker),
     from: tx.today,
     inUse: await hasAccount(tx, id),
   };
 }
 
-/** Daily rate ÷ hours to the nearest rupee, as a field's text. Nothing while the rate is unreadable. */
-export function suggestOvertimeRate(typedDailyRate, hoursPerDay) {
-  const dailyRate = field.peekOne(typedDailyRate, RATE_RULES.dailyRate);
-  if (dailyRate === null) return '';
-  const rupees = multiplyDivide(dailyRate, 1, Math.round(hoursPerDay * 100));
-  return moneyText(rupees * 100);
-}
-
-async function assign(tx, { siteId, workerIds }) {
+async function addToSite(tx, { siteId, workerIds }) {
   const newcomers = await tx.all(
     `SELECT DISTINCT :siteId AS siteId, value AS workerId FROM json_each(:workerIds)
      WHERE value NOT IN (SELECT workerId FROM siteWorkers WHERE siteId = :siteId)`,
@@ -61,11 +55,67 @@ async function assign(tx, { siteId, workerIds }) {
   await tx.insertMany('siteWorkers', newcomers);
 }
 
-/** Whether a form holds other rates than the worker has today. */
-export function ratesDiffer(typed, current) {
-  const [a, b] = [typed, current].map((rates) => field.peek(rates, RATE_RULES));
-  return a.dailyRate !== b.dailyRate || a.otHourlyRate !== b.otHourlyRate;
+/** Anyone who had left comes back to this site alone, so that "Mark all" at an old one does not pay them. */
+async function assign(tx, { siteId, workerIds }) {
+  const returning = await tx.all(
+    'SELECT id, 1 AS active FROM workers WHERE NOT active AND id IN (SELECT value FROM json_each(:workerIds))',
+    { workerIds },
+  );
+  await tx.updateMany('workers', returning, { by: ['id'], set: ['active'] });
+  await tx.run(
+    "DELETE FROM siteWorkers WHERE workerId IN (SELECT value ->> 'id' FROM json_each(:returning))",
+    { returning },
+  );
+  await addToSite(tx, { siteId, workerIds });
 }
+
+export const RATE_QUESTION = {
+  code: 'reason',
+  title: 'A raise, or a mistake?',
+  choices: [
+    { value: 'raise', label: 'A raise' },
+    { value: 'fix', label: 'A mistake' },
+  ],
+};
+
+/** For a form that changed the rates and has not said why. */
+async function askReason(tx, change) {
+  const { days, difference } = await previewCorrection(tx, { ...change, reason: 'fix' });
+  const effect = `, and ${counted(days.length, 'marked day')} will earn ${moreOrLess(difference, tx.money)}`;
+  return choose(change, {
+    ...RATE_QUESTION,
+    message: `A raise holds from today, and marked days stay as they are.\n\nA mistake is fixed for every day that had the wrong rates${days.length ? effect : ''}.`,
+  });
+}
+
+/** Asks whether a new worker is a namesake who left, if there is one. The answer has their `id` if so. */
+async function askIfReturning(tx, input) {
+  const former = await tx.get(
+    `SELECT id, name, (SELECT sum(owed) FROM accounts WHERE holderId = id) AS due
+     FROM workers WHERE nameKey = :key AND NOT active ORDER BY updatedAt DESC`,
+    { key: nameKeyOf(input.name) },
+  );
+  if (!former) return null;
+  const balance = former.due ? `, with ${balanceWords(former.due, tx.money)}` : '';
+  const answer = choose(input, {
+    code: 'returning',
+    title: 'Is this the same person?',
+    message: `${former.name} worked for you and left${balance}. Bringing them back keeps their history. For someone else, add a father’s name or a nickname.`,
+    choices: [
+      { value: 'new', label: 'Add as someone else' },
+      { value: 'back', label: 'Bring them back' },
+    ],
+  });
+  return { id: answer === 'back' ? former.id : null };
+}
+
+/** The new worker's form as an edit of the one who left. What it leaves empty stays, and new rates are a raise. */
+const asReturning = (former, input) => ({
+  ...former,
+  ...Object.fromEntries(Object.entries(input).filter(([, typed]) => typed)),
+  active: true,
+  reason: 'raise',
+});
 
 async function save(tx, input) {
   const { name, phone, category, trade, active } = field.read(input, {
@@ -77,12 +127,12 @@ async function save(tx, input) {
     ...RATE_RULES,
   });
   const before = input.id ? await draft(tx, input) : null;
-  await warnOfNamesake(
-    tx,
-    'workers',
-    input,
-    `There is already a worker called ${name}. Add a father’s name or a nickname to tell them apart.`,
-  );
+  const returning = !before && (await askIfReturning(tx, input));
+  if (returning?.id) return save(tx, asReturning(await draft(tx, { ...input, ...returning }), input));
+  if (!returning) {
+    const advice = `There is already a worker called ${name}. Add a father’s name or a nickname to tell them apart.`;
+    await warnOfNamesake(tx, 'workers', input, advice);
+  }
   const workerId = await tx.put('workers', input.id, {
     name,
     nameKey: nameKeyOf(name),
@@ -91,8 +141,10 @@ async function save(tx, input) {
     trade,
     active,
   });
-  if (!before || ratesDiffer(input, before)) {
-    await changeRates(tx, { ...input, workerId, from: input.from ?? tx.today });
+  const change = { ...input, id: null, workerId };
+  if (!before) await addFirstRates(tx, change);
+  else if (ratesDiffer(input, before)) {
+    await saveRates(tx, { ...change, reason: input.reason ?? (await askReason(tx, change)) });
   }
   const { siteIds = [] } = input;
   await tx.run(
@@ -100,7 +152,7 @@ async function save(tx, input) {
      WHERE workerId = :workerId AND siteId NOT IN (SELECT value FROM json_each(:siteIds))`,
     { workerId, siteIds },
   );
-  for (const siteId of siteIds) await assign(tx, { siteId, workerIds: [workerId] });
+  for (const siteId of siteIds) await addToSite(tx, { siteId, workerIds: [workerId] });
   return workerId;
 }
 

@@ -1,14 +1,15 @@
-import { adding, march, removing } from './inputs.js';
+import { adding, editing, march, removing } from './inputs.js';
 
 export async function addRecords({ books, on, ids, rekhaId }) {
   for (const day of [2, 3, 4]) await on(day, books.attendance.markAll);
   await on(3, books.attendance.mark, { workerId: rekhaId, status: 'half', hours: '2' });
   await on(4, books.attendance.mark, { workerId: rekhaId, status: 'absent' });
-  ids.rate = await on(5, books.rates.change, {
+  ids.rate = await on(5, books.rates.save, {
     from: march(5),
     dailyRate: '1000',
     otHourlyRate: '120',
   });
+  ids.dayLabour = await on(4, books.dayLabour.save, { heads: '6' });
 }
 
 const newWorker = ({ siteId, lakeId }) => ({
@@ -18,12 +19,20 @@ const newWorker = ({ siteId, lakeId }) => ({
   siteIds: [siteId, lakeId],
 });
 
+const undoing =
+  (save, day) =>
+  async ({ books, here }) => {
+    const input = { ...here, date: march(day) };
+    return { ...input, changes: await books.attendance[save]({ ...input, confirmed: ['settled'] }) };
+  };
+
 export const INPUTS = {
   'workers.save': [
     newWorker,
     async ({ books, workerId }) => ({
       ...(await books.workers.draft({ id: workerId })),
       dailyRate: '950',
+      reason: 'raise',
       from: march(3),
       correctMarked: true,
       siteIds: [],
@@ -36,7 +45,11 @@ export const INPUTS = {
     }),
   ],
   'workers.remove': [async (start) => ({ id: await start.books.workers.save(newWorker(start)) })],
-  'rates.change': [adding({ from: march(2), dailyRate: '950', correctMarked: true })],
+  'rates.save': [
+    adding({ from: march(2), dailyRate: '950', correctMarked: true }),
+    editing('rates', 'rate', { from: march(4), correctMarked: true }),
+  ],
+  'rates.fix': [adding({ on: march(2), dailyRate: '850' })],
   'rates.remove': removing('rate'),
   'attendance.mark': [
     adding({ status: 'full', hours: '1' }),
@@ -49,14 +62,14 @@ export const INPUTS = {
     }),
   ],
   'attendance.clear': [adding({ date: march(2) })],
-  'attendance.undoClear': [
-    async ({ books, here }) => {
-      const day = { ...here, date: march(4) };
-      return { ...day, cleared: await books.attendance.clear(day) };
-    },
+  'attendance.redate': [adding({ date: march(3), toDate: march(12) })],
+  'attendance.markAll': [adding({ status: 'half' })],
+  'attendance.overtimeAll': [adding({ date: march(2), hours: '4' })],
+  'attendance.halveDay': [adding({ date: march(2) })],
+  'attendance.undo': [undoing('clear', 4), undoing('markAll', 14), undoing('halveDay', 3)],
+  'dayLabour.save': [
+    adding({ heads: '22', rate: '700', supplierId: null }),
+    editing('dayLabour', 'dayLabour', { heads: '5', rate: '650' }),
   ],
-  'attendance.markAll': [adding()],
-  'attendance.undoMarkAll': [
-    async ({ books, here }) => ({ ...here, ...(await books.attendance.markAll(here)) }),
-  ],
+  'dayLabour.remove': removing('dayLabour'),
 };
