@@ -2,6 +2,7 @@
 import { booksBegan } from '../../src/services/backup/format.js';
 import { dayOf, daysIn, momentOf, shiftDay } from '../../src/utils/dates.js';
 import { nameKeyOf } from '../../src/utils/text.js';
+import { addDayLabour, addGang } from './attendance.js';
 import { createDice } from './dice.js';
 import { addLabour } from './labour.js';
 import { addMaterials, addSuppliers } from './materials.js';
@@ -79,6 +80,7 @@ export async function fillWithSample({ store, device }, sample, seed = 1) {
   return store.getState().books?.save(async (tx) => {
     if (await booksBegan(tx)) return false;
     const suppliers = await addSuppliers(tx);
+    const gangId = await addGang(tx);
     let firstWorker = 0;
     for (const { name, location, crew, budgetLakh, pace } of sample.sites) {
       const budget = budgetLakh * 1_00_000_00;
@@ -94,6 +96,7 @@ export async function fillWithSample({ store, device }, sample, seed = 1) {
       await addLabour(tx, { ...plan, crew, firstWorker });
       await addMaterials(tx, { ...plan, suppliers });
       await addExpenses(tx, plan);
+      await addDayLabour(tx, { ...plan, gangId });
       firstWorker += crew;
     }
     await addStrandedAdvance(tx, today);

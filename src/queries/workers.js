@@ -1,4 +1,8 @@
-export { draft as rateDraft, history as rateHistory, previewCorrection } from '../services/workers/rates.js';
+export {
+  draft as rateDraft,
+  history as rateHistory,
+  previewCorrection,
+} from '../services/workers/rates.js';
 export {
   draft as workerDraft,
   getWorker as workerDetails,

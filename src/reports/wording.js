@@ -1,7 +1,7 @@
 // How entries are described, on screen and on paper alike.
-import { moreOrLess } from '../utils/money.js';
 import { PAYMENT_MODES, WAGE_KINDS } from '../constants/kinds.js';
 import { formatPeriod } from '../utils/dates.js';
+import { moreOrLess } from '../utils/money.js';
 import { formatHalves } from '../utils/numbers.js';
 import { valueAt } from '../utils/quantity.js';
 import { counted, dotted } from '../utils/text.js';

@@ -5,12 +5,14 @@ import { GENERAL_SCREENS, SITE_SCREENS } from '../../src/navigation/screens.js';
 import { openWithSample, press, see, settled, start, type } from './entry.js';
 
 const SIGNS = {
-  Day: 'Mark all present',
+  Day: 'Show the whole crew',
+  DayLabourForm: 'Owed to a gang',
   Workers: 'a day',
   Worker: 'After this',
   WorkerForm: 'Works at',
   AssignWorkers: 'Select all',
   Rates: 'From the start',
+  RateForm: 'New raise',
   SettlementForm: 'Earned in this period',
   WagePaymentForm: 'Balance now',
   MoveAdvance: 'No cash changes hands',
@@ -61,9 +63,7 @@ test('every tab and every screen renders', async () => {
     see(sign);
   }
   for (const [name, sign] of Object.entries(SIGNS)) {
-    await settled(() =>
-      navigationRef.navigate(name, name === 'Rates' ? { id: params.workerId } : params),
-    );
+    await settled(() => navigationRef.navigate(name, params));
     see(sign);
     await settled(() => navigationRef.goBack());
   }

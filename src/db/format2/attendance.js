@@ -1,4 +1,14 @@
-import { copyAsEntries, day, ENTRY, MODE, NOTE, postedWhenChanged, SITE, STAMPS, whole } from './columns.js';
+import {
+  copyAsEntries,
+  day,
+  ENTRY,
+  MODE,
+  NOTE,
+  postedWhenChanged,
+  SITE,
+  STAMPS,
+  whole,
+} from './columns.js';
 
 // Marks are most of the books, so they have one index: a mark is found by its worker and its day.
 export const attendance = {

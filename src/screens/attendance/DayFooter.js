@@ -34,7 +34,10 @@ export function DayFooter({ saved, pending, hired, actions }) {
   return (
     <View style={styles.footer}>
       <Text variant="tag" tone="muted" role="status">
-        {dotted(`${present} present · ${half} half · ${absent} absent`, hired.heads && `${hired.heads} hired`)}
+        {dotted(
+          `${present} present · ${half} half · ${absent} absent`,
+          hired.heads && `${hired.heads} hired`,
+        )}
       </Text>
       <View style={styles.line}>
         <Fill role="status">

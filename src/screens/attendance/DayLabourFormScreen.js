@@ -42,7 +42,9 @@ function DayLabourForm({ draft }) {
       save={isDone ? () => {} : save}
       saveLabel={isDone ? 'Done' : 'Save'}
       secondary={
-        !draft.id && <Button grow mode="outlined" label="Save and add another" onPress={saveAndContinue} />
+        !draft.id && (
+          <Button grow mode="outlined" label="Save and add another" onPress={saveAndContinue} />
+        )
       }
       removal={{ what: 'day labour', remove: dayLabour.remove }}
     >

@@ -18,7 +18,12 @@ function NewGangDialog({ name, suppliers, close }) {
   const form = useForm({ name, gang: true });
   return (
     <FormDialog title="New gang" form={form} save={useBooks().suppliers.save} close={close}>
-      <NameField label="Gang name" hint="It gets a khata under Suppliers" autoFocus {...form.field('name')} />
+      <NameField
+        label="Gang name"
+        hint="It gets a khata under Suppliers"
+        autoFocus
+        {...form.field('name')}
+      />
       <NamesakeOffer form={form} records={suppliers} action="Use that khata" onTake={close} />
     </FormDialog>
   );

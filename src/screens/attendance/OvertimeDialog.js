@@ -7,7 +7,13 @@ import { MARKS, optionsOf } from '../../constants/kinds.js';
 import { useBooks, useMoney } from '../../contexts/services.js';
 import { FormDialog } from '../../dialogs/FormDialog.js';
 import { useForm } from '../../hooks/useForm.js';
-import { presentChanged, presentHere, priced, takesOvertime, totalDay } from '../../services/attendance/marks.js';
+import {
+  presentChanged,
+  presentHere,
+  priced,
+  takesOvertime,
+  totalDay,
+} from '../../services/attendance/marks.js';
 import { formatHalves } from '../../utils/numbers.js';
 import { counted } from '../../utils/text.js';
 import { halfHoursIn, HoursFields } from './HoursFields.js';
@@ -58,10 +64,17 @@ export function CrewOvertimeDialog({ day, rows, close }) {
   const { wages } = totalDay(changes.map(({ after }) => after));
   const unpaid = crew.filter(({ otRateSnapshot }) => otRateSnapshot === 0).length;
   return (
-    <FormDialog title={`Overtime for ${crew.length} present`} form={form} save={attendance.overtimeAll} close={close}>
+    <FormDialog
+      title={`Overtime for ${crew.length} present`}
+      form={form}
+      save={attendance.overtimeAll}
+      close={close}
+    >
       <HoursFields form={form} hint={isEven ? 'For each of them' : 'Replaces the hours entered'} />
       {unpaid > 0 && (
-        <Notice message={`Hours add nothing for ${counted(unpaid, 'worker')} with no overtime rate.`} />
+        <Notice
+          message={`Hours add nothing for ${counted(unpaid, 'worker')} with no overtime rate.`}
+        />
       )}
       <FigureLine strong label="Their wages for the day" value={money(wages)} />
     </FormDialog>

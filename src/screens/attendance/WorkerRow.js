@@ -40,7 +40,13 @@ const useStyles = makeStyles((colors) => ({
 function Wage({ row }) {
   const money = useMoney();
   if (row.elsewhere)
-    return <Text variant="label" tone="warning" numberOfLines={1}>{`${MARKS[row.status].label} at ${row.elsewhere}`}</Text>;
+    return (
+      <Text
+        variant="label"
+        tone="warning"
+        numberOfLines={1}
+      >{`${MARKS[row.status].label} at ${row.elsewhere}`}</Text>
+    );
   if (!row.status) return <Text variant="caption">Not marked</Text>;
   return (
     <Text variant="label" tone={MARKS[row.status].tone}>

@@ -20,7 +20,10 @@ export function useCrewActions(day, sheet) {
     const changes = await sheet.save(attendance.markAll, { status }, painted);
     const { elsewhere } = totalDay(rows);
     const skipped = elsewhere ? `, ${elsewhere} at another site` : '';
-    sheet.offerUndo(`${changes.length} marked ${MARKS[status].label.toLowerCase()}${skipped}`, changes);
+    sheet.offerUndo(
+      `${changes.length} marked ${MARKS[status].label.toLowerCase()}${skipped}`,
+      changes,
+    );
   }
 
   async function halveDay() {
@@ -43,11 +46,23 @@ export function useCrewActions(day, sheet) {
     const forPresent = (item) =>
       counts.present > 0 && { ...item, caption: `For the ${counts.present} marked present` };
     menu('The whole crew', [
-      forUnmarked({ icon: 'circle-half-full', label: 'All half day', onPress: () => markAll('half') }),
-      forUnmarked({ icon: 'cancel', label: 'No work: all absent', onPress: () => markAll('absent') }),
+      forUnmarked({
+        icon: 'circle-half-full',
+        label: 'All half day',
+        onPress: () => markAll('half'),
+      }),
+      forUnmarked({
+        icon: 'cancel',
+        label: 'No work: all absent',
+        onPress: () => markAll('absent'),
+      }),
       forPresent({ icon: 'clock-plus-outline', label: 'Overtime for all', onPress: overtimeAll }),
       forPresent({ icon: 'weather-pouring', label: 'Stopped early: half day', onPress: halveDay }),
-      rows.length > 0 && { icon: 'hand-coin-outline', label: 'Kharchi to several', ...link('KharchiForMany', day) },
+      rows.length > 0 && {
+        icon: 'hand-coin-outline',
+        label: 'Kharchi to several',
+        ...link('KharchiForMany', day),
+      },
       {
         icon: 'account-multiple-plus-outline',
         label: 'Day labour',

@@ -58,7 +58,8 @@ export function useDayRows(day) {
       showUndo(message, (confirmed) => attendance.undo({ ...day, changes, confirmed }));
   }
 
-  const rows = () => client.getQueryData(key()).map((row) => asTapped(row, pending.getState().taps));
+  const rows = () =>
+    client.getQueryData(key()).map((row) => asTapped(row, pending.getState().taps));
 
   return { saved, pending, sheet: { rows, save, offerUndo } };
 }

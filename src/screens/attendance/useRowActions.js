@@ -42,7 +42,8 @@ export function useRowActions(day, sheet) {
     const input = { workerId: row.workerId, status, moveHere };
     const changes = await sheet.save(attendance.mark, input, [change]);
     if (moveHere) sheet.offerUndo('Moved here', changes);
-    else if (change.after.otHalfHours < row.otHalfHours) sheet.offerUndo('Overtime dropped', changes);
+    else if (change.after.otHalfHours < row.otHalfHours)
+      sheet.offerUndo('Overtime dropped', changes);
   }
 
   async function clear(row) {
@@ -60,7 +61,13 @@ export function useRowActions(day, sheet) {
   function overtime(row, status) {
     if (row.elsewhere) return mark(row, status ?? row.status);
     return present((close) => (
-      <OvertimeDialog day={day} row={row} pressed={status} onClear={() => clear(row)} close={close} />
+      <OvertimeDialog
+        day={day}
+        row={row}
+        pressed={status}
+        onClear={() => clear(row)}
+        close={close}
+      />
     ));
   }
 
@@ -72,9 +79,14 @@ export function useRowActions(day, sheet) {
       {
         icon: 'book-account-outline',
         label: 'Open passbook',
-        onPress: () => navigation.navigate('Worker', { siteId: day.siteId, workerId: row.workerId }),
+        onPress: () =>
+          navigation.navigate('Worker', { siteId: day.siteId, workerId: row.workerId }),
       },
-      isMarkedHere && { icon: 'calendar-arrow-right', label: 'Move mark to another day', onPress: () => redate(row) },
+      isMarkedHere && {
+        icon: 'calendar-arrow-right',
+        label: 'Move mark to another day',
+        onPress: () => redate(row),
+      },
       isMarkedHere && { icon: 'eraser', label: 'Clear mark', onPress: () => clear(row) },
     ]);
   }

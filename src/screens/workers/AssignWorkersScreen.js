@@ -1,5 +1,3 @@
-import { standingElsewhere } from './standing.js';
-import { balanceWords } from '../../utils/money.js';
 import { useState } from 'react';
 import { Button } from '../../components/Button.js';
 import { NoMatches } from '../../components/EmptyState.js';
@@ -15,7 +13,9 @@ import { useAction } from '../../hooks/useAction.js';
 import { useReadOnce } from '../../queries/useRead.js';
 import { workerList } from '../../queries/workers.js';
 import { searchWorkers } from '../../services/workers/workers.js';
+import { balanceWords } from '../../utils/money.js';
 import { counted, dotted } from '../../utils/text.js';
+import { standingElsewhere } from './standing.js';
 import { WorkerFormScreen } from './WorkerFormScreen.js';
 
 function Chooser({ navigation, site, candidates }) {
@@ -32,10 +32,7 @@ function Chooser({ navigation, site, candidates }) {
   const isReturn = ticked.length > 0 && ticked.every(({ active }) => !active);
   const firstFormer = shown.find(({ active }) => !active);
   const tickShown = (all) =>
-    setWorkerIds([
-      ...workerIds.filter((id) => !shownIds.includes(id)),
-      ...(all ? shownIds : []),
-    ]);
+    setWorkerIds([...workerIds.filter((id) => !shownIds.includes(id)), ...(all ? shownIds : [])]);
 
   async function assign() {
     if ((await act(() => workers.assign({ siteId: site.id, workerIds }))).saved) leave();
@@ -77,10 +74,17 @@ function Chooser({ navigation, site, candidates }) {
         header={header}
         renderRow={(worker) => (
           <>
-            {worker === firstFormer && <GroupHeading>Left earlier: tick to bring back</GroupHeading>}
+            {worker === firstFormer && (
+              <GroupHeading>Left earlier: tick to bring back</GroupHeading>
+            )}
             <CheckField
               label={worker.name}
-              hint={dotted(CATEGORIES[worker.category].label, worker.trade, worker.due && balanceWords(worker.due, money), standingElsewhere(worker, money))}
+              hint={dotted(
+                CATEGORIES[worker.category].label,
+                worker.trade,
+                worker.due && balanceWords(worker.due, money),
+                standingElsewhere(worker, money),
+              )}
               value={workerIds.includes(worker.id)}
               onChange={() => setWorkerIds(toggled(workerIds, worker.id))}
             />

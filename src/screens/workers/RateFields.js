@@ -17,7 +17,12 @@ export function RateFields({ form, rates }) {
   return (
     <Row top>
       <MoneyField half label="Daily rate" {...form.field('dailyRate')} />
-      <MoneyField half label="Overtime" hint="For each hour" {...form.field('otHourlyRate', rates.otHourlyRate)} />
+      <MoneyField
+        half
+        label="Overtime"
+        hint="For each hour"
+        {...form.field('otHourlyRate', rates.otHourlyRate)}
+      />
     </Row>
   );
 }
@@ -34,7 +39,11 @@ function CorrectionPreview({ days, difference }) {
   const restSites = [...new Set(rest.map(({ siteName }) => siteName))].join(', ');
   return (
     <>
-      <FigureLine strong label={counted(days.length, 'marked day')} value={moreOrLess(difference, money)} />
+      <FigureLine
+        strong
+        label={counted(days.length, 'marked day')}
+        value={moreOrLess(difference, money)}
+      />
       <FigureLines lines={lines} />
       {rest.length > 0 && (
         <Text variant="caption">{`and ${rest.length} more up to ${formatDay(rest.at(-1).date)}, at ${restSites}`}</Text>

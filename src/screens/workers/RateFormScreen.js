@@ -19,7 +19,13 @@ function RateForm({ draft }) {
       subtitle={name}
       form={form}
       save={(typed) => books.rates.save({ ...typed, ...rates })}
-      removal={from && { what: 'raise', message: 'Its days go back to the earlier rates.', remove: books.rates.remove }}
+      removal={
+        from && {
+          what: 'raise',
+          message: 'Its days go back to the earlier rates.',
+          remove: books.rates.remove,
+        }
+      }
     >
       <Card>
         <RateFields form={form} rates={rates} />

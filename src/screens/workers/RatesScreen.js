@@ -19,7 +19,13 @@ export function RatesScreen({ route }) {
   const current = history?.find(({ isCurrent }) => isCurrent);
   const footer = (
     <Row>
-      <Button grow mode="outlined" label="Fix a mistake" disabled={!current} {...link('RateForm', { id: current?.id })} />
+      <Button
+        grow
+        mode="outlined"
+        label="Fix a mistake"
+        disabled={!current}
+        {...link('RateForm', { id: current?.id })}
+      />
       <Button grow mode="contained" label="Give a raise" {...link('RateForm', { workerId })} />
     </Row>
   );
@@ -27,7 +33,11 @@ export function RatesScreen({ route }) {
     <Screen title="Rates" subtitle={worker?.name} footer={footer}>
       <List
         rows={history}
-        header={history?.length > 1 && <Text variant="caption">Tap a raise to fix, re-date or delete it.</Text>}
+        header={
+          history?.length > 1 && (
+            <Text variant="caption">Tap a raise to fix, re-date or delete it.</Text>
+          )
+        }
         renderRow={({ id, from, dailyRate, otHourlyRate, isCurrent }) => (
           <EntryRow
             title={from ? `From ${formatDay(from)}` : 'From the start'}

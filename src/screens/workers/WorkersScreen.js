@@ -1,8 +1,6 @@
-import { standingElsewhere } from './standing.js';
-import { dotted } from '../../utils/text.js';
-import { useBalance } from '../../components/Figures.js';
 import { useState } from 'react';
 import { Directory } from '../../components/Directory.js';
+import { useBalance } from '../../components/Figures.js';
 import { EntryRow } from '../../components/List.js';
 import { Screen } from '../../components/Screen.js';
 import { SearchField } from '../../components/SearchField.js';
@@ -12,6 +10,8 @@ import { useLink } from '../../hooks/useLink.js';
 import { useRead } from '../../queries/useRead.js';
 import { workerList } from '../../queries/workers.js';
 import { searchWorkers } from '../../services/workers/workers.js';
+import { dotted } from '../../utils/text.js';
+import { standingElsewhere } from './standing.js';
 import { WorkerBadges } from './WorkerBadges.js';
 
 export function WorkersScreen() {

@@ -1,5 +1,5 @@
 // Every save of the day sheet is a list of changes: a row `before`, and the same row `after`.
-import { warnIfBeforeSite } from '../records.js';
+import { warnIfBeforeSite } from '../slips.js';
 import { warnIfSettled } from '../wages/periods.js';
 import { isSameMark, priced } from './marks.js';
 import { addMarks, removeMarks, updateMarks } from './savedMarks.js';
@@ -20,7 +20,9 @@ export async function saveChanges(tx, input, wanted) {
   const changes = wanted.filter(({ before, after }) => !isSameMark(before, after));
   if (!changes.length) return changes;
   const dayOf = ({ workerId, elsewhereId }) => ({ siteId: elsewhereId ?? siteId, workerId, date });
-  const marked = changes.flatMap(({ before, after }) => [before, after]).filter((row) => row.status);
+  const marked = changes
+    .flatMap(({ before, after }) => [before, after])
+    .filter((row) => row.status);
   await warnIfSettled(tx, input, marked.map(dayOf));
 
   const marksWhere = (wasMarked) =>

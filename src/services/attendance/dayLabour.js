@@ -5,7 +5,8 @@ import { moneyText, withinMoneyLimit } from '../../utils/money.js';
 import { parseScaled, sumOf } from '../../utils/numbers.js';
 import { choose, refuse, warn } from '../../utils/refusal.js';
 import * as field from '../fields.js';
-import { findEdited, mustFind, warnIfBeforeSite } from '../records.js';
+import { findEdited, mustFind } from '../records.js';
+import { warnIfBeforeSite } from '../slips.js';
 import { hiredWords } from './postings.js';
 
 const MOST_HEADS = 999;
@@ -40,7 +41,13 @@ export async function draft(tx, { id, siteId, date = tx.today }) {
   if (id) {
     const saved = await mustFind(tx, 'dayLabour', id);
     const { heads, rate, total, mode } = saved;
-    return { ...saved, heads: String(heads), rate: textOf(rate), total: textOf(total), mode: mode ?? 'cash' };
+    return {
+      ...saved,
+      heads: String(heads),
+      rate: textOf(rate),
+      total: textOf(total),
+      mode: mode ?? 'cash',
+    };
   }
   const recent = await tx.all(
     `SELECT category, heads, rate, supplierId, mode FROM dayLabour
@@ -109,7 +116,10 @@ async function save(tx, input) {
   const total = totalAfterEdit(tx, input, before, typed);
   const amount = total ?? withinMoneyLimit(typed.heads * typed.rate, 'rate');
   if (!gang && amount === 0) {
-    refuse('Enter what was paid, or choose the gang that sent them', total === 0 ? 'total' : 'rate');
+    refuse(
+      'Enter what was paid, or choose the gang that sent them',
+      total === 0 ? 'total' : 'rate',
+    );
   }
   const entry = {
     ...typed,

@@ -34,8 +34,9 @@ export const cleared = (row) => ({
 export const allMarked = (rows, status) =>
   rows.filter((row) => !row.status).map((row) => marked(row, { status }));
 
-export const presentChanged = (rows, mark) =>
-  rows.filter((row) => row.status === 'full' && !row.elsewhere).map((row) => marked(row, mark));
+export const presentHere = (rows) => rows.filter((row) => row.status === 'full' && !row.elsewhere);
+
+export const presentChanged = (rows, mark) => presentHere(rows).map((row) => marked(row, mark));
 
 export const isSameMark = (a, b) =>
   a.status === b.status && a.otHalfHours === b.otHalfHours && a.elsewhereId === b.elsewhereId;
@@ -59,7 +60,7 @@ export const usualOvertime = (hoursPerDay) => [
   { value: 4, label: '2 h' },
   ...[
     { value: Math.round(hoursPerDay), label: '1½ hajri' },
-    { value: 2 * hoursPerDay, label: '2 hajri' },
+    { value: Math.round(2 * hoursPerDay), label: '2 hajri' },
   ].filter(({ value }) => value > 4 && value <= MOST_HALF_HOURS),
 ];
 

@@ -25,7 +25,8 @@ async function warnOfPastDay(tx, input, status, changes) {
     title: 'Mark a past day?',
     message:
       `${counted(changes.length, 'worker')} will be marked ${word} on ${formatDay(date)}.` +
-      (names && `\n\nNo mark in the ${RECENT_DAYS} days before, so they may have been away: ${names}.`),
+      (names &&
+        `\n\nNo mark in the ${RECENT_DAYS} days before, so they may have been away: ${names}.`),
     action: `Mark ${word}`,
   });
 }

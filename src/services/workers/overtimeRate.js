@@ -6,9 +6,9 @@ import { RATE_RULES } from './rates.js';
 
 const RUPEE = 100;
 
-/** Daily rate ÷ hours, to the nearest rupee. A day's hours go in halves. */
+/** Daily rate ÷ hours, to the nearest rupee. */
 const hourly = (dailyRate, hoursPerDay) =>
-  multiplyDivide(dailyRate, 2, 2 * hoursPerDay * RUPEE) * RUPEE;
+  multiplyDivide(dailyRate, 1, Math.round(hoursPerDay * RUPEE)) * RUPEE;
 
 /**
  * Follows the daily rate. `earlier` are the rates that the form began with: their overtime rate stays
@@ -20,7 +20,8 @@ export function suggestOvertimeRate(typedDailyRate, hoursPerDay, earlier = {}) {
   const was = field.peek(earlier, RATE_RULES);
   if (was.dailyRate !== null) {
     const isAgreed =
-      !earlier.isAnothers && Math.abs(was.otHourlyRate - hourly(was.dailyRate, hoursPerDay)) >= RUPEE;
+      !earlier.isAnothers &&
+      Math.abs(was.otHourlyRate - hourly(was.dailyRate, hoursPerDay)) >= RUPEE;
     if (isAgreed || dailyRate === was.dailyRate) return earlier.otHourlyRate;
   }
   return dailyRate === null ? '' : moneyText(hourly(dailyRate, hoursPerDay));

@@ -47,7 +47,13 @@ export async function draft(tx, input) {
   const { id: workerId, name } = await mustFind(tx, 'workers', saved?.workerId ?? input.workerId);
   const shown = saved ?? rateOn(await ratesOf(tx, workerId), tx.today);
   const from = saved?.fromDate ?? tx.today;
-  return { id: saved?.id, workerId, name, ...ratesAsText(shown), from: from === FIRST_DAY ? null : from };
+  return {
+    id: saved?.id,
+    workerId,
+    name,
+    ...ratesAsText(shown),
+    from: from === FIRST_DAY ? null : from,
+  };
 }
 
 /** What a form would do to the rates: `taken` away, and `given` in their place. */
@@ -77,7 +83,8 @@ function warnOfZero(input, { dailyRate }, before) {
   warn(input, {
     code: 'zeroRate',
     title: 'A daily rate of 0?',
-    message: 'Marked days will earn nothing. That suits someone on a salary or on piece work, whose pay you add as extra pay.',
+    message:
+      'Marked days will earn nothing. That suits someone on a salary or on piece work, whose pay you add as extra pay.',
     action: 'Keep it at 0',
   });
 }
@@ -138,7 +145,8 @@ const fix = (tx, input) => saveRates(tx, { ...input, reason: 'fix' });
 
 async function remove(tx, input) {
   const taken = await mustFind(tx, 'workerRates', input.id);
-  if (taken.fromDate === FIRST_DAY) refuse('A worker’s first rates can be changed, but not removed');
+  if (taken.fromDate === FIRST_DAY)
+    refuse('A worker’s first rates can be changed, but not removed');
   const plan = await planCorrection(tx, await ratesOf(tx, taken.workerId), { taken });
   const { days, difference } = plan;
   const answer =

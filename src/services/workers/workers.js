@@ -4,7 +4,15 @@ import { choose, refuse } from '../../utils/refusal.js';
 import { counted, matches, nameKeyOf } from '../../utils/text.js';
 import * as field from '../fields.js';
 import { hasAccount, mustFind, warnOfNamesake } from '../records.js';
-import { addFirstRates, previewCorrection, RATE_ON_DATE, RATE_RULES, ratesAsText, ratesDiffer, saveRates } from './rates.js';
+import {
+  addFirstRates,
+  previewCorrection,
+  RATE_ON_DATE,
+  RATE_RULES,
+  ratesAsText,
+  ratesDiffer,
+  saveRates,
+} from './rates.js';
 
 /** Every worker with today's rate, whether they are assigned to the site, and what stands here and elsewhere. */
 export const list = (tx, { siteId }) =>
@@ -128,7 +136,8 @@ async function save(tx, input) {
   });
   const before = input.id ? await draft(tx, input) : null;
   const returning = !before && (await askIfReturning(tx, input));
-  if (returning?.id) return save(tx, asReturning(await draft(tx, { ...input, ...returning }), input));
+  if (returning?.id)
+    return save(tx, asReturning(await draft(tx, { ...input, ...returning }), input));
   if (!returning) {
     const advice = `There is already a worker called ${name}. Add a father’s name or a nickname to tell them apart.`;
     await warnOfNamesake(tx, 'workers', input, advice);

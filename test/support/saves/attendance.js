@@ -23,7 +23,10 @@ const undoing =
   (save, day) =>
   async ({ books, here }) => {
     const input = { ...here, date: march(day) };
-    return { ...input, changes: await books.attendance[save]({ ...input, confirmed: ['settled'] }) };
+    return {
+      ...input,
+      changes: await books.attendance[save]({ ...input, confirmed: ['settled'] }),
+    };
   };
 
 export const INPUTS = {

@@ -10,16 +10,26 @@ export async function full(stop, app) {
     'Wage for the day',
     'Save',
   );
+  await stop('whole-crew', ['Whole crew'], 'Kharchi to several');
+  await stop('overtime-for-all', [/^Overtime for all/, '1½ hajri'], 'Their wages', 'Cancel');
+  await stop('day-labour', ['Whole crew', /^Day labour/], 'Rate each', 'Save');
+  await stop('attendance-hired', [], /\d+ hired/);
   await stop('attendance-past', ['Previous week'], 'Not today’s sheet', 'Today');
   await stop('assign', ['Add workers to this site'], 'Or assign', 'Back');
   await stop('row-menu', [starting(worker)], 'Clear mark', 'Open passbook');
-  await stop('worker-form', ['Edit worker'], 'Works at', 'Back');
-  await stop('rates', ['More actions', 'Rates'], 'From the start', 'Back', 'Back');
+  await stop('worker-form', ['Edit worker'], 'Works at');
+  await app.type('Daily rate', '1,200');
+  await stop('worker-rate-fix', ['A mistake'], 'marked days', 'Back', 'Discard');
+  await stop('rates', ['More actions', 'Rates'], 'From the start');
+  await stop('raise', ['Give a raise'], 'New raise', 'Back', 'Back');
+  await stop('day-at-worker', [/^March 13 /], 'Show the whole crew', 'Back', 'Back');
   await stop('workers', ['More', 'Workers'], 'a day', 'Back');
 }
 
 export async function empty(stop) {
   await stop('attendance-empty', ['Attendance'], 'Add or assign workers');
   await stop('worker-errors', ['Add or assign workers', 'Save'], 'Enter an amount', 'Back');
+  await stop('day-labour-errors', ['Add day labour', 'More details', 'Save'], 'Enter a number');
+  await stop('new-gang', ['Owed to a gang'], 'It gets a khata', 'Cancel', 'Back');
   await stop('workers-empty', ['More', 'Workers'], 'No workers yet', 'Back');
 }
