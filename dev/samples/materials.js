@@ -1,6 +1,6 @@
 import { KHATA_TYPES } from '../../src/constants/kinds.js';
-import { PLACE } from '../../src/services/stock/levels.js';
 import { listMaterials } from '../../src/services/stock/materials.js';
+import { PLACE } from '../../src/services/stock/places.js';
 import { ONE_UNIT } from '../../src/utils/quantity.js';
 import { nameKeyOf } from '../../src/utils/text.js';
 

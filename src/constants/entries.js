@@ -14,6 +14,7 @@ export const ENTRY_KINDS = {
   challan: { label: 'Delivery', form: 'DeliveryForm' },
 
   // Stock
+  opening: { label: 'Opening stock', form: 'CountForm' },
   count: { label: 'Count', form: 'CountForm' },
   return: { label: 'Return', form: 'ReturnForm' },
   receivedLess: { label: 'Received less', form: 'ReturnForm' },

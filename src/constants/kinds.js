@@ -41,17 +41,6 @@ export const KHATA_TYPES = {
   discount: { label: 'Discount', sign: -1 },
 };
 
-/** `sign` is what an entry does to stock. A count sets the stock instead. */
-export const STOCK_KINDS = {
-  delivery: { label: 'Delivered', sign: 1, tone: 'success' },
-  transferIn: { label: 'Transferred in', sign: 1, tone: 'success' },
-  count: { label: 'Counted', sign: 0, tone: 'primary' },
-  use: { label: 'Used', sign: -1, tone: 'muted' },
-  waste: { label: 'Wasted', sign: -1, tone: 'error' },
-  return: { label: 'Returned', sign: -1, tone: 'warning' },
-  transferOut: { label: 'Transferred out', sign: -1, tone: 'warning' },
-};
-
 export const AGE_BUCKETS = [
   { label: '0–30 days', upTo: 30 },
   { label: '31–60 days', upTo: 60 },

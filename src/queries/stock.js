@@ -1,14 +1,16 @@
-export { expectedAtCount } from '../services/stock/counts.js';
-export { entryDraft as countDraft, stockAvailable } from '../services/stock/entries.js';
+export { stockAvailable } from '../services/stock/available.js';
+export { draft as countDraft, sheetDraft as countSheetDraft } from '../services/stock/counts.js';
+export { countSheet, expectedAtCount } from '../services/stock/countSheet.js';
 export {
   draft as materialDraft,
   listMaterials as materialList,
 } from '../services/stock/materials.js';
+export { materialReport } from '../services/stock/report.js';
 export {
   draft as returnDraft,
-  ofDelivery as receivedLessOf,
-  offers as returnOffers,
+  preview as returnPreview,
+  takers as returnTakers,
 } from '../services/stock/returns.js';
-export { overview as stockOverview, register as stockRegister } from '../services/stock/stock.js';
-export { stockSummary } from '../services/stock/summaries.js';
-export { draft as transferDraft } from '../services/stock/transfers.js';
+export { register as stockRegister } from '../services/stock/register.js';
+export { lowStock, stockOverview, stockSummary } from '../services/stock/summaries.js';
+export { draft as transferDraft, preview as transferPreview } from '../services/stock/transfers.js';

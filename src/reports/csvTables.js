@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
 import { ENTRY_KINDS } from '../constants/entries.js';
-import { MARKS, PAYMENT_MODES, STOCK_KINDS } from '../constants/kinds.js';
+import { MARKS, PAYMENT_MODES } from '../constants/kinds.js';
+import { STOCK_KINDS } from '../constants/stock.js';
 import { formatHalves, formatScaled } from '../utils/numbers.js';
 import { unitWord } from '../utils/quantity.js';
 import { challanWords, wagePaymentName } from './wording.js';
@@ -75,7 +76,7 @@ export const csvTables = ({ attendance, wageEntries, stock, openings, khata, exp
     stock.map((entry) => [
       entry.date,
       entry.name,
-      STOCK_KINDS[entry.kind].label,
+      STOCK_KINDS[entry.entryKind].label,
       units(entry.quantity),
       unitWord(entry),
       rupees(entry.amount),

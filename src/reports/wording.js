@@ -3,15 +3,11 @@ import { PAYMENT_MODES, WAGE_KINDS } from '../constants/kinds.js';
 import { formatPeriod } from '../utils/dates.js';
 import { moreOrLess } from '../utils/money.js';
 import { formatHalves } from '../utils/numbers.js';
-import { valueAt } from '../utils/quantity.js';
 import { counted, dotted } from '../utils/text.js';
 
 export const otherSite = ({ otherSiteName }) => otherSiteName ?? 'a deleted site';
 
 export const challanWords = ({ challanNo }) => challanNo && `Challan ${challanNo}`;
-
-export const worthWords = (rate, quantity, money) =>
-  rate ? money(valueAt(rate, quantity)) : 'No rate yet';
 
 export const openingLabel = ({ from }) => (from ? 'Brought forward' : 'Opening balance');
 

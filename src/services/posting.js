@@ -1,12 +1,13 @@
 // What happens to the books after any save, before it commits.
 import { mergeAccounts, rewritePostings } from './postings/rewrite.js';
 import { SOURCES } from './postings/sources.js';
+import { RESTART_STOCK, workOutStock } from './stock/rework.js';
 
 /**
  * Each `(tx, { tables, accounts })` works out again the figures that follow from other entries, and
  * writes only those that differ. It never refuses or asks: an upgrade runs it too.
  */
-const WORKINGS = [];
+const WORKINGS = [workOutStock];
 
 /** Each `(tx, input, accounts)` may refuse a save, or ask about it, whichever form it came from. */
 const GUARDS = [];
@@ -33,6 +34,7 @@ export async function saveAndPost(statements, save, input) {
 export async function rebuild(tx, onProgress) {
   await tx.exec(`
     DELETE FROM postings; DELETE FROM accounts; DELETE FROM siteTotals; DELETE FROM dayTotals;
+    ${RESTART_STOCK}
     ${Object.keys(SOURCES)
       .map((table) => `INSERT OR IGNORE INTO unposted SELECT seq, '${table}' FROM ${table};`)
       .join('')}`);

@@ -31,12 +31,13 @@ export const copyAsEntries = (from, to, kept, made) => `
   ${copy(from, to, kept, { ...made, seq: `(SELECT value FROM sequence) + ${from}.rowid` })}
   UPDATE sequence SET value = value + (SELECT coalesce(max(rowid), 0) FROM ${from});`;
 
-/** Queues every change to a table of entries for posting, a cascade's too. */
-export const postedWhenChanged = (table) =>
+/** Queues every change to a table of entries for posting, a cascade's too. `columns` are those that matter. */
+export const postedWhenChanged = (table, columns) =>
   Object.entries({ INSERT: 'new', UPDATE: 'new', DELETE: 'old' })
     .map(
       ([change, row]) => `
-      CREATE TRIGGER ${table}_${change} AFTER ${change} ON ${table} BEGIN
+      CREATE TRIGGER ${table}_${change} AFTER ${change} ${columns && change === 'UPDATE' ? `OF ${columns}` : ''}
+      ON ${table} BEGIN
         INSERT INTO unposted VALUES (${row}.seq, '${table}') ON CONFLICT DO NOTHING;
       END;`,
     )

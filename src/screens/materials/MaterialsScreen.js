@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { AddButton } from '../../components/Button.js';
-import { useLayout } from '../../components/Layout.js';
+import { AddButton, Button } from '../../components/Button.js';
+import { Row, useLayout } from '../../components/Layout.js';
 import { Segments } from '../../components/Segments.js';
 import { TabScreen } from '../../components/TabScreen.js';
 import { useSite } from '../../contexts/site.js';
@@ -14,18 +14,29 @@ const VIEWS = [
   { value: 'Stock', label: 'Stock' },
 ];
 
+/** Each row of stock ends in a button, which a floating + would cover. */
+function StockActions() {
+  const link = useLink();
+  return (
+    <Row>
+      <Button grow mode="outlined" label="Count everything" {...link('CountSheet')} />
+      <Button grow mode="contained" icon="plus" label="Add delivery" {...link('DeliveryForm')} />
+    </Row>
+  );
+}
+
 export function MaterialsScreen() {
   const link = useLink();
   const site = useSite();
   const [view, setView] = useState('Deliveries');
   const Shown = view === 'Stock' ? StockList : DeliveryList;
   return (
-    <TabScreen>
+    <TabScreen footer={view === 'Stock' && <StockActions />}>
       <View style={useLayout().inset}>
         <Segments label="View" options={VIEWS} value={view} onChange={setView} />
       </View>
       <Shown key={site.id} siteId={site.id} />
-      <AddButton label="Add delivery" {...link('DeliveryForm')} />
+      {view === 'Deliveries' && <AddButton label="Add delivery" {...link('DeliveryForm')} />}
     </TabScreen>
   );
 }

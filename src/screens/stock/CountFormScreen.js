@@ -1,4 +1,3 @@
-import { FigureLine, FigureLines } from '../../components/Figures.js';
 import { FormScreen, withDraft } from '../../components/form/FormScreen.js';
 import { NoteField } from '../../components/form/PaymentDetails.js';
 import { Card } from '../../components/Layout.js';
@@ -7,33 +6,21 @@ import { useBooks, useMoney } from '../../contexts/services.js';
 import { useForm } from '../../hooks/useForm.js';
 import { countDraft, expectedAtCount } from '../../queries/stock.js';
 import { useRead } from '../../queries/useRead.js';
-import { worthWords } from '../../reports/wording.js';
-import * as field from '../../services/fields.js';
-import { formatQuantity } from '../../utils/quantity.js';
+import { gapFinding } from '../../reports/stockWording.js';
+import { dotted } from '../../utils/text.js';
+import { GapUsedField, OpeningRateField } from './CountFields.js';
 import { MaterialAndDate, QuantityField } from './EntryFields.js';
-import { useMaterial } from './MaterialField.js';
 
-function Comparison({ material, counted, book, rate }) {
+function Finding({ form, expected: { material, gap, worth } }) {
   const money = useMoney();
-  const gap = Math.abs(book - counted);
-  const [label, tone] = counted < book ? ['Short', 'error'] : ['Surplus', 'success'];
+  const { words, tone } = gapFinding(gap, form.values.gapUsed, material);
   return (
     <Card>
-      <FigureLines
-        lines={[
-          ['Book', formatQuantity(book, material)],
-          ['Counted', formatQuantity(counted, material)],
-        ]}
-      />
-      {gap === 0 ? (
-        <Text variant="heading" tone="success">
-          The count matches the book
-        </Text>
-      ) : (
-        <>
-          <FigureLine strong label={label} tone={tone} value={formatQuantity(gap, material)} />
-          <FigureLine strong label="Worth" tone={tone} value={worthWords(rate, gap, money)} />
-        </>
+      <Text variant="title" tone={tone}>
+        {dotted(words, worth > 0 && money(worth))}
+      </Text>
+      {(gap > 0 || form.values.gapUsed) && (
+        <GapUsedField material={material} {...form.field('gapUsed')} />
       )}
     </Card>
   );
@@ -42,17 +29,16 @@ function Comparison({ material, counted, book, rate }) {
 function CountForm({ draft }) {
   const { counts, stock } = useBooks();
   const form = useForm(draft);
-  const { id, siteId, materialId, date } = form.values;
-  const material = useMaterial(materialId);
-  const standing = useRead(expectedAtCount, { id, siteId, materialId, date });
-  const counted = field.peekOne(form.values.quantity, field.quantity);
-  const comparable = standing && !standing.isOpening;
+  const { id, siteId, materialId, date, quantity } = form.values;
+  const typed = { id, siteId, materialId, date, quantity };
+  const expected = useRead(expectedAtCount, typed, { keep: true });
+  const what = draft.kind === 'opening' ? 'opening stock' : 'count';
   return (
     <FormScreen
-      title={id ? 'Edit count' : 'Count stock'}
+      title={id ? `Edit ${what}` : 'Count stock'}
       form={form}
       save={counts.save}
-      removal={{ what: 'count', remove: stock.remove }}
+      removal={{ what, remove: stock.remove }}
     >
       <Card>
         <MaterialAndDate form={form} />
@@ -60,17 +46,16 @@ function CountForm({ draft }) {
           form={form}
           label="Counted"
           beside="The book says"
-          level={comparable ? standing.book : undefined}
+          level={expected?.isOpening ? undefined : expected?.book}
         />
-        {standing?.isOpening && (
-          <Text variant="caption">
-            Nothing comes before this count, so it is the opening stock.
-          </Text>
-        )}
       </Card>
-      {comparable && material && counted !== null && (
-        <Comparison material={material} counted={counted} {...standing} />
+      {expected?.isOpening && (
+        <Card title="Opening stock">
+          <Text variant="caption">This count starts the register, and shows no shortage.</Text>
+          <OpeningRateField material={expected.material} {...form.field('rate')} />
+        </Card>
       )}
+      {expected && expected.gap !== null && <Finding form={form} expected={expected} />}
       <Card>
         <NoteField form={form} />
       </Card>

@@ -12,10 +12,10 @@ import { MaterialField, useMaterial } from './MaterialField.js';
 
 const HALF_ROW_LETTERS = 11;
 
-function useAvailability({ values: { id, siteId, toSiteId, materialId, date, beforeCount } }) {
+function useAvailability({ values: { id, siteId, materialId, date, beforeCount } }) {
   return useRead(
     stockAvailable,
-    Boolean(materialId) && { id, siteId, toSiteId, materialId, date, beforeCount },
+    Boolean(siteId && materialId) && { id, siteId, materialId, date, beforeCount },
     { keep: true },
   );
 }
@@ -24,7 +24,8 @@ export function MaterialAndDate({ form, materialPath = 'materialId' }) {
   // A tick given for one day's count says nothing about another's.
   const moving = (name) => ({
     ...form.field(name),
-    onChange: (value) => form.set({ [name]: value, beforeCount: undefined }),
+    onChange: (value) =>
+      form.set({ [name]: value, beforeCount: undefined, toBeforeCount: undefined }),
   });
   const layout = useLayout();
   const half = (useMaterial(form.field(materialPath).value)?.name.length ?? 0) <= HALF_ROW_LETTERS;
@@ -36,14 +37,27 @@ export function MaterialAndDate({ form, materialPath = 'materialId' }) {
   );
 }
 
+/** Offered only on a day that has a count, or opening stock. */
+export function CountTick({ form, name, label, availability }) {
+  return (
+    Boolean(availability?.hasCount) && (
+      <CheckField
+        label={label}
+        hint="Tick if it happened before the stock was counted"
+        {...form.field(name, availability.beforeCount)}
+      />
+    )
+  );
+}
+
 export function BeforeCountField({ form }) {
   const availability = useAvailability(form);
-  if (!availability?.hasCount) return null;
   return (
-    <CheckField
+    <CountTick
+      form={form}
+      name="beforeCount"
       label="Before that day’s count"
-      hint="Tick if it happened before the stock was counted"
-      {...form.field('beforeCount', availability.beforeCount)}
+      availability={availability}
     />
   );
 }
@@ -80,11 +94,7 @@ export function OutgoingFields({ form }) {
   return (
     <>
       <MaterialAndDate form={form} />
-      <QuantityField
-        form={form}
-        beside="On hand"
-        level={form.values.siteId ? availability?.available : undefined}
-      />
+      <QuantityField form={form} beside="On hand" level={availability?.available} />
       <BeforeCountField form={form} />
     </>
   );

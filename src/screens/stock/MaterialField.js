@@ -53,11 +53,16 @@ function NewMaterialDialog({ name, close }) {
   );
 }
 
+export function useAddMaterial() {
+  const { present } = useOverlays();
+  return (name) => present((close) => <NewMaterialDialog name={name} close={close} />);
+}
+
 /** Resolves to the id of the material that the user picks or adds. */
 export function useChooseMaterial() {
   const { present } = useOverlays();
   const materials = useRead(materialList) ?? [];
-  const add = (name) => present((close) => <NewMaterialDialog name={name} close={close} />);
+  const add = useAddMaterial();
   return () =>
     present((close) => (
       <ChooserDialog what="material" records={materials} add={add} close={close} />

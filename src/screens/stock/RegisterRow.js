@@ -1,76 +1,57 @@
 import { FigureLine } from '../../components/Figures.js';
 import { EntryRow } from '../../components/List.js';
 import { Text } from '../../components/Text.js';
-import { STOCK_KINDS } from '../../constants/kinds.js';
+import { STOCK_KINDS } from '../../constants/stock.js';
 import { useMoney } from '../../contexts/services.js';
-import { useLink } from '../../hooks/useLink.js';
-import { challanWords, otherSite, worthWords } from '../../reports/wording.js';
+import { useEntryLink } from '../../hooks/useLink.js';
+import { gapFinding } from '../../reports/stockWording.js';
+import { challanWords, otherSite } from '../../reports/wording.js';
 import { formatDay } from '../../utils/dates.js';
 import { formatQuantity } from '../../utils/quantity.js';
 import { dotted } from '../../utils/text.js';
 
-const FORMS = {
-  delivery: 'DeliveryForm',
-  use: 'ConsumptionForm',
-  waste: 'ConsumptionForm',
-  count: 'CountForm',
-  return: 'ReturnForm',
-  transferIn: 'TransferForm',
-  transferOut: 'TransferForm',
-};
+const SOURCE_WORDS = { cash: 'Bought for cash', client: 'From the client' };
 
-function titleOf({ kind, isOpening, deliveryId }) {
-  if (isOpening) return 'Opening stock';
-  return deliveryId ? 'Received less' : STOCK_KINDS[kind].label;
-}
-
-function CountResult({ entry: { before, after }, material, rate }) {
+function CountResult({ entry: { quantity, gap, used, loss }, material }) {
   const money = useMoney();
-  const gap = Math.abs(before - after);
-  if (gap === 0)
-    return (
-      <Text variant="label" tone="success">
-        Matched the book
-      </Text>
-    );
+  const { words, tone } = gapFinding(gap, used > 0, material);
   return (
-    <Text variant="label" tone={after < before ? 'error' : 'success'}>
+    <Text variant="label" tone={tone}>
       {dotted(
-        `Book said ${formatQuantity(before, material)}`,
-        `${formatQuantity(gap, material)} ${after < before ? 'short' : 'surplus'}`,
-        worthWords(rate, gap, money),
+        gap !== 0 && `Book said ${formatQuantity(quantity + gap, material)}`,
+        words,
+        loss > 0 && money(loss),
       )}
     </Text>
   );
 }
 
-export function RegisterRow({ entry, material, rate }) {
-  const link = useLink();
+export function RegisterRow({ entry, material }) {
+  const entryLink = useEntryLink();
   const money = useMoney();
   const { kind } = entry;
+  const value = kind === 'waste' ? entry.loss : entry.amount;
   const caption = dotted(
-    entry.supplierName,
+    entry.supplierName ?? SOURCE_WORDS[entry.source],
     challanWords(entry),
     kind === 'transferIn' && `From ${otherSite(entry)}`,
     kind === 'transferOut' && `To ${otherSite(entry)}`,
-    entry.amount !== null && money(entry.amount),
+    value > 0 && money(value),
     entry.purpose,
     entry.note,
   );
   return (
     <EntryRow
-      title={titleOf(entry)}
+      title={STOCK_KINDS[kind].label}
       value={formatQuantity(entry.quantity, material)}
       tone={STOCK_KINDS[kind].tone}
       caption={caption}
-      {...link(FORMS[kind], { id: entry.challanId ?? entry.id })}
+      {...entryLink(entry.opens)}
     >
-      {kind === 'count' && !entry.isOpening && (
-        <CountResult entry={entry} material={material} rate={rate} />
-      )}
+      {kind === 'count' && <CountResult entry={entry} material={material} />}
       <FigureLine
         label={formatDay(entry.date)}
-        value={`${formatQuantity(entry.after, material)} left`}
+        value={`${formatQuantity(entry.level, material)} left`}
       />
     </EntryRow>
   );

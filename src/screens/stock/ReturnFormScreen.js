@@ -1,35 +1,57 @@
 import { FieldNote } from '../../components/form/FieldNote.js';
 import { FormScreen, withDraft } from '../../components/form/FormScreen.js';
 import { NoteField } from '../../components/form/PaymentDetails.js';
-import { MoneyField } from '../../components/form/TextField.js';
+import { ModeField } from '../../components/form/PickerField.js';
 import { Card } from '../../components/Layout.js';
 import { Segments } from '../../components/Segments.js';
 import { useBooks } from '../../contexts/services.js';
-import { returnDraft, returnOffers } from '../../queries/stock.js';
+import { useForm } from '../../hooks/useForm.js';
+import { returnDraft, returnPreview, returnTakers } from '../../queries/stock.js';
 import { useRead } from '../../queries/useRead.js';
 import { OutgoingFields, QuantityField } from './EntryFields.js';
 import { useMaterial } from './MaterialField.js';
-import { useValuedForm } from './useValuedForm.js';
+import { ValueField } from './ValueField.js';
+
+const UNPRICED_HINTS = {
+  pending: 'The rate is pending. Left empty, this follows it.',
+  none: 'There is no price to go by. Type the value, if it has one.',
+};
+
+function TakerField({ form }) {
+  const { id, siteId, materialId } = form.values;
+  const takers = useRead(returnTakers, { id, siteId, materialId });
+  if (!takers?.length)
+    return <FieldNote hint={takers && 'No supplier has delivered this material here.'} />;
+  return (
+    <Segments
+      chips
+      label="Supplier"
+      options={takers.map((taker) => ({ value: taker.id, label: taker.name ?? 'No supplier' }))}
+      {...form.field('supplierId', null)}
+    />
+  );
+}
 
 function ReturnForm({ draft }) {
   const { returns, stock } = useBooks();
-  const { form, valueField } = useValuedForm(draft);
-  const { siteId, materialId, deliveryId, supplierId } = form.values;
+  const form = useForm(draft);
+  const { siteId, materialId, deliveryId, supplierId, date, quantity } = form.values;
   const material = useMaterial(materialId);
-  const offers = useRead(returnOffers, { siteId, materialId, deliveryId });
-  // A supplier chosen for one material may never have delivered another.
-  const keepsSupplier = draft.id && materialId === draft.materialId;
-  const offer = offers?.find(({ id }) => id === supplierId) ?? offers?.[0];
-  const supplier = { ...form.field('supplierId'), value: keepsSupplier ? supplierId : offer?.id };
-  const rate = offer?.rate;
-  const amount = valueField(rate);
+  const preview = useRead(
+    returnPreview,
+    { siteId, materialId, deliveryId, supplierId, date, quantity },
+    { keep: true },
+  );
+  const effect = supplierId
+    ? 'This comes off the supplier’s khata'
+    : 'This is money that came back';
   return (
     <FormScreen
-      title={deliveryId ? 'Received less' : 'Return to supplier'}
+      title={deliveryId ? 'Received less' : 'Return'}
       subtitle={deliveryId && material?.name}
       form={form}
-      save={(typed) => returns.save({ ...typed, supplierId: supplier.value, amount: amount.value })}
-      removal={{ what: 'return', remove: stock.remove }}
+      save={returns.save}
+      removal={{ what: deliveryId ? 'entry' : 'return', remove: stock.remove }}
     >
       <Card>
         {deliveryId ? (
@@ -37,26 +59,20 @@ function ReturnForm({ draft }) {
             form={form}
             label="Missing"
             beside="On the challan"
-            level={rate?.quantity}
+            level={preview?.delivered}
           />
         ) : (
           <OutgoingFields form={form} />
         )}
       </Card>
-      <Card title="Supplier">
-        {offers?.length > 0 && (
-          <Segments
-            chips
-            label="Supplier"
-            options={offers.map(({ id, name }) => ({ value: id, label: name }))}
-            {...supplier}
-          />
-        )}
-        <FieldNote
-          error={supplier.error}
-          hint={offers?.length === 0 && 'No supplier has delivered this material here.'}
+      <Card title={!deliveryId && 'Back to'}>
+        {!deliveryId && <TakerField form={form} />}
+        <ValueField
+          form={form}
+          workedOut={preview?.value}
+          hint={UNPRICED_HINTS[preview?.basis] ?? effect}
         />
-        <MoneyField label="Value" hint="This comes off the supplier’s khata" {...amount} />
+        {!supplierId && <ModeField {...form.field('refundMode', 'cash')} />}
         <NoteField form={form} />
       </Card>
     </FormScreen>

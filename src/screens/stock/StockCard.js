@@ -3,24 +3,28 @@ import { Button } from '../../components/Button.js';
 import { FigureLine, FigureLines } from '../../components/Figures.js';
 import { Card, Row } from '../../components/Layout.js';
 import { useLink } from '../../hooks/useLink.js';
+import { lowWords } from '../../reports/stockWording.js';
 import { formatQuantity } from '../../utils/quantity.js';
 
 // [figure, label, tone]. Together they add up to what is on hand.
 const PARTS = [
   ['opening', 'Opening stock'],
-  ['delivered', 'Delivered'],
-  ['transferredIn', 'Transferred in'],
-  ['surplus', 'Surplus at counts', 'success'],
-  ['consumed', 'Consumed'],
-  ['returned', 'Returned'],
-  ['transferredOut', 'Transferred out'],
-  ['short', 'Short at counts', 'error'],
+  ['delivered', '+ Delivered'],
+  ['transferredIn', '+ Transferred in'],
+  ['surplus', '+ Surplus at counts', 'success'],
+  ['receivedLess', '− Received less'],
+  ['beforeOpening', '− Before opening stock'],
+  ['consumed', '− Consumed'],
+  ['returned', '− Returned'],
+  ['transferredOut', '− Transferred out'],
+  ['short', '− Short at counts', 'error'],
 ];
 const ALWAYS_SHOWN = ['delivered', 'consumed'];
 
-export function StockCard({ summary, withRegister }) {
+export function StockCard({ summary }) {
   const link = useLink();
-  const { material, onHand, lowLevel, underLevel, runningOut } = summary;
+  const { material, onHand } = summary;
+  const low = lowWords(summary);
   const lines = PARTS.filter(
     ([figure]) => summary[figure] > 0 || ALWAYS_SHOWN.includes(figure),
   ).map(([figure, label, tone]) => [label, formatQuantity(summary[figure], material), tone]);
@@ -37,19 +41,15 @@ export function StockCard({ summary, withRegister }) {
         tone="primary"
         value={`${formatQuantity(onHand, material)} on hand`}
       />
-      {(underLevel || runningOut) && (
+      {low && (
         <Row>
-          <Badge
-            tone="warning"
-            label={`Low stock: under ${underLevel ? formatQuantity(lowLevel, material) : '3 days left'}`}
-          />
+          <Badge tone="warning" label={`Low stock: ${low}`} />
         </Row>
       )}
       <FigureLines lines={lines} />
       <Row>
         <Button grow mode="contained" {...opens('Use', 'ConsumptionForm')} />
         <Button grow mode="outlined" {...opens('Count', 'CountForm')} />
-        {withRegister && <Button grow {...opens('Register', 'Register')} />}
       </Row>
     </Card>
   );

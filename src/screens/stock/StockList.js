@@ -1,52 +1,87 @@
-import { useNavigation } from '@react-navigation/native';
 import { Button } from '../../components/Button.js';
 import { EmptyState } from '../../components/EmptyState.js';
-import { FigureCard } from '../../components/Figures.js';
+import { FigureLine } from '../../components/Figures.js';
+import { Icon } from '../../components/Icon.js';
+import { Row } from '../../components/Layout.js';
 import { List } from '../../components/List.js';
+import { Tap } from '../../components/Tap.js';
+import { Text } from '../../components/Text.js';
 import { useMoney } from '../../contexts/services.js';
 import { useLink } from '../../hooks/useLink.js';
 import { stockOverview } from '../../queries/stock.js';
 import { useRead } from '../../queries/useRead.js';
-import { useChooseMaterial } from './MaterialField.js';
-import { StockCard } from './StockCard.js';
+import { lowWords } from '../../reports/stockWording.js';
+import { makeStyles } from '../../theme/makeStyles.js';
+import { size, space } from '../../theme/tokens.js';
+import { formatQuantity, quantityText } from '../../utils/quantity.js';
+
+const useStyles = makeStyles((colors) => ({
+  row: { paddingVertical: size.outline, borderTopWidth: size.hairline, borderColor: colors.line },
+  figures: { flex: 1 },
+  report: { flexDirection: 'row', alignItems: 'center', gap: space.xs, marginVertical: -space.sm },
+}));
 
 const rowKey = ({ material }) => material.id;
 
+function StockRow({ summary }) {
+  const styles = useStyles();
+  const link = useLink();
+  const { material, onHand, delivered, consumed } = summary;
+  const isLow = Boolean(lowWords(summary));
+  return (
+    <Row style={styles.row}>
+      <Tap style={styles.figures} {...link('Register', { materialId: material.id })}>
+        <FigureLine
+          strong
+          label={material.name}
+          tone={isLow ? 'warning' : 'primary'}
+          value={`${formatQuantity(onHand, material)}${isLow ? ', low' : ' on hand'}`}
+        />
+        <Text variant="tag" tone="muted">
+          {`Delivered ${quantityText(delivered)} · consumed ${quantityText(consumed)}`}
+        </Text>
+      </Tap>
+      <Button
+        mode="tonal"
+        label="Use"
+        aria-label={`Use ${material.name}`}
+        {...link('ConsumptionForm', { materialId: material.id })}
+      />
+    </Row>
+  );
+}
+
+function ReportLink({ loss }) {
+  const link = useLink();
+  const money = useMoney();
+  return (
+    <Tap style={useStyles().report} {...link('MaterialReport', { range: 'all' })}>
+      <Text variant="label" tone="primary" fill>
+        Material report
+      </Text>
+      {loss > 0 && <Text variant="label" tone="error">{`${money(loss)} wasted or short`}</Text>}
+      <Icon name="chevron-right" size={size.smallIcon} />
+    </Tap>
+  );
+}
+
 export function StockList({ siteId }) {
   const link = useLink();
-  const navigation = useNavigation();
-  const money = useMoney();
   const overview = useRead(stockOverview, { siteId });
-  const chooseMaterial = useChooseMaterial();
-  const countAnother = () =>
-    chooseMaterial().then(
-      (materialId) => materialId && navigation.navigate('CountForm', { materialId }),
-    );
   return (
     <List
       rows={overview?.rows}
       rowKey={rowKey}
-      firstRows={3}
-      spaced
-      header={
-        overview?.loss > 0 && (
-          <FigureCard
-            label="Lost to waste and shortages"
-            value={money(overview.loss)}
-            tone="error"
-          />
-        )
-      }
-      renderRow={(summary) => <StockCard summary={summary} withRegister />}
+      header={overview?.rows.length > 0 && <ReportLink loss={overview.loss} />}
+      renderRow={(summary) => <StockRow summary={summary} />}
       empty={
         <EmptyState
           icon="warehouse"
           message="Nothing is in stock at this site yet."
-          action="Log the first delivery"
-          {...link('DeliveryForm')}
+          action="Count stock already on site"
+          {...link('CountSheet')}
         />
       }
-      footer={overview && <Button label="Count stock already on site" onPress={countAnother} />}
     />
   );
 }

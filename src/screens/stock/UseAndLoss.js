@@ -4,20 +4,19 @@ import { Text } from '../../components/Text.js';
 import { useMoney } from '../../contexts/services.js';
 import { useRead } from '../../queries/useRead.js';
 import { consumedByPurpose } from '../../queries/works.js';
-import { worthWords } from '../../reports/wording.js';
 import { formatPercent } from '../../utils/numbers.js';
-import { formatQuantity, ONE_UNIT, unitWord } from '../../utils/quantity.js';
+import { formatQuantity } from '../../utils/quantity.js';
 import { dotted } from '../../utils/text.js';
 
 export function UseAndLoss({ scope, summary }) {
   const money = useMoney();
   const purposes = useRead(consumedByPurpose, scope) ?? [];
-  const { material, rate, received, consumed, wasted, short } = summary;
+  const { material, received, consumed, wasted, short, loss } = summary;
   const share = (quantity, whole) =>
     dotted(formatQuantity(quantity, material), whole > 0 && formatPercent(quantity, whole));
-  const lost = (label, quantity) => [
+  const lost = (label, quantity, worth) => [
     label,
-    dotted(share(quantity, received), rate && worthWords(rate, quantity, money)),
+    dotted(share(quantity, received), worth > 0 && money(worth)),
   ];
   return (
     <>
@@ -25,17 +24,13 @@ export function UseAndLoss({ scope, summary }) {
         <FigureLine
           strong
           label="Loss"
-          tone={summary.loss > 0 ? 'error' : 'text'}
-          value={worthWords(rate, wasted + short, money)}
+          tone={loss > 0 ? 'error' : 'text'}
+          value={loss === 0 && (wasted || short) ? 'No rate yet' : money(loss)}
         />
         <FigureLines
           lines={[
-            lost('Wasted', wasted),
-            lost('Short', short),
-            [
-              `Average rate for one ${unitWord(material, ONE_UNIT)}`,
-              worthWords(rate, ONE_UNIT, money),
-            ],
+            lost('Wasted', wasted, summary.wasteLoss),
+            lost('Short', short, summary.shortLoss),
           ]}
         />
         <Text variant="caption">{`Percentages are of the ${formatQuantity(received, material)} that came in.`}</Text>

@@ -1,5 +1,7 @@
 import { ConsumptionFormScreen } from './ConsumptionFormScreen.js';
 import { CountFormScreen } from './CountFormScreen.js';
+import { CountSheetScreen } from './CountSheetScreen.js';
+import { MaterialReportScreen } from './MaterialReportScreen.js';
 import { MaterialFormScreen, MaterialListScreen } from './MaterialScreens.js';
 import { RegisterScreen } from './RegisterScreen.js';
 import { ReturnFormScreen } from './ReturnFormScreen.js';
@@ -8,9 +10,11 @@ import { TransferFormScreen } from './TransferFormScreen.js';
 export const stockRoutes = {
   ConsumptionForm: () => ConsumptionFormScreen,
   CountForm: () => CountFormScreen,
+  CountSheet: () => CountSheetScreen,
   ReturnForm: () => ReturnFormScreen,
   TransferForm: () => TransferFormScreen,
   Register: () => RegisterScreen,
+  MaterialReport: () => MaterialReportScreen,
   MaterialList: () => MaterialListScreen,
   MaterialForm: () => MaterialFormScreen,
 };

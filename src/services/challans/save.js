@@ -5,7 +5,6 @@ import { askAboutPaidNow, paidNowOf, putPaidNow } from '../khata/paidNow.js';
 import { mustFind } from '../records.js';
 import { guardStock, putStockEntry } from '../stock/entries.js';
 import { listMaterials } from '../stock/materials.js';
-import { followDelivery } from '../stock/returns.js';
 import { findChallan, receivedLessByLine } from './lines.js';
 import { warnOfLostPayment, warnOfLostReturns, warnOfSlips } from './slips.js';
 import { lineAsTyped, moneyOrEmpty, readChallan, typedSum } from './typed.js';
@@ -70,7 +69,6 @@ async function putLines(tx, input, { id: challanId, siteId, supplierId, date, li
     const terms = Object.fromEntries(TERMS.map((name) => [name, line[name]]));
     (before ? kept : added).push({ ...terms, id: entry.id, position: index + 1 });
     saved.push(entry);
-    if (before) await followDelivery(tx, before, entry);
   }
   await tx.insertMany('challanLines', added);
   if (kept.length) await tx.updateMany('challanLines', kept, { by: ['id'], set: TERMS });

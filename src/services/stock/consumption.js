@@ -2,7 +2,7 @@ import { nameKeyOf } from '../../utils/text.js';
 import * as field from '../fields.js';
 import { findEdited } from '../records.js';
 import { entryDraft, entryRules, guardStock, putStockEntry } from './entries.js';
-import { REGISTER } from './levels.js';
+import { REGISTER } from './places.js';
 
 export async function draft(tx, input) {
   const entry = await entryDraft(tx, input);

@@ -1,12 +1,11 @@
-// What every stock entry shares: its place in the day and the guards on a save.
-import { STOCK_KINDS } from '../../constants/kinds.js';
-import { earlierOf, formatDay } from '../../utils/dates.js';
-import { moneyText } from '../../utils/money.js';
-import { formatQuantity, quantityText } from '../../utils/quantity.js';
-import { refuse, warn } from '../../utils/refusal.js';
+// Reading, writing and deleting stock entries of any kind.
+import { quantityText } from '../../utils/quantity.js';
 import * as field from '../fields.js';
-import { findEdited, mustFind } from '../records.js';
-import { checkpointsFrom, lowestLevel, PLACE, REGISTER, STOCK_SIGN } from './levels.js';
+import { mustFind } from '../records.js';
+import { followLines, receivedLessOn } from './followLines.js';
+import { refuseAboveLine, refuseOverReturn, refuseShortfall } from './guards.js';
+import { daysOf, entriesOfDays, gatherDays, IS_COUNT, placeAmong } from './places.js';
+import { reworkStock } from './rework.js';
 
 export const entryRules = (tx) => ({
   materialId: field.chosen('a material'),
@@ -19,133 +18,75 @@ export const entryRules = (tx) => ({
 export async function entryDraft(tx, { id, siteId, materialId }) {
   if (!id) return { siteId, materialId, date: tx.today };
   const saved = await mustFind(tx, 'stockEntries', id);
-  return {
-    ...saved,
-    savedRate: { amount: saved.amount, quantity: saved.quantity },
-    quantity: quantityText(saved.quantity),
-    amount: saved.amount === null ? '' : moneyText(saved.amount),
-  };
+  return { ...saved, quantity: quantityText(saved.quantity) };
 }
 
-const sameRegister = (a, b) => a?.siteId === b.siteId && a.materialId === b.materialId;
-export const sameDay = (a, b) => sameRegister(a, b) && a.date === b.date;
+export const countsOnDaysOf = (tx, entries) =>
+  tx.all(`SELECT entry.* FROM ${entriesOfDays('=')} WHERE ${IS_COUNT}`, daysOf(entries));
 
-export const countOn = (tx, { siteId, materialId, date }) =>
-  tx.get(`SELECT * FROM stockEntries WHERE ${REGISTER} AND date = :date AND kind = 'count'`, {
-    siteId,
-    materialId,
-    date,
-  });
-
-async function placeFor(tx, entry, before, beforeCount) {
-  if (!(await countOn(tx, entry))) return PLACE.beforeCount;
-  const stays = sameDay(before, entry) && before.place === PLACE.beforeCount;
-  return (beforeCount ?? stays) ? PLACE.beforeCount : PLACE.afterCount;
-}
-
-/** Saves any entry but a count. */
-export async function putStockEntry(tx, before, entry, beforeCount) {
-  const place = entry.place ?? (await placeFor(tx, entry, before, beforeCount));
-  const id = await tx.putEntry('stockEntries', before?.id, { ...entry, place });
-  return { ...entry, id, place };
-}
-
-async function guardLevel(tx, entry, goingOut) {
-  const checkpoints = await checkpointsFrom(tx, entry);
-  const first = checkpoints.find(({ level }) => level < 0);
-  if (!first) return;
-  const material = await mustFind(tx, 'materials', entry.materialId);
-  if (goingOut) {
-    const most = Math.max(0, entry.quantity + lowestLevel(checkpoints));
-    refuse(`Only ${formatQuantity(most, material)} on hand`, 'quantity');
+/**
+ * Writes each `{ before, entry, beforeCount, field }`, in a few statements however many there are.
+ * `before` is the row that the `entry` replaces, and `field` is where a refusal of it belongs.
+ */
+export async function putStockEntries(tx, changes) {
+  const counts = await countsOnDaysOf(
+    tx,
+    changes.map(({ entry }) => entry),
+  );
+  const rows = changes.map((change) => ({
+    ...change.entry,
+    id: change.before?.id ?? change.entry.id ?? tx.newId(),
+    place: change.entry.place ?? placeAmong(counts, change),
+  }));
+  const edited = rows.filter((_, index) => changes[index].before);
+  const added = rows.filter((_, index) => !changes[index].before);
+  if (edited.length) {
+    const set = Object.keys(edited[0]).filter((column) => column !== 'id');
+    await tx.updateMany('stockEntries', edited, { by: ['id'], set });
   }
-  const site = await mustFind(tx, 'sites', entry.siteId);
-  const missing = formatQuantity(-first.level, material);
-  refuse(
-    `${material.name} at ${site.name} would fall short by ${missing} on ${formatDay(first.date)}. Correct what went out first.`,
-  );
+  if (added.length) await tx.insertEntries('stockEntries', added);
+  return rows.map((row, index) => ({ ...row, field: changes[index].field }));
 }
 
-async function warnOfValue(tx, input, { siteId, materialId }) {
-  const value = await tx.value(
-    `SELECT sum(amount * ${STOCK_SIGN}) FROM stockEntries
-     WHERE ${REGISTER} AND kind IN ('delivery', 'transferIn', 'return', 'transferOut')`,
-    { siteId, materialId },
-  );
-  if (value >= 0) return;
-  const { name } = await mustFind(tx, 'materials', materialId);
-  const site = await mustFind(tx, 'sites', siteId);
-  warn(input, {
-    code: 'valueOut',
-    title: 'More value out than in',
-    message: `${name} returned or transferred from ${site.name} would be worth ${tx.money(-value)} more than all that came in.`,
-    action: 'Go ahead',
+export const putStockEntry = async (tx, before, entry, beforeCount) =>
+  (await putStockEntries(tx, [{ before, entry, beforeCount }]))[0];
+
+/** Deletes entries, and returns them with the "received less" that went along. */
+export async function removeStockEntries(tx, entries) {
+  if (!entries.length) return [];
+  const gone = [...entries, ...(await receivedLessOn(tx, entries))];
+  await tx.run('DELETE FROM stockEntries WHERE id IN (SELECT value FROM json_each(:ids))', {
+    ids: entries.map(({ id }) => id),
   });
+  await gatherDays(tx, entries);
+  return gone;
 }
 
 /**
- * The one check after every add, edit and delete: `saved` are the entries as they now stand, and
- * `gone` as they stood. A refusal here rolls the whole save back.
+ * Ends every add, edit and delete: `saved` are the entries as they stand, and `gone` as they stood.
+ * Whatever hangs on them follows, and a refusal rolls the whole save back.
  */
-export async function guardStock(tx, input, { saved = [], gone = [] }) {
-  const former = gone.filter(Boolean);
-  for (const entry of saved) await guardLevel(tx, entry, STOCK_KINDS[entry.kind].sign < 0);
-  for (const entry of former) await guardLevel(tx, entry, false);
-  for (const entry of [...saved, ...former]) {
-    if (Number.isInteger(entry.amount)) await warnOfValue(tx, input, entry);
-  }
+export async function guardStock(tx, _input, { saved = [], gone = [] }) {
+  const own = { saved, gone: gone.filter(Boolean) };
+  const followed = await followLines(tx, own);
+  await reworkStock(tx);
+  await refuseAboveLine(tx, [...saved, ...followed.saved]);
+  await refuseShortfall(tx, own);
+  await refuseOverReturn(tx, {
+    saved: [...saved, ...followed.saved],
+    gone: [...own.gone, ...followed.gone],
+  });
 }
 
-/** The stock at a place in a day and at each checkpoint up to the next count, without `edited`. */
-export async function levelsAhead(tx, entry, edited) {
-  const from = sameRegister(edited, entry) ? earlierOf(edited.date, entry.date) : entry.date;
-  const checkpoints = await checkpointsFrom(tx, { ...entry, date: from }, edited?.id);
-  const passed = checkpoints.filter(
-    ({ date, place }) => date < entry.date || (date === entry.date && place <= entry.place),
-  );
-  const later = checkpoints.slice(passed.length);
-  const nextCount = later.findIndex(({ place }) => place === PLACE.count);
-  return [passed.at(-1), ...(nextCount < 0 ? later : later.slice(0, nextCount))];
-}
-
-/** Where a form's entry would lie, and the most that could go out there. */
-export async function stockAvailable(tx, { id, siteId, toSiteId, materialId, date, beforeCount }) {
-  const entry = { siteId: siteId ?? toSiteId, materialId, date };
-  const edited = await findEdited(tx, 'stockEntries', id);
-  const place = await placeFor(tx, entry, edited, beforeCount);
-  const available = lowestLevel(await levelsAhead(tx, { ...entry, place }, edited));
-  if (await countOn(tx, entry))
-    return { available, hasCount: true, beforeCount: place === PLACE.beforeCount };
-
-  // A transfer also meets a count at the site that it goes to.
-  const arrival = { ...entry, siteId: toSiteId };
-  if (!toSiteId || !(await countOn(tx, arrival)))
-    return { available, hasCount: false, beforeCount: false };
-  const arrived = edited && (await halvesOf(tx, edited)).find(({ kind }) => kind === 'transferIn');
-  const arrivalPlace = await placeFor(tx, arrival, arrived, beforeCount);
-  return { available, hasCount: true, beforeCount: arrivalPlace === PLACE.beforeCount };
-}
-
-/** An entry, or what is left of a transfer's two halves. */
+/** An entry, or what is left of a transfer's two halves, the sender's first. */
 export const halvesOf = (tx, entry) =>
   entry.transferId
     ? tx.all('SELECT * FROM stockEntries WHERE transferId = :transferId ORDER BY seq', entry)
     : [entry];
 
-/** Puts a day's entries back in the order entered, ahead of any count. */
-export const gatherDay = (tx, { siteId, materialId, date }) =>
-  tx.run(
-    `UPDATE stockEntries SET place = ${PLACE.beforeCount}
-     WHERE ${REGISTER} AND date = :date AND place = ${PLACE.afterCount}`,
-    { siteId, materialId, date },
-  );
-
 /** Deletes any entry but a challan's line. */
 export async function removeStockEntry(tx, input) {
-  const gone = await halvesOf(tx, await mustFind(tx, 'stockEntries', input.id));
-  for (const entry of gone) {
-    await tx.remove('stockEntries', entry.id);
-    if (entry.kind === 'count') await gatherDay(tx, entry);
-  }
+  const entry = await mustFind(tx, 'stockEntries', input.id);
+  const gone = await removeStockEntries(tx, await halvesOf(tx, entry));
   await guardStock(tx, input, { gone });
 }

@@ -1,5 +1,5 @@
 import { UNITS } from '../../constants/units.js';
-import { refuse } from '../../utils/refusal.js';
+import { refuse, warn } from '../../utils/refusal.js';
 import { nameKeyOf } from '../../utils/text.js';
 import * as field from '../fields.js';
 import { findEdited, hasEntries, mustFind, refuseNamesake } from '../records.js';
@@ -13,25 +13,35 @@ export const unitRules = ({ unit }) => ({
 export const sameUnit = (a, b) =>
   a.unit === b.unit && (a.unit !== 'other' || nameKeyOf(a.unitName) === nameKeyOf(b.unitName));
 
-const inUse = (tx, id) => hasEntries(tx, 'materialId', id, ['stockEntries']);
+const inUse = (tx, id) => hasEntries(tx, 'materialId', id, ['stockTotals']);
+
+export const MATERIAL_ORDER = 'isPreset DESC, iif(isPreset, id, nameKey)';
 
 export const listMaterials = (tx) =>
-  tx.all(
-    'SELECT id, name, unit, unitName FROM materials ORDER BY isPreset DESC, iif(isPreset, id, nameKey)',
-  );
+  tx.all(`SELECT id, name, unit, unitName FROM materials ORDER BY ${MATERIAL_ORDER}`);
 
 export async function draft(tx, { id }) {
   if (!id) return { unit: 'bag' };
   return { ...(await mustFind(tx, 'materials', id)), inUse: await inUse(tx, id) };
 }
 
+/** A unit is fixed once it has entries, but the name of a custom one may have been mistyped. */
+function allowOnlyRespelling(input, before, { unit, unitName }) {
+  if (before.unit !== unit) refuse(`${before.name} has entries, so its unit cannot change`, 'unit');
+  warn(input, {
+    code: 'unitName',
+    title: 'Correct the unit’s spelling?',
+    message: `Every quantity of ${before.name} stays as it is, and reads “${unitName}” in place of “${before.unitName}”.`,
+    action: 'Correct it',
+  });
+}
+
 async function save(tx, input) {
   const material = field.read(input, { name: field.name, ...unitRules(input) });
   const before = await findEdited(tx, 'materials', input.id);
   await refuseNamesake(tx, 'materials', material.name, input.id);
-  if (before && !sameUnit(before, material) && (await inUse(tx, before.id))) {
-    refuse(`${before.name} has entries, so its unit cannot change`, 'unit');
-  }
+  if (before && !sameUnit(before, material) && (await inUse(tx, before.id)))
+    allowOnlyRespelling(input, before, material);
   return tx.put('materials', input.id, { ...material, nameKey: nameKeyOf(material.name) });
 }
 

@@ -1,0 +1,105 @@
+import { DocumentButtons } from '../../components/DocumentButtons.js';
+import { EmptyState } from '../../components/EmptyState.js';
+import { FigureLines } from '../../components/Figures.js';
+import { Card, Row } from '../../components/Layout.js';
+import { List, ListRow } from '../../components/List.js';
+import { RangeFilter, useRange } from '../../components/RangeFilter.js';
+import { Screen } from '../../components/Screen.js';
+import { Text } from '../../components/Text.js';
+import { useMoney } from '../../contexts/services.js';
+import { useSite } from '../../contexts/site.js';
+import { useToday } from '../../contexts/today.js';
+import { useLink } from '../../hooks/useLink.js';
+import { materialReport } from '../../queries/stock.js';
+import { useRead } from '../../queries/useRead.js';
+import { materialReportPage, reportFigures } from '../../reports/materialReport.js';
+import { REPORT_NOTE, REPORT_STEPS } from '../../reports/stockWording.js';
+import { makeStyles } from '../../theme/makeStyles.js';
+import { space } from '../../theme/tokens.js';
+import { quantityText, unitWord } from '../../utils/quantity.js';
+
+const useStyles = makeStyles(() => ({
+  rupees: { minWidth: '36%' },
+  note: { paddingTop: space.sm },
+}));
+
+const rowKey = ({ material }) => material.id;
+
+function Step({ label, quantity, paise, variant = 'caption' }) {
+  const money = useMoney();
+  return (
+    <Row>
+      <Text variant={variant} fill>
+        {label}
+      </Text>
+      <Text variant="label">{quantityText(quantity)}</Text>
+      <Text variant={variant} align="right" style={useStyles().rupees}>
+        {paise > 0 && money(paise)}
+      </Text>
+    </Row>
+  );
+}
+
+function ReportRow({ line }) {
+  const link = useLink();
+  const { material } = line;
+  return (
+    <ListRow {...link('Register', { materialId: material.id })}>
+      <Text variant="heading" tone="primary">{`${material.name}, in ${unitWord(material)}`}</Text>
+      <Step label="Opening" quantity={line.opening} />
+      {REPORT_STEPS.filter(({ figure, optional }) => !optional || line[figure] > 0).map((step) => (
+        <Step
+          key={step.figure}
+          label={`${step.sign} ${step.label}`}
+          quantity={line[step.figure]}
+          paise={line[step.rupees]}
+        />
+      ))}
+      <Step variant="label" label="= Closing" quantity={line.closing} paise={line.closingWorth} />
+    </ListRow>
+  );
+}
+
+export function MaterialReportScreen({ route }) {
+  const styles = useStyles();
+  const site = useSite();
+  const money = useMoney();
+  const today = useToday();
+  const dates = useRange(route.params?.range ?? 'month');
+  const report = useRead(materialReport, { siteId: site.id, ...dates.range }, { keep: true });
+  const hasRows = report?.rows.length > 0;
+  const make = () =>
+    materialReportPage({ site, period: { to: today, ...dates.range }, report }, money);
+  const header = (
+    <>
+      <RangeFilter {...dates} />
+      {hasRows && (
+        <Card tinted>
+          <FigureLines lines={reportFigures(report, money)} />
+        </Card>
+      )}
+    </>
+  );
+  return (
+    <Screen
+      title="Material report"
+      subtitle={site.name}
+      footer={<DocumentButtons make={make} disabled={!hasRows} />}
+    >
+      <List
+        rows={report?.rows}
+        rowKey={rowKey}
+        header={header}
+        renderRow={(line) => <ReportRow line={line} />}
+        empty={<EmptyState icon="warehouse" message="There was no stock here on these dates." />}
+        footer={
+          hasRows && (
+            <Text variant="caption" style={styles.note}>
+              {REPORT_NOTE}
+            </Text>
+          )
+        }
+      />
+    </Screen>
+  );
+}
