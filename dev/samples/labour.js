@@ -1,6 +1,7 @@
 import { priced } from '../../src/services/attendance/marks.js';
 import { FIRST_DAY } from '../../src/utils/dates.js';
 import { nameKeyOf } from '../../src/utils/text.js';
+import { createWageBook } from './wages.js';
 
 const GIVEN =
   'Gopal Salim Ramesh Bina Tapan Lakshmi Imran Murugan Harpreet Suresh Anita Joseph Mohan Farida Dinesh Kavita Birju'.split(
@@ -33,27 +34,14 @@ function inventWorker({ dice, newId }, number) {
 }
 
 /** Marks up to yesterday, kharchi on some Wednesdays, and a settlement every Saturday. */
-function workHistory({ dice, siteId, days, today }, workerId, rates) {
+function workHistory({ dice, siteId, days, today }, workerId, number, rates) {
   const marks = [];
-  const payments = [];
-  const pay = (date, kind, amount, period) =>
-    payments.push({
-      siteId,
-      workerId,
-      date,
-      kind,
-      amount,
-      mode: 'cash',
-      periodStart: null,
-      periodEnd: null,
-      earned: null,
-      ...period,
-    });
-  let week = null;
-  let due = 0;
+  const book = createWageBook({ siteId, workerId, number });
   for (const { date, weekday } of days.filter((day) => day.date < today)) {
-    week ??= { periodStart: date, earned: 0 };
-    if (weekday === 0) continue;
+    if (weekday === 0) {
+      book.earn(date, 0);
+      continue;
+    }
     const { dailyRate, otHourlyRate } = rates.findLast(({ fromDate }) => fromDate <= date);
     const status = dice.chance(0.86) ? 'full' : dice.pick(['half', 'absent', 'absent']);
     const otHalfHours = status === 'full' && dice.chance(0.1) ? dice.between(2, 6) : 0;
@@ -64,20 +52,14 @@ function workHistory({ dice, siteId, days, today }, workerId, rates) {
       otRateSnapshot: otHourlyRate,
     });
     marks.push({ siteId, workerId, date, ...mark });
-    week.earned += mark.amount;
-    due += mark.amount;
-    if (weekday === 3 && dice.chance(0.3)) {
-      const kharchi = dice.between(1, 4) * 500_00;
-      pay(date, 'advance', kharchi);
-      due -= kharchi;
+    book.earn(date, mark.amount);
+    if (weekday === 3) {
+      if (dice.chance(0.3)) book.giveKharchi(date, dice.between(1, 4) * 500_00);
+      book.midweek(date);
     }
-    if (weekday === 6) {
-      pay(date, 'settlement', Math.max(0, due), { ...week, periodEnd: date });
-      due = Math.min(0, due);
-      week = null;
-    }
+    if (weekday === 6) book.settle(date);
   }
-  return { marks, payments };
+  return { marks, payments: book.entries };
 }
 
 // Real books are written a day at a time, which decides how their rows lie on disk.
@@ -95,7 +77,7 @@ export async function addLabour(tx, plan) {
       otHourlyRate: Math.round(daily / 8000) * 1000,
     });
     const rates = [rateFrom(FIRST_DAY, dailyRate), rateFrom(raisedOn, dailyRate + 50_00)];
-    return { worker, rates, ...workHistory(plan, worker.id, rates) };
+    return { worker, rates, ...workHistory(plan, worker.id, firstWorker + index, rates) };
   });
   const all = (key) => people.flatMap((person) => person[key]);
   await tx.insertMany('workers', all('worker'));

@@ -5,10 +5,17 @@ export const ENTRY_KINDS = {
   dayLabour: { label: 'Day labour', form: 'DayLabourForm' },
 
   // Wages
+  workerOpening: { label: 'Opening balance', form: 'WorkerOpeningForm' },
   settlement: { label: 'Wages paid', form: 'SettlementForm' },
+  balancePaid: { label: 'Balance paid', form: 'SettlementForm' },
   kharchi: { label: 'Kharchi', form: 'WagePaymentForm' },
-  balancePaid: { label: 'Balance paid', form: 'WagePaymentForm' },
+  peshgi: { label: 'Peshgi', form: 'WagePaymentForm' },
+  instalment: { label: 'Instalment', form: 'WagePaymentForm' },
   repayment: { label: 'Repayment', form: 'WagePaymentForm' },
+  extraPay: { label: 'Extra pay', form: 'WagePaymentForm' },
+  cut: { label: 'Cut', form: 'WagePaymentForm' },
+  writeOff: { label: 'Write-off', form: 'WagePaymentForm' },
+  movedAdvance: { label: 'Moved advance', form: 'MoveAdvance' },
 
   // Challans
   challan: { label: 'Delivery', form: 'DeliveryForm' },

@@ -24,13 +24,6 @@ export const PAYMENT_MODES = {
   bank: { label: 'Bank' },
 };
 
-export const WAGE_KINDS = {
-  settlement: { label: 'Settlement' },
-  advance: { label: 'Kharchi' },
-  balance: { label: 'Balance paid' },
-  repayment: { label: 'Repayment' },
-};
-
 /** `sign` is 1 for a credit, which raises what the supplier is owed, and −1 for a debit. */
 export const KHATA_TYPES = {
   bill: { label: 'Bill', sign: 1 },

@@ -1,10 +1,13 @@
 export { workerAccount } from '../services/wages/balances.js';
-export { markedDays, paymentsPage } from '../services/wages/passbook.js';
+export { kharchiSheet } from '../services/wages/kharchi.js';
+export { draft as movedAdvanceDraft } from '../services/wages/moves.js';
+export { draft as workerOpeningDraft } from '../services/wages/opening.js';
+export { entriesPage as passbookPage, markedDays } from '../services/wages/passbook.js';
 export { sheet as paydaySheet } from '../services/wages/payday.js';
 export {
   draft as settlementDraft,
   figures as settlementFigures,
-} from '../services/wages/settlements.js';
+} from '../services/wages/settlementFigures.js';
 export {
   muster as musterOfPeriod,
   statement as statementOfWorker,

@@ -4,7 +4,8 @@ import { MARKS, PAYMENT_MODES } from '../constants/kinds.js';
 import { STOCK_KINDS } from '../constants/stock.js';
 import { formatHalves, formatScaled } from '../utils/numbers.js';
 import { unitWord } from '../utils/quantity.js';
-import { challanWords, wagePaymentName } from './wording.js';
+import { wageEntryName } from './wageWording.js';
+import { challanWords } from './wording.js';
 
 // Excel reads a CSV as UTF-8 only when it starts with this mark.
 const BYTE_ORDER_MARK = '\ufeff';
@@ -50,7 +51,7 @@ export const csvTables = ({ attendance, wageEntries, stock, openings, khata, exp
     wageEntries.map((entry) => [
       entry.date,
       entry.name,
-      wagePaymentName(entry),
+      wageEntryName(entry),
       entry.periodStart,
       entry.periodEnd,
       rupees(entry.earned),

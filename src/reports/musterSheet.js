@@ -1,5 +1,5 @@
 import { CATEGORIES, MARKS } from '../constants/kinds.js';
-import { formatDay } from '../utils/dates.js';
+import { daysIn, formatDay } from '../utils/dates.js';
 import { formatHalves } from '../utils/numbers.js';
 import { markup, numberCells, numberHeads, page, textCell } from './page.js';
 
@@ -15,7 +15,6 @@ const figureCells = (row, rates, money) =>
     formatHalves(row.otHalfHours),
     rates,
     money(row.earned),
-    money(row.advances),
     money(row.paid),
   );
 
@@ -33,12 +32,12 @@ export const musterFigures = ({ rows, totals }, money) => [
   ['Days worked', formatHalves(totals.halfDays)],
   ['Overtime', `${formatHalves(totals.otHalfHours)} h`],
   ['Earned', money(totals.earned)],
-  ['Advances', money(totals.advances)],
   ['Paid', money(totals.paid)],
 ];
 
 export function musterSheet(muster, money) {
-  const { site, period, days, rows, totals } = muster;
+  const { site, period, rows, totals } = muster;
+  const days = daysIn(period);
   const dayHead = (day) =>
     markup`<th class="day">${formatDay(day, 'd')}<small>${formatDay(day, 'EEEEE')}</small></th>`;
   return page({
@@ -50,7 +49,7 @@ export function musterSheet(muster, money) {
     figures: musterFigures(muster, money),
     body: markup`<table class="muster">
       <thead><tr><th>Worker</th>${days.map(dayHead)}
-        ${numberHeads('Days', 'OT h', 'Rate', 'Earned', 'Advances', 'Paid')}
+        ${numberHeads('Days', 'OT h', 'Rate', 'Earned', 'Paid')}
         <th class="sign">Signature or thumbprint</th></tr></thead>
       <tbody>${rows.map((worker) => workerRow(worker, days, money))}
         <tr class="total"><td colspan="${days.length + 1}">Total</td>${figureCells(totals, '', money)}<td></td></tr>

@@ -3,7 +3,7 @@ import { balanceWords } from '../utils/money.js';
 import { formatHalves } from '../utils/numbers.js';
 import { counted, dotted } from '../utils/text.js';
 import { dateCell, markup, numberCells, numberHeads, page, textCell } from './page.js';
-import { settlementChange, wagePaymentDetail, wagePaymentName } from './wording.js';
+import { settlementChange, wageEntryDetail, wageEntryName } from './wageWording.js';
 
 function daysTable({ marks, halfDays, otHalfHours, earned }, money) {
   const overtime = (mark) =>
@@ -18,12 +18,12 @@ function daysTable({ marks, halfDays, otHalfHours, earned }, money) {
     </tbody></table>`;
 }
 
-function paymentsTable({ payments, paid }, money) {
+function paymentsTable({ entries: payments, paid }, money) {
   const detail = (payment) =>
-    dotted(wagePaymentDetail(payment, money), settlementChange(payment, money));
+    dotted(wageEntryDetail(payment, money), settlementChange(payment, money));
   const row = (
     payment,
-  ) => markup`<tr>${dateCell(payment.date)}${textCell(wagePaymentName(payment), detail(payment))}
+  ) => markup`<tr>${dateCell(payment.date)}${textCell(wageEntryName(payment), detail(payment))}
     ${numberCells(money(payment.paid), balanceWords(payment.balance, money))}</tr>`;
   return markup`<h2>Payments</h2><table>
     <thead><tr><th>Date</th><th>Payment</th>${numberHeads('Paid', 'Balance that day')}</tr></thead>

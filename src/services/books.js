@@ -17,6 +17,8 @@ import { materials } from './stock/materials.js';
 import { returns } from './stock/returns.js';
 import { stock } from './stock/stock.js';
 import { transfers } from './stock/transfers.js';
+import { movedAdvances } from './wages/moves.js';
+import { workerOpenings } from './wages/opening.js';
 import { passbook } from './wages/passbook.js';
 import { payday } from './wages/payday.js';
 import { settlements } from './wages/settlements.js';
@@ -34,6 +36,8 @@ export const SUBJECTS = {
   attendance,
   dayLabour,
   wages,
+  workerOpenings,
+  movedAdvances,
   settlements,
   payday,
   passbook,

@@ -2,12 +2,13 @@
 import { mergeAccounts, rewritePostings } from './postings/rewrite.js';
 import { SOURCES } from './postings/sources.js';
 import { RESTART_STOCK, workOutStock } from './stock/rework.js';
+import { workOutAdvances } from './wages/advances.js';
 
 /**
  * Each `(tx, { tables, accounts })` works out again the figures that follow from other entries, and
  * writes only those that differ. It never refuses or asks: an upgrade runs it too.
  */
-const WORKINGS = [workOutStock];
+const WORKINGS = [workOutAdvances, workOutStock];
 
 /** Each `(tx, input, accounts)` may refuse a save, or ask about it, whichever form it came from. */
 const GUARDS = [];

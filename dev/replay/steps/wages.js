@@ -1,14 +1,34 @@
 import { planPayday } from '../../../src/services/wages/payday.js';
 import { pick } from '../pick.js';
 
-const wagePayment = (fixed) => ({ subject: 'wages', fixed });
+const entry = (kind) => ({ subject: 'wages', fixed: { kind } });
+
+/** A record whose form calls some of a step's fields by other `names`. */
+function renaming(subject, names, fixed) {
+  const renamed = (input) =>
+    Object.fromEntries(Object.entries(input).map(([key, value]) => [names[key] ?? key, value]));
+  return {
+    removedBy: 'wages',
+    add: (books, input) => books[subject].save({ ...renamed(input), ...fixed }),
+    edit: async (books, input) =>
+      books[subject].save({ ...(await books[subject].draft({ id: input.id })), ...renamed(input) }),
+  };
+}
+
+const payment = (kind) => renaming('settlements', { amount: 'paid', date: 'paidOn' }, { kind });
 
 export const wages = {
   records: {
-    settle: { subject: 'settlements', removedBy: 'wages' },
-    advance: wagePayment({ kind: 'advance' }),
-    repayment: wagePayment({ kind: 'repayment' }),
-    moveAdvance: { subject: 'wages', madeBy: 'moveAdvance' },
+    workerOpening: renaming('workerOpenings', { amount: 'opening' }),
+    settle: payment('settlement'),
+    balancePaid: payment('balance'),
+    advance: entry('advance'),
+    instalment: entry('instalment'),
+    repayment: entry('repayment'),
+    extraPay: entry('extraPay'),
+    cut: entry('cut'),
+    writeOff: entry('writeOff'),
+    moveAdvance: { subject: 'movedAdvances', removedBy: 'wages' },
   },
   actions: {
     async payAll(books, input) {
@@ -18,22 +38,19 @@ export const wages = {
   },
   questions: {
     worker: async (books, input) =>
-      pick(await books.wages.account(input), ['earned', 'paid', 'due']),
+      pick(await books.wages.account(input), ['earned', 'paid', 'due', 'peshgi']),
     async settlement(books, input) {
-      return pick(await books.settlements.figures(await books.settlements.draft(input)), [
-        'earned',
-        'earnedNow',
-      ]);
+      const { figures } = await books.settlements.draft(input);
+      return { earned: figures.earnedThen, earnedNow: figures.earned };
     },
     async payday(books, input, { labelOf }) {
       const { total, rows } = await books.payday.sheet(input);
-      const owed = rows.filter(({ payable }) => payable > 0);
-      return {
-        total,
-        payable: Object.fromEntries(
-          await Promise.all(owed.map(async (row) => [await labelOf(row.workerId), row.payable])),
-        ),
-      };
+      const answer = { total, payable: {}, kharchi: {}, recovered: {} };
+      for (const row of rows) {
+        for (const figure of ['payable', 'kharchi', 'recovered'])
+          if (row[figure]) answer[figure][await labelOf(row.workerId)] = row[figure];
+      }
+      return answer;
     },
   },
 };

@@ -1,22 +1,21 @@
-import { useBalance } from '../../components/Figures.js';
 import { Notice } from '../../components/Notice.js';
-import { useLink } from '../../hooks/useLink.js';
+import { useMoney } from '../../contexts/services.js';
+import { useOpenEntry } from '../../hooks/useAction.js';
+import { elsewhereWords } from '../../reports/paySlip.js';
 
-/** A worker's balance at another site. It is never added to this site's. */
-export function BalanceElsewhere({ siteId, siteName, workerId, due }) {
-  const link = useLink();
-  const balance = useBalance();
-  return (
+/** A worker's balances at other sites. They are never added to this site's. */
+export function BalanceElsewhere({ siteId, workerId, elsewhere }) {
+  const money = useMoney();
+  const open = useOpenEntry();
+  return elsewhere.map((other) => (
     <Notice
+      key={other.siteId}
       icon="swap-horizontal"
-      message={`At ${siteName}: ${balance(due).value}`}
-      action={due < 0 && 'Bring advance here'}
-      {...link('MoveAdvance', {
-        fromSiteId: siteId,
-        siteName,
-        workerId,
-        advance: -due,
-      })}
+      message={elsewhereWords(other, money)}
+      action={other.due < 0 && 'Bring advance here'}
+      onPress={() =>
+        open({ kind: 'movedAdvance', params: { siteId: other.siteId, toSiteId: siteId, workerId } })
+      }
     />
-  );
+  ));
 }

@@ -9,7 +9,6 @@ import { Text } from '../../components/Text.js';
 import { MARKS } from '../../constants/kinds.js';
 import { useMoney } from '../../contexts/services.js';
 import { useToday } from '../../contexts/today.js';
-import { useAfterPaint } from '../../hooks/useAfterPaint.js';
 import { useRead } from '../../queries/useRead.js';
 import { markedDays } from '../../queries/wages.js';
 import { workedWords } from '../../reports/wording.js';
@@ -63,6 +62,7 @@ export function useMonth(scope) {
   const [shown, setShown] = useState(useToday());
   const month = monthOf(shown);
   return {
+    scope,
     shown,
     setShown,
     month,
@@ -70,7 +70,7 @@ export function useMonth(scope) {
   };
 }
 
-export function MonthCalendar({ shown, setShown, month, worked }) {
+export function MonthCalendar({ scope, shown, setShown, month, worked }) {
   const navigation = useNavigation();
   const styles = useStyles();
   const money = useMoney();
@@ -78,9 +78,7 @@ export function MonthCalendar({ shown, setShown, month, worked }) {
   const monthName = formatDay(shown, 'MMMM');
   const days = daysIn(month);
   const blanks = daysBetween(weekOf(month.from).from, month.from);
-  // Thirty-one buttons would hold up the balance, so they fill their space a frame later.
-  const figuresAreUp = useAfterPaint(true);
-  const open = (date) => navigation.push('Day', { date });
+  const open = (date) => navigation.push('Day', { ...scope, date });
   return (
     <Card style={styles.card}>
       <PeriodStepper span="month" day={shown} onChange={setShown} />
@@ -91,21 +89,18 @@ export function MonthCalendar({ shown, setShown, month, worked }) {
           </Text>
         ))}
       </View>
-      <View
-        style={[styles.grid, { minHeight: Math.ceil((blanks + days.length) / 7) * size.target }]}
-      >
+      <View style={styles.grid}>
         <View style={{ width: `${COLUMN_PERCENT * blanks}%` }} />
-        {figuresAreUp &&
-          days.map((day) => (
-            <Day
-              key={day}
-              day={day}
-              monthName={monthName}
-              mark={worked?.marks.find(({ date }) => date === day)}
-              disabled={day > today}
-              onOpen={open}
-            />
-          ))}
+        {days.map((day) => (
+          <Day
+            key={day}
+            day={day}
+            monthName={monthName}
+            mark={worked?.marks.find(({ date }) => date === day)}
+            disabled={day > today}
+            onOpen={open}
+          />
+        ))}
       </View>
       <View style={styles.total}>
         {worked && <FigureLine label={workedWords(worked)} value={money(worked.earned)} />}

@@ -1,41 +1,52 @@
-import { FormScreen } from '../../components/form/FormScreen.js';
+import { FigureLine, useBalance } from '../../components/Figures.js';
+import { FormScreen, withDraft } from '../../components/form/FormScreen.js';
 import { PaymentDetails } from '../../components/form/PaymentDetails.js';
+import { PickerField } from '../../components/form/PickerField.js';
 import { MoneyField } from '../../components/form/TextField.js';
 import { Card } from '../../components/Layout.js';
 import { Text } from '../../components/Text.js';
-import { useBooks, useMoney } from '../../contexts/services.js';
-import { useSite } from '../../contexts/site.js';
-import { useToday } from '../../contexts/today.js';
+import { useBooks } from '../../contexts/services.js';
+import { useSites } from '../../contexts/site.js';
 import { useForm } from '../../hooks/useForm.js';
-import { useRead } from '../../queries/useRead.js';
-import { workerDetails } from '../../queries/workers.js';
-import { moneyText } from '../../utils/money.js';
+import { movedAdvanceDraft } from '../../queries/wages.js';
+import { OptionalInstalment } from './InstalmentField.js';
 
-export function MoveAdvanceScreen({ route }) {
-  const { fromSiteId, siteName, workerId, advance } = route.params;
-  const { wages } = useBooks();
-  const site = useSite();
-  const money = useMoney();
-  const worker = useRead(workerDetails, { id: workerId });
-  const form = useForm({
-    siteId: fromSiteId,
-    toSiteId: site.id,
-    workerId,
-    date: useToday(),
-    amount: moneyText(advance),
-  });
+function MoveAdvanceForm({ draft }) {
+  const { movedAdvances, wages } = useBooks();
+  const balance = useBalance();
+  const { id, account } = draft;
+  const others = useSites().sites.filter((site) => site.id !== draft.siteId);
+  const form = useForm({ ...draft, toSiteId: draft.toSiteId ?? (id ? null : others[0]?.id) });
+  // A move whose other site was deleted has one half left.
+  const arrives = Boolean(form.values.toSiteId);
   return (
     <FormScreen
-      title="Bring advance here"
-      subtitle={worker?.name}
+      title={id ? 'Moved advance' : 'Move advance'}
+      subtitle={account.workerName}
       form={form}
-      save={wages.moveAdvance}
+      save={movedAdvances.save}
+      removal={{ what: 'move', message: 'It is deleted at both sites.', remove: wages.remove }}
     >
+      <Card tinted>
+        <FigureLine label={`At ${account.siteName}`} value={balance(account.due).value} />
+        <Text variant="caption">
+          What is moved comes off wages at the new site instead. No cash changes hands.
+        </Text>
+      </Card>
       <Card>
-        <Text>{`The advance at ${siteName} is ${money(advance)}. What you bring comes off wages at ${site.name} instead. No cash changes hands.`}</Text>
+        {arrives && (
+          <PickerField
+            label="Move to"
+            table={Object.fromEntries(others.map((site) => [site.id, { label: site.name }]))}
+            {...form.field('toSiteId')}
+          />
+        )}
         <MoneyField label="Amount" {...form.field('amount')} />
         <PaymentDetails form={form} withMode={false} />
+        {arrives && <OptionalInstalment form={form} />}
       </Card>
     </FormScreen>
   );
 }
+
+export const MoveAdvanceScreen = withDraft(movedAdvanceDraft, MoveAdvanceForm);

@@ -1,50 +1,26 @@
 import { Button, IconButton } from '../../components/Button.js';
-import { FigureCard, FigureGrid, FigureLine, useBalance } from '../../components/Figures.js';
+import { FigureCard, FigureGrid, useBalance } from '../../components/Figures.js';
 import { Row } from '../../components/Layout.js';
 import { EntryRow, GroupHeading, List } from '../../components/List.js';
-import { Notice } from '../../components/Notice.js';
 import { Screen } from '../../components/Screen.js';
 import { Text } from '../../components/Text.js';
 import { useOverlays } from '../../contexts/overlays.js';
 import { useMoney } from '../../contexts/services.js';
-import { useSite } from '../../contexts/site.js';
+import { useSites } from '../../contexts/site.js';
 import { useLink } from '../../hooks/useLink.js';
 import { usePages, useRead } from '../../queries/useRead.js';
-import { paymentsPage, workerAccount } from '../../queries/wages.js';
+import { passbookPage, workerAccount } from '../../queries/wages.js';
 import { workerDetails } from '../../queries/workers.js';
-import {
-  ratesWords,
-  settlementChange,
-  wagePaymentDetail,
-  wagePaymentName,
-} from '../../reports/wording.js';
-import { formatDay } from '../../utils/dates.js';
+import { instalmentWords } from '../../reports/wageWording.js';
+import { ratesWords } from '../../reports/wording.js';
 import { dotted } from '../../utils/text.js';
 import { WorkerBadges } from '../workers/WorkerBadges.js';
 import { BalanceElsewhere } from './BalanceElsewhere.js';
 import { MonthCalendar, useMonth } from './MonthCalendar.js';
+import { useRouteSite } from './useRouteSite.js';
+import { WageEntryRow } from './WageEntryRow.js';
 
-function PaymentRow({ payment, ...link }) {
-  const money = useMoney();
-  const balance = useBalance();
-  const change = settlementChange(payment, money);
-  return (
-    <EntryRow
-      title={wagePaymentName(payment)}
-      value={money(payment.amount)}
-      caption={wagePaymentDetail(payment, money)}
-      {...link}
-    >
-      <FigureLine
-        label={`After this, on ${formatDay(payment.date)}`}
-        {...balance(payment.balance)}
-      />
-      {change && <Notice message={change} />}
-    </EntryRow>
-  );
-}
-
-function Summary({ worker, account }) {
+function Summary({ worker, account, entry }) {
   const money = useMoney();
   const balance = useBalance();
   return (
@@ -58,35 +34,58 @@ function Summary({ worker, account }) {
         <FigureCard label="Earned" value={money(account.earned)} />
         <FigureCard label="Paid" value={money(account.paid)} tone="success" />
       </FigureGrid>
-      {account.elsewhere.map((other) => (
-        <BalanceElsewhere key={other.siteId} {...other} />
-      ))}
+      {account.peshgi > 0 && (
+        <EntryRow
+          title="Peshgi left"
+          value={money(account.peshgi)}
+          caption={`In the balance · ${instalmentWords(account.instalment, money)}`}
+          {...entry('instalment')}
+        />
+      )}
+      <BalanceElsewhere {...account} />
     </>
   );
 }
 
-/** A worker's passbook at the current site. */
+/** What can be done to an advance is offered only while there is one. */
+function menuOf({ due, peshgi }, hasOtherSites, open, entry) {
+  const item = (icon, label, press) => ({ icon, label, ...press });
+  return [
+    item('file-document-outline', 'Wage statement', open('WageStatement')),
+    item('cash-plus', 'Extra pay', entry('extraPay')),
+    item('cash-minus', 'Cut from wages', entry('cut')),
+    item('hand-coin-outline', 'Give peshgi', entry('peshgi')),
+    item(
+      'calendar-sync-outline',
+      `${peshgi ? 'Change the' : 'Set an'} instalment`,
+      entry('instalment'),
+    ),
+    item('cash-refund', 'Take a repayment', entry('repayment')),
+    item('cash-check', 'Pay a balance left over', open('SettlementForm', { kind: 'balance' })),
+    due < 0 && item('cash-remove', 'Write off the advance', entry('writeOff')),
+    due < 0 && hasOtherSites && item('swap-horizontal', 'Move the advance', open('MoveAdvance')),
+    item('book-open-outline', 'Opening balance', open('WorkerOpeningForm')),
+    item('cash-edit', 'Rates', open('Rates')),
+  ].filter(Boolean);
+}
+
+/** A worker's passbook at one site. */
 export function PassbookScreen({ route }) {
   const link = useLink();
-  const site = useSite();
+  const site = useRouteSite(route);
+  const { sites } = useSites();
   const { menu } = useOverlays();
   const { workerId } = route.params;
   const scope = { siteId: site.id, workerId };
   const worker = useRead(workerDetails, { id: workerId });
   const account = useRead(workerAccount, scope);
-  const payments = usePages(paymentsPage, scope);
+  const entries = usePages(passbookPage, scope);
   const calendar = useMonth(scope);
-  if (!worker || !account) return null;
+  if (!worker || !account) return <Screen title="Passbook" subtitle={site.name} />;
 
-  const open = (screen, params) => link(screen, { workerId, ...params });
-  const payment = (kind) => open('WagePaymentForm', { kind });
-  const more = () =>
-    menu(worker.name, [
-      { icon: 'file-document-outline', label: 'Wage statement', ...open('WageStatement') },
-      { icon: 'cash-check', label: 'Pay a balance left over', ...payment('balance') },
-      { icon: 'cash-refund', label: 'Take a repayment', ...payment('repayment') },
-      { icon: 'cash-edit', label: 'Rates', ...open('Rates', { id: workerId }) },
-    ]);
+  const open = (screen, params) => link(screen, { ...scope, ...params });
+  const entry = (kind) => open('WagePaymentForm', { kind });
+  const more = () => menu(worker.name, menuOf(account, sites.length > 1, open, entry));
   const actions = (
     <>
       <IconButton
@@ -99,31 +98,23 @@ export function PassbookScreen({ route }) {
   );
   const footer = (
     <Row>
-      <Button grow mode="outlined" label="Give kharchi" {...payment('advance')} />
+      <Button grow mode="outlined" label="Give kharchi" {...entry('advance')} />
       <Button grow mode="contained" label="Settle wages" {...open('SettlementForm')} />
     </Row>
   );
   return (
     <Screen title={worker.name} subtitle={site.name} actions={actions} footer={footer}>
       <List
-        rows={payments?.rows}
-        firstRows={1}
-        onEnd={payments?.more}
+        rows={entries?.rows}
+        onEnd={entries?.more}
         header={
           <>
-            <Summary worker={worker} account={account} />
+            <Summary worker={worker} account={account} entry={entry} />
             <MonthCalendar {...calendar} />
-            <GroupHeading>Payments</GroupHeading>
+            <GroupHeading>Payments and other entries</GroupHeading>
           </>
         }
-        renderRow={(row) => (
-          <PaymentRow
-            payment={row}
-            {...open(row.kind === 'settlement' ? 'SettlementForm' : 'WagePaymentForm', {
-              id: row.id,
-            })}
-          />
-        )}
+        renderRow={(row) => <WageEntryRow entry={row} />}
         empty={<Text variant="caption">Nothing has been paid at this site yet.</Text>}
       />
     </Screen>

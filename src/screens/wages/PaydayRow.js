@@ -1,127 +1,72 @@
-import { View } from 'react-native';
-import { Button } from '../../components/Button.js';
-import { FigureLine, useBalance } from '../../components/Figures.js';
+import { IconButton } from '../../components/Button.js';
+import { FigureLine } from '../../components/Figures.js';
 import { ModeField } from '../../components/form/PickerField.js';
-import { MoneyField } from '../../components/form/TextField.js';
-import { CheckField } from '../../components/form/Toggles.js';
-import { Card, Fill, Row } from '../../components/Layout.js';
-import { Text } from '../../components/Text.js';
-import { PAYMENT_MODES } from '../../constants/kinds.js';
 import { useOverlays } from '../../contexts/overlays.js';
 import { useMoney } from '../../contexts/services.js';
 import { FormDialog } from '../../dialogs/FormDialog.js';
 import { useForm } from '../../hooks/useForm.js';
-import { workedWords } from '../../reports/wording.js';
-import { chosenPayment, readPayment } from '../../services/wages/payday.js';
-import { makeStyles } from '../../theme/makeStyles.js';
-import { space } from '../../theme/tokens.js';
-import { formatDay } from '../../utils/dates.js';
-import { moneyText } from '../../utils/money.js';
+import { elsewhereWords, outcomeWords, workingWords } from '../../reports/paySlip.js';
+import { changePayment } from '../../services/wages/payday.js';
+import { chosenPayment } from '../../services/wages/payments.js';
 import { dotted } from '../../utils/text.js';
 import { BalanceElsewhere } from './BalanceElsewhere.js';
+import { PaymentAmounts } from './PaymentAmounts.js';
+import { WageRow } from './WageRow.js';
 
-const useStyles = makeStyles(() => ({
-  card: { paddingTop: space.xs, paddingBottom: space.sm, gap: space.xs },
-}));
-
-function PaymentDialog({ row, amount, mode, close }) {
+function PaymentDialog({ siteId, row, payment, close }) {
   const money = useMoney();
-  const form = useForm({ amount: moneyText(amount), mode });
+  const form = useForm({ ...payment.typed, mode: payment.mode });
   return (
     <FormDialog
-      title={`Pay ${row.name}`}
+      title={`Pay ${row.label}`}
       action="Done"
       form={form}
-      save={readPayment}
+      save={(typed) => changePayment(money, row, typed)}
       close={close}
     >
-      <MoneyField
-        label="Amount"
-        hint={`${money(row.payable)} is payable`}
-        autoFocus
-        {...form.field('amount')}
-      />
+      <FigureLine strong label="Payable" value={money(row.payable)} />
+      <PaymentAmounts form={form} standing={row} autoFocus />
       <ModeField {...form.field('mode')} />
+      <BalanceElsewhere {...row} siteId={siteId} />
     </FormDialog>
   );
 }
 
-function Part({ label, value, tone }) {
-  return (
-    <View accessible role="group" aria-label={`${label}: ${value}`}>
-      <Text variant="tag" tone="muted">
-        {label}
-      </Text>
-      <Text variant="label" tone={tone}>
-        {value}
-      </Text>
-    </View>
-  );
-}
-
-export function PaydayRow({ row, change, onChange }) {
-  const styles = useStyles();
+export function PaydayRow({ siteId, row, change, onChange }) {
   const { present } = useOverlays();
   const money = useMoney();
-  const balance = useBalance();
-  const { amount, mode, leftOut, carried } = chosenPayment(row, change);
-  const modeName = PAYMENT_MODES[mode].label;
+  const payment = chosenPayment(row, change);
+  const { leftOut, paid } = payment;
 
   async function edit() {
-    const payment = await present((close) => (
-      <PaymentDialog row={row} amount={amount} mode={mode} close={close} />
+    const changed = await present((close) => (
+      <PaymentDialog siteId={siteId} row={row} payment={payment} close={close} />
     ));
-    // An amount left as it was keeps following the sheet.
-    if (payment)
-      onChange(row.workerId, {
-        ...payment,
-        amount: payment.amount === row.payable ? undefined : payment.amount,
-      });
+    if (changed) onChange(row.workerId, changed);
   }
+  const tick = (
+    <IconButton
+      role="checkbox"
+      aria-checked={!leftOut}
+      icon={leftOut ? 'checkbox-blank-outline' : 'checkbox-marked'}
+      tone="primary"
+      label={`Include ${row.label}`}
+      onPress={() => onChange(row.workerId, { ...change, leftOut: !leftOut })}
+    />
+  );
   return (
-    <Card role="group" aria-label={row.name} style={styles.card}>
-      <Row>
-        <Fill>
-          <CheckField
-            label={row.name}
-            hint={
-              leftOut
-                ? 'Left out'
-                : dotted(
-                    workedWords(row),
-                    row.marked && `from ${formatDay(row.from, 'd\u00a0MMM')}`,
-                  )
-            }
-            value={!leftOut}
-            onChange={(included) => onChange(row.workerId, { leftOut: !included })}
-          />
-        </Fill>
-        <Button
-          label="Change"
-          aria-label={`Change payment to ${row.name}`}
-          disabled={leftOut}
-          onPress={edit}
-        />
-      </Row>
-      <Row wrap between>
-        <Part label="Earned" value={money(row.earned)} />
-        <Part
-          label={row.kharchi < 0 ? 'Plus repaid' : 'Less kharchi'}
-          value={money(Math.abs(row.kharchi))}
-        />
-        <Part
-          label="Brought forward"
-          value={row.broughtForward ? balance(row.broughtForward).value : money(0)}
-        />
-        <Part label="Payable" value={money(row.payable)} tone="primary" />
-      </Row>
-      {!leftOut && (amount !== row.payable || mode !== 'cash') && (
-        <FigureLine strong label={`Paying · ${modeName}`} value={money(amount)} tone="warning" />
+    <WageRow
+      control={tick}
+      name={row.label}
+      amount={leftOut ? 'Left out' : money(paid)}
+      tone={leftOut || !paid ? 'muted' : 'primary'}
+      working={workingWords(payment, money)}
+      remark={dotted(
+        !leftOut && outcomeWords(payment, money),
+        ...row.elsewhere.map((other) => elsewhereWords(other, money)),
       )}
-      {carried !== 0 && <FigureLine label="Carried forward" {...balance(carried)} />}
-      {row.elsewhere.map((other) => (
-        <BalanceElsewhere key={other.siteId} {...other} due={-other.advance} />
-      ))}
-    </Card>
+      accessibilityHint="Changes the amount or the mode"
+      onPress={edit}
+    />
   );
 }

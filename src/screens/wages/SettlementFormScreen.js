@@ -1,80 +1,96 @@
-import { EmptyState } from '../../components/EmptyState.js';
-import { FigureLine } from '../../components/Figures.js';
-import { PeriodFields } from '../../components/form/DateField.js';
+import { Button } from '../../components/Button.js';
+import { FigureLine, FigureLines } from '../../components/Figures.js';
+import { DateField, PeriodFields } from '../../components/form/DateField.js';
 import { FormScreen, withDraft } from '../../components/form/FormScreen.js';
-import { PaymentDetails } from '../../components/form/PaymentDetails.js';
-import { MoneyField } from '../../components/form/TextField.js';
-import { Card, Page } from '../../components/Layout.js';
+import { NoteField } from '../../components/form/PaymentDetails.js';
+import { ModeField } from '../../components/form/PickerField.js';
+import { Card, Row } from '../../components/Layout.js';
 import { Notice } from '../../components/Notice.js';
-import { Screen } from '../../components/Screen.js';
+import { Text } from '../../components/Text.js';
 import { useBooks, useMoney } from '../../contexts/services.js';
 import { useForm } from '../../hooks/useForm.js';
 import { useRead } from '../../queries/useRead.js';
 import { settlementDraft, settlementFigures } from '../../queries/wages.js';
-import { settlementChange } from '../../reports/wording.js';
-import { moneyText } from '../../utils/money.js';
-import { WagePaymentForm } from './WagePaymentFormScreen.js';
+import { adjustmentLines } from '../../reports/paySlip.js';
+import { settlementChange } from '../../reports/wageWording.js';
+import { proposeAmounts } from '../../services/wages/payments.js';
+import { accountTitle, useAccount } from './AccountNow.js';
+import { BalanceElsewhere } from './BalanceElsewhere.js';
+import { PaymentAmounts } from './PaymentAmounts.js';
+import { useShareSlip } from './useShareSlip.js';
+
+const KINDS = {
+  settlement: {
+    titles: ['Settle wages', 'Edit settlement'],
+    what: 'settlement',
+    message: 'Its days become unsettled, and what was paid is due again.',
+  },
+  balance: { titles: ['Pay a balance', 'Balance paid'], what: 'payment' },
+};
+
+function Working({ form, figures }) {
+  const money = useMoney();
+  const { id, kind } = form.values;
+  const hasPeriod = kind === 'settlement';
+  const { earnedThen = null, earned } = figures;
+  const change = settlementChange({ earned: earnedThen, earnedNow: earned }, money);
+  return (
+    <Card>
+      {hasPeriod ? (
+        <PeriodFields form={form} />
+      ) : (
+        <Text variant="caption">This pays what was left from days that are already settled.</Text>
+      )}
+      <FigureLines
+        lines={[
+          hasPeriod && ['Earned in this period', money(earnedThen)],
+          ...(id ? [] : adjustmentLines(figures, money)),
+        ]}
+      />
+      {change && <Notice message={change} />}
+      {!id && <FigureLine strong label="Payable" value={money(figures.payable)} />}
+    </Card>
+  );
+}
 
 function SettlementForm({ draft }) {
   const { settlements, wages } = useBooks();
-  const money = useMoney();
-  const { id, siteId, workerId } = draft;
-  // On a new settlement the amount follows the period until the user types one.
-  const form = useForm({ ...draft, paid: id && draft.paid });
-  const { from, to } = form.values;
-  const isMoved = from !== draft.from || to !== draft.to;
+  const { id, siteId, workerId, kind } = draft;
+  const { titles, ...removal } = KINDS[kind];
+  const account = useAccount(draft);
+  const shareSlip = useShareSlip(account.siteName);
+  const form = useForm(id ? draft : { ...draft, paid: undefined, recovered: undefined });
+  const { from, to, paidOn } = form.values;
   const figures =
-    useRead(settlementFigures, isMoved && { id, siteId, workerId, from, to }, { keep: true }) ??
+    useRead(settlementFigures, { id, siteId, workerId, kind, from, to, paidOn }, { keep: true }) ??
     draft.figures;
-  const paid = form.field('paid', moneyText(figures.payable));
-  const change = settlementChange(figures, money);
   return (
     <FormScreen
-      title={id ? 'Edit settlement' : 'Settle wages'}
-      subtitle={draft.workerName}
+      title={titles[id ? 1 : 0]}
+      subtitle={accountTitle(account)}
       form={form}
-      save={(typed) => settlements.save({ ...typed, paid: paid.value })}
-      removal={{
-        what: 'settlement',
-        message: 'Its days become unsettled, and what was paid is due again.',
-        remove: wages.remove,
-      }}
+      save={(typed) => settlements.save({ ...typed, ...proposeAmounts(figures, typed) })}
+      removal={{ ...removal, remove: wages.remove }}
     >
-      <Card title="Period">
-        <PeriodFields form={form} />
-        <FigureLine strong label="Earned in this period" value={money(figures.earned)} />
-        {change && <Notice message={change} />}
-        {!id && (
-          <FigureLine label="Payable, after all that was paid" value={money(figures.payable)} />
-        )}
+      <Working form={form} figures={figures} />
+      <BalanceElsewhere {...account} />
+      <Card>
+        <PaymentAmounts form={form} standing={figures} />
+        <Row top>
+          <DateField half label="Paid on" {...form.field('paidOn')} />
+          <ModeField half {...form.field('mode')} />
+        </Row>
+        <NoteField form={form} />
       </Card>
-      <Card title="Payment">
-        <MoneyField label="Amount paid" {...paid} />
-        <PaymentDetails form={form} dateLabel="Paid on" />
-      </Card>
+      {id && !form.isChanged && (
+        <Button
+          icon="share-variant-outline"
+          label="Share slip"
+          onPress={() => shareSlip(draft.payment)}
+        />
+      )}
     </FormScreen>
   );
 }
 
-/** With every day up to today settled there is no period left, so what remains is paid as a balance. */
-function SettlementOrBalance({ draft }) {
-  if (draft.from) return <SettlementForm draft={draft} />;
-  const message = 'Every marked day up to today is settled.';
-  if (draft.payable > 0) {
-    return (
-      <WagePaymentForm
-        draft={{ ...draft, kind: 'balance', amount: draft.paid }}
-        notice={`${message} This pays what was left.`}
-      />
-    );
-  }
-  return (
-    <Screen title="Settle wages">
-      <Page>
-        <EmptyState icon="check-decagram-outline" message={`${message} Nothing is due.`} />
-      </Page>
-    </Screen>
-  );
-}
-
-export const SettlementFormScreen = withDraft(settlementDraft, SettlementOrBalance);
+export const SettlementFormScreen = withDraft(settlementDraft, SettlementForm);

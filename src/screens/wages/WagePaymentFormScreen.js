@@ -1,43 +1,82 @@
-import { FigureLine, useBalance } from '../../components/Figures.js';
+import { DateField } from '../../components/form/DateField.js';
 import { FormScreen, withDraft } from '../../components/form/FormScreen.js';
 import { PaymentDetails } from '../../components/form/PaymentDetails.js';
-import { MoneyField } from '../../components/form/TextField.js';
+import { MoneyField, TextField } from '../../components/form/TextField.js';
 import { Card } from '../../components/Layout.js';
-import { Notice } from '../../components/Notice.js';
-import { WAGE_KINDS } from '../../constants/kinds.js';
+import { Suggestions } from '../../components/Segments.js';
+import { ENTRY_KINDS } from '../../constants/entries.js';
+import { wageKindOf } from '../../constants/wages.js';
 import { useBooks } from '../../contexts/services.js';
 import { useForm } from '../../hooks/useForm.js';
 import { wageEntryDraft } from '../../queries/wages.js';
+import { AccountNow, accountTitle, useAccount } from './AccountNow.js';
+import { InstalmentField, OptionalInstalment } from './InstalmentField.js';
 
-export function WagePaymentForm({ draft, notice }) {
+// The entries that move no money.
+const WITH_REASON = {
+  extraPay: {
+    hint: 'Adds to wages, and is paid on payday',
+    reasons: ['Bonus', 'Fare', 'Piece work', 'Salary'],
+  },
+  cut: { hint: 'Comes off wages', reasons: ['Came late', 'Damage', 'Food'] },
+  writeOff: {
+    hint: 'Gives up this much of the advance, which then counts as spend',
+    reasons: ['Left the job', 'Forgiven'],
+  },
+};
+
+function Fields({ form, account }) {
+  const { id, kind } = form.values;
+  const outstanding = id ? 0 : account.peshgi;
+  const { hint, reasons } = WITH_REASON[kind] ?? {};
+  if (kind === 'instalment') {
+    const what = id || account.peshgi ? 'Type 0 to pause' : 'The advance becomes a peshgi';
+    return (
+      <>
+        <InstalmentField
+          form={form}
+          autoFocus={!id}
+          hint={`This much comes off each payday. ${what}`}
+        />
+        <DateField label="From" {...form.field('date')} />
+      </>
+    );
+  }
+  return (
+    <>
+      <MoneyField label="Amount" hint={hint} autoFocus={!id} {...form.field('amount')} />
+      {kind === 'peshgi' && <InstalmentField form={form} outstanding={outstanding} />}
+      {reasons ? (
+        <>
+          <DateField {...form.field('date')} />
+          <TextField label="Reason" {...form.field('note')} />
+          <Suggestions label="Usual reasons" texts={reasons} {...form.field('note')} />
+        </>
+      ) : (
+        <PaymentDetails form={form} />
+      )}
+      {kind === 'advance' && <OptionalInstalment form={form} outstanding={outstanding} />}
+    </>
+  );
+}
+
+function WagePaymentForm({ draft }) {
   const { wages } = useBooks();
-  const balance = useBalance();
   const form = useForm(draft);
-  const { workerName, due, moveId } = draft;
-  const title = moveId ? 'Moved advance' : WAGE_KINDS[draft.kind].label;
+  const account = useAccount(draft);
   return (
     <FormScreen
-      title={title}
-      subtitle={workerName}
+      title={ENTRY_KINDS[wageKindOf({ ...draft, instalment: draft.instalment || null })].label}
+      subtitle={accountTitle(account)}
       form={form}
       save={wages.save}
-      savedMessage={`Saved in ${workerName}’s passbook`}
+      savedMessage={`Saved in ${account.workerName}’s passbook`}
       removal={{ what: 'entry', remove: wages.remove }}
     >
-      {notice && <Notice icon="information-outline" message={notice} />}
       <Card>
-        <MoneyField label="Amount" autoFocus={!draft.id} {...form.field('amount')} />
-        <PaymentDetails form={form} withMode={!moveId} />
-        {moveId && (
-          <Notice
-            icon="swap-horizontal"
-            message="This advance was moved between two sites. A change here applies at both."
-          />
-        )}
+        <Fields form={form} account={account} />
       </Card>
-      <Card tinted>
-        <FigureLine label="Balance now" value={balance(due).value} />
-      </Card>
+      <AccountNow account={account} />
     </FormScreen>
   );
 }

@@ -1,5 +1,7 @@
+import { KharchiForManyScreen } from './KharchiForManyScreen.js';
 import { MoveAdvanceScreen } from './MoveAdvanceScreen.js';
 import { MusterScreen } from './MusterScreen.js';
+import { OpeningFormScreen } from './OpeningFormScreen.js';
 import { PassbookScreen } from './PassbookScreen.js';
 import { PaydayScreen } from './PaydayScreen.js';
 import { SettlementFormScreen } from './SettlementFormScreen.js';
@@ -10,6 +12,8 @@ export const wagesRoutes = {
   Worker: () => PassbookScreen,
   SettlementForm: () => SettlementFormScreen,
   WagePaymentForm: () => WagePaymentFormScreen,
+  WorkerOpeningForm: () => OpeningFormScreen,
+  KharchiForMany: () => KharchiForManyScreen,
   MoveAdvance: () => MoveAdvanceScreen,
   Payday: () => PaydayScreen,
   Muster: () => MusterScreen,

@@ -16,7 +16,10 @@ async function entries(tx, { siteId }) {
       'attendance',
       'date, name',
     ),
-    wageEntries: await all(`*, ${worker}, ${otherSite}`, 'wageEntries'),
+    wageEntries: await all(
+      `*, ${worker}, ${otherSite}`,
+      "(SELECT * FROM wageEntries WHERE kind IN ('settlement', 'balance', 'advance', 'repayment'))",
+    ),
     stock: await all(
       `entry.*, material.name, material.unit, material.unitName, ${supplier}, ${otherSite},
        (SELECT challanNo FROM challans WHERE id = challanId) AS challanNo`,

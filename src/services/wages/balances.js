@@ -1,10 +1,39 @@
+// Every sum of what a worker earned, was paid and is due. They add up postings and know no kinds.
 import { refuse } from '../../utils/refusal.js';
-import { accountOf, sumPosted } from '../postings/totals.js';
+import { sumPosted, totalUpTo } from '../postings/totals.js';
 
 export const ACCOUNT = 'siteId = :siteId AND workerId = :workerId';
 
-/** What a wage payment adds to "paid". */
-export const PAID = "CASE kind WHEN 'repayment' THEN -amount ELSE amount END";
+/** The SQL below sums the row `account` of accounts. This is that row for one site and worker. */
+export const THE_ACCOUNT = `(SELECT 1) LEFT JOIN accounts account
+  ON account.siteId = :siteId AND account.holderId = :workerId`;
+
+const posted = (part, where) => sumPosted(part, 'account.number', where);
+
+export const earnedBetween = (from, to) => posted('earned', `date BETWEEN ${from} AND ${to}`);
+
+/** SQL for what is due with earnings up to a day, and the other entries up to a date and `seq`. */
+export const dueUpTo = (earnedTo, date, seq) => `(coalesce(account.owed, 0)
+  - ${posted('earned', `date > ${earnedTo}`)}
+  - ${posted('owed - earned', `(date, seq) > (${date}, ${seq})`)})`;
+
+const IN_RANGE = 'date BETWEEN :from AND :to';
+const inRange = (part, item) => posted(part, `${IN_RANGE} AND item = '${item}'`);
+
+/** An account's figures for a range: broughtForward + earned + writtenOff − paid = closing. */
+export const RANGE_FIGURES = `
+  ${totalUpTo('owed', "date(:from, '-1 day')")} AS broughtForward,
+  ${earnedBetween(':from', ':to')} AS earned, ${posted('paid', IN_RANGE)} AS paid,
+  ${inRange('earned', 'marks')} AS dayWages,
+  ${inRange('earned', 'extraPay')} AS extraPay, ${inRange('-earned', 'cuts')} AS cuts,
+  ${inRange('owed', 'writeOffs')} AS writtenOff, ${totalUpTo('owed', ':to')} AS closing`;
+
+/** Due just after an entry: earnings through its date, and the other entries up to and with it. */
+export const dueAfter = (tx, entry, earnedTo = entry.date) =>
+  tx.value(`SELECT ${dueUpTo(':earnedTo', ':date', ':seq')} FROM ${THE_ACCOUNT}`, {
+    ...entry,
+    earnedTo,
+  });
 
 /** Earned, paid and due for each pair of site and worker, narrowed by either or both. */
 export function workerBalances(tx, { siteId, workerId }) {
@@ -19,30 +48,36 @@ export function workerBalances(tx, { siteId, workerId }) {
   );
 }
 
-/** A worker's account at one site, with the balances that stand at other sites. */
-export async function workerAccount(tx, { siteId, workerId }) {
-  const balances = await workerBalances(tx, { workerId });
-  const here = balances.find((row) => row.siteId === siteId);
-  if (!here) refuse('This worker is no longer in the books');
-  return { ...here, elsewhere: balances.filter((row) => row !== here && row.due !== 0) };
+/** Adds to each `{ workerId }` what stands `elsewhere`: due or advanced, at the other sites. */
+export async function withElsewhere(tx, siteId, rows) {
+  const balances = await tx.all(
+    `SELECT workerId, siteId, site.name AS siteName, owed AS due
+     FROM accounts JOIN sites site ON site.id = siteId
+     WHERE holderId IN (SELECT value FROM json_each(:workerIds)) AND siteId <> :siteId AND owed <> 0
+     ORDER BY nameKey`,
+    { siteId, workerIds: rows.map(({ workerId }) => workerId) },
+  );
+  return rows.map((row) => ({
+    ...row,
+    elsewhere: balances.filter(({ workerId }) => workerId === row.workerId),
+  }));
 }
 
-/** SQL for what an account earned on the dates that `when` picks. */
-export const earnedOn = (when) => sumPosted('earned', accountOf(':workerId'), `date ${when}`);
+/** SQL that joins as `state` what stands of an advance after the last entry that `where` picks. */
+export const joinAdvanceState = (where) => `LEFT JOIN advanceStates state ON state.seq =
+  (SELECT seq FROM wageEntries WHERE ${where} ORDER BY date DESC, seq DESC LIMIT 1)`;
 
-export const earnedIn = (tx, { siteId, workerId, from, to }) =>
-  tx.value(`SELECT ${earnedOn('BETWEEN :from AND :to')}`, { siteId, workerId, from, to });
+export const ADVANCE_STATE = ['peshgi', 'instalment', 'kharchi'].map(
+  (column) => `coalesce(state.${column}, 0) AS ${column}`,
+);
 
-/** Runs after every change to payments, on the accounts that it touched. */
-export async function guardPaid(tx, accounts, field) {
-  await tx.post();
-  for (const account of accounts.filter(Boolean)) {
-    const [{ paid, siteName }] = await workerBalances(tx, account);
-    if (paid < 0) {
-      refuse(
-        `Repayments at ${siteName} would be ${tx.money(-paid)} more than was paid there`,
-        field,
-      );
-    }
-  }
+/** A worker's account at one site, with their peshgi and what stands at other sites. */
+export async function workerAccount(tx, { siteId, workerId }) {
+  const [here] = await workerBalances(tx, { siteId, workerId });
+  if (!here) refuse('This worker is no longer in the books');
+  const state = await tx.get(
+    `SELECT ${ADVANCE_STATE} FROM (SELECT 1) ${joinAdvanceState(ACCOUNT)}`,
+    here,
+  );
+  return (await withElsewhere(tx, siteId, [{ ...here, ...state }]))[0];
 }

@@ -1,49 +1,59 @@
 import { MARKS } from '../../constants/kinds.js';
 import { sumOf } from '../../utils/numbers.js';
 import { bounded, readPage } from '../records.js';
-import { ACCOUNT, earnedOn, PAID } from './balances.js';
+import { ACCOUNT, earnedBetween, THE_ACCOUNT } from './balances.js';
 
 export const totalMarks = (marks) => ({
   halfDays: marks.reduce((total, { status }) => total + MARKS[status].halfDays, 0),
   otHalfHours: sumOf(marks, 'otHalfHours'),
-  earned: sumOf(marks, 'amount'),
 });
 
-/** A worker's marks at a site in a range, oldest first. */
+/** A worker's marks at a site in a range, oldest first, and all that they `earned` in it. */
 export async function markedDays(tx, { siteId, workerId, from, to }) {
+  const scope = { siteId, workerId, from, to };
   const marks = await tx.all(
     `SELECT date, status, otHalfHours, rateSnapshot, otRateSnapshot, amount FROM attendance
      WHERE ${ACCOUNT} AND date BETWEEN :from AND :to ORDER BY date`,
-    { siteId, workerId, from, to },
+    scope,
   );
-  return { marks, ...totalMarks(marks) };
+  const earned = await tx.value(
+    `SELECT ${earnedBetween(':from', ':to')} FROM ${THE_ACCOUNT}`,
+    scope,
+  );
+  return { marks, earned, ...totalMarks(marks) };
 }
 
-/** A page of a worker's payments, newest first, each with what was due after it on its day. */
-export async function paymentsPage(tx, { siteId, workerId, from, to, ...page }) {
-  const account = { siteId, workerId };
+/** What was due after each entry since a day, by its `seq`. In a day, earnings come first. */
+async function balancesSince(tx, { siteId, workerId, date }) {
+  const balances = await tx.all(
+    `SELECT seq, balance FROM (
+       SELECT seq, source, account.owed + posting.owed - sum(posting.owed) OVER (
+         ORDER BY date DESC, source = 'attendance', posting.earned <> 0, seq DESC) AS balance
+       FROM ${THE_ACCOUNT} JOIN postings posting ON account = account.number AND date >= :date)
+     WHERE source = 'wageEntries'`,
+    { siteId, workerId, date },
+  );
+  return new Map(balances.map(({ seq, balance }) => [seq, balance]));
+}
+
+const posted = (part) => `(SELECT ${part} FROM postings WHERE seq = entry.seq) AS ${part}`;
+
+/** A page of a worker's entries, newest first, each with the balance after it. */
+export async function entriesPage(tx, { siteId, workerId, from, to, ...page }) {
   const { rows, next } = await readPage(
     tx,
-    `SELECT id, date, seq, kind, amount, ${PAID} AS paid, mode, note, moveId, earned,
-       periodStart AS "from", periodEnd AS "to",
+    `SELECT entry.*, periodStart AS "from", periodEnd AS "to",
        (SELECT name FROM sites WHERE id = otherSiteId) AS otherSiteName,
-       ${earnedOn('BETWEEN periodStart AND periodEnd')} AS earnedNow,
-       ${earnedOn('<= payment.date')} AS earnedToDate
-     FROM wageEntries payment WHERE ${ACCOUNT} AND date BETWEEN :from AND :to
-     ORDER BY date DESC, seq DESC`,
-    { ...account, ...bounded({ from, to }) },
+       ${posted('paid')}, ${posted('cost')},
+       (SELECT ${earnedBetween('periodStart', 'periodEnd')} FROM ${THE_ACCOUNT}) AS earnedNow
+     FROM wageEntries entry WHERE ${ACCOUNT} AND date BETWEEN :from AND :to
+     ORDER BY date DESC, kind IN ('extraPay', 'cut'), seq DESC`,
+    { siteId, workerId, ...bounded({ from, to }) },
     page,
   );
   if (!rows.length) return { rows, next };
-  let paid = await tx.value(
-    `SELECT sum(${PAID}) FROM wageEntries WHERE ${ACCOUNT} AND (date, seq) <= (:date, :seq)`,
-    { ...rows[0], ...account },
-  );
-  for (const row of rows) {
-    row.balance = row.earnedToDate - paid;
-    paid -= row.paid;
-  }
-  return { rows, next };
+  const balances = await balancesSince(tx, rows.at(-1));
+  return { rows: rows.map((row) => ({ ...row, balance: balances.get(row.seq) })), next };
 }
 
-export const passbook = { reads: { markedDays, payments: paymentsPage }, saves: {} };
+export const passbook = { reads: { markedDays, entries: entriesPage }, saves: {} };

@@ -1,140 +1,151 @@
-import { MARKS, PAYMENT_MODES } from '../../constants/kinds.js';
-import { shiftDay } from '../../utils/dates.js';
+import { PAYMENT_MODES } from '../../constants/kinds.js';
+import { earlierOf, formatDay } from '../../utils/dates.js';
 import { moneyText } from '../../utils/money.js';
 import { sumOf } from '../../utils/numbers.js';
-import { refuse } from '../../utils/refusal.js';
+import { refuse, warn } from '../../utils/refusal.js';
+import { counted, dotted } from '../../utils/text.js';
 import * as field from '../fields.js';
-import { sqlCaseOf } from '../records.js';
-import { PAID } from './balances.js';
-
-const ACCOUNT = 'siteId = :siteId AND workerId = worker.id';
-
-// Kharchi is what was entered since the worker was last paid, whatever date it carries.
-const standing = (whichWorkers) => `
-  WITH worker AS MATERIALIZED (
-    SELECT id, name, nameKey, category,
-      (SELECT max(periodEnd) FROM wageEntries WHERE ${ACCOUNT} AND periodEnd IS NOT NULL) AS settledTo,
-      (SELECT coalesce(max(seq), 0) FROM wageEntries
-       WHERE ${ACCOUNT} AND kind IN ('settlement', 'balance')) AS lastPaidSeq
-    FROM workers worker WHERE ${whichWorkers})
-  SELECT worker.id AS workerId, name, category, settledTo, min(mark.date) AS firstMark,
-    coalesce(sum(${sqlCaseOf('mark.status', MARKS, 'halfDays')}), 0) AS halfDays,
-    coalesce(sum(mark.otHalfHours), 0) AS otHalfHours,
-    coalesce(sum(mark.amount), 0) AS earned,
-    (SELECT coalesce(sum(amount), 0) FROM attendance
-     WHERE ${ACCOUNT} AND date <= min(settledTo, :to)) AS earnedBefore,
-    (SELECT coalesce(sum(${PAID}), 0) FROM wageEntries WHERE ${ACCOUNT}) AS paid,
-    (SELECT coalesce(sum(${PAID}), 0) FROM wageEntries
-     WHERE ${ACCOUNT} AND kind IN ('advance', 'repayment') AND seq > lastPaidSeq) AS kharchi
-  FROM worker LEFT JOIN attendance mark ON mark.workerId = worker.id AND mark.siteId = :siteId
-    AND mark.date > coalesce(settledTo, '') AND mark.date <= :to
-  GROUP BY worker.id ORDER BY nameKey, worker.id`;
-
-/** Where each worker, or one, stands on a date: earned − kharchi + broughtForward = balance. */
-export async function paydayRows(tx, { siteId, to, workerId }) {
-  const rows = await tx.all(standing(workerId ? 'id = :workerId' : 'TRUE'), {
-    siteId,
-    to,
-    workerId,
-  });
-  // A crew is mostly settled to one day, so each day is stepped once.
-  const ends = new Set(rows.map(({ settledTo }) => settledTo).filter(Boolean));
-  const dayAfter = new Map([...ends].map((day) => [day, shiftDay(day, 1)]));
-  return rows.map(({ settledTo, firstMark, earnedBefore, paid, ...row }) => {
-    const balance = earnedBefore + row.earned - paid;
-    return {
-      ...row,
-      from: dayAfter.get(settledTo) ?? firstMark,
-      marked: firstMark !== null,
-      broughtForward: earnedBefore - paid + row.kharchi,
-      balance,
-      payable: Math.max(0, balance),
-    };
-  });
-}
-
-const advancesElsewhere = (tx, siteId, workerIds) =>
-  tx.all(
-    `SELECT * FROM (
-       SELECT workerId, site.id AS siteId, site.name AS siteName, sum(${PAID}) -
-         (SELECT coalesce(sum(amount), 0) FROM attendance
-          WHERE workerId = payment.workerId AND siteId = site.id) AS advance
-       FROM sites site CROSS JOIN wageEntries payment
-       WHERE site.id <> :siteId AND payment.siteId = site.id
-         AND workerId IN (SELECT value FROM json_each(:workerIds))
-       GROUP BY site.id, workerId)
-     WHERE advance > 0`,
-    { siteId, workerIds },
-  );
+import { withElsewhere } from './balances.js';
+import { aboutMarks, beforeSiteBegan, farAbovePayable, typedBeforeChange } from './cautions.js';
+import { tellApart } from './namesakes.js';
+import {
+  chosenPayment,
+  PAYMENT_RULES,
+  proposeAmounts,
+  roundingEntry,
+  settleDifference,
+} from './payments.js';
+import { standingOfAll } from './standing.js';
 
 export async function sheet(tx, input) {
   const { siteId } = input;
-  const { to } = field.read(input, { to: field.dayUpTo(tx.today) });
-  const rows = (await paydayRows(tx, { siteId, to })).filter(
+  const day = field.dayUpTo(tx.today);
+  const days = field.read(input, { to: day, paidOn: field.optional(day, tx.today) });
+  if (days.paidOn < days.to) refuse('The day paid cannot be before the last day of work', 'paidOn');
+  const rows = tellApart(await standingOfAll(tx, { siteId, ...days })).filter(
     (row) => row.marked || row.payable > 0,
   );
-  const advances = await advancesElsewhere(
-    tx,
-    siteId,
-    rows.map(({ workerId }) => workerId),
-  );
+  return { ...days, total: sumOf(rows, 'payable'), rows: await withElsewhere(tx, siteId, rows) };
+}
+
+/** What the user typed for one row, as `planPayday` takes it. Amounts left alone follow the sheet. */
+export function changePayment(money, row, input) {
+  const payment = field.read({ ...input, ...proposeAmounts(row, input) }, PAYMENT_RULES);
+  const { paid, recovered, mode } = payment;
+  if (paid === row.payable && recovered === row.recovered) return { mode };
   return {
-    total: sumOf(rows, 'payable'),
-    rows: rows.map((row) => ({
-      ...row,
-      elsewhere: advances.filter(({ workerId }) => workerId === row.workerId),
-    })),
+    ...settleDifference(money, input, row, payment),
+    typed: { paid: input.paid, recovered: input.recovered },
+    typedAgainst: row.payable,
   };
 }
 
-export const readPayment = (typed) =>
-  field.read(typed, { amount: field.money, mode: field.oneOf(PAYMENT_MODES) });
+/** Only those who get money are counted. */
+function totalsOf(payments) {
+  const paidIn = (mode) => payments.filter((payment) => payment.mode === mode);
+  return {
+    count: payments.filter(({ paid }) => paid > 0).length,
+    total: sumOf(payments, 'paid'),
+    byMode: Object.fromEntries(
+      Object.keys(PAYMENT_MODES).map((mode) => [mode, sumOf(paidIn(mode), 'paid')]),
+    ),
+  };
+}
 
-/** A row is paid in full and in cash, unless the user has changed that. */
-export const chosenPayment = (
-  row,
-  { amount = row.payable, mode = 'cash', leftOut = false } = {},
-) => ({ amount, mode, leftOut, carried: row.balance - (leftOut ? 0 : amount) });
+export const payWords = ({ count, total }, money) =>
+  total ? `Pay ${money(total)} to ${counted(count, 'worker')}` : 'Settle with nothing to pay';
+
+export const modeWords = ({ byMode }, money) =>
+  dotted(
+    ...Object.entries(byMode).map(
+      ([mode, paise]) => paise > 0 && `${PAYMENT_MODES[mode].label}: ${money(paise)}`,
+    ),
+  );
+
+// A sheet that was paid a moment ago has other figures, so it cannot be paid twice.
+const fingerprint = ({ from, due, peshgi, payable }) => [from, due, peshgi, payable].join();
 
 /** The totals of a sheet with the user's `changes` by worker, and its `payments` as `payAll` takes them. */
 export function planPayday(rows, changes = {}) {
   const chosen = rows
-    .map((row) => ({
-      workerId: row.workerId,
-      from: row.from,
-      balance: row.balance,
-      ...chosenPayment(row, changes[row.workerId]),
-    }))
+    .map((row) => chosenPayment(row, changes[row.workerId]))
     .filter(({ leftOut }) => !leftOut);
-  const totalIn = (mode) =>
-    sumOf(
-      chosen.filter((payment) => payment.mode === mode),
-      'amount',
-    );
-  return {
-    payments: chosen.map((payment) => ({ ...payment, amount: moneyText(payment.amount) })),
-    total: sumOf(chosen, 'amount'),
-    byMode: Object.fromEntries(Object.keys(PAYMENT_MODES).map((mode) => [mode, totalIn(mode)])),
-  };
+  const payments = chosen.map((payment) => ({
+    ...changes[payment.workerId],
+    workerId: payment.workerId,
+    seen: fingerprint(payment),
+    paid: moneyText(payment.paid),
+    recovered: moneyText(payment.recovered),
+  }));
+  return { payments, ...totalsOf(chosen) };
 }
 
-async function payAll(tx, { siteId, to, payments }) {
-  const open = new Map((await sheet(tx, { siteId, to })).rows.map((row) => [row.workerId, row]));
-  const entries = payments.flatMap((payment) => {
-    const { workerId } = payment;
-    const row = open.get(workerId);
-    // A sheet that was paid a moment ago no longer matches, so it cannot be paid twice.
-    if (!open.delete(workerId) || row.from !== payment.from || row.balance !== payment.balance) {
-      refuse('The figures have changed since this sheet was drawn. Check them and pay again.');
-    }
-    const paid = readPayment(payment);
-    if (!row.marked && paid.amount === 0) return [];
-    const period = row.marked
-      ? { kind: 'settlement', periodStart: row.from, periodEnd: to, earned: row.earned }
-      : { kind: 'balance', periodStart: null, periodEnd: null, earned: null };
-    return { siteId, workerId, date: tx.today, ...paid, ...period };
+/** The one question before paying, with every likely slip in it. */
+async function confirm(tx, input, { to, paidOn }, payments) {
+  const { siteId } = input;
+  const totals = totalsOf(payments);
+  const lines = [
+    `Wages up to ${formatDay(to)}, paid ${paidOn === tx.today ? 'today' : `on ${formatDay(paidOn)}`}.`,
+    modeWords(totals, tx.money),
+    ...(await aboutMarks(tx, { siteId, to }, payments)),
+    await beforeSiteBegan(tx, { siteId, date: paidOn }),
+    ...payments.map(
+      (payment) =>
+        typedBeforeChange(tx.money, payment, payment) ||
+        farAbovePayable(tx.money, payment, payment.paid),
+    ),
+  ];
+  warn(input, {
+    code: 'pay',
+    title: `${payWords(totals, tx.money)}?`,
+    message: lines.filter(Boolean).join('\n'),
+    action: totals.total ? 'Pay' : 'Settle',
   });
-  return tx.insertEntries('wageEntries', entries);
+}
+
+const entryOf = ({ siteId, to, paidOn }, payment) => ({
+  siteId,
+  workerId: payment.workerId,
+  date: paidOn,
+  amount: payment.paid,
+  recovered: payment.recovered,
+  mode: payment.mode,
+  kind: payment.kind,
+  periodStart: payment.marked ? payment.from : null,
+  periodEnd: payment.marked ? to : null,
+  earned: payment.marked ? payment.earned - payment.odd : null,
+});
+
+/** Saves every payment or none, and returns who got what. */
+async function payAll(tx, input) {
+  const { siteId } = input;
+  const { rows, to, paidOn } = await sheet(tx, input);
+  const open = new Map(rows.map((row) => [row.workerId, row]));
+  const payments = input.payments
+    .map(({ workerId, seen, settlesOdd, typedAgainst, ...typed }) => {
+      const row = open.get(workerId);
+      if (!open.delete(workerId) || fingerprint(row) !== seen)
+        refuse('The figures have changed since this sheet was drawn. Check them and pay again.');
+      return chosenPayment(row, { ...field.read(typed, PAYMENT_RULES), settlesOdd, typedAgainst });
+    })
+    .filter(({ marked, paid, recovered }) => marked || paid + recovered > 0);
+  await confirm(tx, input, { to, paidOn }, payments);
+
+  const ids = await tx.insertEntries(
+    'wageEntries',
+    payments.map((payment) => entryOf({ siteId, to, paidOn }, payment)),
+  );
+  const paid = payments.map((payment, index) => ({
+    ...payment,
+    id: ids[index],
+    siteId,
+    to,
+    paidOn,
+  }));
+  const rounded = paid.filter(({ odd }) => odd);
+  if (rounded.length) await tx.insertEntries('wageEntries', rounded.map(roundingEntry));
+  const from = paid.reduce((first, { firstMark }) => earlierOf(first, firstMark ?? to), to);
+  return { ids, paid, period: { from, to: paidOn }, ...totalsOf(paid) };
 }
 
 export const payday = { reads: { sheet }, saves: { payAll } };

@@ -1,91 +1,109 @@
-// Wage money with no period: kharchi, a balance paid later, a repayment, and a moved advance.
-import { PAYMENT_MODES, WAGE_KINDS } from '../../constants/kinds.js';
+// A worker's entries that have no period: advances, repayments, extra pay, cuts, write-offs, instalments.
+import { PAYMENT_MODES } from '../../constants/kinds.js';
 import { moneyText } from '../../utils/money.js';
 import { refuse } from '../../utils/refusal.js';
 import * as field from '../fields.js';
 import { findEdited, mustFind } from '../records.js';
-import { guardPaid, workerAccount } from './balances.js';
+import { advanceBefore } from './advances.js';
+import { dueAfter, workerAccount, workerBalances } from './balances.js';
+import { aboutLargeKharchi, beforeSiteBegan, warnOf } from './cautions.js';
+import { putGuarded, removeGuarded } from './guards.js';
+import { giveKharchi, kharchiSheet } from './kharchi.js';
+import { halvesOf } from './moves.js';
+import { warnIfSettled } from './periods.js';
+import { INSTALMENT, typedAmounts } from './typed.js';
 
-const { advance, balance, repayment } = WAGE_KINDS;
+const amount = field.positiveMoney;
+const mode = field.oneOf(PAYMENT_MODES, 'cash');
 
-const entryRules = (tx) => ({
-  date: field.dayUpTo(tx.today),
-  amount: field.positiveMoney,
-  note: field.note,
-});
+// A peshgi is an advance whose instalment cannot be left out.
+const RULES = {
+  advance: { amount, mode, instalment: INSTALMENT },
+  peshgi: { amount, mode, instalment: field.money, kind: () => 'advance' },
+  repayment: { amount, mode },
+  writeOff: { amount },
+  extraPay: { amount },
+  cut: { amount },
+  instalment: { instalment: field.money },
+};
 
-/** A payment, or both halves of a moved advance: the repayment there, then the advance here. */
-const halvesOf = (tx, payment) =>
-  payment.moveId
-    ? tx.all('SELECT * FROM wageEntries WHERE moveId = :moveId ORDER BY seq', payment)
-    : [payment];
+const presentInstalment = ({ peshgi, instalment }) =>
+  peshgi > 0 && { instalment: moneyText(instalment) };
 
-export async function draft(tx, { id, siteId, workerId, kind }) {
+const PREFILLS = {
+  peshgi: presentInstalment,
+  instalment: presentInstalment,
+  writeOff: ({ due }) => due < 0 && { amount: moneyText(-due) },
+};
+
+export async function draft(tx, { id, siteId, workerId, kind, date = tx.today }) {
   const saved = await findEdited(tx, 'wageEntries', id);
-  const payment = saved
-    ? { ...saved, amount: moneyText(saved.amount) }
-    : { siteId, workerId, kind, date: tx.today, mode: 'cash' };
-  const { workerName, due } = await workerAccount(tx, payment);
-  return { ...payment, workerName, due };
+  const account = await workerAccount(tx, saved ?? { siteId, workerId });
+  if (saved) return { ...saved, ...typedAmounts(saved), account };
+  return { siteId, workerId, kind, date, mode: 'cash', ...PREFILLS[kind]?.(account), account };
 }
 
-async function refuseAboveAdvance(tx, account, amount, alreadyMoved = 0) {
-  const { due, siteName } = await workerAccount(tx, account);
-  const most = Math.max(alreadyMoved, alreadyMoved - due);
-  if (amount <= most) return;
-  refuse(
-    most
-      ? `The advance at ${siteName} is only ${tx.money(most)}`
-      : `There is no advance at ${siteName}`,
-    'amount',
-  );
+async function refuseCutAboveEarned(tx, cut) {
+  const [{ earned, workerName, siteName }] = await workerBalances(tx, cut);
+  if (earned >= 0) return;
+  const most = Math.max(0, earned + cut.amount);
+  refuse(`${workerName} has earned only ${tx.money(most)} at ${siteName}`, 'amount');
 }
 
-async function editMove(tx, input, before) {
-  const changes = field.read(input, entryRules(tx));
-  const halves = await halvesOf(tx, before);
-  const [source] = halves;
-  if (source.kind === 'repayment')
-    await refuseAboveAdvance(tx, source, changes.amount, source.amount);
-  for (const half of halves) await tx.update('wageEntries', half.id, changes);
-  await guardPaid(tx, halves, 'amount');
-  return before.id;
+async function aboutRepayment(tx, { id }) {
+  const entry = await mustFind(tx, 'wageEntries', id);
+  const { peshgi, kharchi } = await advanceBefore(tx, entry);
+  const held = Math.max(peshgi + kharchi, entry.amount - (await dueAfter(tx, entry)));
+  if (entry.amount <= held) return null;
+  const stands =
+    held > 0 ? `The advance is only ${tx.money(held)}` : 'There is no advance to repay';
+  return `${stands}. What is handed back beyond an advance becomes due to the worker.`;
 }
 
 async function save(tx, input) {
-  const before = await findEdited(tx, 'wageEntries', input.id);
-  if (before?.moveId) return editMove(tx, input, before);
-  const account = { siteId: input.siteId, workerId: input.workerId };
-  const payment = field.read(input, {
-    ...entryRules(tx),
-    kind: field.oneOf({ advance, balance, repayment }),
-    mode: field.oneOf(PAYMENT_MODES, 'cash'),
+  const { siteId, workerId } = input;
+  const { kind } = field.read(input, { kind: field.oneOf(RULES) });
+  const typed = field.read(input, {
+    ...RULES[kind],
+    date: field.dayUpTo(tx.today),
+    note: field.note,
   });
-  const id = await tx.putEntry('wageEntries', input.id, { ...account, ...payment });
-  await guardPaid(tx, [account, before], 'amount');
-  return id;
-}
+  const before = await findEdited(tx, 'wageEntries', input.id);
+  const entry = await putGuarded(
+    tx,
+    before,
+    { siteId, workerId, kind, amount: 0, instalment: null, mode: null, ...typed },
+    'amount',
+  );
+  if (kind === 'cut') await refuseCutAboveEarned(tx, entry);
 
-async function moveAdvance(tx, input) {
-  const { siteId, toSiteId, workerId } = input;
-  const move = { ...field.read(input, entryRules(tx)), workerId, moveId: tx.newId() };
-  if (siteId === toSiteId) refuse('Choose another site', 'siteId');
-  await refuseAboveAdvance(tx, { siteId, workerId }, move.amount);
-  const [, arrivedId] = await tx.insertEntries('wageEntries', [
-    { ...move, kind: 'repayment', siteId, otherSiteId: toSiteId },
-    { ...move, kind: 'advance', siteId: toSiteId, otherSiteId: siteId },
+  const changed = (...keys) => keys.some((key) => entry[key] !== before?.[key]);
+  if (!changed('amount', 'date', 'workerId', 'siteId')) return entry.id;
+  if (kind === 'cut' || kind === 'extraPay')
+    await warnIfSettled(tx, input, [entry, before ?? entry]);
+  const isKharchi = entry.kind === 'advance' && entry.instalment === null;
+  warnOf(input, [
+    changed('date') && (await beforeSiteBegan(tx, entry)),
+    kind === 'repayment' && (await aboutRepayment(tx, entry)),
+    ...(isKharchi ? await aboutLargeKharchi(tx, [entry]) : []),
   ]);
-  return arrivedId;
+  return entry.id;
 }
 
-/** Deletes any wage payment, a settlement included. */
-async function remove(tx, { id }) {
-  const halves = await halvesOf(tx, await mustFind(tx, 'wageEntries', id));
-  for (const half of halves) await tx.remove('wageEntries', half.id);
-  await guardPaid(tx, halves);
-}
+/** Deletes any entry of a worker's, and with a moved advance both halves. */
+const remove = async (tx, { id }) =>
+  removeGuarded(tx, await halvesOf(tx, await mustFind(tx, 'wageEntries', id)));
+
+/** Takes back what one payday, or one round of kharchi, saved. */
+const undo = async (tx, { ids }) =>
+  removeGuarded(
+    tx,
+    await tx.all('SELECT * FROM wageEntries WHERE id IN (SELECT value FROM json_each(:ids))', {
+      ids,
+    }),
+  );
 
 export const wages = {
-  reads: { account: workerAccount, draft },
-  saves: { save, moveAdvance, remove },
+  reads: { account: workerAccount, draft, kharchiSheet },
+  saves: { save, giveKharchi, remove, undo },
 };
