@@ -23,6 +23,7 @@ export function flow(name, work, options) {
 
 async function saveSite(app, name, budget) {
   await app.fill({ 'Site name': name, Budget: budget });
+  await app.pickDate(/^Start date/, '2026-03-01');
   await app.taps('Save', new RegExp(`^${name}`));
   await app.see('No records yet');
 }
