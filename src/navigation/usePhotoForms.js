@@ -1,11 +1,7 @@
-import { CommonActions } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { navigationRef } from '../contexts/navigation.js';
 import { useOverlays } from '../contexts/overlays.js';
 import { useServices } from '../contexts/services.js';
-
-const onTop = (route) => (state) =>
-  CommonActions.reset({ ...state, routes: [...state.routes, route], index: state.routes.length });
 
 /**
  * Releases a form's photos when its screen leaves the stack, since its field can be folded away
@@ -26,9 +22,13 @@ export function usePhotoForms() {
 
   return async function resumeForm() {
     const draft = await photos.interruptedDraft();
-    if (!draft || !navigationRef.getRootState()?.routeNames.includes(draft.screen)) return;
+    const stack = draft && navigationRef.getRootState();
+    if (!stack?.routeNames.includes(draft.screen)) return;
     const { key, screen, params, values, hasNewPhoto } = draft;
-    navigationRef.dispatch(onTop({ key, name: screen, params: { ...params, resumed: values } }));
+    // The route takes its old key, under which its photos are held.
+    const form = { key, name: screen, params: { ...params, resumed: values } };
+    const routes = [...stack.routes, form];
+    navigationRef.resetRoot({ ...stack, routes, index: routes.length - 1 });
     notify(
       `This entry is not saved yet. ${hasNewPhoto ? 'Check its photo.' : 'No photo was added.'}`,
     );

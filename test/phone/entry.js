@@ -33,21 +33,29 @@ export async function start() {
   await settled();
 }
 
-/** The next start finds the books of the last one. */
-export function keepBooks() {
+/** The next start finds the books of the last one, which are in memory and so must stay open. */
+export async function keepBooks() {
   const { calls, results } = openDatabaseAsync.mock;
-  openDatabaseAsync.mockReturnValueOnce(
-    results[calls.findLastIndex(([, , folder]) => !folder)].value,
-  );
+  const opening = results[calls.findLastIndex(([, , folder]) => !folder)].value;
+  openDatabaseAsync.mockReturnValueOnce(opening);
+  (await opening).closeAsync = async () => {};
 }
 
-beforeEach(() => jest.spyOn(console, 'error'));
+/** Android destroys the activity, `meanwhile` happens, and the app is drawn again from nothing. */
+export async function restart(meanwhile) {
+  await keepBooks();
+  screen.unmount();
+  await meanwhile?.();
+  await start();
+}
+
+beforeEach(() => jest.spyOn(console, 'error').mockClear());
 afterEach(() => expect(console.error).not.toHaveBeenCalled());
 
 export async function openWithSample() {
   const services = await openServices(device);
   await fillWithSample(services, { ...SAMPLES.usual, days: 21 });
-  keepBooks();
+  await keepBooks();
   const { books } = services.store.getState();
   const [{ id: siteId }, { id: fromSiteId }] = await books.sites.list();
   const [[worker], [material], [supplier]] = await Promise.all([
