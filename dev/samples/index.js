@@ -4,6 +4,7 @@ import { dayOf, daysIn, momentOf, shiftDay } from '../../src/utils/dates.js';
 import { nameKeyOf } from '../../src/utils/text.js';
 import { addDayLabour, addGang } from './attendance.js';
 import { createDice } from './dice.js';
+import { addKhatas } from './khata.js';
 import { addLabour } from './labour.js';
 import { addMaterials, addSuppliers } from './materials.js';
 
@@ -100,6 +101,7 @@ export async function fillWithSample({ store, device }, sample, seed = 1) {
       firstWorker += crew;
     }
     await addStrandedAdvance(tx, today);
+    await addKhatas(tx, { dice, days, suppliers, newId: device.newId });
     return true;
   });
 }

@@ -1,4 +1,3 @@
-import { KHATA_TYPES } from '../../src/constants/kinds.js';
 import { listMaterials } from '../../src/services/stock/materials.js';
 import { PLACE } from '../../src/services/stock/places.js';
 import { ONE_UNIT } from '../../src/utils/quantity.js';
@@ -45,7 +44,7 @@ function createJournal({ siteId, newId }) {
   const owe = ({ supplierId, type, amount }) =>
     journal.owed.set(
       supplierId,
-      (journal.owed.get(supplierId) ?? 0) + KHATA_TYPES[type].sign * amount,
+      (journal.owed.get(supplierId) ?? 0) + (type === 'bill' ? amount : -amount),
     );
   journal.post = (entry) => {
     journal.khata.push({ siteId, mode: null, note: null, head: null, ...entry });

@@ -39,6 +39,7 @@ export const ENTRY_KINDS = {
   advance: { label: 'Advance', form: 'KhataEntryForm' },
   discount: { label: 'Discount', form: 'KhataEntryForm' },
   refund: { label: 'Refund', form: 'KhataEntryForm' },
+  tally: { label: 'Tally', form: 'TallyForm' },
 
   // The site's own money
   expense: { label: 'Expense', form: 'ExpenseForm' },

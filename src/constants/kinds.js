@@ -24,23 +24,6 @@ export const PAYMENT_MODES = {
   bank: { label: 'Bank' },
 };
 
-/** `sign` is 1 for a credit, which raises what the supplier is owed, and −1 for a debit. */
-export const KHATA_TYPES = {
-  bill: { label: 'Bill', sign: 1 },
-  refund: { label: 'Refund', sign: 1 },
-  payment: { label: 'Payment', sign: -1 },
-  advance: { label: 'Advance', sign: -1 },
-  return: { label: 'Return', sign: -1 },
-  discount: { label: 'Discount', sign: -1 },
-};
-
-export const AGE_BUCKETS = [
-  { label: '0–30 days', upTo: 30 },
-  { label: '31–60 days', upTo: 60 },
-  { label: '61–90 days', upTo: 90 },
-  { label: 'over 90 days', upTo: Infinity },
-];
-
 export const BUDGET_LEVELS = {
   none: { label: 'No budget set', tone: 'muted' },
   ok: { label: 'Within budget', tone: 'success' },

@@ -1,8 +1,17 @@
-export { ageing as khataAgeing } from '../services/khata/ageing.js';
-export { allSites as khataAtAllSites, draft as khataEntryDraft } from '../services/khata/khata.js';
+export { duesAcrossSites } from '../services/khata/acrossSites.js';
+export { balanceOn as khataBalanceOn } from '../services/khata/balances.js';
+export { draft as khataEntryDraft } from '../services/khata/entries.js';
+export {
+  allSitesSummary as khataAtAllSites,
+  summary as khataSummary,
+} from '../services/khata/khata.js';
+export { openChallans } from '../services/khata/openChallans.js';
+export { standingOf as khataStanding } from '../services/khata/outcome.js';
 export { khataPage } from '../services/khata/pages.js';
+export { quantityTotals as suppliedQuantities } from '../services/khata/statement.js';
 export {
   draft as supplierDraft,
   list as supplierList,
   names as supplierNames,
 } from '../services/khata/suppliers.js';
+export { draft as tallyDraft } from '../services/khata/tallies.js';

@@ -1,8 +1,30 @@
-import { ENTRY_KINDS } from '../constants/entries.js';
+import { PAYMENT_MODES } from '../constants/kinds.js';
+import { withTallies } from '../services/khata/pages.js';
 import { balanceWords } from '../utils/money.js';
+import { formatQuantity } from '../utils/quantity.js';
 import { dotted } from '../utils/text.js';
-import { dateCell, markup, numberCells, numberHeads, page, periodWords, textCell } from './page.js';
-import { khataDetail, openingLabel } from './wording.js';
+import {
+  differenceWords,
+  itemsOf,
+  khataLabel,
+  openingLabel,
+  pendingWords,
+  tallyTitle,
+} from './khataWording.js';
+import {
+  dateCell,
+  markup,
+  numberCells,
+  numberHeads,
+  page,
+  periodWords,
+  row,
+  table,
+  textCell,
+  textHeads,
+  totalRow,
+  wideCell,
+} from './page.js';
 
 const figuresOf = ({ period, khata }, money) => [
   [openingLabel(period), balanceWords(khata.broughtForward, money)],
@@ -11,44 +33,106 @@ const figuresOf = ({ period, khata }, money) => [
   ['Closing balance', balanceWords(khata.closing, money)],
 ];
 
-function entryRow(entry, money) {
-  const { label } = ENTRY_KINDS[entry.kind];
-  const sign = entry.owed < 0 ? -1 : 1;
-  const amount = money(entry.amount);
-  const amounts = numberCells(
-    sign < 0 && amount,
-    sign > 0 && amount,
-    balanceWords(entry.balance, money),
-  );
-  return markup`<tr>${dateCell(entry.date)}${textCell(label, khataDetail(entry))}${amounts}</tr>`;
+function pendingNote({ rows }) {
+  const count = rows.filter(({ pending }) => pending).length;
+  return count > 0 && pendingWords(count);
 }
 
-/** `khata` holds every entry of the period, newest first. */
-export function khataStatement({ site, supplier, period, khata }, money) {
+function entryRow(entry, money) {
+  const { lines, detail } = itemsOf(entry);
+  const amount = money(entry.amount);
+  return row(
+    dateCell(entry.date),
+    textCell(dotted(khataLabel(entry), entry.siteName, entry.pending && 'Rate pending'), [
+      dotted(detail, PAYMENT_MODES[entry.mode]?.label, entry.note),
+      lines.map(
+        (line) =>
+          markup`<small class="item"><span>${line.label}</span><span class="number">${money(line.amount)}</span></small>`,
+      ),
+    ]),
+    numberCells(
+      !entry.isCredit && amount,
+      entry.isCredit && amount,
+      balanceWords(entry.balance, money),
+    ),
+  );
+}
+
+const tallyRow = (tally, money) =>
+  totalRow(
+    wideCell(dotted(tallyTitle(tally), differenceWords(tally, money), tally.note), 4),
+    numberCells(balanceWords(tally.agreed, money)),
+  );
+
+const entriesTable = ({ period, khata }, money) =>
+  table({
+    head: [textHeads('Date', 'Entry'), numberHeads('Debit (paid)', 'Credit (bill)', 'Balance')],
+    rows: [
+      row(
+        wideCell(openingLabel(period), 4),
+        numberCells(balanceWords(khata.broughtForward, money)),
+      ),
+      withTallies(khata)
+        .reverse()
+        .map((entry) => (entry.kind === 'tally' ? tallyRow : entryRow)(entry, money)),
+      totalRow(
+        wideCell('Total and closing balance', 2),
+        numberCells(money(khata.debits), money(khata.credits), balanceWords(khata.closing, money)),
+      ),
+    ],
+  });
+
+const materialsTable = ({ materials }) =>
+  materials.length > 0 &&
+  table({
+    title: 'Quantities',
+    head: [textHeads('Material'), numberHeads('On challans', 'Returned or received less', 'Net')],
+    rows: materials.map(({ name, delivered, returned, net, ...measure }) =>
+      row(
+        textCell(name),
+        numberCells(
+          ...[delivered, returned, net].map((quantity) => formatQuantity(quantity, measure)),
+        ),
+      ),
+    ),
+  });
+
+const sitesTable = ({ sites }, money) =>
+  sites.length > 0 &&
+  table({
+    title: 'By site',
+    head: [textHeads('Site'), numberHeads('Closing balance')],
+    rows: sites.map(({ name, closing }) =>
+      row(textCell(name), numberCells(balanceWords(closing, money))),
+    ),
+  });
+
+/** `khata` holds every entry of the period, newest first. With no `site` it is for all sites. */
+export function khataStatement(statement, money) {
+  const { site, supplier, period, khata } = statement;
   return page({
-    title: `Khata ${period.to} ${supplier.name}`,
+    title: `Khata ${period.to} ${supplier.name}${site ? '' : ' all sites'}`,
     heading: supplier.name,
     subheading: dotted('Statement of account', supplier.phone),
     site,
     period,
-    figures: figuresOf({ period, khata }, money),
-    body: markup`<table>
-      <thead><tr><th>Date</th><th>Entry</th>${numberHeads('Debit (paid)', 'Credit (bill)', 'Balance')}</tr></thead>
-      <tbody>
-        <tr><td colspan="4">${openingLabel(period)}</td>${numberCells(balanceWords(khata.broughtForward, money))}</tr>
-        ${[...khata.rows].reverse().map((entry) => entryRow(entry, money))}
-        <tr class="total"><td colspan="2">Total and closing balance</td>
-          ${numberCells(money(khata.debits), money(khata.credits), balanceWords(khata.closing, money))}</tr>
-      </tbody></table>`,
+    figures: figuresOf(statement, money),
+    body: [entriesTable, materialsTable, sitesTable].map((part) => part(statement, money)),
     signatures: ['For the site', 'For the supplier'],
-    footnote: '“Due” is owed to the supplier. “Advance” is held by the supplier.',
+    footnote: [
+      pendingNote(khata),
+      ' “Due” is owed to the supplier. “Advance” is held by the supplier.',
+    ],
   });
 }
 
 /** The same account in a few lines, for a message. */
-export const khataSummary = (statement, money) =>
+export const khataMessage = (statement, money) =>
   [
     `Khata: ${statement.supplier.name}`,
-    dotted(statement.site.name, periodWords(statement.period)),
+    dotted(statement.site?.name ?? 'All sites', periodWords(statement.period)),
     ...figuresOf(statement, money).map((figure) => figure.join(': ')),
-  ].join('\n');
+    pendingNote(statement.khata),
+  ]
+    .filter(Boolean)
+    .join('\n');

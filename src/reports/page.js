@@ -43,6 +43,7 @@ const STYLE = markup`
   th, .total td { background: #e3f2fd; font-weight: 700; print-color-adjust: exact; }
   .number { text-align: right; white-space: nowrap; }
   .date { white-space: nowrap; }
+  .item { display: flex; justify-content: space-between; gap: 8pt; font-size: inherit; }
   .muster { font-size: 9pt; }
   .landscape .muster { font-size: 7.5pt; }
   .muster th, .muster td { padding: 2pt 2.5pt; vertical-align: middle; }

@@ -6,6 +6,7 @@ import { dayLabour } from './attendance/dayLabour.js';
 import { challans } from './challans/challans.js';
 import { khata } from './khata/khata.js';
 import { suppliers } from './khata/suppliers.js';
+import { tallies } from './khata/tallies.js';
 import { expenses } from './money/expenses.js';
 import { spend } from './money/spend.js';
 import { spreadsheet } from './money/spreadsheet.js';
@@ -51,6 +52,7 @@ export const SUBJECTS = {
   transfers,
   suppliers,
   khata,
+  tallies,
   spreadsheet,
 };
 

@@ -1,4 +1,7 @@
 // What happens to the books after any save, before it commits.
+import { splitDiscounts } from './khata/discounts.js';
+import { guardRests } from './khata/rests.js';
+import { guardTallies } from './khata/tallies.js';
 import { mergeAccounts, rewritePostings } from './postings/rewrite.js';
 import { SOURCES } from './postings/sources.js';
 import { RESTART_STOCK, workOutStock } from './stock/rework.js';
@@ -8,10 +11,10 @@ import { workOutAdvances } from './wages/advances.js';
  * Each `(tx, { tables, accounts })` works out again the figures that follow from other entries, and
  * writes only those that differ. It never refuses or asks: an upgrade runs it too.
  */
-const WORKINGS = [workOutAdvances, workOutStock];
+const WORKINGS = [workOutAdvances, workOutStock, splitDiscounts];
 
 /** Each `(tx, input, accounts)` may refuse a save, or ask about it, whichever form it came from. */
-const GUARDS = [];
+const GUARDS = [guardRests, guardTallies];
 
 /** Brings postings, totals and worked-out figures up to date, and returns the accounts that moved. */
 export async function post(tx, onBatch) {

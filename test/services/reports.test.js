@@ -4,7 +4,7 @@ import { unzipSync } from 'fflate';
 import Papa from 'papaparse';
 import { bytesOf } from '../../dev/standIns/files.js';
 import { csvTables } from '../../src/reports/csvTables.js';
-import { khataStatement, khataSummary } from '../../src/reports/khataStatement.js';
+import { khataMessage, khataStatement } from '../../src/reports/khataStatement.js';
 import { musterSheet } from '../../src/reports/musterSheet.js';
 import { wageStatement } from '../../src/reports/wageStatement.js';
 import { fileName } from '../../src/services/outbox.js';
@@ -34,7 +34,7 @@ test('names, notes and the currency symbol stay text in every document', async (
 test('the short summary carries the account', async () => {
   const { books, here } = await fullBooks();
   assert.deepEqual(
-    khataSummary(
+    khataMessage(
       await books.khata.statement({ ...here, from: march(8), to: march(14) }),
       rupees,
     ).split('\n'),

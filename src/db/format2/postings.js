@@ -1,6 +1,14 @@
 // Everything here is worked out from the entries, and can be rebuilt from them.
 
-const ACCOUNT_SUMS = ['owed', 'earned', 'paid'];
+const costUnder = (head) => (row) => `iif(${row}.head = '${head}', ${row}.cost, 0)`;
+const ACCOUNT_SUMS = {
+  owed: (row) => `coalesce(${row}.owed, 0)`,
+  earned: (row) => `${row}.earned`,
+  paid: (row) => `${row}.paid`,
+  materialCost: costUnder('material'),
+  workforceCost: costUnder('workforce'),
+  otherCost: costUnder('other'),
+};
 const SITE_KEYS = ['head', 'item', 'mode'];
 const SITE_SUMS = {
   cost: (row) => `${row}.cost`,
@@ -42,7 +50,7 @@ const daily = totalsBy('dayTotals', ['siteId', 'date', ...SITE_KEYS]);
 
 const moveAccount = (sign, row) => `
   UPDATE accounts SET postings = postings ${sign} 1,
-    ${ACCOUNT_SUMS.map((sum) => `${sum} = ${sum} ${sign} coalesce(${row}.${sum}, 0)`)}
+    ${Object.entries(ACCOUNT_SUMS).map(([sum, of]) => `${sum} = ${sum} ${sign} ${of(row)}`)}
   WHERE number = ${row}.account;`;
 
 export const postings = {
@@ -52,7 +60,7 @@ export const postings = {
 
     CREATE TABLE accounts (
       number INTEGER PRIMARY KEY, siteId TEXT NOT NULL, workerId TEXT, supplierId TEXT,
-      holderId TEXT NOT NULL, ${figures([...ACCOUNT_SUMS, 'postings'])},
+      holderId TEXT NOT NULL, ${figures([...Object.keys(ACCOUNT_SUMS), 'postings'])},
       UNIQUE (siteId, holderId)
     ) STRICT;
     CREATE INDEX accountsByHolder ON accounts (holderId);

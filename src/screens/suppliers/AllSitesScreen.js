@@ -1,61 +1,80 @@
-import { Button } from '../../components/Button.js';
-import { FigureCard, FigureLine, useBalance } from '../../components/Figures.js';
-import { FormScreen } from '../../components/form/FormScreen.js';
-import { PaymentDetails } from '../../components/form/PaymentDetails.js';
-import { MoneyField } from '../../components/form/TextField.js';
-import { Card } from '../../components/Layout.js';
-import { useBooks, useMoney } from '../../contexts/services.js';
-import { useToday } from '../../contexts/today.js';
-import { useForm } from '../../hooks/useForm.js';
+import { Button, IconButton } from '../../components/Button.js';
+import { FigureLines, useBalance } from '../../components/Figures.js';
+import { Card, Row } from '../../components/Layout.js';
+import { useRange } from '../../components/RangeFilter.js';
+import { Screen } from '../../components/Screen.js';
+import { Text } from '../../components/Text.js';
+import { useLink } from '../../hooks/useLink.js';
 import { khataAtAllSites } from '../../queries/khata.js';
-import { useReadOnce } from '../../queries/useRead.js';
-import { splitOutcome } from '../../services/khata/khata.js';
-import { moneyText } from '../../utils/money.js';
+import { useRead } from '../../queries/useRead.js';
+import { KhataList } from './KhataList.js';
+import { PendingNotice, TalliedLine, TallyNotice } from './KhataNotices.js';
+import { useStatementMenu } from './useStatementMenu.js';
 
-/** A supplier's balance at every site, and one payment split across them. Each site's id names its field. */
-export function AllSitesScreen({ route }) {
-  const { supplierId } = route.params;
-  const { khata } = useBooks();
-  const money = useMoney();
+function Summary({ total, sites, tally }) {
   const balance = useBalance();
-  const form = useForm({ supplierId, date: useToday(), mode: 'cash' });
-  const standing = useReadOnce(khataAtAllSites, { supplierId });
-  if (!standing) return null;
-
-  const { accounts, total } = standing;
-  const { paid, after } = splitOutcome(accounts, form.values);
-  const owing = accounts.filter((account) => account.balance > 0);
-  const fillIn = () =>
-    form.set(
-      Object.fromEntries(owing.map((account) => [account.siteId, moneyText(account.balance)])),
-    );
   return (
-    <FormScreen
-      title="All sites"
-      subtitle={accounts[0].name}
-      form={form}
-      save={khata.payAcrossSites}
-      saveLabel={`Pay ${money(paid)}`}
-      savedMessage={`Paid ${money(paid)}`}
-    >
-      <FigureCard tinted label="Total for all sites" value={balance(total).value} tone="onTint" />
-      {owing.length > 0 && (
-        <Button mode="tonal" label="Fill in every full balance" onPress={fillIn} />
-      )}
-      {accounts.map(({ siteId, siteName, balance: before }) => (
-        <Card key={siteId}>
-          <FigureLine strong label={siteName} {...balance(before)} />
-          <MoneyField
-            label="Pay for this site"
-            aria-label={`Pay for ${siteName}`}
-            hint={after[siteId] !== before && `Balance after: ${balance(after[siteId]).value}`}
-            {...form.field(siteId)}
-          />
-        </Card>
-      ))}
-      <Card>
-        <PaymentDetails form={form} />
+    <>
+      <Card tinted>
+        <Text variant="figure" tone="onTint" role="heading" aria-level={2}>
+          {balance(total).value}
+        </Text>
+        <FigureLines lines={sites.map((site) => [site.siteName, balance(site.balance).value])} />
+        <TalliedLine tally={tally} />
       </Card>
-    </FormScreen>
+      <TallyNotice tally={tally} />
+      {sites.map((site) => (
+        <PendingNotice
+          key={site.siteId}
+          account={site}
+          count={site.pending}
+          siteName={site.siteName}
+        />
+      ))}
+    </>
+  );
+}
+
+/** A supplier's khata for all sites together, as the supplier keeps it. */
+export function AllSitesScreen({ route }) {
+  const link = useLink();
+  const { range, ...origin } = route.params;
+  const scope = { supplierId: origin.supplierId };
+  const filter = useRange(range);
+  const summary = useRead(khataAtAllSites, origin);
+  const offerStatement = useStatementMenu(scope, filter.range);
+  const onScreen = { ...origin, upTo: filter.range.to };
+  const footer = (
+    <Row>
+      <Button
+        grow
+        mode="outlined"
+        label="Mark as tallied"
+        {...link('TallyForm', { ...onScreen, allSites: true })}
+      />
+      <Button
+        grow
+        mode="contained"
+        label="Pay across sites"
+        {...link('PayAcrossSites', onScreen)}
+      />
+    </Row>
+  );
+  return (
+    <Screen
+      title={summary?.name}
+      subtitle="All sites together"
+      actions={
+        <IconButton icon="share-variant-outline" label="Statement" onPress={offerStatement} />
+      }
+      footer={footer}
+    >
+      <KhataList
+        scope={scope}
+        filter={filter}
+        summary={summary && <Summary {...summary} />}
+        whenNew="No entries at any site yet."
+      />
+    </Screen>
   );
 }

@@ -1,53 +1,68 @@
+import { useState } from 'react';
 import { Button } from '../../components/Button.js';
 import { FigureLine, FigureLines, useBalance } from '../../components/Figures.js';
+import { DateField } from '../../components/form/DateField.js';
 import { FormScreen, withDraft } from '../../components/form/FormScreen.js';
+import { MoreDetails } from '../../components/form/MoreDetails.js';
 import { PaymentDetails } from '../../components/form/PaymentDetails.js';
 import { MoneyField } from '../../components/form/TextField.js';
-import { CheckField, SwitchField } from '../../components/form/Toggles.js';
 import { Card } from '../../components/Layout.js';
-import { Text } from '../../components/Text.js';
+import { HAND_ENTRIES } from '../../constants/khata.js';
 import { useBooks, useMoney } from '../../contexts/services.js';
 import { useForm } from '../../hooks/useForm.js';
-import { challanList } from '../../queries/challans.js';
-import { khataEntryDraft } from '../../queries/khata.js';
+import { khataEntryDraft, khataStanding } from '../../queries/khata.js';
 import { useRead } from '../../queries/useRead.js';
-import { challanWords } from '../../reports/wording.js';
-import { movesMoney, outcomeOf } from '../../services/khata/khata.js';
-import { formatDay } from '../../utils/dates.js';
+import { inFullLabel } from '../../reports/khataWording.js';
+import { outcomeOf } from '../../services/khata/outcome.js';
 import { moneyText } from '../../utils/money.js';
 import { dotted } from '../../utils/text.js';
+import { PhotosField } from '../photos/PhotosField.js';
+import { BillDetails, MeasureFields } from './BillFields.js';
+import { OpenChallans } from './OpenChallans.js';
+import { RestFields } from './RestFields.js';
+import { SupplierField } from './SupplierField.js';
 
-function AlreadyBilled({ siteId, supplierId }) {
+/** The draft's standing, read again once the form changes what it depends on. */
+function useStanding(draft, { id, type, siteId, supplierId, date, upTo }) {
+  const isMoved = supplierId !== draft.supplierId || date !== draft.date || upTo !== draft.upTo;
+  const input = isMoved && { id, type, siteId, supplierId, date, upTo };
+  return useRead(khataStanding, input, { keep: true }) ?? draft.standing;
+}
+
+function Settles({ form, standing, inFull }) {
   const money = useMoney();
-  const rows = useRead(challanList, { siteId, supplierId, limit: 5 })?.rows;
-  if (!rows?.length) return null;
+  const { date, upTo } = form.values;
+  const label = standing.hasOwnBill ? 'Its whole bill' : inFullLabel(upTo < date && upTo);
   return (
-    <Card title="Already billed">
-      <Text variant="caption">
-        These latest deliveries are in the khata. Do not enter them again.
-      </Text>
-      <FigureLines
-        lines={rows.map((row) => [
-          dotted(formatDay(row.date, 'd MMM'), row.goods, challanWords(row)),
-          money(row.amount),
-        ])}
-      />
-    </Card>
+    <>
+      {inFull > 0 && (
+        <Button
+          mode="tonal"
+          label={`${label}: ${money(inFull)}`}
+          onPress={() => form.set({ amount: moneyText(inFull) })}
+        />
+      )}
+      {!standing.hasOwnBill && (standing.balanceBefore > 0 || upTo !== null) && (
+        <DateField label="Settles bills up to" {...form.field('upTo', date)} />
+      )}
+    </>
   );
 }
 
-function KhataEntryForm({ draft }) {
+function KhataEntryForm({ draft, params }) {
   const { khata } = useBooks();
   const money = useMoney();
   const balance = useBalance();
-  const form = useForm(draft);
-  const { id, type, toSettle } = draft;
-  const outcome = outcomeOf(draft, form.values);
-  const canSettle = type === 'payment' && toSettle > 0;
+  const form = useForm(draft, params.resumed);
+  const standing = useStanding(draft, form.values);
+  const outcome = outcomeOf(standing, form.values);
+  const { id, type, shares, isPieceWork, hasUnusualHead } = draft;
+  const { quantity, rate, paidNow, photos } = form.values;
+  const [isBill, isPayment] = [type === 'bill', type === 'payment'];
   return (
     <FormScreen
       title={`${id ? 'Edit' : 'Add'} ${type}`}
-      subtitle={draft.supplierName}
+      subtitle={dotted(standing.name, standing.siteName)}
       form={form}
       save={khata.save}
       removal={{
@@ -57,37 +72,49 @@ function KhataEntryForm({ draft }) {
       }}
     >
       <Card>
-        <MoneyField label="Amount" autoFocus={!id} {...form.field('amount')} />
-        {canSettle && (
-          <Button
-            mode="tonal"
-            label={`${draft.discountRest ? 'With no discount' : 'Full balance'}: ${money(toSettle)}`}
-            onPress={() => form.set({ amount: moneyText(toSettle) })}
-          />
-        )}
+        {isPieceWork && <MeasureFields form={form} />}
+        <MoneyField
+          label="Amount"
+          autoFocus={!id && !isPieceWork}
+          {...form.field('amount', outcome.amount ? moneyText(outcome.amount) : '')}
+        />
+        {isPayment && <Settles form={form} standing={standing} inFull={outcome.inFull} />}
         <FigureLine strong label="Balance after" {...balance(outcome.balance)} />
-        {canSettle && outcome.rest > 0 && outcome.rest < toSettle && (
-          <CheckField
-            label={`Leave the other ${money(outcome.rest)} as a discount`}
-            {...form.field('discountRest')}
+        {isPayment && (
+          <RestFields
+            form={form}
+            savedDiscount={standing.savedDiscount}
+            canLeave={outcome.canLeave}
           />
         )}
       </Card>
-      {type === 'bill' && !id && (
-        <AlreadyBilled siteId={draft.siteId} supplierId={draft.supplierId} />
+      {shares.length > 0 && (
+        <Card title="Paid together with">
+          <FigureLines lines={shares.map(({ siteName, amount }) => [siteName, money(amount)])} />
+        </Card>
       )}
       <Card>
-        <PaymentDetails form={form} withMode={movesMoney(type)} />
-        {type === 'bill' && (
-          <SwitchField
-            label="Count in site spend"
-            hint="As an expense, such as machine hire or cartage"
-            {...form.field('inSpend')}
-          />
-        )}
+        <PaymentDetails form={form} withMode={HAND_ENTRIES[type].movesMoney} />
+        <MoreDetails
+          open={
+            photos.length > 0 || paidNow || hasUnusualHead || (!isPieceWork && (quantity || rate))
+          }
+        >
+          {isBill && !isPieceWork && <MeasureFields form={form} />}
+          {isBill && <BillDetails form={form} heads={draft.heads} />}
+          {id && <SupplierField {...form.field('supplierId')} />}
+          <PhotosField form={form} />
+        </MoreDetails>
       </Card>
     </FormScreen>
   );
 }
 
-export const KhataEntryFormScreen = withDraft(khataEntryDraft, KhataEntryForm);
+function KhataEntry({ draft, params }) {
+  const [isAsking, setAsking] = useState(draft.mayBeForChallans && !params.resumed);
+  if (isAsking)
+    return <OpenChallans account={draft.standing} onSeparate={() => setAsking(false)} />;
+  return <KhataEntryForm draft={draft} params={params} />;
+}
+
+export const KhataEntryFormScreen = withDraft(khataEntryDraft, KhataEntry);

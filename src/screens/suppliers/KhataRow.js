@@ -1,12 +1,13 @@
-import { FigureLine, useBalance } from '../../components/Figures.js';
+import { Badge } from '../../components/Badge.js';
+import { FigureLine, FigureLines, useBalance } from '../../components/Figures.js';
+import { Icon } from '../../components/Icon.js';
 import { Row } from '../../components/Layout.js';
 import { ListRow } from '../../components/List.js';
 import { Text } from '../../components/Text.js';
-import { ENTRY_KINDS } from '../../constants/entries.js';
 import { PAYMENT_MODES } from '../../constants/kinds.js';
 import { useMoney } from '../../contexts/services.js';
-import { useLink } from '../../hooks/useLink.js';
-import { khataDetail, openingLabel } from '../../reports/wording.js';
+import { useEntryLink } from '../../hooks/useLink.js';
+import { differenceWords, itemsOf, khataLabel, tallyTitle } from '../../reports/khataWording.js';
 import { makeStyles } from '../../theme/makeStyles.js';
 import { size, space } from '../../theme/tokens.js';
 import { formatDay } from '../../utils/dates.js';
@@ -35,40 +36,31 @@ function Columns({ title, debit, credit, variant, debitTone, style }) {
   );
 }
 
-export function KhataHead({ khata, range }) {
-  const styles = useStyles();
-  const balance = useBalance();
+export function KhataHead() {
   return (
-    <>
-      {(range.from || khata.broughtForward !== 0) && (
-        <FigureLine label={openingLabel(range)} {...balance(khata.broughtForward)} />
-      )}
-      {range.from && <FigureLine label="Closing balance" {...balance(khata.closing)} />}
-      <Columns
-        variant="label"
-        title="Latest first"
-        debit="Debit (paid)"
-        credit="Credit (bill)"
-        style={styles.head}
-      />
-    </>
+    <Columns
+      variant="label"
+      title="Latest first"
+      debit="Debit (paid)"
+      credit="Credit (bill)"
+      style={useStyles().head}
+    />
   );
 }
 
 export function KhataRow({ entry }) {
-  const link = useLink();
+  const link = useEntryLink();
   const money = useMoney();
   const balance = useBalance();
-  const { label, form } = ENTRY_KINDS[entry.kind];
-  const sign = entry.owed < 0 ? -1 : 1;
-  const detail = khataDetail({ ...entry, mode: null });
+  const { lines, detail } = itemsOf(entry);
+  const caption = dotted(entry.siteName, detail, entry.note, entry.hasPhoto && 'Photo');
   return (
-    <ListRow {...link(form, { id: entry.id })}>
+    <ListRow {...link(entry)}>
       <Columns
         variant="heading"
-        title={label}
-        debit={sign < 0 && money(entry.amount)}
-        credit={sign > 0 && money(entry.amount)}
+        title={khataLabel(entry)}
+        debit={!entry.isCredit && money(entry.amount)}
+        credit={entry.isCredit && money(entry.amount)}
         debitTone="success"
       />
       <FigureLine
@@ -76,7 +68,40 @@ export function KhataRow({ entry }) {
         value={balance(entry.balance).value}
         tone="muted"
       />
-      {detail !== '' && <Text variant="caption">{detail}</Text>}
+      {caption !== '' && <Text variant="caption">{caption}</Text>}
+      {lines.length > 0 && (
+        <FigureLines lines={lines.map(({ label, amount }) => [label, money(amount), 'muted'])} />
+      )}
+      {entry.pending && (
+        <Row>
+          <Badge label="Rate pending" tone="warning" />
+        </Row>
+      )}
+    </ListRow>
+  );
+}
+
+/** The line drawn across a khata where both sides agreed. */
+export function TallyRow({ tally }) {
+  const link = useEntryLink();
+  const money = useMoney();
+  const { value } = useBalance()(tally.agreed);
+  const tone = tally.difference ? 'warning' : 'success';
+  return (
+    <ListRow {...link(tally)}>
+      <Row>
+        <Icon
+          name={tally.difference ? 'alert-outline' : 'check-all'}
+          tone={tone}
+          size={size.smallIcon}
+        />
+        <Text variant="label" tone={tone} fill>
+          {tallyTitle(tally)}
+        </Text>
+      </Row>
+      <Text variant="caption">
+        {dotted(`Agreed: ${value}`, differenceWords(tally, money), tally.note)}
+      </Text>
     </ListRow>
   );
 }

@@ -1,87 +1,98 @@
 import { Button, IconButton } from '../../components/Button.js';
 import { FigureLines, useBalance } from '../../components/Figures.js';
 import { Card, Row } from '../../components/Layout.js';
-import { List } from '../../components/List.js';
-import { RangeFilter, useRange } from '../../components/RangeFilter.js';
+import { useRange } from '../../components/RangeFilter.js';
 import { Screen } from '../../components/Screen.js';
 import { Text } from '../../components/Text.js';
-import { AGE_BUCKETS } from '../../constants/kinds.js';
+import { AGE_BUCKETS } from '../../constants/khata.js';
 import { useOverlays } from '../../contexts/overlays.js';
 import { useMoney } from '../../contexts/services.js';
 import { useSites } from '../../contexts/site.js';
 import { useLink } from '../../hooks/useLink.js';
-import { khataAgeing, khataPage } from '../../queries/khata.js';
-import { usePages, useRead } from '../../queries/useRead.js';
-import { KhataHead, KhataRow } from './KhataRow.js';
+import { khataSummary } from '../../queries/khata.js';
+import { useRead } from '../../queries/useRead.js';
+import { KhataList } from './KhataList.js';
+import { PendingNotice, TalliedLine, TallyNotice } from './KhataNotices.js';
 import { useStatementMenu } from './useStatementMenu.js';
 
-function BalanceCard({ account, buckets, onAllSites }) {
+const agreementLines = ({ agreed, paid, left }, money) => [
+  ['Agreed for the job', money(agreed)],
+  ['Paid so far', money(paid)],
+  [left < 0 ? 'Paid beyond that' : 'Left to pay', money(Math.abs(left))],
+];
+
+function Summary({ account, range, hasOtherSites }) {
+  const link = useLink();
   const money = useMoney();
+  const { siteId, supplierId, buckets, agreement, tally } = account;
   const { value } = useBalance()(account.balance);
+  const ages = AGE_BUCKETS.map(
+    ({ label }, index) => buckets[index] > 0 && [`Unpaid for ${label}`, money(buckets[index])],
+  );
   return (
-    <Card tinted>
-      <Row wrap between>
-        <Text variant="figure" tone="onTint" role="heading" aria-level={2}>
-          {value}
-        </Text>
-        {onAllSites && <Button mode="outlined" label="All sites" onPress={onAllSites} />}
-      </Row>
-      {account.balance > 0 && (
-        <FigureLines
-          lines={AGE_BUCKETS.map(
-            ({ label }, index) =>
-              buckets[index] > 0 && [`Unpaid for ${label}`, money(buckets[index])],
+    <>
+      <Card tinted>
+        <Row wrap between>
+          <Text variant="figure" tone="onTint" role="heading" aria-level={2}>
+            {value}
+          </Text>
+          {hasOtherSites && (
+            <Button
+              mode="outlined"
+              label="All sites"
+              {...link('AllSites', { siteId, supplierId, range })}
+            />
           )}
-        />
-      )}
-    </Card>
+        </Row>
+        {account.balance > 0 && <FigureLines lines={ages} />}
+        {agreement && <FigureLines lines={agreementLines(agreement, money)} />}
+        <TalliedLine tally={tally} />
+      </Card>
+      <TallyNotice tally={tally} />
+      <PendingNotice account={account} count={account.pending} />
+    </>
   );
 }
 
-export function KhataScreen({ navigation, route }) {
+/** A supplier's khata at the current site, or at the route's `siteId`. */
+export function KhataScreen({ route }) {
   const link = useLink();
   const { site, sites } = useSites();
   const { menu } = useOverlays();
-  const filter = useRange();
-  const { supplierId } = route.params;
-  const scope = { siteId: site.id, supplierId };
-  const khata = usePages(khataPage, { ...scope, ...filter.range });
-  const { account, buckets } = useRead(khataAgeing, scope) ?? {};
-  const offerStatement = useStatementMenu(account, filter.range);
-  if (!account || !khata) return null;
+  const { supplierId, siteId = site.id, range } = route.params;
+  const filter = useRange(range);
+  const scope = { siteId, supplierId };
+  const account = useRead(khataSummary, scope);
+  const offerStatement = useStatementMenu(scope, filter.range);
 
-  const add = (type) => link('KhataEntryForm', { supplierId, type });
+  const onScreen = { ...scope, upTo: filter.range.to };
+  const add = (type) => link('KhataEntryForm', { ...onScreen, type });
   const more = () =>
-    menu(account.name, [
+    menu(account?.name, [
+      {
+        icon: 'check-all',
+        label: 'Mark as tallied',
+        caption: 'Record the balance that both sides agreed',
+        ...link('TallyForm', onScreen),
+      },
+      { icon: 'sale-outline', label: 'Add discount', ...add('discount') },
       {
         icon: 'cash-refund',
         label: 'Add refund',
         caption: 'Money that the supplier handed back',
         ...add('refund'),
       },
-      { icon: 'sale-outline', label: 'Add discount', ...add('discount') },
       {
         icon: 'pencil-outline',
         label: 'Edit supplier',
-        caption: account.phone,
-        ...link('SupplierForm', { id: supplierId }),
+        caption: account?.phone ?? 'Name, phone and opening balance',
+        ...link('SupplierForm', { id: supplierId, siteId }),
       },
     ]);
   const actions = (
     <>
       <IconButton icon="share-variant-outline" label="Statement" onPress={offerStatement} />
       <IconButton icon="dots-vertical" label="More actions" onPress={more} />
-    </>
-  );
-  const header = (
-    <>
-      <BalanceCard
-        account={account}
-        buckets={buckets}
-        onAllSites={sites.length > 1 && (() => navigation.navigate('AllSites', { supplierId }))}
-      />
-      <RangeFilter {...filter} />
-      <KhataHead khata={khata} range={filter.range} />
     </>
   );
   const footer = (
@@ -92,20 +103,16 @@ export function KhataScreen({ navigation, route }) {
     </Row>
   );
   return (
-    <Screen title={account.name} subtitle={site.name} actions={actions} footer={footer}>
-      <List
-        rows={khata.rows}
-        onEnd={khata.more}
-        firstRows={5}
-        header={header}
-        renderRow={(entry) => <KhataRow entry={entry} />}
-        empty={
-          <Text variant="caption" align="center">
-            {filter.range.from
-              ? 'No entries on these dates.'
-              : 'No entries at this site yet. A delivery’s bill comes here by itself.'}
-          </Text>
+    <Screen title={account?.name} subtitle={account?.siteName} actions={actions} footer={footer}>
+      <KhataList
+        scope={scope}
+        filter={filter}
+        summary={
+          account && (
+            <Summary account={account} range={filter.range} hasOtherSites={sites.length > 1} />
+          )
         }
+        whenNew="No entries at this site yet. A delivery’s bill comes here by itself."
       />
     </Screen>
   );

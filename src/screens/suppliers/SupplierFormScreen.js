@@ -1,19 +1,17 @@
-import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { DateField } from '../../components/form/DateField.js';
 import { FormScreen, withDraft } from '../../components/form/FormScreen.js';
+import { MoreDetails } from '../../components/form/MoreDetails.js';
 import { MoneyField, NameField, TextField } from '../../components/form/TextField.js';
+import { SwitchField } from '../../components/form/Toggles.js';
 import { Card } from '../../components/Layout.js';
-import { Segments } from '../../components/Segments.js';
-import { useBooks } from '../../contexts/services.js';
-import { useSite } from '../../contexts/site.js';
+import { useBooks, useSetting } from '../../contexts/services.js';
 import { NamesakeOffer } from '../../dialogs/ChooserDialog.js';
+import { useAction } from '../../hooks/useAction.js';
 import { useForm } from '../../hooks/useForm.js';
 import { supplierDraft, supplierNames } from '../../queries/khata.js';
 import { useReadOnce } from '../../queries/useRead.js';
-
-const SIDES = [
-  { value: false, label: 'I owe this' },
-  { value: true, label: 'Advance paid' },
-];
+import { SideField } from './SideField.js';
 
 export function SupplierFields({ form, onTake }) {
   return (
@@ -30,38 +28,96 @@ export function SupplierFields({ form, onTake }) {
   );
 }
 
+/** What was typed for a new supplier and still holds for the one that already has the name. */
+const carriedOver = ({
+  phone,
+  materialsSupplied,
+  gang,
+  agreed,
+  opening,
+  isAdvance,
+  openingDate,
+}) => ({
+  ...(phone && { phone }),
+  ...(materialsSupplied && { materialsSupplied }),
+  ...(gang && { gang }),
+  ...(agreed && { agreed }),
+  ...(opening && { opening, isAdvance, openingDate }),
+});
+
+function OpeningFields({ form, saved }) {
+  const symbol = useSetting('currencySymbol');
+  const { opening } = form.values;
+  const isReplaced = saved.opening !== '' && opening !== saved.opening;
+  return (
+    <>
+      <MoneyField
+        label="Opening balance"
+        hint={
+          isReplaced
+            ? `In place of ${symbol}${saved.opening}`
+            : 'What stood in the khata before you began with Sahul'
+        }
+        {...form.field('opening')}
+      />
+      {opening !== '' && (
+        <>
+          <SideField {...form.field('isAdvance')} />
+          <DateField label="Standing since" {...form.field('openingDate', saved.startDate)} />
+        </>
+      )}
+    </>
+  );
+}
+
 function SupplierForm({ draft }) {
-  const navigation = useNavigation();
   const { suppliers } = useBooks();
-  const site = useSite();
+  const [act] = useAction();
+  const [saved, setSaved] = useState(draft);
   const form = useForm(draft);
+  const { gang } = form.values;
+  const editNamesake = (id) =>
+    act(async () => {
+      const namesake = await suppliers.draft({ id, siteId: draft.siteId });
+      setSaved(namesake);
+      form.restart(namesake);
+      if (!saved.id) form.set(carriedOver(form.values));
+    }, 'Not opened');
   return (
     <FormScreen
-      title={draft.id ? 'Edit supplier' : 'New supplier'}
+      title={saved.id ? 'Edit supplier' : 'New supplier'}
       form={form}
       save={suppliers.save}
       removal={{
         what: 'supplier',
         message: 'A supplier with no entries is removed from every site.',
         remove: suppliers.remove,
-        withItsPage: true,
+        withItsPage: Boolean(draft.id) && saved.id === draft.id,
       }}
     >
       <Card>
-        <SupplierFields
-          form={form}
-          onTake={(supplierId) => navigation.replace('Khata', { supplierId })}
-        />
+        <SupplierFields form={form} onTake={editNamesake} />
         <TextField label="Materials supplied" {...form.field('materialsSupplied')} />
       </Card>
-      <Card title={`At ${site.name}`}>
-        <MoneyField
-          label="Opening balance"
-          hint="What stood in the khata before you began with Sahul"
-          {...form.field('opening')}
-        />
-        <Segments label="Owed or advance" options={SIDES} {...form.field('isAdvance')} />
+      <Card title={`At ${draft.siteName}`}>
+        <OpeningFields form={form} saved={saved} />
       </Card>
+      <MoreDetails open={gang}>
+        <Card>
+          <SwitchField
+            label="A gang or tradesman"
+            hint="Supplies labour. What you pay counts as workforce cost, even before a bill."
+            {...form.field('gang')}
+          />
+          {Boolean(gang) && (
+            <MoneyField
+              label="Agreed amount"
+              hint={`For the whole job at ${draft.siteName}, if there is one`}
+              {...form.field('agreed')}
+            />
+          )}
+        </Card>
+      </MoreDetails>
     </FormScreen>
   );
 }

@@ -9,12 +9,18 @@ import { useSite } from '../../contexts/site.js';
 import { useLink } from '../../hooks/useLink.js';
 import { supplierList } from '../../queries/khata.js';
 import { useRead } from '../../queries/useRead.js';
-import { counted, matches } from '../../utils/text.js';
+import { counted, dotted, matches } from '../../utils/text.js';
 
-function captionOf({ oldestUnpaidDays: days, materialsSupplied }) {
-  if (days === null) return materialsSupplied;
-  return `Oldest unpaid bill: ${days === 0 ? 'today' : counted(days, 'day')}`;
+function ageWords(days) {
+  if (days === Infinity) return 'over a year';
+  return days === 0 ? 'today' : counted(days, 'day');
 }
+
+const captionOf = ({ gang, oldestUnpaidDays: days, materialsSupplied }) =>
+  dotted(
+    gang && 'Gang',
+    days === null ? materialsSupplied : `Oldest unpaid bill: ${ageWords(days)}`,
+  );
 
 const rowKey = ({ supplierId }) => supplierId;
 
@@ -51,7 +57,7 @@ export function SuppliersScreen() {
         )}
         isEmpty={list?.rows.length === 0}
         icon="notebook-outline"
-        message="No suppliers yet. Each one gets a khata of bills and payments."
+        message="No suppliers yet. Each shop or gang gets a khata of bills and payments."
         adding={{ label: 'Add supplier', ...link('SupplierForm') }}
       />
     </TabScreen>

@@ -1,11 +1,11 @@
 import { useOverlays } from '../../contexts/overlays.js';
 import { useBooks, useServices, useMoney } from '../../contexts/services.js';
 import { useAction } from '../../hooks/useAction.js';
-import { khataStatement, khataSummary } from '../../reports/khataStatement.js';
+import { khataStatement, khataMessage } from '../../reports/khataStatement.js';
 import { formatPeriod } from '../../utils/dates.js';
 
-/** Offers the ways to hand over an account's statement for a range. */
-export function useStatementMenu(account, range) {
+/** Offers the ways to hand over a khata's statement for a range. With no `siteId` it is for all sites. */
+export function useStatementMenu(scope, range) {
   const { outbox } = useServices();
   const { khata } = useBooks();
   const money = useMoney();
@@ -13,7 +13,7 @@ export function useStatementMenu(account, range) {
   const [act] = useAction();
   const send = (how, write) => () =>
     act(
-      async () => how(write(await khata.statement({ ...account, ...range }), money)),
+      async () => how(write(await khata.statement({ ...scope, ...range }), money)),
       'No statement was made',
     );
   return () =>
@@ -24,7 +24,7 @@ export function useStatementMenu(account, range) {
         icon: 'message-text-outline',
         label: 'Send a short summary',
         caption: 'For WhatsApp or SMS',
-        onPress: send(outbox.shareText, khataSummary),
+        onPress: send(outbox.shareText, khataMessage),
       },
     ]);
 }

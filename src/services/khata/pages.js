@@ -1,35 +1,59 @@
-import { FIRST_DAY, shiftDay } from '../../utils/dates.js';
+// A khata as it is read: at one site, or with no `siteId` at all sites together, as the supplier keeps it.
+import { LAST_DAY } from '../../utils/dates.js';
 import { describeEntries } from '../postings/sources.js';
-import { bounded, mustFind, readPage } from '../records.js';
-import { KHATA_ROWS } from './balances.js';
+import { readPage } from '../records.js';
+import { balanceOn, eveOf, supplierAccounts } from './balances.js';
+import { talliesIn } from './tallies.js';
 
-/** A page of a khata, newest first, with the balance after each entry and the range's totals. */
-export async function khataPage(tx, { siteId, supplierId, from, to, ...page }) {
-  const scope = { siteId, supplierId, ...bounded({ from: from ?? shiftDay(FIRST_DAY, 1), to }) };
-  const { broughtForward, credits, debits } = await tx.get(
-    `SELECT coalesce(sum(owed) FILTER (WHERE date < :from), 0) AS broughtForward,
-       coalesce(sum(owed) FILTER (WHERE date >= :from AND owed > 0), 0) AS credits,
-       coalesce(sum(-owed) FILTER (WHERE date >= :from AND owed < 0), 0) AS debits
-     FROM postings WHERE ${KHATA_ROWS} AND date <= :to`,
-    scope,
-  );
-  const closing = broughtForward + credits - debits;
-  const { rows, next } = await readPage(
-    tx,
-    `SELECT source, seq, date, owed, abs(owed) AS amount, mode,
-       :closing + owed - sum(owed) OVER (ORDER BY date DESC, seq DESC) AS balance
-     FROM postings WHERE ${KHATA_ROWS} AND date BETWEEN :from AND :to ORDER BY date DESC, seq DESC`,
-    { ...scope, closing },
-    page,
-  );
-  return { rows: await describeEntries(tx, rows), next, broughtForward, debits, credits, closing };
+// Each account is already in order, so SQLite merges them without reading further than it must.
+const rowsOf = (accounts) =>
+  `${accounts
+    .map(
+      ({ account }) => `SELECT date, seq, account, source, owed, mode FROM postings
+        WHERE account = ${account} AND date > :eve AND date <= :to AND owed IS NOT NULL`,
+    )
+    .join(' UNION ALL ')} ORDER BY date DESC, seq DESC`;
+
+/** A page of a khata, newest first, with the balance after each entry, and the range's `tallies`. */
+export async function khataPage(tx, { siteId = null, supplierId, from, to, ...page }) {
+  const scope = { siteId, supplierId };
+  const range = { eve: eveOf(from), to: to || LAST_DAY };
+  const accounts = await supplierAccounts(tx, scope);
+  const sql = rowsOf(accounts);
+  const { rows, next } = await readPage(tx, sql, range, page);
+  const closing = await balanceOn(tx, { ...scope, date: range.to });
+  const passed = page.offset
+    ? await tx.value(`SELECT sum(owed) FROM (${sql} LIMIT :offset)`, { ...range, ...page })
+    : 0;
+  const siteNames = new Map(accounts.map(({ account, siteName }) => [account, siteName]));
+  let balanceBefore = closing - passed;
+  const entries = rows.map(({ account, ...row }, index) => {
+    const balance = balanceBefore;
+    balanceBefore -= row.owed;
+    return {
+      ...row,
+      balance,
+      amount: Math.abs(row.owed),
+      // A row of nothing is a bill that waits for its rate, or a return of such goods.
+      isCredit: row.owed > 0 || row.source === 'challans',
+      isOldest: next === null && index === rows.length - 1,
+      siteName: siteId ? null : siteNames.get(account),
+    };
+  });
+  return {
+    rows: await describeEntries(tx, entries),
+    next,
+    broughtForward: await balanceOn(tx, { ...scope, date: range.eve }),
+    closing,
+    tallies: await talliesIn(tx, { ...scope, from, to }),
+  };
 }
 
-export async function statement(tx, { siteId, supplierId, from, to }) {
-  return {
-    site: await mustFind(tx, 'sites', siteId),
-    supplier: await mustFind(tx, 'suppliers', supplierId),
-    period: { from, to: to ?? tx.today },
-    khata: await khataPage(tx, { siteId, supplierId, from, to, limit: Infinity }),
-  };
+/** The rows read so far, with each tally drawn across them after the last entry of its day. */
+export function withTallies({ rows, tallies }) {
+  const oldest = rows.at(-1);
+  const reached = tallies.filter(({ date }) => !oldest || oldest.isOldest || date >= oldest.date);
+  return [...reached.map((tally) => ({ ...tally, kind: 'tally' })), ...rows].sort(
+    (a, b) => (a.date < b.date) - (a.date > b.date),
+  );
 }

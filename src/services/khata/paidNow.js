@@ -1,5 +1,6 @@
 // The payment that is saved with a bill. The bill is `{ challanId }`, or `{ billId }` for a hand bill.
 import { choose } from '../../utils/refusal.js';
+import { following, moveRestDiscount } from './rests.js';
 
 const linkTo = ({ challanId, billId }) => (challanId ? { challanId } : { billId });
 
@@ -8,28 +9,13 @@ export function paidNowOf(tx, bill) {
   return tx.get(`SELECT * FROM khataEntries WHERE ${column} = :${column}`, bill);
 }
 
-/** An entry that hangs on another takes its supplier, and its new date while the two dates agreed. */
-const following = (entry, { supplierId, date, formerDate }) => ({
-  supplierId,
-  date: !entry || entry.date === formerDate ? date : entry.date,
-});
-
-export const restDiscountOf = (tx, { id }) =>
-  tx.get('SELECT * FROM khataEntries WHERE restOfId = :id', { id });
-
-/** Takes the discount that a corrected payment left along with it. */
-export async function moveRestDiscount(tx, before, payment) {
-  const discount = await restDiscountOf(tx, before);
-  if (!discount) return;
-  const place = following(discount, { ...payment, formerDate: before.date });
-  await tx.update('khataEntries', discount.id, place);
-}
-
 /** Saves a bill's "Paid now", in paise. Zero, or a bill with no supplier, removes it. */
 export async function putPaidNow(tx, input, bill, { paidNow, mode }) {
   const before = await paidNowOf(tx, bill);
-  if (!paidNow || !bill.supplierId)
-    return void (before && (await tx.remove('khataEntries', before.id)));
+  if (!paidNow || !bill.supplierId) {
+    if (before) await tx.remove('khataEntries', before.id);
+    return null;
+  }
   const payment = { ...following(before, bill), siteId: bill.siteId, amount: paidNow, mode };
   if (before) await moveRestDiscount(tx, before, payment);
   return tx.putEntry('khataEntries', before?.id, { ...payment, type: 'payment', ...linkTo(bill) });

@@ -1,6 +1,6 @@
 import { dayLabourSource, markSource } from '../attendance/postings.js';
 import { challanSource } from '../challans/postings.js';
-import { khataSource, openingBalanceSource } from '../khata/postings.js';
+import { khataSource, openingBalanceSource, tallySource } from '../khata/postings.js';
 import { expenseSource } from '../money/postings.js';
 import { stockSource } from '../stock/postings.js';
 import { wageSource } from '../wages/postings.js';
@@ -19,6 +19,7 @@ export const SOURCES = {
   stockEntries: stockSource,
   openingBalances: openingBalanceSource,
   khataEntries: khataSource,
+  tallies: tallySource,
   expenses: expenseSource,
 };
 

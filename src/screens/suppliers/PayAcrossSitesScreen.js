@@ -1,0 +1,77 @@
+import { Button } from '../../components/Button.js';
+import { FigureLine, useBalance } from '../../components/Figures.js';
+import { FormScreen, withDraft } from '../../components/form/FormScreen.js';
+import { MoreDetails } from '../../components/form/MoreDetails.js';
+import { PaymentDetails } from '../../components/form/PaymentDetails.js';
+import { MoneyField } from '../../components/form/TextField.js';
+import { Card, Stack } from '../../components/Layout.js';
+import { Text } from '../../components/Text.js';
+import { useBooks, useMoney } from '../../contexts/services.js';
+import { useToday } from '../../contexts/today.js';
+import { useForm } from '../../hooks/useForm.js';
+import { duesAcrossSites } from '../../queries/khata.js';
+import { inFullLabel } from '../../reports/khataWording.js';
+import { splitOutcome } from '../../services/khata/acrossSites.js';
+import { moneyText } from '../../utils/money.js';
+import { PhotosField } from '../photos/PhotosField.js';
+
+const suggested = (paise) => (paise ? moneyText(paise) : '');
+
+function PayAcrossSites({ draft: dues, params }) {
+  const { khata } = useBooks();
+  const money = useMoney();
+  const balance = useBalance();
+  const { accounts, upTo, inFull } = dues;
+  const [{ siteId, supplierId, name }] = accounts;
+  const form = useForm(
+    { siteId, supplierId, upTo, date: useToday(), mode: 'cash' },
+    params.resumed,
+  );
+  const { paid, sites } = splitOutcome(dues, form.values);
+  const untouched = Object.fromEntries(accounts.map((account) => [account.siteId, null]));
+  return (
+    <FormScreen
+      title="Pay across sites"
+      subtitle={name}
+      form={form}
+      save={khata.payAcrossSites}
+      saveLabel={paid ? `Pay ${money(paid)}` : 'Pay'}
+      savedMessage={`Paid ${money(paid)}`}
+    >
+      <Card>
+        <MoneyField label="Amount" autoFocus {...form.field('amount', suggested(paid))} />
+        {inFull > 0 && (
+          <Button
+            mode="tonal"
+            label={`${inFullLabel(upTo)}: ${money(inFull)}`}
+            onPress={() => form.set({ ...untouched, amount: moneyText(inFull) })}
+          />
+        )}
+      </Card>
+      <Card>
+        <Text variant="caption">
+          The oldest bills are paid first. Change a share, and the others follow.
+        </Text>
+        {sites.map((site) => (
+          <Stack key={site.siteId}>
+            <FigureLine strong label={site.siteName} {...balance(site.balance)} />
+            <MoneyField
+              label="Share"
+              aria-label={`Share of ${site.siteName}`}
+              hint={site.share > 0 && `Balance after: ${balance(site.after).value}`}
+              {...form.field(site.siteId, suggested(site.share))}
+            />
+          </Stack>
+        ))}
+      </Card>
+      <Card>
+        <PaymentDetails form={form} />
+        <MoreDetails label="Add a photo" open={form.values.photos?.length > 0}>
+          <PhotosField form={form} />
+        </MoreDetails>
+      </Card>
+    </FormScreen>
+  );
+}
+
+export const PayAcrossSitesScreen = withDraft(duesAcrossSites, PayAcrossSites);
