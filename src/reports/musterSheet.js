@@ -1,45 +1,125 @@
 import { CATEGORIES, MARKS } from '../constants/kinds.js';
-import { daysIn, formatDay } from '../utils/dates.js';
+import { daysBetween, daysIn, formatDay } from '../utils/dates.js';
+import { balanceWords } from '../utils/money.js';
 import { formatHalves } from '../utils/numbers.js';
-import { markup, numberCells, numberHeads, page, textCell } from './page.js';
+import { dotted } from '../utils/text.js';
+import {
+  dateCell,
+  markup,
+  numberCells,
+  numberHeads,
+  page,
+  row,
+  table,
+  textCell,
+  textHeads,
+  totalRow,
+  wideCell,
+} from './page.js';
 
-function dayCell(mark) {
-  const overtime =
-    mark?.otHalfHours > 0 && markup`<small>${formatHalves(mark.otHalfHours)}</small>`;
-  return markup`<td class="day">${mark && MARKS[mark.status].letter}${overtime}</td>`;
+// Past this, a column for each day does not fit the paper.
+const MOST_DAYS = 31;
+
+const noted = (figure, ...notes) =>
+  markup`${figure}${notes.filter(Boolean).map((note) => markup`<small>${note}</small>`)}`;
+
+const dayCell = (mark) =>
+  markup`<td class="day">${mark && noted(MARKS[mark.status].letter, mark.otHalfHours && formatHalves(mark.otHalfHours))}</td>`;
+
+const dayHead = (day) =>
+  markup`<th class="day">${noted(formatDay(day, 'd'), formatDay(day, 'EEEEE'))}</th>`;
+
+const apart = ({ toPay, advances }) => [toPay, -advances].filter(Boolean);
+
+/** `balancesOf` gives the one balance of a worker, or the crew's dues and advances. */
+function moneyCells(figures, balancesOf, { totals }, money) {
+  const balance = (key) =>
+    balancesOf(figures[key]).map(
+      (paise) => paise !== 0 && noted(money(Math.abs(paise)), paise > 0 ? 'due' : 'advance'),
+    );
+  const part = (name, paise) => paise && `${name} ${money(paise)}`;
+  return numberCells(
+    balance('broughtForward'),
+    noted(money(figures.earned), part('extra', figures.extraPay), part('cut', figures.cuts)),
+    ...(totals.writtenOff ? [money(figures.writtenOff)] : []),
+    money(figures.paid),
+    balance('closing'),
+  );
 }
 
-const figureCells = (row, rates, money) =>
-  numberCells(
-    formatHalves(row.halfDays),
-    formatHalves(row.otHalfHours),
-    rates,
-    money(row.earned),
-    money(row.paid),
-  );
+const workCells = ({ halfDays, otHalfHours }) =>
+  numberCells(noted(formatHalves(halfDays), otHalfHours && `+${formatHalves(otHalfHours)} h`));
 
-function workerRow(worker, days, money) {
-  const rates = [...new Set(worker.marks.map(({ rate }) => rate))].map(
-    (rate) => markup`<p>${money(rate)}</p>`,
-  );
-  return markup`<tr>${textCell(worker.name, CATEGORIES[worker.category].label)}
-    ${days.map((day) => dayCell(worker.marks.find(({ date }) => date === day)))}
-    ${figureCells(worker, rates, money)}<td></td></tr>`;
+function crewTable(muster, days, money) {
+  const { rows, totals } = muster;
+  function workerRow(worker) {
+    const rates = [...new Set(worker.marks.map(({ rate }) => money(rate)))].join(', ');
+    return row(
+      textCell(worker.label, dotted(CATEGORIES[worker.category].label, rates)),
+      days.map((day) => dayCell(worker.marks.find(({ date }) => date === day))),
+      workCells(worker),
+      moneyCells(worker, (paise) => [paise], muster, money),
+      wideCell('', 1),
+    );
+  }
+  return table({
+    className: 'muster',
+    head: [
+      textHeads('Worker'),
+      days.map(dayHead),
+      numberHeads('Days', markup`Brought<br>forward`, 'Earned'),
+      totals.writtenOff > 0 && numberHeads(markup`Written<br>off`),
+      numberHeads('Paid', markup`Closing<br>balance`),
+      markup`<th class="sign">Signature or thumbprint</th>`,
+    ],
+    rows: [
+      rows.map(workerRow),
+      totalRow(
+        wideCell('Total', days.length + 1),
+        workCells(totals),
+        moneyCells(totals, apart, muster, money),
+        wideCell('', 1),
+      ),
+    ],
+  });
 }
 
-export const musterFigures = ({ rows, totals }, money) => [
-  ['Workers', String(rows.length)],
-  ['Days worked', formatHalves(totals.halfDays)],
-  ['Overtime', `${formatHalves(totals.otHalfHours)} h`],
-  ['Earned', money(totals.earned)],
-  ['Paid', money(totals.paid)],
-];
+const dayLabourTable = ({ rows, heads, amount }, money) =>
+  table({
+    title: 'Day labour',
+    head: [textHeads('Date', 'Hired', 'Paid'), numberHeads('Heads', 'Rate', 'Cost')],
+    rows: [
+      rows.map((hired) =>
+        row(
+          dateCell(hired.date),
+          textCell(CATEGORIES[hired.category]?.group),
+          textCell(hired.gang ? `Khata of ${hired.gang}` : 'On the spot'),
+          numberCells(hired.heads, hired.rate > 0 && money(hired.rate), money(hired.amount)),
+        ),
+      ),
+      totalRow(wideCell('Total', 3), numberCells(heads, '', money(amount))),
+    ],
+  });
+
+export function musterFigures({ totals, dayLabour }, money) {
+  const balances = (total) =>
+    apart(total)
+      .map((paise) => balanceWords(paise, money))
+      .join(', ') || balanceWords(0, money);
+  return [
+    ['Days worked', formatHalves(totals.halfDays)],
+    ['Brought forward', balances(totals.broughtForward)],
+    ['Earned', money(totals.earned)],
+    totals.writtenOff && ['Written off', money(totals.writtenOff)],
+    ['Paid', money(totals.paid)],
+    ['Closing balance', balances(totals.closing)],
+    dayLabour.heads && ['Day labour', `${dayLabour.heads} hired, ${money(dayLabour.amount)}`],
+  ].filter(Boolean);
+}
 
 export function musterSheet(muster, money) {
-  const { site, period, rows, totals } = muster;
-  const days = daysIn(period);
-  const dayHead = (day) =>
-    markup`<th class="day">${formatDay(day, 'd')}<small>${formatDay(day, 'EEEEE')}</small></th>`;
+  const { site, period, rows, dayLabour } = muster;
+  const days = daysBetween(period.from, period.to) < MOST_DAYS ? daysIn(period) : [];
   return page({
     title: `Muster ${period.from} to ${period.to} ${site.name}`,
     heading: 'Muster and wage sheet',
@@ -47,14 +127,11 @@ export function musterSheet(muster, money) {
     period,
     landscape: days.length > 7,
     figures: musterFigures(muster, money),
-    body: markup`<table class="muster">
-      <thead><tr><th>Worker</th>${days.map(dayHead)}
-        ${numberHeads('Days', 'OT h', 'Rate', 'Earned', 'Paid')}
-        <th class="sign">Signature or thumbprint</th></tr></thead>
-      <tbody>${rows.map((worker) => workerRow(worker, days, money))}
-        <tr class="total"><td colspan="${days.length + 1}">Total</td>${figureCells(totals, '', money)}<td></td></tr>
-      </tbody></table>`,
+    body: [
+      rows.length > 0 && crewTable(muster, days, money),
+      dayLabour.rows.length > 0 && dayLabourTable(dayLabour, money),
+    ],
     footnote:
-      'P is present, H half day and A absent. A number under a letter is hours of overtime. Advances are kharchi less repayments. A settlement is shown as paid on the sheet in which its period ends.',
+      'P is present, H half day and A absent. A number under a letter is hours of overtime. Earned includes extra pay and cuts. Paid is wages, kharchi and peshgi given on these dates, less repayments. “Due” is owed to the worker. “Advance” is held by the worker.',
   });
 }

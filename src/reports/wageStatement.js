@@ -2,45 +2,93 @@ import { CATEGORIES, MARKS } from '../constants/kinds.js';
 import { balanceWords } from '../utils/money.js';
 import { formatHalves } from '../utils/numbers.js';
 import { counted, dotted } from '../utils/text.js';
-import { dateCell, markup, numberCells, numberHeads, page, textCell } from './page.js';
-import { settlementChange, wageEntryDetail, wageEntryName } from './wageWording.js';
+import {
+  dateCell,
+  numberCells,
+  numberHeads,
+  page,
+  row,
+  table,
+  textCell,
+  textHeads,
+  totalRow,
+  wideCell,
+} from './page.js';
+import { overtimeWords, settlementChange, wageEntryDetail, wageEntryName } from './wageWording.js';
 
-function daysTable({ marks, halfDays, otHalfHours, earned }, money) {
-  const overtime = (mark) =>
-    mark.otHalfHours > 0 && `${formatHalves(mark.otHalfHours)} h × ${money(mark.otRateSnapshot)}`;
-  const row = (mark) => markup`<tr>${dateCell(mark.date)}<td>${MARKS[mark.status].label}</td>
-    ${numberCells(money(mark.rateSnapshot), overtime(mark), money(mark.amount))}</tr>`;
-  return markup`<h2>Days worked</h2><table>
-    <thead><tr><th>Date</th><th>Attendance</th>${numberHeads('Daily rate', 'Overtime', 'Earned')}</tr></thead>
-    <tbody>${marks.map(row)}
-      <tr class="total"><td>Total</td><td colspan="2">${counted(formatHalves(halfDays), 'day')}</td>
-        ${numberCells(`${formatHalves(otHalfHours)} h`, money(earned))}</tr>
-    </tbody></table>`;
+const daysTable = ({ marks, halfDays, otHalfHours, dayWages }, money) =>
+  table({
+    title: 'Days worked',
+    head: [textHeads('Date', 'Attendance'), numberHeads('Daily rate', 'Overtime', 'Earned')],
+    rows: [
+      marks.map((mark) =>
+        row(
+          dateCell(mark.date),
+          textCell(MARKS[mark.status].label),
+          numberCells(money(mark.rateSnapshot), overtimeWords(mark, money), money(mark.amount)),
+        ),
+      ),
+      totalRow(
+        wideCell(`Total, ${counted(formatHalves(halfDays), 'day')}`, 3),
+        numberCells(`${formatHalves(otHalfHours)} h`, money(dayWages)),
+      ),
+    ],
+  });
+
+function entriesTable({ title, column, entries, amountOf, total }, money) {
+  const entryRow = (entry) =>
+    row(
+      dateCell(entry.date),
+      textCell(
+        wageEntryName(entry),
+        dotted(wageEntryDetail(entry, money), settlementChange(entry, money)),
+      ),
+      numberCells(
+        entry.kind !== 'instalment' && money(amountOf(entry)),
+        balanceWords(entry.balance, money),
+      ),
+    );
+  return (
+    entries.length > 0 &&
+    table({
+      title,
+      head: [textHeads('Date', 'Entry'), numberHeads(column, 'Balance after it')],
+      rows: [
+        entries.map(entryRow),
+        total && totalRow(wideCell('Total', 2), numberCells(total, '')),
+      ],
+    })
+  );
 }
 
-function paymentsTable({ entries: payments, paid }, money) {
-  const detail = (payment) =>
-    dotted(wageEntryDetail(payment, money), settlementChange(payment, money));
-  const row = (
-    payment,
-  ) => markup`<tr>${dateCell(payment.date)}${textCell(wageEntryName(payment), detail(payment))}
-    ${numberCells(money(payment.paid), balanceWords(payment.balance, money))}</tr>`;
-  return markup`<h2>Payments</h2><table>
-    <thead><tr><th>Date</th><th>Payment</th>${numberHeads('Paid', 'Balance that day')}</tr></thead>
-    <tbody>${payments.map(row)}
-      <tr class="total"><td colspan="2">Total</td>${numberCells(money(paid), '')}</tr>
-    </tbody></table>`;
-}
-
-export const statementFigures = (statement, money) => [
-  ['Brought forward', balanceWords(statement.broughtForward, money)],
-  ['Earned', money(statement.earned)],
-  ['Paid', money(statement.paid)],
-  ['Closing balance', balanceWords(statement.closing, money)],
-];
+/** From brought forward to the closing balance. A line with nothing to say is left out. */
+export const statementFigures = (statement, money) =>
+  [
+    [
+      statement.period.from ? 'Brought forward' : 'Opening balance',
+      balanceWords(statement.broughtForward, money),
+    ],
+    ['Earned', money(statement.earned)],
+    statement.writtenOff && ['Written off', money(statement.writtenOff)],
+    ['Paid', money(statement.paid)],
+    ['Closing balance', balanceWords(statement.closing, money)],
+  ].filter(Boolean);
 
 export function wageStatement(statement, money) {
-  const { worker, site, period } = statement;
+  const { worker, site, period, entries, peshgi } = statement;
+  const adjustments = {
+    title: 'Extra pay, cuts and write-offs',
+    column: 'Amount',
+    entries: entries.filter(({ cost }) => cost),
+    amountOf: ({ cost }) => cost,
+  };
+  const payments = {
+    title: 'Payments',
+    column: 'Paid',
+    entries: entries.filter(({ cost }) => !cost),
+    amountOf: ({ paid }) => paid,
+    total: money(statement.paid),
+  };
   return page({
     title: `Wages ${period.to} ${worker.name}`,
     heading: worker.name,
@@ -48,8 +96,12 @@ export function wageStatement(statement, money) {
     site,
     period,
     figures: statementFigures(statement, money),
-    body: [daysTable(statement, money), paymentsTable(statement, money)],
+    body: [
+      statement.marks.length > 0 && daysTable(statement, money),
+      entriesTable(adjustments, money),
+      entriesTable(payments, money),
+    ],
     signatures: ['For the site', 'Worker’s signature or thumbprint'],
-    footnote: '“Due” is owed to the worker. “Advance” is held by the worker.',
+    footnote: `${peshgi ? `The closing balance includes ${money(peshgi)} of peshgi. ` : ''}Earned is the days and any extra pay, less cuts. “Due” is owed to the worker. “Advance” is held by the worker.`,
   });
 }

@@ -1,59 +1,113 @@
 import { useState } from 'react';
 import { DocumentButtons } from '../../components/DocumentButtons.js';
-import { FigureCard, FigureGrid } from '../../components/Figures.js';
-import { Page } from '../../components/Layout.js';
+import { FigureLines, useBalance } from '../../components/Figures.js';
+import { Card } from '../../components/Layout.js';
+import { EntryRow, List } from '../../components/List.js';
 import { PERIOD_OF, PeriodStepper } from '../../components/PeriodStepper.js';
 import { Screen } from '../../components/Screen.js';
 import { Segments } from '../../components/Segments.js';
 import { Text } from '../../components/Text.js';
+import { useOverlays } from '../../contexts/overlays.js';
 import { useMoney } from '../../contexts/services.js';
-import { useSite } from '../../contexts/site.js';
 import { useToday } from '../../contexts/today.js';
+import { useLink } from '../../hooks/useLink.js';
 import { useRead } from '../../queries/useRead.js';
 import { musterOfPeriod } from '../../queries/wages.js';
 import { musterFigures, musterSheet } from '../../reports/musterSheet.js';
+import { workedWords } from '../../reports/wording.js';
+import { formatPeriod } from '../../utils/dates.js';
+import { dotted } from '../../utils/text.js';
+import { useRouteSite } from './useRouteSite.js';
 
 const SPANS = [
   { value: 'week', label: 'Week' },
   { value: 'month', label: 'Month' },
+  { value: 'custom', label: 'Custom' },
 ];
 
-export function MusterScreen() {
-  const site = useSite();
+const rowKey = ({ workerId }) => workerId;
+
+function MusterRow({ worker, siteId, period }) {
+  const link = useLink();
   const money = useMoney();
-  const [span, setSpan] = useState('week');
-  const [day, setDay] = useState(useToday());
-  const muster = useRead(
-    musterOfPeriod,
-    { siteId: site.id, ...PERIOD_OF[span](day) },
-    { keep: true },
+  const balance = useBalance();
+  const { workerId, broughtForward, earned, writtenOff, paid } = worker;
+  return (
+    <EntryRow
+      title={worker.label}
+      {...balance(worker.closing)}
+      caption={dotted(
+        workedWords(worker),
+        broughtForward !== 0 && `${balance(broughtForward).value} before`,
+        `earned\u00a0${money(earned)}`,
+        writtenOff > 0 && `written off\u00a0${money(writtenOff)}`,
+        `paid\u00a0${money(paid)}`,
+      )}
+      {...link('WageStatement', { siteId, workerId, range: period })}
+    />
   );
-  const isBlank = muster?.rows.length === 0;
+}
+
+/** The route's `period` is that of a payday. Without one it opens on this week. */
+export function MusterScreen({ route }) {
+  const site = useRouteSite(route);
+  const money = useMoney();
+  const { chooseRange } = useOverlays();
+  const [custom, setCustom] = useState(route.params?.period);
+  const [span, setSpan] = useState('week');
+  const today = useToday();
+  const [day, setDay] = useState(today);
+  const period = custom ?? PERIOD_OF[span](day);
+  const muster = useRead(musterOfPeriod, { siteId: site.id, ...period }, { keep: true });
+  const hasFigures = muster?.rows.length > 0 || muster?.dayLabour.heads > 0;
+
+  async function changeSpan(next) {
+    if (next === 'custom')
+      return setCustom((await chooseRange(custom ?? { from: period.from, to: today })) ?? custom);
+    setCustom(undefined);
+    setSpan(next);
+  }
+  const header = (
+    <>
+      <Segments
+        label="Period"
+        options={SPANS}
+        value={custom ? 'custom' : span}
+        onChange={changeSpan}
+      />
+      {custom ? (
+        <Text variant="heading" align="center">
+          {formatPeriod(custom)}
+        </Text>
+      ) : (
+        <PeriodStepper span={span} day={day} onChange={setDay} />
+      )}
+      {hasFigures && (
+        <Card tinted>
+          <FigureLines lines={musterFigures(muster, money)} />
+        </Card>
+      )}
+    </>
+  );
   return (
     <Screen
       title="Muster and wage sheet"
       subtitle={site.name}
-      footer={
-        <DocumentButtons disabled={!muster || isBlank} make={() => musterSheet(muster, money)} />
-      }
+      footer={<DocumentButtons disabled={!hasFigures} make={() => musterSheet(muster, money)} />}
     >
-      <Page>
-        <Segments label="Period" options={SPANS} value={span} onChange={setSpan} />
-        <PeriodStepper span={span} day={day} onChange={setDay} />
-        {muster && (
-          <FigureGrid>
-            {musterFigures(muster, money).map(([label, value]) => (
-              <FigureCard key={label} label={label} value={value} />
-            ))}
-          </FigureGrid>
+      <List
+        rows={muster?.rows}
+        rowKey={rowKey}
+        header={header}
+        renderRow={(worker) => (
+          <MusterRow worker={worker} siteId={site.id} period={muster.period} />
         )}
-        {isBlank && (
-          <Text
-            variant="caption"
-            align="center"
-          >{`Nobody was marked or paid in this ${span}.`}</Text>
-        )}
-      </Page>
+        empty={
+          <Text variant="caption" align="center">
+            Nobody was marked or paid on these dates.
+          </Text>
+        }
+      />
     </Screen>
   );
 }

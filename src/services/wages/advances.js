@@ -53,17 +53,25 @@ const STEPS = {
   },
 };
 
-/** Each account's entries `from` its first changed day, led by the last one before that day. */
+/**
+ * Each account's entries since its first changed day, led by those of the last day before, which
+ * stand. A settlement paid ahead of a changed day lets that day count from the date it was paid.
+ */
 const entriesSince = (tx, accounts) =>
   tx.all(
-    `SELECT changed.key AS account, entry.seq, date, kind, amount, recovered,
+    `WITH changed (account, siteId, workerId, since) AS MATERIALIZED (
+       SELECT key, value ->> 0, value ->> 1, coalesce(
+         (SELECT min(date) FROM wageEntries INDEXED BY settlementsByPeriod
+          WHERE siteId = value ->> 0 AND workerId = value ->> 1
+            AND periodEnd >= value ->> 2 AND date < value ->> 2), value ->> 2)
+       FROM json_each(:accounts))
+     SELECT account, date < since AS stands, entry.seq, date, kind, amount, recovered,
        entry.instalment AS given, ${ADVANCE_STATE}
-     FROM json_each(:accounts) changed CROSS JOIN wageEntries entry
+     FROM changed CROSS JOIN wageEntries entry USING (siteId, workerId)
      LEFT JOIN advanceStates state ON state.seq = entry.seq
-     WHERE siteId = value ->> 0 AND workerId = value ->> 1 AND date >= coalesce(
-       (SELECT max(date) FROM wageEntries
-        WHERE siteId = value ->> 0 AND workerId = value ->> 1 AND date < value ->> 2), '')
-     ORDER BY changed.key, date, entry.seq`,
+     WHERE date >= coalesce((SELECT max(date) FROM wageEntries
+       WHERE siteId = changed.siteId AND workerId = changed.workerId AND date < since), '')
+     ORDER BY account, date, entry.seq`,
     { accounts: accounts.map(({ siteId, workerId, from }) => [siteId, workerId, from]) },
   );
 
@@ -92,10 +100,9 @@ export async function workOutAdvances(tx, changes) {
   for (const entry of await entriesSince(tx, accounts)) {
     const account = accounts[entry.account];
     const before = states[entry.account];
-    const { peshgi, instalment, kharchi } =
-      entry.date < account.from
-        ? entry
-        : { ...before, ...(await STEPS[entry.kind]?.(before, { ...account, ...entry }, tx)) };
+    const { peshgi, instalment, kharchi } = entry.stands
+      ? entry
+      : { ...before, ...(await STEPS[entry.kind]?.(before, { ...account, ...entry }, tx)) };
     const state = { seq: entry.seq, peshgi, instalment, kharchi };
     if (differ(state, entry)) changed.push(state);
     states[entry.account] = state;

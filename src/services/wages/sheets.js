@@ -3,6 +3,7 @@ import { CATEGORIES } from '../../constants/kinds.js';
 import { FIRST_DAY, shiftDay } from '../../utils/dates.js';
 import { totalBalances } from '../../utils/money.js';
 import { sumOf } from '../../utils/numbers.js';
+import { dayLabourIn } from '../attendance/dayLabour.js';
 import { mustFind } from '../records.js';
 import { advanceBefore } from './advances.js';
 import { RANGE_FIGURES, THE_ACCOUNT } from './balances.js';
@@ -53,6 +54,7 @@ export async function muster(tx, { siteId, from, to }) {
     site: await mustFind(tx, 'sites', siteId),
     period: { from, to },
     rows,
+    dayLabour: await dayLabourIn(tx, { siteId, from, to }),
     totals: Object.fromEntries([
       ...SUMS.map((key) => [key, sumOf(rows, key)]),
       ...BALANCES.map((key) => [key, totalBalances(rows.map((row) => row[key]))]),

@@ -4,22 +4,26 @@ export async function full(stop, app) {
   await app.tap('Attendance');
   const worker = await firstWorker(app);
   await app.tap(`Present, ${worker}`);
-  await stop('payday', ['Payday'], 'Cash needed');
-  await stop('payday-change', [/^Change payment/], 'is payable', 'Cancel');
-  await stop('muster', ['Muster and wage sheet'], 'Days worked', 'Back', 'Back');
-  await app.tap(starting(worker));
+  await stop('payday', ['Payday'], /^Pay ₹/);
+  await stop('payday-change', [starting(worker)], 'Payable', 'Cancel');
+  await stop('payday-question', [/^Pay ₹/], 'Today is not marked yet');
+  await stop('payday-paid', ['Pay'], 'Tap a name');
+  await stop('muster', ['Wage sheet'], 'Days worked', 'Back', 'Undo this payday', 'Undo');
+  await app.see(/^Pay ₹/);
+  await app.taps('Back', starting(worker));
   await stop('passbook', ['Open passbook'], 'Payments');
   await stop('day', [/, Present/], 'Mark all present', 'Back');
   await stop('kharchi', ['Give kharchi'], 'Balance now', 'Back');
   await stop('settlement', ['Settle wages'], 'Earned in this period', 'Back');
   await stop('move-advance', ['Bring advance here'], 'No cash changes hands', 'Back');
-  await stop(
-    'wage-statement',
-    ['More actions', 'Wage statement'],
-    'Closing balance',
-    'Back',
-    'Back',
-  );
+  await stop('passbook-menu', ['More actions'], 'Give peshgi');
+  await stop('peshgi', ['Give peshgi'], 'comes off each payday', 'Back');
+  const fromMenu = (name, item, words) => stop(name, ['More actions', item], words, 'Back');
+  await fromMenu('instalment', /instalment$/, 'comes off each payday');
+  await fromMenu('extra-pay', 'Extra pay', 'Piece work');
+  await fromMenu('worker-opening', 'Opening balance', 'before the first entry');
+  await fromMenu('wage-statement', 'Wage statement', 'Closing balance');
+  await app.tap('Back');
 }
 
 export async function empty(stop) {
