@@ -1,168 +1,216 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
-import { Refusal } from '../../src/utils/refusal.js';
-import { agreed, allRows, edit, editLine, march, newBooks, oneLine } from '../support/books.js';
+import { REPORT_STEPS } from '../../src/reports/stockWording.js';
+import { march } from '../support/books.js';
+import { applyStep, figuresOf, registerOf } from '../support/stockRules.js';
+import {
+  ADDING,
+  addingStep,
+  quantityOf,
+  runsOf,
+  rupeeText,
+  SITES,
+  startRun,
+  SUPPLIERS,
+} from '../support/stockRuns.js';
 
-const SUBJECT_OF = {
-  use: 'consumption',
-  waste: 'consumption',
-  count: 'counts',
-  return: 'returns',
-  transferIn: 'transfers',
-  transferOut: 'transfers',
-};
-const GOING_OUT = ['consumption', 'returns', 'transfers'];
-
-const steps = fc.array(
-  fc.noBias(
-    fc.record({
-      action: fc.constantFrom(
-        'challans',
-        'challans',
-        ...GOING_OUT,
-        'counts',
-        'less',
-        'resize',
-        'move',
-        'relabel',
-        'delete',
-      ),
-      atLake: fc.boolean(),
-      day: fc.integer({ min: 1, max: 5 }),
-      units: fc.integer({ min: 1, max: 30 }),
-      beforeCount: fc.boolean(),
-      wasted: fc.boolean(),
-      which: fc.nat(99),
-    }),
-  ),
-  { minLength: 40, maxLength: 50 },
-);
-
-async function perform({ books, here, siteId, lakeId, steelId }, step, { stockEntries }) {
-  const { action, beforeCount, wasted } = step;
-  const [from, toSiteId] = step.atLake ? [lakeId, siteId] : [siteId, lakeId];
-  const [date, quantity] = [march(step.day), String(step.units)];
-  const typed = {
-    ...here,
-    siteId: from,
-    toSiteId,
-    date,
-    quantity,
-    rate: '380.25',
-    amount: '99',
-    beforeCount,
-    wasted,
+function addedEntries(drawn, seq, line) {
+  const { action, sites, supplier, day, rate, typed, ticks, flag } = drawn;
+  const entry = { kind: action, label: `r${seq}`, seq, day, quantity: quantityOf(drawn) };
+  const own = {
+    deliver: [{ supplier, rate }],
+    consume: [{ wasted: flag }],
+    count: [{ rate, gapUsed: flag }],
+    transfer: ['transferOut', 'transferIn'].map((kind) => ({ kind, typed })),
+    return: [{ supplier, typed }],
+    receivedLess: [{ line, typed }],
   };
-  if (GOING_OUT.includes(action)) {
-    // What the form shows as on hand is exactly what the save allows.
-    const { available } = await books.stock.available(typed);
-    const saved = await agreed(books[action].save, typed).then(
-      () => true,
-      (refusal) => refusal,
+  return own[action].map((half, at) => ({ ...entry, site: sites[at], ticked: ticks[at], ...half }));
+}
+
+/** One drawn step, for the books and for the plain rules. Null when it has nothing to work on. */
+function bothWays(drawn, seq, entries) {
+  const { action, which, units, day, rate, supplier, ticks } = drawn;
+  const needsLine = ['receivedLess', 'rate', 'supplier'].includes(action);
+  const targets = entries.filter(({ kind }) => !needsLine || kind === 'deliver');
+  const { label, day: formerDay } = targets[which % targets.length] ?? {};
+  if (!label && (needsLine || !ADDING.includes(action))) return null;
+  if (ADDING.includes(action))
+    return [
+      addingStep(drawn, `r${seq}`, label),
+      { do: 'add', entries: addedEntries(drawn, seq, label) },
+    ];
+  if (action === 'delete')
+    return [
+      { do: 'delete', record: label },
+      { do: 'delete', label },
+    ];
+  const [typed, changes] = {
+    quantity: [{ quantity: String(units) }, { quantity: units }],
+    date: [{ date: march(day), ...(day !== formerDay && { beforeCount: ticks[0] }) }, { day }],
+    rate: [{ rate: rupeeText(rate) }, { rate }],
+    supplier: [{ supplier }, { supplier }],
+  }[action];
+  return [
+    { do: 'edit', record: label, ...typed },
+    { do: 'edit', label, changes, ticked: ticks[0] },
+  ];
+}
+
+/** What a form shows of a step that sends stock out: the most that can go, and its value. */
+async function shownFor(run, step) {
+  if (!['consume', 'return', 'transfer'].includes(step.do)) return null;
+  const supplierId = step.supplier && (await run.idOf(step.supplier));
+  const input = { ...step, ...(await run.scopeOf(step.site)), supplierId };
+  const { available } = await run.books.stock.available(input);
+  const preview = step.amount === '' && (await run.books[`${step.do}s`].preview(input));
+  return { most: available / 1000, ...preview };
+}
+
+async function checkSite(run, entries, site) {
+  assert.deepEqual(
+    (await run.registerAt(site)).map(({ level, amount, loss }) => [
+      level / 1000,
+      amount ?? 0,
+      loss,
+    ]),
+    registerOf(entries, site).map(({ level, value, loss }) => [level, value, loss]),
+  );
+  assert.deepEqual(
+    await run.play({ ask: 'stock', site, material: 'cement' }),
+    figuresOf(entries, site),
+  );
+}
+
+async function checkReport(run, entries, site) {
+  const dates = { from: march(3), to: march(5) };
+  const { rows } = await run.books.stock.report({ ...(await run.scopeOf(site)), ...dates });
+  const closing = registerOf(entries, site).findLast(({ day }) => day <= 5)?.level ?? 0;
+  for (const row of rows) {
+    const addedUp = REPORT_STEPS.reduce(
+      (level, { figure, sign }) => level + (sign === '+' ? row[figure] : -row[figure]),
+      row.opening,
     );
-    if (step.units * 1000 <= available) return assert.equal(saved, true);
-    assert.match(saved.message, new RegExp(`^Only ${available / 1000} bags? on hand$`));
-    throw saved;
+    assert.deepEqual([addedUp, row.closing], [closing * 1000, closing * 1000]);
   }
-  if (action === 'challans') return agreed(books.challans.save, oneLine({ ...typed, amount: '' }));
-  if (books[action]) return agreed(books[action].save, typed);
-
-  const targets = stockEntries
-    .filter(({ kind }) => action !== 'less' || kind === 'delivery')
-    .sort((a, b) => a.seq - b.seq);
-  const target = targets[step.which % targets.length];
-  if (!target) return;
-  if (action === 'less') return agreed(books.returns.save, { ...typed, deliveryId: target.id });
-  if (action === 'delete' && target.challanId)
-    return agreed(books.challans.remove, { id: target.challanId });
-  if (action === 'delete') return agreed(books.stock.remove, target);
-  const changes = {
-    resize: { quantity },
-    move: { date, beforeCount },
-    relabel: { materialId: steelId, unit: 'kg' },
-  };
-  if (target.challanId) return editLine(books, target.challanId, changes[action], changes[action]);
-  return edit(books[SUBJECT_OF[target.kind]], target.id, changes[action]);
 }
 
-/** Walks a register by hand, and compares the services with it. */
-async function checkRegister(books, scope, stockEntries) {
-  const entries = stockEntries
-    .filter(({ siteId, materialId }) => siteId === scope.siteId && materialId === scope.materialId)
-    .sort((a, b) => a.date.localeCompare(b.date) || a.place - b.place || a.seq - b.seq);
-  const tally = { onHand: 0, short: 0, surplus: 0 };
-  const levels = entries.map(({ kind, quantity, date }, index) => {
-    if (kind === 'count') {
-      if (index > 0)
-        tally[quantity < tally.onHand ? 'short' : 'surplus'] += Math.abs(tally.onHand - quantity);
-      tally.onHand = quantity;
-    } else {
-      tally.onHand += ['delivery', 'transferIn'].includes(kind) ? quantity : -quantity;
-    }
-    const next = entries[index + 1];
-    if (next?.date !== date || next.kind === 'count')
-      assert.ok(tally.onHand >= 0, `below zero on ${date}`);
-    return tally.onHand;
-  });
-  const { onHand, short, surplus } = await books.stock.summary(scope);
-  assert.deepEqual({ onHand, short, surplus }, tally);
-  const page = await books.stock.register({ ...scope, offset: 1, limit: 4 });
-  assert.deepEqual(
-    page.rows.map(({ after }) => after),
-    levels.reverse().slice(1, 5),
-  );
-}
-
-function checkBills({ stockEntries, postings, accounts }) {
-  const accountOf = ({ account }) => accounts.find(({ number }) => number === account);
-  assert.deepEqual(
-    postings
-      .filter(({ owed }) => owed !== null)
-      .map((posting) =>
-        [
-          accountOf(posting).siteId,
-          accountOf(posting).supplierId,
-          posting.date,
-          posting.owed,
-        ].join(),
-      )
-      .sort(),
-    stockEntries
-      .filter(({ supplierId }) => supplierId)
-      .map(({ siteId, supplierId, date, kind, amount }) =>
-        [siteId, supplierId, date, kind === 'return' ? -amount : amount].join(),
-      )
-      .sort(),
-  );
-}
-
-test('through any adds, edits and deletes, stock holds, bills match, and a refusal changes nothing', async () => {
+test('through any adds, edits and deletes, the books agree with a plain reading of the rules', async () => {
   const outcomes = { saved: 0, refused: 0 };
-  const holds = fc.asyncProperty(steps, async (run) => {
-    const start = await newBooks();
-    let rows = await allRows(start.database);
-    for (const step of run) {
-      const error = await perform(start, step, rows).then(
-        () => null,
-        (thrown) => thrown,
-      );
-      if (error && !(error instanceof Refusal)) throw error;
-      outcomes[error ? 'refused' : 'saved'] += 1;
-      const before = rows;
-      rows = await allRows(start.database);
-      if (error) {
-        assert.deepEqual(rows, before);
-        continue;
-      }
-      checkBills(rows);
-      for (const siteId of [start.siteId, start.lakeId]) {
-        for (const materialId of [start.materialId, start.steelId])
-          await checkRegister(start.books, { siteId, materialId }, rows.stockEntries);
+  const actions = [...ADDING, 'quantity', 'date', 'date', 'rate', 'supplier', 'delete'];
+  const holds = fc.asyncProperty(runsOf(actions), async (draws) => {
+    const run = await startRun();
+    let entries = [];
+    for (const [seq, drawn] of draws.entries()) {
+      const [step, plainStep] = bothWays(drawn, seq, entries) ?? [];
+      if (!step) continue;
+      const shown = await shownFor(run, step);
+      const { refused } = await run.play(step);
+      const plain = applyStep(entries, plainStep, SITES);
+      assert.match(refused ?? 'saved', plain.refused ?? /^saved$/, `${seq}: ${refused}`);
+      if (shown && step.quantity > shown.most)
+        assert.ok(refused.startsWith(`Only ${shown.most} bag`));
+      else if (shown) assert.doesNotMatch(refused ?? '', /on hand|fall short/);
+      outcomes[refused ? 'refused' : 'saved'] += 1;
+      entries = plain.entries ?? entries;
+      if (!refused && shown && 'value' in shown) assert.equal(shown.value, entries.at(-1).value);
+      for (const site of SITES) await checkSite(run, entries, site);
+    }
+    for (const site of SITES) await checkReport(run, entries, site);
+    await run.database.close();
+  });
+  await fc.assert(holds, { seed: 2026, numRuns: 15, endOnFailure: true });
+  assert.ok(outcomes.saved > 500 && outcomes.refused > 100, JSON.stringify(outcomes));
+});
+
+// Every slip but a wrong date leaves at least as much on hand as the truth.
+const more = ({ quantity }) => ({ quantity: `${quantity}0` });
+const less = () => ({ quantity: '0.5' });
+const SLIPS = {
+  deliver: [
+    more,
+    () => ({ rate: '3,800' }),
+    () => ({ supplier: 'shop' }),
+    () => ({ date: march(1) }),
+  ],
+  count: [more],
+  consume: [less, ({ wasted }) => ({ wasted: !wasted })],
+  return: [less, () => ({ amount: '7' })],
+  receivedLess: [less, () => ({ amount: '7' })],
+  transfer: [() => ({ amount: '7' })],
+};
+
+/** Books with something of their own from the start, so that no slip decides what opening stock is. */
+async function startWithHistory() {
+  const run = await startRun();
+  for (const site of SITES) {
+    const first = { site, date: march(1) };
+    await run.play({ do: 'count', ...first, material: 'cement', quantity: '5', rate: '350' });
+    for (const supplier of SUPPLIERS)
+      await run.play({ do: 'opening', ...first, supplier, amount: '9' });
+  }
+  return run;
+}
+
+async function everythingIn(run) {
+  const figures = [];
+  for (const site of SITES) {
+    const rows = await run.registerAt(site);
+    figures.push(rows.map(({ id, challanId, opens, ...row }) => row));
+    figures.push(await run.play({ ask: 'stock', site, material: 'cement' }));
+    figures.push(await run.play({ ask: 'dashboard', site }));
+    for (const supplier of [...SUPPLIERS, 'shop'])
+      figures.push(await run.play({ ask: 'khata', site, supplier }));
+  }
+  return figures;
+}
+
+/** Puts right what a slip changed. A delivery that moves is ticked as it lies in the `right` books. */
+async function correction(right, step, slip) {
+  const fields = Object.keys(slip).map((name) => [name, step[name]]);
+  const fix = { do: 'edit', record: step.as, ...Object.fromEntries(fields) };
+  if (!slip.date) return fix;
+  const { lines } = await right.books.challans.draft({ id: await right.idOf(step.as) });
+  const line = { ...(await right.scopeOf(step.site)), id: lines[0].id, date: step.date };
+  return { ...fix, beforeCount: (await right.books.stock.available(line)).beforeCount };
+}
+
+test('stock reached through wrong entries and their corrections equals the same entered right', async () => {
+  let corrected = 0;
+  const holds = fc.asyncProperty(runsOf(ADDING), async (draws) => {
+    const [right, wrong] = [await startWithHistory(), await startWithHistory()];
+    const slips = [];
+    async function correctAll() {
+      for (const [step, slip] of slips.splice(0)) {
+        const { refused } = await wrong.play(slip ? await correction(right, step, slip) : step);
+        // A count that a recount replaced has nothing left to correct.
+        assert.match(refused ?? 'saved', step.do === 'count' ? /^saved$|no longer/ : /^saved$/);
+        corrected += 1;
       }
     }
-    await start.services.close();
+    let line = null;
+    for (const [seq, drawn] of draws.entries()) {
+      if (drawn.action === 'receivedLess' && !line) continue;
+      const step = addingStep(drawn, `r${seq}`, line);
+      if ((await right.play(step)).refused) continue;
+      if (step.do === 'deliver') line = step.as;
+      const slip = SLIPS[step.do][drawn.which % 5]?.(step);
+      if (slip?.date) await correctAll();
+      if ((await wrong.play({ ...step, ...slip })).refused) {
+        await correctAll();
+        assert.deepEqual(await wrong.play({ ...step, ...slip }), {});
+      }
+      if (slip) slips.push([step, slip]);
+      if (step.do === 'deliver' && !slip) {
+        await wrong.play({ ...step, as: `twice${seq}` });
+        slips.push([{ do: 'delete', record: `twice${seq}` }]);
+      }
+    }
+    await correctAll();
+    assert.deepEqual(await everythingIn(wrong), await everythingIn(right));
+    for (const { database } of [right, wrong]) await database.close();
   });
-  await fc.assert(holds, { seed: 2026, numRuns: 20, endOnFailure: true });
-  assert.ok(outcomes.saved > 300 && outcomes.refused > 100, JSON.stringify(outcomes));
+  await fc.assert(holds, { seed: 2027, numRuns: 10, endOnFailure: true });
+  assert.ok(corrected > 150, `${corrected} corrections`);
 });
