@@ -34,10 +34,17 @@ export async function createPlayer(driver) {
 
   const labels = await createLabels(books);
 
+  const kindOf = async (step) =>
+    step.do === 'edit' || step.do === 'delete'
+      ? (await labels.find(step.record, 'record')).kind
+      : step.do;
+
   async function inputOf(step) {
     const input = { ...step };
     for (const [name, idName] of Object.entries(LABELLED)) {
-      if (name in step) input[idName] = step[name] && (await labels.find(step[name], name)).id;
+      // Among the figures from before the app, `material` is an amount.
+      if (name in step && !(name === 'material' && (await kindOf(step)) === 'earlier'))
+        input[idName] = step[name] && (await labels.find(step[name], name)).id;
     }
     if (step.sites)
       input.siteIds = await Promise.all(
@@ -50,7 +57,7 @@ export async function createPlayer(driver) {
   async function perform(step, input) {
     if (ACTIONS[step.do]) return ACTIONS[step.do](books, input, labels);
     if (step.do === 'edit' || step.do === 'delete') {
-      const { edit, remove } = waysOf(RECORDS[(await labels.find(step.record, 'record')).kind]);
+      const { edit, remove } = waysOf(RECORDS[await kindOf(step)]);
       return (step.do === 'edit' ? edit : remove)(books, input, labels);
     }
     if (!RECORDS[step.do]) throw new Error(`Unknown step: ${JSON.stringify(step)}`);

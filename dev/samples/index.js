@@ -7,6 +7,7 @@ import { createDice } from './dice.js';
 import { addKhatas } from './khata.js';
 import { addLabour } from './labour.js';
 import { addMaterials, addSuppliers } from './materials.js';
+import { addClient, addExpenses } from './money.js';
 
 const site = (name, location, crew, budgetLakh, pace) => ({
   name,
@@ -35,21 +36,6 @@ export const SAMPLES = {
     ],
   },
 };
-
-const EXPENSES = ['Transport', 'Tools', 'Tea and food', 'Diesel', 'Water tanker'];
-
-const addExpenses = (tx, { dice, siteId, days, pace }) =>
-  tx.insertEntries(
-    'expenses',
-    days.flatMap(({ date }) =>
-      dice.times(pace, () => ({
-        siteId,
-        date,
-        category: dice.pick(EXPENSES),
-        amount: dice.between(4, 60) * 50_00,
-      })),
-    ),
-  );
 
 /** The first worker took an advance at the last site, which "Bring advance here" can fetch. */
 async function addStrandedAdvance(tx, date) {
@@ -102,6 +88,7 @@ export async function fillWithSample({ store, device }, sample, seed = 1) {
     }
     await addStrandedAdvance(tx, today);
     await addKhatas(tx, { dice, days, suppliers, newId: device.newId });
+    await addClient(tx, await tx.get('SELECT * FROM sites ORDER BY rowid LIMIT 1'));
     return true;
   });
 }

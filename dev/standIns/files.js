@@ -60,6 +60,7 @@ export function createFiles(store, { freeSpace = () => 2 ** 34 } = {}) {
     removeFolder: async (folder) =>
       void (await Promise.all((await under(folder)).map((key) => store.delete(key)))),
     readText: async (uri) => (await read(uri)).text(),
+    appendText: async (uri, text) => write(uri, new Blob([(await store.get(uri)) ?? '', text])),
     writeText: (uri, text) => write(uri, new Blob([text])),
     readStart: async (uri, length) => bytesOf((await read(uri)).slice(0, length)),
     imageSource: async (uri) => ({ uri: URL.createObjectURL(await read(uri)) }),

@@ -3,6 +3,7 @@ import { BUDGET_LEVELS } from '../constants/kinds.js';
 import { useMoney } from '../contexts/services.js';
 import { makeStyles, useColors } from '../theme/makeStyles.js';
 import { radius, size } from '../theme/tokens.js';
+import { roundIfLarge } from '../utils/money.js';
 import { Row, Stack } from './Layout.js';
 import { Text } from './Text.js';
 
@@ -21,7 +22,8 @@ export function BudgetBar({ spend: { spent, budget, percent, level } }) {
   const colors = useColors();
   const money = useMoney();
   const { label, tone } = BUDGET_LEVELS[level];
-  if (level === 'none') return <Text variant="caption">{`${money(spent)} spent · ${label}`}</Text>;
+  if (level === 'none')
+    return <Text variant="caption">{`${money(roundIfLarge(spent))} spent · ${label}`}</Text>;
   return (
     <Stack>
       <Row between wrap>
@@ -33,7 +35,7 @@ export function BudgetBar({ spend: { spent, budget, percent, level } }) {
       <View style={styles.track}>
         <View style={{ width: `${Math.min(100, percent)}%`, backgroundColor: colors[tone] }} />
       </View>
-      <Text variant="caption">{`${money(spent)} spent of ${money(budget)}`}</Text>
+      <Text variant="caption">{`${money(roundIfLarge(spent))} spent of ${money(budget)}`}</Text>
     </Stack>
   );
 }

@@ -2,9 +2,10 @@ import { Children } from 'react';
 import { View } from 'react-native';
 import { useMoney } from '../contexts/services.js';
 import { makeStyles } from '../theme/makeStyles.js';
-import { space } from '../theme/tokens.js';
+import { radius, space } from '../theme/tokens.js';
 import { balanceWords } from '../utils/money.js';
 import { Card, Row } from './Layout.js';
+import { Tap } from './Tap.js';
 import { Text } from './Text.js';
 
 const useStyles = makeStyles(() => ({
@@ -12,6 +13,7 @@ const useStyles = makeStyles(() => ({
   // A card takes half a row, or a whole one when its figure needs it.
   cell: { flexGrow: 1, minWidth: '49.9%', maxWidth: '100%', padding: space.xs },
   figure: { flexGrow: 1, justifyContent: 'center', gap: 0, padding: space.sm },
+  opener: { flexGrow: 1, borderRadius: radius.card },
   value: { marginLeft: 'auto' },
   label: { flexShrink: 1 },
 }));
@@ -20,14 +22,23 @@ export function FigureGrid({ children }) {
   const styles = useStyles();
   return (
     <View style={styles.grid}>
-      {Children.map(children, (card) => (
-        <View style={styles.cell}>{card}</View>
-      ))}
+      {Children.map(children, (card) => card && <View style={styles.cell}>{card}</View>)}
     </View>
   );
 }
 
-export function FigureCard({ label, value, tone, tinted }) {
+/** With `onPress`, it opens what is behind its figure. */
+export function FigureCard({ onPress, ...figure }) {
+  const styles = useStyles();
+  if (!onPress) return <Figure {...figure} />;
+  return (
+    <Tap onPress={onPress} style={styles.opener}>
+      <Figure {...figure} />
+    </Tap>
+  );
+}
+
+function Figure({ label, value, tone, tinted }) {
   return (
     <Card
       accessible

@@ -43,6 +43,17 @@ export const ENTRY_KINDS = {
 
   // The site's own money
   expense: { label: 'Expense', form: 'ExpenseForm' },
+  receipt: { label: 'From the client', form: 'CashEntryForm' },
+  ownMoney: { label: 'Own money put in', form: 'CashEntryForm' },
+  takenOut: { label: 'Money taken out', form: 'CashEntryForm' },
+  earlier: { label: 'Before Sahul', form: 'EarlierForm' },
+};
+
+/** `sign` is 1 for money into a site's cash book. */
+export const CASH_KINDS = {
+  receipt: { label: 'From client', sign: 1 },
+  ownMoney: { label: 'Own money', sign: 1 },
+  takenOut: { label: 'Taken out', sign: -1 },
 };
 
 export const SPEND_HEADS = {
@@ -53,6 +64,7 @@ export const SPEND_HEADS = {
 
 /** The items of spend that are not a material, a supplier or an expense's category. */
 export const COST_ITEMS = {
+  earlier: { label: 'Before Sahul' },
   marks: { label: 'Daily wages' },
   extraPay: { label: 'Extra pay' },
   cuts: { label: 'Cuts' },

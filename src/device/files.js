@@ -29,6 +29,7 @@ export const files = {
   remove: async (uri) => removeIfThere(new File(uri)),
   removeFolder: async (uri) => removeIfThere(new Directory(uri)),
   readText: async (uri) => new File(uri).text(),
+  appendText: async (uri, text) => new File(uri).write(text, { append: true }),
   writeText: async (uri, text) => new File(uri).write(text),
   async readStart(uri, length) {
     const handle = new File(uri).open(FileMode.ReadOnly);

@@ -2,6 +2,7 @@ import { attendanceRoutes } from '../screens/attendance/routes.js';
 import { RestoreScreen } from '../screens/backup/RestoreScreen.js';
 import { backupRoutes } from '../screens/backup/routes.js';
 import { challansRoutes } from '../screens/challans/routes.js';
+import { dashboardRoutes } from '../screens/dashboard/routes.js';
 import { moneyRoutes } from '../screens/money/routes.js';
 import { moreRoutes } from '../screens/more/routes.js';
 import { photosRoutes } from '../screens/photos/routes.js';
@@ -26,6 +27,7 @@ export const SITE_SCREENS = {
   ...photosRoutes,
   ...suppliersRoutes,
   ...moneyRoutes,
+  ...dashboardRoutes,
   ...moreRoutes,
   ...backupRoutes,
 };

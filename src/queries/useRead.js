@@ -50,5 +50,10 @@ export function usePages(read, input) {
   if (!data) return undefined;
   const { pages } = data;
   const more = () => pages.at(-1).next !== null && addPage(fetchNextPage, pages.length);
-  return { ...pages[0], rows: pages.flatMap(({ rows }) => rows), more };
+  return {
+    ...pages[0],
+    rows: pages.flatMap(({ rows }) => rows),
+    more,
+    hasMore: pages.at(-1).next !== null,
+  };
 }

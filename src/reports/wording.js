@@ -14,3 +14,8 @@ export const workedWords = ({ halfDays, otHalfHours }) =>
     counted(formatHalves(halfDays), 'day'),
     otHalfHours > 0 && `${formatHalves(otHalfHours)} h overtime`,
   );
+
+export const toCollectFigure = (toCollect, money) => ({
+  label: toCollect < 0 ? 'Over the contract' : 'To collect',
+  value: money(Math.abs(toCollect)),
+});

@@ -4,12 +4,18 @@ import { formatMoney } from '../utils/money.js';
 import { attendance } from './attendance/attendance.js';
 import { dayLabour } from './attendance/dayLabour.js';
 import { challans } from './challans/challans.js';
+import { dashboard } from './dashboard/dashboard.js';
+import { spreadsheet } from './export/spreadsheet.js';
 import { khata } from './khata/khata.js';
 import { suppliers } from './khata/suppliers.js';
 import { tallies } from './khata/tallies.js';
+import { cashBook } from './money/cashBook.js';
+import { cashEntries } from './money/cashEntries.js';
+import { clientPapers } from './money/clientPapers.js';
+import { dues } from './money/dues.js';
+import { earlier } from './money/earlier.js';
 import { expenses } from './money/expenses.js';
 import { spend } from './money/spend.js';
-import { spreadsheet } from './money/spreadsheet.js';
 import { rebuild, saveAndPost } from './posting.js';
 import { sites } from './sites.js';
 import { consumption } from './stock/consumption.js';
@@ -30,7 +36,13 @@ import { workers } from './workers/workers.js';
 
 export const SUBJECTS = {
   sites,
+  earlier,
+  dashboard,
   spend,
+  cashBook,
+  cashEntries,
+  clientPapers,
+  dues,
   expenses,
   workers,
   rates: workerRates,

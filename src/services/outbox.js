@@ -34,12 +34,12 @@ export function createOutbox({ files, printer, sharing, zip }, settings) {
       send(fileName(document.title, 'pdf'), 'application/pdf', async (uri) =>
         files.move(await printer.toPdf(htmlOf(document), pageOf(document)), uri),
       ),
-    shareTables: (title, tables) =>
+    /** `write(append)` fills the files that go into the zip. */
+    shareTables: (title, write) =>
       send(fileName(title, 'zip'), 'application/zip', async (uri) => {
         const folder = `${outbox}/tables`;
         await files.makeFolder(folder);
-        for (const [name, csv] of Object.entries(tables))
-          await files.writeText(`${folder}/${name}`, csv);
+        await write((name, text) => files.appendText(`${folder}/${name}`, text));
         await zip.pack(folder, uri);
       }),
     shareText: (text) => sharing.shareText(text),

@@ -1,8 +1,9 @@
 import { SITE_STATUSES } from '../constants/kinds.js';
-import { moneyText, totalBalances } from '../utils/money.js';
+import { moneyTextOrNone, totalBalances } from '../utils/money.js';
 import { nameKeyOf } from '../utils/text.js';
 import * as field from './fields.js';
 import { supplierBalances } from './khata/balances.js';
+import { readContract } from './money/earlier.js';
 import { siteSpend } from './money/spend.js';
 import { mustFind, warnOfNamesake } from './records.js';
 import { stockSummaries } from './stock/summaries.js';
@@ -20,7 +21,11 @@ export async function cards(tx) {
 export async function draft(tx, { id }) {
   if (!id) return { startDate: tx.today, status: 'active' };
   const site = await mustFind(tx, 'sites', id);
-  return { ...site, budget: site.budget ? moneyText(site.budget) : '' };
+  return {
+    ...site,
+    budget: moneyTextOrNone(site.budget),
+    contract: moneyTextOrNone(site.contract),
+  };
 }
 
 /** What is still owed and on hand at a site, which deleting it would forget. */
@@ -40,6 +45,7 @@ async function save(tx, input) {
     location: field.note,
     clientName: field.label,
     budget: field.moneyOrZero,
+    contract: readContract,
     startDate: field.dayUpTo(tx.today),
     status: field.oneOf(SITE_STATUSES, 'active'),
   });

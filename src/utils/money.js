@@ -1,4 +1,4 @@
-import { formatScaled, parseScaled, splitScaled } from './numbers.js';
+import { formatScaled, multiplyDivide, parseScaled, splitScaled } from './numbers.js';
 import { refuse } from './refusal.js';
 
 const THOUSAND = 1000_00;
@@ -19,6 +19,15 @@ export function moneyText(paise) {
   const [whole, fraction] = splitScaled(paise, 2);
   return fraction === '00' ? whole : `${whole}.${fraction}`;
 }
+
+/** The same for a field that may be left empty. */
+export const moneyTextOrNone = (paise) => (paise ? moneyText(paise) : '');
+
+/** A large figure to the rupee, for a glance. The screens behind it keep the paise. */
+export const roundIfLarge = (paise) =>
+  Math.abs(paise) < 10 * THOUSAND
+    ? paise
+    : Math.sign(paise) * multiplyDivide(Math.abs(paise), 1, 100) * 100;
 
 export const formatMoney = (paise, symbol) => `${paise < 0 ? '−' : ''}${symbol}${moneyText(paise)}`;
 

@@ -68,8 +68,8 @@ flow(
     await app.see('This zip is cut off');
     await app.tap('OK');
     await app.give('Restore from a file', copy);
-    await app.taps('Replace', 'More');
-    const { buffer } = await app.receive('Export to spreadsheet');
+    await app.taps('Replace', 'More', 'Export to spreadsheet');
+    const { buffer } = await app.receive('Export');
     assert.match(
       strFromU8(unzipSync(buffer)['attendance.csv']),
       /2026-03-14,रमेश,Present,0,900,0,900/,

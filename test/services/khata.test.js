@@ -206,7 +206,7 @@ test('a bill counted in spend is listed with the expenses, and the site card agr
     [rows.map(({ category }) => category), total],
     [['Transport', 'Kaveri Traders'], 975050],
   );
-  const { headcount, hasRecords, ...spend } = await books.spend.dashboard({ siteId });
+  const { headcount, hasRecords, ...spend } = await books.dashboard.figures({ siteId });
   assert.deepEqual((await books.sites.cards()).find(({ id }) => id === siteId).spend, spend);
   assert.deepEqual(
     [hasRecords, headcount.map(({ present }) => present).join('')],

@@ -41,7 +41,7 @@ test('a format 1 backup restores to its known figures, in the schema of a fresh 
   const { books } = services.store.getState();
   const { photos, settings } = await everything(services);
   const siteId = settings.activeSiteId;
-  const { workforce, material, other } = await books.spend.dashboard({ siteId });
+  const { workforce, material, other } = await books.dashboard.figures({ siteId });
   assert.deepEqual([workforce, material, other], [369333, 4734000, 975050]);
   const { workers, suppliers, stock } = await books.sites.unfinished({ id: siteId });
   assert.deepEqual(

@@ -6,6 +6,7 @@ import { PREFERENCE_RULES } from '../../src/services/preferences.js';
 import { amountInWords, balanceWords, parseMoney } from '../../src/utils/money.js';
 import { multiplyDivide } from '../../src/utils/numbers.js';
 import { formatQuantity, parseQuantity, quantityText } from '../../src/utils/quantity.js';
+import { matches, nameKeyOf } from '../../src/utils/text.js';
 import { rupees } from '../support/books.js';
 
 test('an amount reads the same however people write it', () => {
@@ -24,6 +25,9 @@ test('an amount reads the same however people write it', () => {
     '₨ 1200.5',
     'रु. १२००.५',
     '1200.50 rupees',
+    '₹. 1200.50',
+    '1200.50 रु०',
+    'रु०1,200.5',
   ];
   for (const typed of ways) assert.equal(parseMoney(typed), 120050, typed);
   assert.deepEqual(['Rs.50', '₹.50', '500.', '007'].map(parseMoney), [5000, 50, 50000, 700]);
@@ -115,4 +119,15 @@ test('settings refuse what would garble an amount or a rate', () => {
     assert.throws(() => PREFERENCE_RULES.hoursPerDay(hours), /from 1 to 24/);
   assert.throws(() => PREFERENCE_RULES.hoursPerDay('8.30'), /30 minutes is 8.5/);
   assert.throws(() => PREFERENCE_RULES.contractorPhone('ask Raju'), /digits/);
+});
+
+test('a name or a phone number is found however it was written, and an invisible name is none', () => {
+  assert.equal(nameKeyOf('R.K. Traders'), nameKeyOf('r. k.  traders'));
+  assert.equal(nameKeyOf('Ward ९'), nameKeyOf('ward 9'));
+  for (const search of ['9876543210', '098765-43210', '+91 98765', '919876543210', '९८७६५'])
+    for (const phone of ['+91 98765 43210', '98765-43210'])
+      assert.ok(matches(search, phone), search);
+  assert.equal(matches('9876543211', '+91 98765 43210'), false);
+  for (const unseen of ['\u3164', '\u2800 \u200d', '\ufe0f', '\ud83e'])
+    assert.throws(() => field.name(unseen), /Enter a name/);
 });

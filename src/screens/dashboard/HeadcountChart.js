@@ -14,14 +14,10 @@ const useStyles = makeStyles((colors) => ({
   day: { ...typeScale.tag, fontFamily: FONT.regular, color: colors.muted },
 }));
 
-/** The bars are most of the dashboard's views, so they wait while their card lies below the `fold`. */
-export function HeadcountChart({ days, fold }) {
+export function HeadcountChart({ days }) {
   const styles = useStyles();
   const colors = useColors();
   const [width, setWidth] = useState(0);
-  const [top, setTop] = useState(Infinity);
-  const [reached, setReached] = useState(false);
-  if (!reached && top < fold) setReached(true);
   const bars = days.map(({ date, present }) => ({
     value: present,
     label: formatDay(date, 'd'),
@@ -36,7 +32,7 @@ export function HeadcountChart({ days, fold }) {
     .map(({ date, present }) => `${formatDay(date, 'd MMM')}: ${present}`)
     .join(', ');
   return (
-    <Card title="Workers present" onLayout={({ nativeEvent }) => setTop(nativeEvent.layout.y)}>
+    <Card title="Workers present">
       <Text variant="caption">{formatPeriod({ from: days[0].date, to: days.at(-1).date })}</Text>
       <View
         accessible
@@ -47,7 +43,7 @@ export function HeadcountChart({ days, fold }) {
         }
       >
         <View style={styles.plot}>
-          {reached && width > 0 && (
+          {width > 0 && (
             <BarChart
               data={bars}
               width={width}

@@ -7,6 +7,7 @@ import { Text } from '../../components/Text.js';
 import { useMoney } from '../../contexts/services.js';
 import { makeStyles, useColors } from '../../theme/makeStyles.js';
 import { size } from '../../theme/tokens.js';
+import { roundIfLarge } from '../../utils/money.js';
 import { formatPercent, sumOf } from '../../utils/numbers.js';
 import { dotted } from '../../utils/text.js';
 
@@ -50,7 +51,7 @@ export function SpendDonut({ spend }) {
           <Fill>
             <FigureLine
               label={dotted(label, value > 0 && formatPercent(value, sumOf(slices, 'value')))}
-              value={money(value)}
+              value={money(roundIfLarge(value))}
             />
           </Fill>
         </Row>

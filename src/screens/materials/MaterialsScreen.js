@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { View } from 'react-native';
 import { AddButton, Button } from '../../components/Button.js';
 import { Row, useLayout } from '../../components/Layout.js';
@@ -25,10 +24,11 @@ function StockActions() {
   );
 }
 
-export function MaterialsScreen() {
+export function MaterialsScreen({ navigation, route }) {
   const link = useLink();
   const site = useSite();
-  const [view, setView] = useState('Deliveries');
+  const view = route.params?.view ?? 'Deliveries';
+  const setView = (next) => navigation.setParams({ view: next });
   const Shown = view === 'Stock' ? StockList : DeliveryList;
   return (
     <TabScreen footer={view === 'Stock' && <StockActions />}>

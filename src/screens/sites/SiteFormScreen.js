@@ -55,6 +55,7 @@ function SiteForm({ draft }) {
       <Card title="Optional">
         <TextField label="Location" {...form.field('location')} />
         <NameField label="Client name" {...form.field('clientName')} />
+        <MoneyField label="Contract value" {...form.field('contract')} />
       </Card>
     </FormScreen>
   );

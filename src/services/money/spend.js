@@ -1,16 +1,39 @@
-import { SPEND_HEADS } from '../../constants/entries.js';
-import { daysIn, shiftDay } from '../../utils/dates.js';
+import { COST_ITEMS, SPEND_HEADS } from '../../constants/entries.js';
 import { multiplyDivide, sumOf } from '../../utils/numbers.js';
+import { nameKeyOf } from '../../utils/text.js';
+import { gangAdvanceCosts } from '../khata/gangs.js';
+import { costItem, readCostItem } from '../postings/items.js';
 import { siteTotals } from '../postings/totals.js';
-import { hasEntries, mustFind } from '../records.js';
+import { spendEntries } from './spendEntries.js';
 
-async function spendIn(tx, siteId, range) {
-  const totals = await siteTotals(tx, { siteId, ...range }, 'head');
+/** The advances that gangs hold, in the shape of kept totals. No one entry posts them. */
+export const gangTotals = async (tx, scope) =>
+  (await gangAdvanceCosts(tx, scope)).map(({ supplierId, cost }) => ({
+    head: 'workforce',
+    item: costItem('gangAdvance', supplierId),
+    cost,
+    received: 0,
+  }));
+
+const totalsBy = async (tx, scope, columns) => [
+  ...(await siteTotals(tx, scope, columns)),
+  ...(await gangTotals(tx, scope)),
+];
+
+async function spendIn(tx, scope) {
+  const totals = await totalsBy(tx, scope, 'head');
   const heads = Object.keys(SPEND_HEADS).map((name) => [
     name,
-    totals.find(({ head }) => head === name)?.cost ?? 0,
+    sumOf(
+      totals.filter(({ head }) => head === name),
+      'cost',
+    ),
   ]);
-  return { ...Object.fromEntries(heads), total: sumOf(totals, 'cost') };
+  return {
+    ...Object.fromEntries(heads),
+    total: sumOf(totals, 'cost'),
+    received: sumOf(totals, 'received'),
+  };
 }
 
 function judgeBudget(budget, spent) {
@@ -23,30 +46,47 @@ function judgeBudget(budget, spent) {
   return { ...use, level: 'ok', percent: Math.min(79, nearest) };
 }
 
-/** A site's spend in a range, and its budget against all-time spend. */
-export async function siteSpend(tx, site, range = {}) {
-  const allTime = await spendIn(tx, site.id, {});
-  const spend = range.from || range.to ? await spendIn(tx, site.id, range) : allTime;
-  return { ...spend, ...judgeBudget(site.budget, allTime.total) };
-}
-
-async function headcount(tx, siteId) {
-  const range = { from: shiftDay(tx.today, -13), to: tx.today };
-  const days = await siteTotals(tx, { siteId, ...range }, 'date');
-  return daysIn(range).map((date) => ({
-    date,
-    present: days.find((day) => day.date === date)?.heads ?? 0,
-  }));
-}
-
-const ENTRY_TABLES = ['siteTotals', 'stockEntries'];
-
-export async function dashboard(tx, { siteId, from, to }) {
+/** A site's spend and receipts in a range, and its budget and contract against those of all time. */
+export async function siteSpend(tx, { id: siteId, budget, contract }, { from, to } = {}) {
+  const allTime = await spendIn(tx, { siteId });
   return {
-    ...(await siteSpend(tx, await mustFind(tx, 'sites', siteId), { from, to })),
-    headcount: await headcount(tx, siteId),
-    hasRecords: await hasEntries(tx, 'siteId', siteId, ENTRY_TABLES),
+    ...(from || to ? await spendIn(tx, { siteId, from, to }) : allTime),
+    ...judgeBudget(budget, allTime.total),
+    everReceived: allTime.received,
+    toCollect: contract === null ? null : contract - allTime.received,
   };
 }
 
-export const spend = { reads: { dashboard }, saves: {} };
+/** A function from an item of spend to its `type`, `key` and `label`. */
+export async function itemNamer(tx) {
+  const records = await tx.all(
+    'SELECT id, name FROM materials UNION ALL SELECT id, name FROM suppliers',
+  );
+  const names = new Map(records.map(({ id, name }) => [id, name]));
+  return (item) => {
+    const { type, key } = readCostItem(item);
+    const name = COST_ITEMS[item]?.label ?? names.get(key) ?? key;
+    return { type, key, label: type === 'gangAdvance' ? `${name}, paid ahead of bills` : name };
+  };
+}
+
+/** Each head's total and its items, largest first. */
+export async function spendBreakdown(tx, { siteId, from, to }) {
+  const describeItem = await itemNamer(tx);
+  const items = new Map();
+  // A category is typed, so two spellings of it are one item.
+  for (const { head, item, cost } of await totalsBy(tx, { siteId, from, to }, 'head, item')) {
+    const id = head + nameKeyOf(item);
+    if (!items.has(id)) items.set(id, { id, head, cost: 0, spellings: [], ...describeItem(item) });
+    items.get(id).cost += cost;
+    items.get(id).spellings.push(item);
+  }
+  const costly = [...items.values()].filter(({ cost }) => cost).sort((a, b) => b.cost - a.cost);
+  const heads = Object.keys(SPEND_HEADS).map((head) => {
+    const own = costly.filter((item) => item.head === head);
+    return { head, total: sumOf(own, 'cost'), items: own };
+  });
+  return { heads, total: sumOf(heads, 'total') };
+}
+
+export const spend = { reads: { breakdown: spendBreakdown, entries: spendEntries }, saves: {} };

@@ -1,7 +1,7 @@
 import { dayLabourSource, markSource } from '../attendance/postings.js';
 import { challanSource } from '../challans/postings.js';
 import { khataSource, openingBalanceSource, tallySource } from '../khata/postings.js';
-import { expenseSource } from '../money/postings.js';
+import { cashSource, earlierSource, expenseSource } from '../money/postings.js';
 import { stockSource } from '../stock/postings.js';
 import { wageSource } from '../wages/postings.js';
 
@@ -21,6 +21,8 @@ export const SOURCES = {
   khataEntries: khataSource,
   tallies: tallySource,
   expenses: expenseSource,
+  cashEntries: cashSource,
+  earlierFigures: earlierSource,
 };
 
 /** Calls `convert(record, source)` for the record behind each `{ source, seq }`, a table at a time. */

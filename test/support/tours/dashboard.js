@@ -11,6 +11,7 @@ export async function full(stop, app) {
   await stop('headcount', [], 'Workers present');
   await stop('dates', ['Custom'], 'Choose the dates');
   await stop('calendar', [/^From:/], 'Choose a date', 'Cancel', 'Cancel');
+  await stop('day-report', ['Day report', 'Include amounts'], 'Money out', 'Back');
   await stop('switcher', [/switch site$/], 'Manage sites');
   await stop('sites', ['Manage sites'], 'Current site');
   await stop('site-form', [/^Edit Lakeview/], 'Optional');
@@ -19,4 +20,5 @@ export async function full(stop, app) {
 
 export async function empty(stop) {
   await stop('dashboard-empty', ['Dashboard'], 'No records yet');
+  await stop('first-steps', [/^Already running/], 'Material on hand');
 }

@@ -1,0 +1,50 @@
+import { CHALLAN_SOURCES } from '../../constants/challans.js';
+import { STOCK_KINDS } from '../../constants/stock.js';
+import { unitWord } from '../../utils/quantity.js';
+import { challanWords } from '../wording.js';
+import { date, percent, rupees, site, text, units } from './cells.js';
+
+/** A figure of the whole challan stands on its first line only, so that its column adds up. */
+const ofChallan = (key) => rupees(({ isFirst, challan }) => isFirst && challan[key]);
+
+export const MATERIAL_TABLES = {
+  challans: {
+    file: 'challans.csv',
+    columns: {
+      Date: ({ challan }) => challan.date,
+      From: ({ challan }) => challan.supplierName ?? CHALLAN_SOURCES[challan.source].name,
+      Challan: ({ challan }) => challanWords(challan),
+      Material: ({ material }) => material.name,
+      Quantity: units('typedQuantity'),
+      Unit: (line) => unitWord(line),
+      Rate: rupees('unitRate'),
+      'GST %': percent('gst'),
+      Price: rupees('price'),
+      Charges: ofChallan('charges'),
+      Bill: ofChallan('bill'),
+      Status: ({ challan }) => (challan.pending ? 'Rate pending' : ''),
+      Note: ({ challan }) => challan.note,
+      Site: site,
+    },
+  },
+  stock: {
+    file: 'stock-entries.csv',
+    columns: {
+      Date: date,
+      Material: text('name'),
+      Entry: ({ entryKind }) => STOCK_KINDS[entryKind].label,
+      Quantity: units('quantity'),
+      Unit: (entry) => unitWord(entry),
+      Amount: rupees('amount'),
+      Supplier: text('supplierName'),
+      Challan: challanWords,
+      'Other site': text('otherSiteName'),
+      Purpose: text('purpose'),
+      Note: ({ note, challanNote }) => note ?? challanNote,
+      Cost: rupees('cost'),
+      'On hand': units('level'),
+      Loss: rupees(({ loss }) => loss || null),
+      Site: site,
+    },
+  },
+};

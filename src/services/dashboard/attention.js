@@ -1,0 +1,26 @@
+// What at a site wants the contractor's eye today.
+import { pendingCount } from '../challans/pending.js';
+import { lowStock } from '../stock/summaries.js';
+import { HAS_ENTRIES_AHEAD } from './entriesAhead.js';
+
+// Someone who is marked at another site today leaves nothing to mark here.
+const TODAY_UNMARKED = `
+  (SELECT status = 'active' FROM sites WHERE id = :siteId)
+  AND NOT EXISTS (SELECT 1 FROM dayTotals WHERE siteId = :siteId AND date = :today AND item = 'marks')
+  AND EXISTS (
+    SELECT 1 FROM siteWorkers crew JOIN workers worker ON worker.id = crew.workerId
+    WHERE siteId = :siteId AND active
+      AND NOT EXISTS (SELECT 1 FROM attendance WHERE workerId = worker.id AND date = :today))`;
+
+export async function needsAttention(tx, { siteId }) {
+  const { unmarked, ahead } = await tx.get(
+    `SELECT ${TODAY_UNMARKED} AS unmarked, ${HAS_ENTRIES_AHEAD} AS ahead`,
+    { siteId, today: tx.today },
+  );
+  return {
+    todayUnmarked: Boolean(unmarked),
+    entriesAhead: Boolean(ahead),
+    lowMaterials: (await lowStock(tx, { siteId })).map(({ material }) => material.name),
+    pendingRates: await pendingCount(tx, { siteId }),
+  };
+}

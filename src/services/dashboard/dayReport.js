@@ -1,0 +1,40 @@
+import { CATEGORIES } from '../../constants/kinds.js';
+import { dayLabourIn } from '../attendance/dayLabour.js';
+import { totalDay } from '../attendance/marks.js';
+import { sheet } from '../attendance/sheet.js';
+import { cashTotals } from '../money/cashBook.js';
+import { mustFind } from '../records.js';
+
+const OF_THE_DAY = `materials material CROSS JOIN stockEntries entry
+  WHERE siteId = :siteId AND materialId = material.id AND date = :date`;
+
+/** Who worked at a site on a day, what came and what was used. */
+export async function dayReport(tx, { siteId, date }) {
+  const day = { siteId, date, from: date, to: date };
+  const crew = await sheet(tx, day);
+  const hired = await dayLabourIn(tx, day);
+  return {
+    site: await mustFind(tx, 'sites', siteId),
+    date,
+    ...totalDay(crew, hired),
+    hired: hired.rows,
+    crew: Object.keys(CATEGORIES).map((category) => ({
+      category,
+      heads: totalDay(crew.filter((row) => row.category === category)).heads,
+    })),
+    delivered: await tx.all(
+      `SELECT material.name, unit, unitName, amount, quantity,
+         (SELECT sum(quantity) FROM stockEntries WHERE deliveryId = entry.id) AS less,
+         (SELECT name FROM suppliers WHERE id = supplierId) AS supplierName
+       FROM ${OF_THE_DAY} AND kind = 'delivery' ORDER BY seq`,
+      day,
+    ),
+    consumed: await tx.all(
+      `SELECT material.name, unit, unitName, purpose, sum(used) AS used,
+         sum(iif(kind = 'waste', quantity, 0)) AS wasted
+       FROM ${OF_THE_DAY} AND (used OR kind = 'waste') GROUP BY materialId, purpose ORDER BY min(seq)`,
+      day,
+    ),
+    cash: await cashTotals(tx, day),
+  };
+}

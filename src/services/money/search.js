@@ -1,0 +1,27 @@
+import { moneyText } from '../../utils/money.js';
+import { matches } from '../../utils/text.js';
+import * as field from '../fields.js';
+
+const SHOWN_AT_ONCE = 30;
+// A search reads the books a stretch at a time, so that typing and saving can come in between.
+const SEARCHED_AT_ONCE = 400;
+
+/** The end of a query for `pageOf`: the rows before the entry at :date and :seq, newest first. */
+export const OLDER_ROWS = `date >= :from AND (date, seq) < (:date, :seq)
+  ORDER BY date DESC, seq DESC LIMIT :limit`;
+
+/**
+ * The next stretch of a list, with only the rows that a `search` finds in their words or as their
+ * amount. `readRows(after)` gets the last row of the stretch before, which travels as `offset`.
+ */
+export async function pageOf({ search, offset, to }, readRows, wordsOf) {
+  const limit = search ? SEARCHED_AT_ONCE : SHOWN_AT_ONCE;
+  const rows = await readRows({ ...(offset || { date: to, seq: Number.MAX_SAFE_INTEGER }), limit });
+  const amount = field.peekOne(search, field.money);
+  const isFound = (row) =>
+    row.amount === amount || matches(search, ...wordsOf(row), amount && moneyText(row.amount));
+  return {
+    rows: search ? rows.filter(isFound) : rows,
+    next: rows.length === limit ? rows.at(-1) : null,
+  };
+}
