@@ -14,6 +14,7 @@ import { useAfterPaint } from './src/hooks/useAfterPaint.js';
 import { useOpenedServices } from './src/hooks/useOpenedServices.js';
 import { Root } from './src/navigation/Root.js';
 import { ServicesProvider } from './src/queries/ServicesProvider.js';
+import { UpgradeScreen } from './src/screens/backup/UpgradeScreen.js';
 import { LockGate } from './src/screens/lock/LockGate.js';
 import { ThemeContext, useSystemTheme } from './src/theme/makeStyles.js';
 import { FONT } from './src/theme/tokens.js';
@@ -44,8 +45,9 @@ function Themed({ device, children }) {
 }
 
 export function App({ device }) {
-  const { services, error, retry } = useOpenedServices(device);
+  const { services, upgraded, error, retry } = useOpenedServices(device);
   const [fontsLoaded, fontFailure] = useFonts(FONT_FILES);
+  const hasFonts = fontsLoaded || Boolean(fontFailure);
   // The database and the fonts get a frame to start, then load while the screens' code does.
   if (!useAfterPaint(true)) return null;
   const screens = (
@@ -60,9 +62,8 @@ export function App({ device }) {
   return (
     <Themed device={device}>
       {error && <CrashScreen error={error} resetErrorBoundary={retry} />}
-      {services && (fontsLoaded || fontFailure) && (
-        <ServicesProvider services={services}>{screens}</ServicesProvider>
-      )}
+      {upgraded !== undefined && hasFonts && <UpgradeScreen done={upgraded} />}
+      {services && hasFonts && <ServicesProvider services={services}>{screens}</ServicesProvider>}
     </Themed>
   );
 }

@@ -1,5 +1,6 @@
 import { BEHAVIOURS, behaviourOf, setBehaviour } from './behaviour.js';
-import { wipeAndLoad } from './prepare.js';
+import { device } from './device.js';
+import { loadDatabaseFile, wipeAndLoad } from './prepare.js';
 import { driveStore } from './stores.js';
 
 const replaceBooks = (search) => () =>
@@ -23,7 +24,8 @@ export function Panel() {
       <button onClick={replaceBooks('?sample=usual')}>Load the usual sample books</button>
       <button onClick={replaceBooks('?sample=large')}>Load the large sample books</button>
       <button onClick={replaceBooks()}>Wipe the data, as a reinstall does</button>
-      <button onClick={() => driveStore.clear()}>Empty the fake drive</button>
+      <button onClick={() => loadDatabaseFile(device)}>Replace the database with a .db file</button>
+      <button onClick={() => driveStore.clear()}>Empty the drive’s folder</button>
       <b>Stand-ins</b>
       {Object.entries(BEHAVIOURS).map(([name, { label, choices }]) => (
         <label key={name} style={{ display: 'flex', justifyContent: 'space-between' }}>

@@ -1,11 +1,15 @@
 /** What each stand-in can be set to do. The first choice is the default. */
 export const BEHAVIOURS = {
-  drive: { label: 'Cloud drive', choices: ['working', 'slow', 'unreachable', 'refusing'] },
+  drive: {
+    label: 'Cloud drive',
+    choices: ['working', 'slow', 'unreachable', 'refusing', 'patchy'],
+  },
+  folderPicker: { label: 'Folder picker', choices: ['drive', 'phone', 'cancelled'] },
   unlock: { label: 'Unlock attempt', choices: ['passed', 'failed', 'cancelled', 'lockedOut'] },
   passcode: { label: 'Phone passcode', choices: ['set', 'none'] },
   camera: { label: 'Camera permission', choices: ['granted', 'denied'] },
   database: { label: 'Database', choices: ['working', 'failsToSave', 'failsToOpen', 'newer'] },
-  disk: { label: 'Disk', choices: ['roomy', 'full'] },
+  disk: { label: 'Disk', choices: ['roomy', 'nearlyFull', 'full'] },
   output: { label: 'Print and share', choices: ['working', 'failing'] },
 };
 

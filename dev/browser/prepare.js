@@ -2,10 +2,12 @@ import { deleteDatabaseAsync } from 'expo-sqlite';
 import { DATABASE_NAME } from '../../src/device/sqliteDriver.js';
 import { openServices } from '../../src/services/services.js';
 import { fillWithSample, SAMPLES } from '../samples/index.js';
+import { pickFile } from './pickers.js';
 import { addSamplePhotos } from './samplePhotos.js';
 import { phoneStore } from './stores.js';
 
 const WIPE_FLAG = 'standIn.wipe';
+const DATABASE_FLAG = 'standIn.databaseFile';
 
 /** As a reinstall would. It happens on the next load, when nothing has the database open. */
 export function wipeAndLoad(search = '') {
@@ -19,6 +21,21 @@ async function wipe() {
   for (const key of Object.keys(localStorage))
     if (key.startsWith('sahul.')) localStorage.removeItem(key);
   localStorage.removeItem(WIPE_FLAG);
+}
+
+/** Puts a picked file in the database's place on the next load, as an older app would have left it. */
+export async function loadDatabaseFile({ files }) {
+  const uri = await pickFile(files);
+  if (!uri) return;
+  localStorage.setItem(DATABASE_FLAG, uri);
+  location.assign(location.pathname);
+}
+
+async function installDatabase({ sqlite, files }, uri) {
+  localStorage.removeItem(DATABASE_FLAG);
+  const [source, live] = [await sqlite.openCopy(uri), await sqlite.open()];
+  await live.replaceWith(source);
+  await Promise.all([source.close(), live.close(), files.remove(uri)]);
 }
 
 /** Only one tab can have the database open, so a tab holds this lock for as long as it lives. */
@@ -43,6 +60,8 @@ export async function prepare(device) {
   await becomeOnlyTab();
   clearTimeout(waiting);
   if (localStorage.getItem(WIPE_FLAG)) await wipe();
+  const databaseFile = localStorage.getItem(DATABASE_FLAG);
+  if (databaseFile) await installDatabase(device, databaseFile);
 
   const query = new URLSearchParams(location.search);
   const sample = SAMPLES[query.get('sample')];

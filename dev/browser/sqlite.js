@@ -22,21 +22,35 @@ function withFaults(driver) {
 
 /** The real expo-sqlite. A browser has no paths, so copies of the database travel as bytes. */
 export function createBrowserSqlite(files) {
+  let live = null;
+
   async function open() {
     const connection = await openDatabaseAsync(DATABASE_NAME);
-    return {
+    live = {
       ...withFaults(driverOver(connection)),
       snapshot: async (uri) => files.write(uri, new Blob([await connection.serializeAsync()])),
+      close() {
+        live = null;
+        return connection.closeAsync();
+      },
     };
+    return live;
+  }
+
+  async function copyTo(folder) {
+    // A browser has one connection to a file, so closing a second would close the first.
+    const wasOpen = Boolean(live);
+    const driver = live ?? (await open());
+    await driver.snapshot(`${folder}/${DATABASE_NAME}`).finally(() => wasOpen || driver.close());
   }
 
   return {
     open,
     openCopy: async (uri) =>
       driverOver(await deserializeDatabaseAsync(await bytesOf(await files.read(uri)))),
-    async setAside(shelf) {
-      const damaged = await open();
-      await damaged.snapshot(`${shelf}/${DATABASE_NAME}`).finally(damaged.close);
+    copyTo,
+    async moveTo(folder) {
+      await copyTo(folder);
       await deleteDatabaseAsync(DATABASE_NAME);
       setBehaviour('database', 'working');
     },

@@ -40,8 +40,10 @@ export function createNodeSqlite(files) {
     return copy;
   }
 
+  const copyToFiles = (source, uri) => files.write(uri, new Blob([readFileSync(source)]));
+
   async function moveToFiles(source, uri) {
-    await files.write(uri, new Blob([readFileSync(source)]));
+    await copyToFiles(source, uri);
     rmSync(source);
   }
 
@@ -68,9 +70,11 @@ export function createNodeSqlite(files) {
     async openCopy(uri) {
       const copy = scratchFile();
       writeFileSync(copy, await bytesOf(await files.read(uri)));
-      return open(copy);
+      const driver = await open(copy);
+      return { ...driver, close: () => driver.close().then(() => rmSync(copy, { force: true })) };
     },
-    setAside: async (shelf) => existsSync(path) && moveToFiles(path, `${shelf}/sahul.db`),
+    moveTo: async (folder) => existsSync(path) && moveToFiles(path, `${folder}/sahul.db`),
+    copyTo: async (folder) => copyToFiles(path, `${folder}/sahul.db`),
     /** What the system does to a killed app's connections. */
     dropConnections: () => Promise.all(opened.splice(0).map((driver) => driver.close())),
   };

@@ -7,6 +7,7 @@ export function createFiles(store, { freeSpace = () => 2 ** 34 } = {}) {
   const cache = 'file:///cache';
   const under = async (folder) =>
     [...(await store.keys())].filter((key) => key.startsWith(`${folder}/`));
+  const isFolder = async (uri) => [documents, cache].includes(uri) || store.get(`${uri}/`);
 
   async function read(uri) {
     const blob = await store.get(uri);
@@ -14,22 +15,36 @@ export function createFiles(store, { freeSpace = () => 2 ** 34 } = {}) {
     return blob;
   }
 
-  async function write(uri, blob) {
+  async function put(uri, blob) {
     const folder = uri.slice(0, uri.lastIndexOf('/'));
-    if (![documents, cache].includes(folder) && !(await store.get(`${folder}/`))) {
-      throw new Error(`No such folder: ${folder}`);
-    }
-    if (blob.size > freeSpace()) throw new Error('No space left on device');
+    if (!(await isFolder(folder))) throw new Error(`No such folder: ${folder}`);
     await store.set(uri, blob);
   }
 
-  async function copy(from, to) {
+  async function write(uri, blob) {
+    if (blob.size > (await freeSpace())) throw new Error('No space left on device');
+    await put(uri, blob);
+  }
+
+  async function bring(from, to, place) {
     if (await store.get(to)) throw new Error(`Destination already exists: ${to}`);
-    await write(to, await read(from));
+    await place(to, await read(from));
+  }
+
+  /** Every file below a folder, by its path from there. */
+  const walk = async (folder) =>
+    (await under(folder))
+      .filter((key) => !key.endsWith('/'))
+      .map((key) => key.slice(folder.length + 1));
+
+  async function size(uri) {
+    if (!(await isFolder(uri))) return (await read(uri)).size;
+    const blobs = await Promise.all((await under(uri)).map((key) => store.get(key)));
+    return blobs.reduce((total, blob) => total + (blob?.size ?? 0), 0);
   }
 
   async function makeFolder(uri) {
-    if ([documents, cache].includes(uri) || (await store.get(`${uri}/`))) return;
+    if (await isFolder(uri)) return;
     await makeFolder(uri.slice(0, uri.lastIndexOf('/')));
     await store.set(`${uri}/`, true);
   }
@@ -39,21 +54,18 @@ export function createFiles(store, { freeSpace = () => 2 ** 34 } = {}) {
     cache,
     read,
     write,
-    copy,
+    copy: (from, to) => bring(from, to, write),
     makeFolder,
     freeSpace: async () => freeSpace(),
-    size: async (uri) => (await read(uri)).size,
-    /** Every file below a folder, by its path from there. */
-    walk: async (folder) =>
-      (await under(folder))
-        .filter((key) => !key.endsWith('/'))
-        .map((key) => key.slice(folder.length + 1)),
+    size,
+    walk,
+    bytesUsed: async () => (await size(documents)) + (await size(cache)),
     async list(folder) {
       const names = (await under(folder)).map((key) => key.slice(folder.length + 1).split('/')[0]);
       return [...new Set(names)].filter(Boolean);
     },
     async move(from, to) {
-      await copy(from, to);
+      await bring(from, to, put);
       await store.delete(from);
     },
     remove: async (uri) => void (await store.delete(uri)),

@@ -21,15 +21,27 @@ function declaredChecksums(bytes) {
   });
 }
 
+/** `sources` gives each entry's address by its path in the zip. */
+async function writeZip(files, sources, target) {
+  const entries = {};
+  for (const [path, uri] of sources)
+    entries[path] = [
+      await bytesOf(await files.read(uri)),
+      { level: path.endsWith('.jpg') ? 0 : 1 },
+    ];
+  await files.write(target, new Blob([zipSync(entries)]));
+}
+
 /** Real zip files, over the files stand-in. */
 export const createZip = (files) => ({
   async pack(folder, target) {
-    const entries = {};
-    for (const path of await files.walk(folder)) {
-      const bytes = await bytesOf(await files.read(`${folder}/${path}`));
-      entries[path] = [bytes, { level: path.endsWith('.jpg') ? 0 : 1 }];
-    }
-    await files.write(target, new Blob([zipSync(entries)]));
+    const sources = (await files.walk(folder)).map((path) => [path, `${folder}/${path}`]);
+    await writeZip(files, sources, target);
+  },
+
+  async packFiles(uris, target) {
+    const sources = uris.map((uri) => [uri.split('/').at(-1), uri]);
+    await writeZip(files, sources, target);
   },
 
   async list(archive) {
@@ -44,7 +56,7 @@ export const createZip = (files) => ({
     const checksums = declaredChecksums(bytes);
     for (const [path, content] of Object.entries(unzipSync(bytes))) {
       if (!checksums.includes(checksumOf(content))) throw new Error(`Wrong checksum: ${path}`);
-      const uri = `${folder}/${path}`;
+      const uri = [folder, ...path.split('/').map(encodeURIComponent)].join('/');
       await files.makeFolder(uri.slice(0, uri.lastIndexOf('/')));
       if (!path.endsWith('/')) await files.write(uri, new Blob([content]));
     }

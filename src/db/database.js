@@ -1,21 +1,30 @@
 import { Mutex } from 'async-mutex';
+import { refuse } from '../utils/refusal.js';
 import { migrate } from './migrations.js';
 import { createStatements } from './statements.js';
 
 const PRAGMAS = 'PRAGMA synchronous = FULL; PRAGMA cache_size = -32000';
+const BEGIN = 'BEGIN IMMEDIATE';
+// Without a WHERE, SQLite rewrites the table's page even when it is empty.
+const BEGIN_CHANGE = `${BEGIN}; DELETE FROM revision WHERE true`;
 
 /**
  * One connection behind one queue: work runs in the order it was asked for, and a read never
- * sees half a save.
+ * sees half a save. `prepare(database)` runs before anything else can.
  */
-export async function openDatabase(driver, { now, newId }, upgrade) {
+export async function connect(driver, { now, newId }, prepare) {
   const queue = new Mutex();
   const listeners = new Set();
   const statements = createStatements(driver, { now, newId });
+  let isOpen = true;
 
-  async function transact(work) {
+  // Screens still read while a restore swaps the books under them. They take a refusal calmly.
+  const inTurn = (work) =>
+    queue.runExclusive(() => (isOpen ? work() : refuse('These books have been closed.')));
+
+  async function transact(begin, work) {
     try {
-      await driver.exec('BEGIN IMMEDIATE');
+      await driver.exec(begin);
       const result = await work(statements);
       await driver.exec('COMMIT');
       return result;
@@ -27,16 +36,23 @@ export async function openDatabase(driver, { now, newId }, upgrade) {
   }
 
   const database = {
-    read: (work) => queue.runExclusive(() => work(statements)),
+    read: (work) => inTurn(() => work(statements)),
     async write(work) {
-      const result = await queue.runExclusive(() => transact(work));
+      const result = await inTurn(() => transact(BEGIN_CHANGE, work));
       listeners.forEach((listener) => listener());
       return result;
     },
+    /** For what is no change to the books: no screen reads again, and no backup falls due. */
+    writeQuietly: (work) => inTurn(() => transact(BEGIN, work)),
     /** The bare connection, in its turn: for work on the database as a whole. */
-    withDriver: (work) => queue.runExclusive(() => work(driver)),
+    withDriver: (work) => inTurn(() => work(driver)),
     whenIdle: () => queue.waitForUnlock(),
-    close: () => queue.runExclusive(() => driver.close()),
+    close: () =>
+      queue.runExclusive(async () => {
+        if (!isOpen) return;
+        isOpen = false;
+        await driver.close();
+      }),
     onChange(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);
@@ -45,7 +61,7 @@ export async function openDatabase(driver, { now, newId }, upgrade) {
 
   try {
     await driver.exec(PRAGMAS);
-    await migrate(database, upgrade);
+    await prepare?.(database);
     await driver.exec('PRAGMA foreign_keys = ON');
   } catch (error) {
     await driver.close();
@@ -53,3 +69,7 @@ export async function openDatabase(driver, { now, newId }, upgrade) {
   }
   return database;
 }
+
+/** Connects, and brings the database to today's format. */
+export const openDatabase = (driver, clock, upgrade) =>
+  connect(driver, clock, (database) => migrate(database, upgrade));

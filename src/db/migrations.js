@@ -41,7 +41,7 @@ async function runStep(tx, { run, sameCounts }, onProgress) {
 async function runSteps(database, version, { rebuild, onProgress }) {
   // With foreign keys on, dropping a table deletes its children. A transaction ignores this pragma.
   await database.withDriver((driver) => driver.exec('PRAGMA foreign_keys = OFF'));
-  await database.write(async (tx) => {
+  await database.writeQuietly(async (tx) => {
     for (const step of STEPS.slice(version))
       await runStep(tx, step, (done) => onProgress?.(done * COPYING_SHARE));
     await rebuild(tx, (done) => onProgress?.(COPYING_SHARE + done * (1 - COPYING_SHARE)));

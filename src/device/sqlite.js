@@ -10,17 +10,19 @@ async function open(name, folder) {
   };
 }
 
+/** Moves or copies the database's file as it is, and any journal beside it, into a folder. */
+const bringWith = (bring) => async (folder) => {
+  const home = `file://${encodeURI(defaultDatabaseDirectory)}`;
+  for (const name of await files.list(home))
+    if (name.startsWith(DATABASE_NAME)) await bring(`${home}/${name}`, `${folder}/${name}`);
+};
+
 export const sqlite = {
   open: () => open(DATABASE_NAME),
   openCopy(uri) {
     const [, folder, name] = /^(.*)\/(.*)$/.exec(pathOf(uri));
     return open(name, folder);
   },
-  /** Moves the closed database, and any journal beside it, into a folder. */
-  async setAside(shelf) {
-    const home = `file://${encodeURI(defaultDatabaseDirectory)}`;
-    for (const name of await files.list(home)) {
-      if (name.startsWith(DATABASE_NAME)) await files.move(`${home}/${name}`, `${shelf}/${name}`);
-    }
-  },
+  moveTo: bringWith(files.move),
+  copyTo: bringWith(files.copy),
 };

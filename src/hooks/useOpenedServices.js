@@ -1,12 +1,16 @@
 import { useEffect, useState } from 'react';
 import { openServices } from '../services/services.js';
 
-/** The `services` over a device once it is open, or the `error` that stopped it. The splash stays until then. */
+/**
+ * The `services` over a device once it is open, or the `error` that stopped it. Until then, older
+ * books say how far they are `upgraded`.
+ */
 export function useOpenedServices(device) {
   const [outcome, setOutcome] = useState({});
   const [tries, setTries] = useState(1);
   useEffect(() => {
-    const opening = openServices(device).then(
+    const onProgress = (upgraded) => setOutcome({ upgraded });
+    const opening = openServices(device, { onProgress }).then(
       (services) => ({ services }),
       (error) => ({ error }),
     );

@@ -22,9 +22,15 @@ const DRIVE_QUESTIONS = {
   },
 };
 
-/** What happens by itself each time the app is opened or returned to: the daily backup and its copy. */
+const SETTINGS_LOST = {
+  title: 'Your settings could not be read',
+  message:
+    'Your books are not affected. Look over Settings, and connect your drive again under Backup if you use one.',
+};
+
+/** What happens by itself when the app or the network comes back: the daily backup and its copy. */
 export function useUpkeep() {
-  const { backups, photos } = useServices();
+  const { backups, photos, settings, device } = useServices();
   const { ask } = useOverlays();
   const attempt = useAttempt();
 
@@ -32,6 +38,10 @@ export function useUpkeep() {
     const { cloud } = backups;
     const known = cloud.store.getState().needs;
     await Promise.allSettled([backups.onOpen(), photos.sweep()]);
+    if (settings.get().settingsLost) {
+      await settings.note({ settingsLost: false });
+      await ask(SETTINGS_LOST);
+    }
     const { needs } = cloud.store.getState();
     if (!needs || needs === known || !(await ask(DRIVE_QUESTIONS[needs]))) return;
     await attempt(async () => (await cloud.connect()) && cloud.uploadLatest(), 'Not connected');
@@ -51,9 +61,11 @@ export function useUpkeep() {
       'change',
       (state) => state === 'active' && runSoon(),
     );
+    const stopWatching = device.network.onChange((online) => online && runSoon());
     return () => {
+      stopWatching();
       clearTimeout(timer);
       subscription.remove();
     };
-  }, []);
+  }, [device]);
 }

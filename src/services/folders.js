@@ -3,10 +3,12 @@ export const foldersOf = ({ documents, cache }) => ({
   photos: `${documents}/photos`,
   backups: `${documents}/backups`,
   safety: `${documents}/safety-backups`,
-  damaged: `${documents}/damaged`,
-  packing: `${cache}/packing`,
-  unpacking: `${cache}/unpacking`,
-  downloads: `${cache}/downloads`,
+  setAside: `${documents}/damaged`,
+  backupPhotos: `${documents}/backup-photos`,
+  backupNotes: `${documents}/backup-notes`,
+  work: `${cache}/work`,
+  sent: `${cache}/sent`,
+  driveWork: `${cache}/drive`,
   outbox: `${cache}/outbox`,
 });
 

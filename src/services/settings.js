@@ -12,15 +12,34 @@ const DEFAULTS = {
   cloudConnected: false,
 };
 
-/** Settings live outside the database. A change shows only once it is stored. */
-export async function openSettings(storage) {
-  const stored = JSON.parse(await storage.getItem(KEY));
-  const store = createStore(() => ({ ...DEFAULTS, ...stored }));
-  const queue = new Mutex();
+// Nobody can say whether the lock was on, so it is.
+const IN_PLACE_OF_UNREADABLE = { appLock: true, settingsLost: true };
 
+/** Null if what is stored cannot be read. */
+async function readStored(storage) {
+  try {
+    const stored = JSON.parse((await storage.getItem(KEY)) ?? '{}');
+    return typeof stored === 'object' && !Array.isArray(stored) ? stored : null;
+  } catch {
+    return null;
+  }
+}
+
+/** Settings live outside the database, with the state of this phone's backups. */
+export async function openSettings(storage) {
+  const stored = await readStored(storage);
+  const store = createStore(() => ({ ...DEFAULTS, ...(stored ?? IN_PLACE_OF_UNREADABLE) }));
+  const queue = new Mutex();
+  let unread = !stored;
+
+  /** A change shows only once it is stored. */
   const set = (changes) =>
     queue.runExclusive(async () => {
+      // A read that failed once may work now, and then nothing has to be written over.
+      const found = unread && (await readStored(storage));
+      if (found) store.setState({ ...DEFAULTS, ...found }, true);
       await storage.setItem(KEY, JSON.stringify({ ...store.getState(), ...changes }));
+      unread = false;
       store.setState(changes);
     });
 
@@ -28,6 +47,15 @@ export async function openSettings(storage) {
     store,
     get: store.getState,
     set,
+    /** For facts, which hold even if a full phone cannot store them. Says whether it could. */
+    note: (facts) =>
+      set(facts).then(
+        () => true,
+        () => {
+          store.setState(facts);
+          return false;
+        },
+      ),
     savePreferences: async (typed) =>
       set(field.read({ ...store.getState(), ...typed }, PREFERENCE_RULES)),
   };

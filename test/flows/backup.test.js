@@ -1,6 +1,13 @@
 import assert from 'node:assert/strict';
 import { strFromU8, unzipSync } from 'fflate';
-import { addCrew, cameraShot, fillDelivery, firstSite, flow } from '../support/flows.js';
+import {
+  addCrew,
+  anotherSite,
+  cameraShot,
+  fillDelivery,
+  firstSite,
+  flow,
+} from '../support/flows.js';
 
 async function enterBooks(app) {
   await firstSite(app);
@@ -32,15 +39,16 @@ flow('with no network everything saves, and the cloud buttons need internet', as
 });
 
 flow(
-  'after a reinstall, the books and their photo come back from the drive',
+  'after a reinstall, the books and their photo come back from a patchy drive',
   async (app) => {
     await enterBooks(app);
     await app.give('Gallery', await cameraShot(app));
+    await app.standIn('drive', 'patchy');
     await app.taps('Save', 'More', 'Backup', 'Connect cloud drive');
     await app.see(/Last cloud backup14 Mar 2026/);
     await reinstall(app);
     await app.taps('Restore…', 'Connect cloud drive', /^14 Mar 2026.* kB$/);
-    await app.see('Sites: Tower B. It holds 1 worker, 1 attendance mark');
+    await app.see('Sites in the backup: Tower B', /^Attendance1$/, /^Photos1$/);
     await app.tap('Replace');
     await app.figures({ 'Total spend': '₹38,900' });
     await app.taps('Materials', /· photo$/);
@@ -56,7 +64,9 @@ flow(
     await app.taps('Save', 'More');
     await app.page.clock.fastForward(8 * 86_400_000);
     await app.see('No copy of your books has left this phone');
-    await app.tap('Open Backup');
+    await app.standIn('folderPicker', 'cancelled');
+    await app.taps('Open Backup', 'Connect cloud drive');
+    await app.see('No drive in the list?');
     const copy = { ...(await app.receive('Send a copy')), mimeType: 'application/zip' };
     await app.tap('Yes');
     await app.see(/Last copy sent22 Mar 2026/);
@@ -100,19 +110,54 @@ flow(
     await app.page.reload();
     await app.see('Reconnect your drive');
     await app.standIn('drive', 'working');
-    await app.taps('Reconnect', 'More', 'Backup');
+    await app.page.reload();
+    await app.tap('More');
+    await app.see('The drive refused access');
+    await app.taps('Open Backup', 'Connect cloud drive');
     await app.see('Disconnect');
-    await app.gone('did not reach the drive');
+    await app.gone('The drive refused access');
   },
 );
 
-flow('books that will not open are restored from the screen that says so', async (app) => {
+flow('books that would not open are restored over, and can be gone back to', async (app) => {
   await firstSite(app);
   await app.taps('More', 'Backup', 'Back up now');
   await app.see('Backed up on this phone');
+  await app.tap('Back');
+  await anotherSite(app, 'Tower C');
   await app.standIn('database', 'failsToOpen');
   await app.page.reload();
   await app.see('Your books could not be opened');
-  await app.taps('Restore…', / kB$/, 'Replace');
-  await app.figures({ 'Budget remaining': '₹50,00,000' });
+  await app.taps('Restore…', / kB$/, 'Replace', 'Go back to the earlier books');
+  await app.see('Sites in the backup: Tower B, Tower C', /^Sites12$/);
+  await app.taps('Replace', 'OK');
+  await app.control('Tower C, switch site').waitFor();
+});
+
+const backupIn = ({ page }, place) =>
+  page.getByRole('group', { name: place }).getByRole('button', { name: / kB$/ }).first();
+
+flow('leaving a slow download abandons its restore', async (app) => {
+  await firstSite(app);
+  await app.taps('More', 'Backup', 'Connect cloud drive');
+  await app.see(/Last cloud backup14 Mar 2026/);
+  await app.standIn('drive', 'slow');
+  await app.tap('Restore…');
+  await backupIn(app, 'Your cloud drive').click();
+  await app.see('Fetching the backup');
+  await app.taps('Back', 'Restore…');
+  await backupIn(app, 'On this phone').click();
+  await app.see('Replace your books?');
+  await app.page.clock.fastForward('01:00');
+  await app.taps('Replace', 'OK');
+  await app.see('No records yet');
+  assert.equal(await app.page.getByRole('dialog').count(), 0);
+});
+
+flow('the last site is deleted and restored while saves fail, with no word untrue', async (app) => {
+  await firstSite(app);
+  await app.taps('More', 'Sites', 'Edit Tower B', 'Delete site', 'Delete', 'Restore…');
+  await app.standIn('database', 'failsToSave');
+  await app.taps(/Before deleting Tower B/, 'Replace');
+  await app.see('Your books are restored', 'No records yet');
 });

@@ -24,7 +24,6 @@ import { zip } from '../../src/device/zip.js';
 
 jest.mock('expo-print', () => ({ printAsync: jest.fn(), printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-jest.mock('react-native-zip-archive');
 
 const coded = (code) => Object.assign(new Error(code), { code });
 
@@ -100,6 +99,7 @@ test('printer and share sheet: a cancel is no failure, and a failure is passed o
 });
 
 test('zip and SQLite are given plain, decoded paths', async () => {
+  ZipArchive.zip.mockResolvedValueOnce();
   await zip.pack('file:///My%20App/in', `file:///${encodeURI('रमेश 1.zip')}`);
   expect(ZipArchive.zip).toHaveBeenCalledWith('/My App/in', '/रमेश 1.zip', 1);
   ZipArchive.unzip.mockRejectedValue(coded('ERR_CORRUPT_ARCHIVE'));
@@ -133,12 +133,14 @@ test('files: writes, moves and lists, and what is missing is not an error to lis
   expect(await files.readText(`${folder}/three.txt`)).toBe('PK रमेश');
   expect([...(await files.readStart(`${folder}/two.txt`, 2))]).toEqual([0x50, 0x4b]);
   expect(await driveFolder.list(folder)).toContainEqual(
-    expect.objectContaining({ name: 'two.txt', size: 15 }),
+    expect.objectContaining({ name: 'two.txt', isFolder: false }),
   );
-  expect([
-    await driveFolder.isGranted(folder),
-    await driveFolder.isGranted(`${folder}/lost`),
-  ]).toEqual([true, false]);
+  expect(await driveFolder.describe(`${folder}/two.txt`)).toMatchObject({ size: 15 });
+  expect([await files.size(`${folder}/two.txt`), await files.size(folder)]).toEqual([15, 30]);
+  expect([await driveFolder.exists(folder), await driveFolder.exists(`${folder}/lost`)]).toEqual([
+    true,
+    false,
+  ]);
 });
 
 test('pickers: a cancel gives nothing, and a failure is passed on', async () => {

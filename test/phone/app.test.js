@@ -38,9 +38,10 @@ const SIGNS = {
   ExpenseForm: 'Transport',
   Settings: 'Sahul 1.',
   Backup: 'Last local backup',
+  KeptBackups: 'On this phone',
   Sites: 'Current site',
   SiteForm: 'New site',
-  Restore: 'No backups here',
+  Restore: 'Restore from a file',
 };
 
 test('every tab and every screen renders', async () => {

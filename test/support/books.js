@@ -66,12 +66,12 @@ export async function fullBooks(...setting) {
   return { ...start, ids, challanPhoto };
 }
 
-/** Every row of every table but the backup log. */
+/** Every row of every table but those that backups keep for themselves. */
 export const allRows = (database) =>
   database.read(async (tx) => {
     const rows = {};
     const tables = await tx.all(
-      "SELECT name FROM sqlite_schema WHERE type = 'table' AND name <> 'backupLog'",
+      "SELECT name FROM sqlite_schema WHERE type = 'table' AND name NOT IN ('backupLog', 'revision')",
     );
     for (const { name } of tables) rows[name] = await tx.all(`SELECT * FROM ${name} ORDER BY 1`);
     return rows;

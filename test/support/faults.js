@@ -1,3 +1,5 @@
+import { readFileSync, writeFileSync } from 'node:fs';
+
 /**
  * Wraps a device so that one of its file, zip, storage or database steps fails. After a `killed`
  * step, every later one fails too, since a dead app cleans nothing up.
@@ -42,4 +44,36 @@ export function withFaults(device) {
       return { struck, error };
     },
   };
+}
+
+export const CAUSES = [
+  ['a full disk', false],
+  ['a killed app', true],
+];
+
+/**
+ * Fails each step of `work` in turn, from the same phone each time, and then runs `check`. `work`
+ * gets the failing device, or what `prepare` makes of it. Returns the number of steps.
+ */
+export async function failEachStep(phone, killed, { prepare = (device) => device, work, check }) {
+  const { sqlite, storage } = phone.device;
+  await sqlite.dropConnections();
+  const saved = {
+    database: readFileSync(sqlite.path),
+    disk: [...phone.disk],
+    settings: await storage.getItem('sahul.settings'),
+  };
+  const { device, failing } = withFaults(phone.device);
+  for (let step = 1; ; step += 1) {
+    await sqlite.dropConnections();
+    writeFileSync(sqlite.path, saved.database);
+    phone.disk.clear();
+    for (const [uri, blob] of saved.disk) phone.disk.set(uri, blob);
+    await storage.setItem('sahul.settings', saved.settings);
+
+    const prepared = await prepare(device);
+    const { struck, error } = await failing(step, () => work(prepared), killed);
+    await check(error, `step ${step}`);
+    if (!struck) return step;
+  }
 }

@@ -6,6 +6,7 @@ import { money } from './money.js';
 import { names } from './names.js';
 import { photos } from './photos.js';
 import { postings } from './postings.js';
+import { revision } from './revision.js';
 import { stock } from './stock.js';
 import { wages } from './wages.js';
 
@@ -13,7 +14,7 @@ import { wages } from './wages.js';
  * Each part `replaces` some of format 1's tables, which wait as `old_…` while it creates its
  * `tables` and `fill`s them. `sameCounts` pairs rows of format 1 with what they must become.
  */
-const PARTS = [postings, names, attendance, wages, challans, stock, khata, money, photos];
+const PARTS = [revision, postings, names, attendance, wages, challans, stock, khata, money, photos];
 
 const REPLACED = PARTS.flatMap(({ replaces }) => replaces);
 

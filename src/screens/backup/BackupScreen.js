@@ -12,6 +12,7 @@ import { useAction } from '../../hooks/useAction.js';
 import { useLink } from '../../hooks/useLink.js';
 import { useOnline } from '../../hooks/useOnline.js';
 import { formatMoment } from '../../utils/dates.js';
+import { counted } from '../../utils/text.js';
 import { BackupNotices } from './BackupNotices.js';
 import { Transfers } from './Transfers.js';
 
@@ -22,15 +23,27 @@ const WAS_IT_SENT = {
   cancel: 'No',
 };
 
+const NO_DRIVE = {
+  title: 'No drive in the list?',
+  message:
+    'Many drive apps offer no folder to pick. You can still send a copy to any drive, or to yourself by chat or mail.',
+  action: 'Send a copy',
+  cancel: 'Not now',
+};
+
 const when = (at) => (at ? formatMoment(at) : 'Never');
 
-function CloudCard() {
+function CloudCard({ onSend }) {
   const { backups, settings } = useServices();
   const { cloudConnected, lastCloudBackupAt } = useStore(settings.store);
   const needsFolder = useStore(backups.cloud.store, ({ needs }) => needs === 'expired');
   const online = useOnline();
   const [act, busy] = useAction();
-  const connect = () => act(backups.connectAndCopy, 'Cloud drive');
+  const { ask } = useOverlays();
+  async function connect() {
+    const { result: connected } = await act(backups.connectAndCopy, 'Cloud drive');
+    if (connected === false && (await ask(NO_DRIVE))) onSend();
+  }
   return (
     <Card title="Your cloud drive">
       <FigureLine label="Last cloud backup" value={when(lastCloudBackupAt)} />
@@ -63,7 +76,7 @@ function CloudCard() {
 export function BackupScreen() {
   const link = useLink();
   const { backups, settings } = useServices();
-  const { lastLocalBackupAt, lastSentAt } = useStore(settings.store);
+  const { lastLocalBackupAt, lastSentAt, missingPhotos } = useStore(settings.store);
   const { notify, ask } = useOverlays();
   const [act, busy] = useAction();
 
@@ -85,16 +98,20 @@ export function BackupScreen() {
           {busy ? (
             <Progress label="Backing up" />
           ) : (
-            <Text variant="caption">
-              One is made each day that you open Sahul. The latest 7 are kept.
+            <Text variant="caption">One is made each day that your books have changed.</Text>
+          )}
+          {missingPhotos > 0 && (
+            <Text variant="caption" tone="warning">
+              {`It lacks ${counted(missingPhotos, 'photo')} that this phone does not have.`}
             </Text>
           )}
           <Row>
             <Button grow mode="outlined" label="Restore…" {...link('Restore')} />
             <Button grow mode="contained" label="Back up now" disabled={busy} onPress={backUp} />
           </Row>
+          <Button label="Send or delete a backup" {...link('KeptBackups')} />
         </Card>
-        <CloudCard />
+        <CloudCard onSend={send} />
         <Card title="Anywhere else">
           <FigureLine label="Last copy sent" value={when(lastSentAt)} />
           <Text variant="caption">

@@ -1,54 +1,63 @@
-import { useQuery } from '@tanstack/react-query';
-import { useId } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '../../components/Button.js';
-import { Card, Page } from '../../components/Layout.js';
+import { Page } from '../../components/Layout.js';
 import { MenuRow } from '../../components/MenuRow.js';
 import { Notice } from '../../components/Notice.js';
 import { Screen } from '../../components/Screen.js';
-import { Text } from '../../components/Text.js';
+import { useOverlays } from '../../contexts/overlays.js';
 import { useServices, useSetting } from '../../contexts/services.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useOnline } from '../../hooks/useOnline.js';
 import { formatMoment } from '../../utils/dates.js';
 import { formatBytes } from '../../utils/numbers.js';
+import { dotted } from '../../utils/text.js';
+import { PhoneCopies, Place } from './PhoneCopies.js';
 import { Transfers } from './Transfers.js';
+import { useCopies } from './useCopies.js';
 import { useRestore } from './useRestore.js';
 
-function BackupList({ list, onChoose }) {
-  const {
-    data: backups,
-    error,
-    refetch,
-  } = useQuery({ queryKey: ['backups', useId()], queryFn: list });
-  if (error) return <Notice message={error.message} action="Try again" onPress={() => refetch()} />;
-  if (backups?.length === 0) return <Text variant="caption">No backups here.</Text>;
+const NO_DRIVE = {
+  title: 'No drive in the list?',
+  message: 'Many drive apps offer no folder to pick, but still let you pick a backup’s file.',
+  action: 'Pick a file',
+  cancel: 'Not now',
+};
+
+function DriveList({ restore, busy }) {
+  const { data: backups, error, refetch } = useCopies(useServices().backups.cloud.list);
+  const again = { action: 'Try again', onPress: () => refetch() };
+  if (error) return <Notice message={error.message} {...again} />;
+  if (backups?.length === 0) return <Notice message="The drive shows no backups." {...again} />;
   return (
     <View>
-      {backups?.map((backup) => (
+      {backups?.map(({ id, name, at, arrivedAt, size }) => (
         <MenuRow
-          key={backup.id ?? backup.name}
-          icon="backup-restore"
-          label={backup.at ? formatMoment(backup.at) : backup.name}
-          caption={formatBytes(backup.size)}
-          onPress={() => onChoose(backup)}
+          key={id}
+          icon="cloud-download-outline"
+          label={at || arrivedAt ? formatMoment(at ?? arrivedAt) : name}
+          caption={dotted(!at && arrivedAt && 'Time of upload', formatBytes(size))}
+          disabled={busy}
+          onPress={() => restore(() => ({ driveId: id, size }))}
         />
       ))}
     </View>
   );
 }
 
-function DriveBackups({ restore }) {
-  const { cloud } = useServices().backups;
+function DriveBackups(restoring) {
+  const { backups, device } = useServices();
   const connected = useSetting('cloudConnected');
-  const needs = useStore(cloud.store, (state) => state.needs);
+  const needs = useStore(backups.cloud.store, (state) => state.needs);
   const online = useOnline();
-  const [act, busy] = useAction();
-  if (online && connected && !needs)
-    return (
-      <BackupList list={cloud.list} onChoose={({ id }) => restore(() => cloud.download(id))} />
-    );
+  const { ask } = useOverlays();
+  const [act, connecting] = useAction();
+  if (online && connected && !needs) return <DriveList {...restoring} />;
+
+  async function connect() {
+    const { result: isConnected } = await act(backups.cloud.connect, 'Not connected');
+    if (isConnected === false && (await ask(NO_DRIVE))) restoring.restore(device.files.pick);
+  }
   return (
     <>
       {!online && <Notice icon="wifi-off" message="Needs internet" />}
@@ -56,45 +65,32 @@ function DriveBackups({ restore }) {
       <Button
         mode="outlined"
         label="Connect cloud drive"
-        disabled={!online || busy}
-        onPress={() => act(cloud.connect, 'Not connected')}
+        disabled={!online || connecting}
+        onPress={connect}
       />
     </>
   );
 }
 
-const Place = (props) => <Card role="group" aria-label={props.title} {...props} />;
-
 export function RestoreScreen() {
-  const { backups, device } = useServices();
-  const restore = useRestore();
-  const fromPhone = ({ uri }) => restore(() => uri);
+  const { device } = useServices();
+  const { progress, ...restoring } = useRestore();
+  const fromFile = (
+    <Button
+      mode="contained"
+      icon="folder-open-outline"
+      label="Restore from a file"
+      onPress={() => restoring.restore(device.files.pick)}
+    />
+  );
   return (
-    <Screen
-      title="Restore"
-      footer={
-        <Button
-          mode="contained"
-          icon="folder-open-outline"
-          label="Restore from a file"
-          onPress={() => restore(device.files.pick)}
-        />
-      }
-    >
+    <Screen title="Restore" footer={progress ?? fromFile}>
       <Page>
         <Place title="Your cloud drive">
-          <Transfers />
-          <DriveBackups restore={restore} />
+          {!progress && <Transfers />}
+          <DriveBackups {...restoring} />
         </Place>
-        <Place title="On this phone">
-          <BackupList list={backups.local.list} onChoose={fromPhone} />
-        </Place>
-        <Place title="Safety backups">
-          <Text variant="caption">
-            Taken before a restore or a site’s deletion, and kept for 30 days.
-          </Text>
-          <BackupList list={backups.local.listSafety} onChoose={fromPhone} />
-        </Place>
+        <PhoneCopies tapRestores {...restoring} />
       </Page>
     </Screen>
   );

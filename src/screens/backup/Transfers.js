@@ -16,10 +16,9 @@ function Transfer({ label, since, cancel }) {
   return <Progress label={label}>{isSlow && <Button label="Cancel" onPress={cancel} />}</Progress>;
 }
 
-/** Each call to the drive that is under way. A slow one can be cancelled. */
-export function Transfers() {
+/** Each call to the drive that is under way, or else `children`. A slow one can be cancelled. */
+export function Transfers({ children }) {
   const transfers = useStore(useServices().backups.cloud.store, (state) => state.transfers);
-  return transfers.map((transfer) => (
-    <Transfer key={transfer.label + transfer.since} {...transfer} />
-  ));
+  if (!transfers.length) return children;
+  return transfers.map((transfer) => <Transfer key={transfer.id} {...transfer} />);
 }

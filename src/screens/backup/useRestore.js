@@ -1,48 +1,96 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef, useState } from 'react';
+import { Progress } from '../../components/Progress.js';
 import { useOverlays } from '../../contexts/overlays.js';
 import { useServices } from '../../contexts/services.js';
-import { useAction } from '../../hooks/useAction.js';
+import { useAction, useAttempt } from '../../hooks/useAction.js';
 import { formatMoment } from '../../utils/dates.js';
 import { counted } from '../../utils/text.js';
+import { ReplaceDialog } from './ReplaceDialog.js';
+import { Transfers } from './Transfers.js';
+import { UpgradeProgress } from './UpgradeScreen.js';
 
-function describe({ at, counts, photos, siteNames }) {
-  const holdings = [
-    counted(counts.workers, 'worker'),
-    counted(counts.attendance, 'attendance mark'),
-    counted(counts.wagePayments, 'wage payment'),
-    counted(counts.suppliers, 'supplier'),
-    counted(counts.stockEntries, 'stock entry', 'stock entries'),
-    counted(counts.ledgerEntries, 'khata entry', 'khata entries'),
-    counted(counts.expenses, 'expense'),
-    counted(photos.length, 'photo'),
-  ];
-  return [
-    `This backup is from ${formatMoment(at)}.`,
-    `Sites: ${siteNames.join(', ') || 'none'}. It holds ${holdings.join(', ')}.`,
-    'Everything now in Sahul will be replaced. A safety copy of it is kept first.',
-  ].join('\n\n');
+const CHECKING = 'Checking the backup';
+const RESTORED = 'Your books are restored';
+
+const WAY_BACK = {
+  title: RESTORED,
+  message: 'The books that you had are kept. You can go back to them now, or later under Restore.',
+  choices: [{ value: 'back', label: 'Go back to the earlier books' }],
+  cancel: 'OK',
+};
+
+const LOCK_AGAIN = {
+  title: 'Turn on the app lock?',
+  message: 'The lock is not part of a backup, so it is off on this phone.',
+  action: 'Turn on',
+  cancel: 'Not now',
+};
+
+const roomQuestion = (backups) => ({
+  title: 'Make room for the restore?',
+  message: `The phone is nearly full. This deletes ${counted(backups.length, 'other backup')}:\n\n${backups.map(({ at }) => formatMoment(at)).join('\n')}`,
+  action: 'Delete',
+  danger: true,
+});
+
+/** From an inspected backup on: the question, the swap, and what is offered after it. */
+function useReplace() {
+  const { inspectBackup, discardInspection, restore, lock } = useServices();
+  const { notify, ask, wait, present } = useOverlays();
+  const attempt = useAttempt();
+
+  const inspect = (source, watchers) =>
+    inspectBackup(source, { ...watchers, agreeToRoom: (backups) => ask(roomQuestion(backups)) });
+
+  async function replace(backup) {
+    if (!(await present((close) => <ReplaceDialog backup={backup} close={close} />)))
+      return discardInspection(backup);
+    const earlier = await wait('Restoring', () => restore(backup));
+    if (!earlier) notify(RESTORED);
+    else if (await ask(WAY_BACK)) return replace(await wait(CHECKING, () => inspect(earlier.uri)));
+    if (backup.offersLock && (await ask(LOCK_AGAIN)))
+      await attempt(() => lock.setEnabled(true), 'App lock');
+  }
+  return { inspect, replace };
 }
 
-/** Checks, describes, confirms and restores the backup whose address `find` resolves to. */
+/**
+ * `restore(find)` checks, describes, confirms and restores the backup that `find` resolves to.
+ * Leaving the screen abandons it. `progress` is what to show meanwhile.
+ */
 export function useRestore() {
-  const { inspectBackup, discardInspection, restore } = useServices();
-  const { notify, ask, wait } = useOverlays();
-  const [act] = useAction();
+  const { inspect, replace } = useReplace();
+  const { notify } = useOverlays();
+  const [act, busy] = useAction();
+  const [check, setCheck] = useState(null);
+  const running = useRef(null);
+  useFocusEffect(useCallback(() => () => running.current?.abort(), []));
 
   async function run(find) {
-    const uri = await find();
-    if (!uri) return;
-    const backup = await wait('Checking the backup', () => inspectBackup(uri));
-    if (
-      !(await ask({
-        title: 'Replace your books?',
-        message: describe(backup),
-        action: 'Replace',
-        danger: true,
-      }))
-    )
-      return;
-    await wait('Restoring', () => restore(backup));
-    notify('Your books are restored');
+    running.current = new AbortController();
+    const { signal } = running.current;
+    const source = await find();
+    if (!source) return;
+    setCheck({});
+    const found = await inspect(source, { signal, onProgress: (done) => setCheck({ done }) })
+      .catch((error) => (signal.aborted ? null : Promise.reject(error)))
+      .finally(() => setCheck(null));
+    if (found?.holds) await replace(found);
+    else if (found) notify(`${counted(found.photosAdded, 'photo')} added to your books`);
   }
-  return (find) => act(() => run(find).finally(discardInspection), 'Not restored');
+
+  const progress =
+    check?.done === undefined ? (
+      <Transfers>
+        <Progress label={CHECKING} />
+      </Transfers>
+    ) : (
+      <UpgradeProgress label="Updating this older backup" done={check.done} />
+    );
+  return {
+    restore: (find) => act(() => run(find), 'Not restored'),
+    busy,
+    progress: check && progress,
+  };
 }

@@ -1,67 +1,37 @@
-import { differenceInDays } from 'date-fns/differenceInDays';
-import { refuse } from '../../utils/refusal.js';
+import { Refusal, refuse } from '../../utils/refusal.js';
 import { createCloud } from './cloud.js';
-import { booksBegan } from './format.js';
 import { createLocalBackups } from './local.js';
-
-const OVERDUE_DAYS = 7;
-
-const lastFailure = (tx, kind) =>
-  tx.value('SELECT error FROM backupLog WHERE kind = :kind ORDER BY rowid DESC LIMIT 1', { kind });
+import { createSending } from './sending.js';
 
 /** What the Backup screen and the opening of the app ask for. */
 export function createBackups(context) {
-  const { device, settings, database } = context;
   const local = createLocalBackups(context);
   const cloud = createCloud(context, local);
 
   const backUpNow = () =>
-    local
-      .backUp()
-      .catch((error) =>
-        refuse(`The backup failed. Earlier backups are untouched. ${error.message}`),
-      );
+    local.backUp().catch((error) => {
+      if (error instanceof Refusal) throw error;
+      refuse(`The backup failed. The phone reported: ${error.message}`);
+    });
 
   return {
     local,
     cloud,
+    backUpNow,
+    ...createSending(context, local),
 
     async onOpen() {
-      // A failure is in the log, where More and the Backup screen find it.
-      await local.backUpIfDue().catch(() => {});
+      // A failed backup is in the settings, where the screens find it.
+      await Promise.allSettled([local.backUpIfDue(), local.tidyOnceADay()]);
       await cloud.uploadLatest();
     },
 
-    backUpNow,
-
+    /** False if the user backs out of the picker. */
     async connectAndCopy() {
-      if (!(await cloud.connect())) return;
-      await backUpNow();
-      await cloud.uploadLatest();
+      if (!(await cloud.connect())) return false;
+      await context.settings.note({ lastUploaded: null });
+      await backUpNow().finally(cloud.uploadLatest);
+      return true;
     },
-
-    async sendCopy() {
-      await backUpNow();
-      const [latest] = await local.list();
-      await device.sharing.shareFile(latest.uri, 'application/zip');
-    },
-
-    /** The share sheet does not say whether a file went, so the user does. */
-    confirmSent: () => settings.set({ lastSentAt: device.now().toISOString() }),
-
-    health: () =>
-      database().read(async (tx) => {
-        const { lastCloudBackupAt, lastSentAt } = settings.get();
-        const since = [lastCloudBackupAt, lastSentAt, await booksBegan(tx)]
-          .filter(Boolean)
-          .sort()
-          .at(-1);
-        return {
-          overdue:
-            Boolean(since) && differenceInDays(device.now(), new Date(since)) >= OVERDUE_DAYS,
-          localFailure: await lastFailure(tx, 'local'),
-          cloudFailure: await lastFailure(tx, 'cloud'),
-        };
-      }),
   };
 }

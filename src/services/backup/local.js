@@ -1,79 +1,89 @@
+import { differenceInHours } from 'date-fns/differenceInHours';
 import { dayOf } from '../../utils/dates.js';
-import { refuse } from '../../utils/refusal.js';
 import { foldersOf } from '../folders.js';
-import { booksBegan } from './format.js';
-import { packBooks } from './pack.js';
-import { expiredSafetyBackups, nextName, parseBackups, surplusBackups } from './retention.js';
+import { booksBegan, revisionOf } from './format.js';
+import { dayMade, expiredSafetyBackups, surplusBackups } from './retention.js';
+import { daysUsedBy } from './safety.js';
+import { DamagedBooks, takeBackup } from './take.js';
 
-/** Runs one try at a backup or an upload, and writes its BackupLog row. `work` returns a size. */
-export async function logged({ database, device }, kind, fileName, work) {
-  // A log that cannot be written must not hide how the try itself went.
-  const log = (outcome) =>
-    database()
-      .write((tx) =>
-        tx.insert('backupLog', { kind, fileName, at: device.now().toISOString(), ...outcome }),
-      )
-      .catch(() => {});
-  try {
-    await log({ sizeBytes: await work(), result: 'ok', error: null });
-  } catch (error) {
-    await log({ sizeBytes: 0, result: 'failed', error: error.message });
-    throw error;
-  }
-}
+// The app is returned to dozens of times a day, and what made a backup fail seldom passes sooner.
+const RETRY_HOURS = 4;
 
-/** The backups on the phone: the latest seven, and safety backups apart from them. */
+/** The daily backups on the phone, and the pruning of all that it keeps. */
 export function createLocalBackups(context) {
-  const { device, settings, database, fileQueue } = context;
+  const { device, settings, database, fileQueue, shelves, workspace } = context;
   const { files, now } = device;
-  const folders = foldersOf(files);
 
-  async function make(folder, prefix) {
-    const name = nextName(prefix, await files.list(folder), now());
-    await logged(context, 'local', name, async () => {
-      await files.makeFolder(folder);
-      return packBooks(context, `${folder}/${name}`);
+  async function prune() {
+    const age = { today: dayOf(now()), daysUsed: daysUsedBy(context) };
+    await shelves.remove([
+      ...surplusBackups(await shelves.index('backups')),
+      ...expiredSafetyBackups(await shelves.list('safety'), age),
+    ]);
+  }
+
+  async function noteFailure(error) {
+    const damaged = error instanceof DamagedBooks;
+    await settings.note({
+      localFailure: { message: error.message, at: now().toISOString(), damaged },
     });
-  }
-
-  async function prune(folder, choose) {
-    for (const { name } of choose(await files.list(folder), now()))
-      await files.remove(`${folder}/${name}`);
-  }
-
-  async function listIn(folder) {
-    const found = parseBackups(await files.list(folder)).map((backup) => ({
-      ...backup,
-      uri: `${folder}/${backup.name}`,
-    }));
-    return Promise.all(
-      found.map(async (backup) => ({ ...backup, size: await files.size(backup.uri) })),
-    );
+    throw error;
   }
 
   async function backUp() {
-    await make(folders.backups, 'Sahul');
-    await settings.set({ lastLocalBackupAt: now().toISOString() });
-    await prune(folders.backups, surplusBackups);
-    await prune(folders.safety, expiredSafetyBackups);
+    const copy = await takeBackup(context, database(), 'backups').catch(noteFailure);
+    const { at, missingPhotos, removedForRoom } = copy;
+    await settings.note({
+      lastLocalBackupAt: at,
+      localFailure: null,
+      removedForRoom,
+      missingPhotos,
+      photosWentMissing: missingPhotos > (settings.get().missingPhotos ?? 0),
+    });
+    // The backup is made. What cannot be pruned now goes with the next.
+    await prune().catch(() => {});
+    return copy;
   }
 
-  async function isDue() {
-    const { lastLocalBackupAt: last } = settings.get();
-    if (last && dayOf(new Date(last)) === dayOf(now())) return false;
-    return (await database().read(booksBegan)) !== null;
+  const isCurrent = async (copy) =>
+    Boolean(copy?.revision) && copy.revision === (await database().read(revisionOf));
+
+  async function isWanted() {
+    const { localFailure } = settings.get();
+    if (localFailure && Math.abs(differenceInHours(now(), localFailure.at)) < RETRY_HOURS)
+      return false;
+    if (!(await database().read(booksBegan))) return false;
+    return Boolean(localFailure) || !(await isCurrent(await shelves.latest('backups')));
   }
+
+  async function backUpIfDue() {
+    const [latest] = await shelves.index('backups');
+    const isDone = latest && dayMade(latest) === dayOf(now()) && !settings.get().localFailure;
+    if (!isDone && (await isWanted())) await backUp();
+  }
+
+  async function tidyOnceADay() {
+    const today = dayOf(now());
+    if (settings.get().lastDayUsed === today) return;
+    await settings.note({ lastDayUsed: today, daysUsed: daysUsedBy(context) });
+    await workspace.clearLeftovers();
+    if (settings.get().sentOn !== today) await files.removeFolder(foldersOf(files).sent);
+    if (!settings.get().localFailure) await prune();
+  }
+
+  const inTurn = (work) => (input) => fileQueue.runExclusive(() => work(input));
 
   return {
-    list: () => listIn(folders.backups),
-    listSafety: () => listIn(folders.safety),
-    backUp: () => fileQueue.runExclusive(backUp),
-    backUpIfDue: () => fileQueue.runExclusive(async () => (await isDue()) && backUp()),
-    takeSafetyBackup: () =>
-      fileQueue
-        .runExclusive(() => make(folders.safety, 'Sahul-safety'))
-        .catch((error) =>
-          refuse(`The safety backup failed, so nothing was changed. ${error.message}`),
-        ),
+    listAll: shelves.listAll,
+    backUp: inTurn(backUp),
+    backUpIfDue: inTurn(backUpIfDue),
+    backUpIfChanged: inTurn(async () => (await isWanted()) && backUp()),
+    isCurrent,
+    tidyOnceADay: inTurn(tidyOnceADay),
+    remove: inTurn(async (copy) => {
+      await shelves.remove([copy]);
+      const [latest] = await shelves.index('backups');
+      await settings.note({ lastLocalBackupAt: latest?.at ?? null });
+    }),
   };
 }

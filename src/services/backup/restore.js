@@ -1,82 +1,79 @@
-import { openBooksDatabase } from '../books.js';
+import { refuse } from '../../utils/refusal.js';
 import { foldersOf } from '../folders.js';
-import { booksBegan, PARTS } from './format.js';
+import { giveRevision, revisionOf } from './format.js';
+import { readLog, replaceLog } from './log.js';
+import { installPhotos, locatePhotos } from './photoFiles.js';
+import { secureForRestore } from './safety.js';
+import { setAside } from './setAside.js';
 
-async function addPhotos(files, { folder, photos }) {
-  const home = foldersOf(files).photos;
-  await files.makeFolder(home);
-  const present = new Set(await files.list(home));
-  // A move is whole or not at all, where a copy could be cut off under its final name.
-  for (const name of photos) {
-    if (!present.has(name))
-      await files.move(`${folder}/${PARTS.photos}/${name}`, `${home}/${name}`);
-  }
+/** Writes into the incoming books the settings that must hold once they are in place. */
+async function leaveMarker(tx, { device, settings }, backup) {
+  await giveRevision(tx, device.newId());
+  const marker = {
+    ...backup.settings,
+    restoreId: device.newId(),
+    missingPhotos: backup.missingPhotos,
+    photosWentMissing: false,
+    ...(settings.get().localFailure?.damaged && { localFailure: null }),
+    // Books that came from outside the phone have a copy there.
+    ...(backup.fromElsewhere && {
+      broughtInAt: device.now().toISOString(),
+      offPhoneRevision: await revisionOf(tx),
+    }),
+  };
+  await tx.run('DELETE FROM restoreMarker');
+  await tx.run('INSERT INTO restoreMarker VALUES (:marker)', { marker: JSON.stringify(marker) });
 }
 
-/** Keeps damaged books for a rescue: the database file, and the photos that the backup lacks. */
-async function setDamagedAside({ files, sqlite, now }, backup) {
-  const folders = foldersOf(files);
-  const shelf = `${folders.damaged}/${now().getTime()}`;
-  await files.makeFolder(shelf);
-  for (const name of await files.list(folders.photos)) {
-    if (!backup.photos.includes(name))
-      await files.copy(`${folders.photos}/${name}`, `${shelf}/${name}`);
-  }
-  await sqlite.setAside(shelf);
-}
-
-const isSound = (database) =>
-  database
-    .read((tx) => tx.value('PRAGMA quick_check'))
-    .then(
-      (verdict) => verdict === 'ok',
-      () => false,
-    );
-
-/** Takes the safety backup. False means that the books are too damaged to be backed up. */
-async function secure(database, local) {
+async function swapIn(sqlite, incoming) {
+  const live = await sqlite.open();
   try {
-    if (await database.read(booksBegan)) await local.takeSafetyBackup();
-    return true;
-  } catch (error) {
-    if (await isSound(database)) throw error;
-    return false;
+    await incoming.withDriver((source) => live.replaceWith(source));
+  } finally {
+    // By now the swap has happened or not, and a failure to close must not say otherwise.
+    await live.close().catch(() => {});
   }
 }
 
 /**
- * Replaces the books with an unpacked backup. The swap of the database is the one commit point:
- * the marker travels inside the new database, so it is there exactly when the swap has happened.
+ * Replaces the books with an inspected backup, and returns the copy kept of the old ones, if any.
+ * The swap of the database is the one commit point: the marker travels inside the new database, so
+ * it is there exactly when the swap has happened. The caller holds the file queue.
  */
-export async function replaceBooks({ device, database, fileQueue, closeBooks }, local, backup) {
-  const sound = database() && (await secure(database(), local));
+export async function replaceBooks(context, backup) {
+  const { device, database, closeBooks } = context;
+  const { files, sqlite } = device;
+  const { copy, damaged } = await secureForRestore(context, backup.uri);
 
-  await fileQueue.runExclusive(async () => {
-    await addPhotos(device.files, backup);
-    const source = await device.sqlite.openCopy(`${backup.folder}/${PARTS.database}`);
-    const incoming = await openBooksDatabase(source, device);
-    try {
-      await incoming.write((tx) =>
-        tx.run('INSERT INTO restoreMarker VALUES (:settings)', {
-          settings: JSON.stringify(backup.settings),
-        }),
-      );
-      await closeBooks();
-      if (!sound) await setDamagedAside(device, backup);
-      const live = await device.sqlite.open();
-      await live.replaceWith(source).finally(() => live.close());
-    } finally {
-      await incoming.close();
-    }
+  const photos = await locatePhotos(files, backup.photos, backup.photoPlaces);
+  await installPhotos(files, photos, foldersOf(files).photos, backup.work);
+  const log = (!damaged && (await database()?.read(readLog))) || [];
+  await backup.incoming.writeQuietly(async (tx) => {
+    await replaceLog(tx, log);
+    await leaveMarker(tx, context, backup);
   });
+
+  await closeBooks();
+  if (!damaged) return swapIn(sqlite, backup.incoming).then(() => copy);
+  const kept = await setAside(context, { reason: 'restore' }, sqlite.moveTo);
+  await swapIn(sqlite, backup.incoming).catch((error) =>
+    refuse(
+      `The earlier books were set aside, and are listed under Restore, but the backup could not take their place. Restore it again. The phone reported: ${error.message}`,
+    ),
+  );
+  return kept;
 }
 
-/** Runs at every opening of the books, so a restore that was cut short ends like any other. */
+/**
+ * Runs at every opening of the books, so a restore that was cut short ends like any other. The
+ * books are in place by then, so they open even on a phone that can store nothing.
+ */
 export async function finishRestore(database, settings) {
-  const restored = await database.read((tx) =>
-    tx.value('SELECT settings FROM restoreMarker ORDER BY rowid DESC'),
+  const marker = JSON.parse(
+    await database.read((tx) => tx.value('SELECT settings FROM restoreMarker ORDER BY rowid DESC')),
   );
-  if (!restored) return;
-  await settings.set(JSON.parse(restored));
-  await database.write((tx) => tx.run('DELETE FROM restoreMarker'));
+  if (!marker) return;
+  const isApplied = marker.restoreId && marker.restoreId === settings.get().restoreId;
+  if (await settings.note(isApplied ? {} : marker))
+    await database.writeQuietly((tx) => tx.run('DELETE FROM restoreMarker')).catch(() => {});
 }

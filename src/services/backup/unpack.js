@@ -1,19 +1,27 @@
 // Checks a backup from end to end in the cache. Nothing here touches the books.
 import { SCHEMA_VERSION } from '../../db/migrations.js';
-import { createStatements } from '../../db/statements.js';
-import { formatBytes, sumOf } from '../../utils/numbers.js';
+import { sumOf } from '../../utils/numbers.js';
 import { Refusal, refuse } from '../../utils/refusal.js';
 import * as field from '../fields.js';
-import { emptyFolder, foldersOf } from '../folders.js';
 import { photoNamesIn } from '../photos.js';
 import { PREFERENCE_RULES } from '../preferences.js';
-import { APP_ID, countRecords, PARTS, portableSettings } from './format.js';
+import {
+  APP_ID,
+  countRecords,
+  formatOf,
+  isPhotoName,
+  isSound,
+  PARTS,
+  portableSettings,
+  readCopy,
+} from './format.js';
 
 export const FAULTS = {
   notZip: 'This file is not a zip, so it is not a Sahul backup.',
   cutOff: 'This zip is cut off. It may not have finished downloading.',
   corrupt: 'This zip is damaged and cannot be unpacked.',
   foreign: 'This zip was not made by Sahul.',
+  several: 'This zip holds several backups. Unzip it, then choose one of them.',
   escapes: 'This zip names a file outside its own folder, so it is not safe to open.',
   newer: 'This backup was made by a newer Sahul. Update the app, then restore it.',
   noDatabase: 'This backup has no database in it.',
@@ -27,85 +35,88 @@ const refuseAs = (fault) => (error) => {
 };
 
 const leavesFolder = (path) => /^([/\\]|[a-z]:)/i.test(path) || path.split(/[/\\]/).includes('..');
-const isPhotoName = (name) => /^[\w-]+\.jpg$/.test(name);
+const addressIn = (folder, steps) => [folder, ...steps.map(encodeURIComponent)].join('/');
 
-async function needRoom(files, bytes) {
-  const free = await files.freeSpace();
-  if (bytes > free) {
-    refuse(
-      `This backup needs ${formatBytes(bytes)} of free space, and the phone has ${formatBytes(free)}.`,
-    );
-  }
+async function readJson(files, uri, fault) {
+  const text = await files.readText(uri);
+  return Promise.resolve(text).then(JSON.parse).catch(refuseAs(fault));
 }
 
-async function extract({ files, zip }, source, archive, folder) {
-  await needRoom(files, await files.size(source));
-  // The zip library cannot read a picker's content:// address.
-  await files.copy(source, archive);
+/** The steps to the manifest, or to a backup's own zip: people zip a backup again, folder and all. */
+function findBackup(entries) {
+  const paths = entries.map(({ path }) => path.split('/'));
+  const [found] = [/^manifest\.json$/, /^Sahul.*\.zip$/i]
+    .map((name) => paths.filter((steps) => name.test(steps.at(-1))))
+    .filter((matches) => matches.length);
+  if (!found) refuse(FAULTS.foreign);
+  return found.length > 1 ? refuse(FAULTS.several) : found[0];
+}
+
+async function extract(device, archive, folder, needRoom, isInner = false) {
+  const { files, zip } = device;
   if (String.fromCharCode(...(await files.readStart(archive, 2))) !== 'PK') refuse(FAULTS.notZip);
   const entries = await zip.list(archive).catch(refuseAs(FAULTS.cutOff));
   if (entries.some(({ path }) => leavesFolder(path))) refuse(FAULTS.escapes);
-  const sizes = new Map(entries.map(({ path, size }) => [path, size]));
-  if (!sizes.has(PARTS.manifest)) refuse(FAULTS.foreign);
-  // Once unpacked, and once more in its place.
-  await needRoom(files, 2 * sumOf(entries, 'size'));
+  const steps = findBackup(entries);
+  await needRoom?.(sumOf(entries, 'size'));
   await zip.unpack(archive, folder).catch(refuseAs(FAULTS.corrupt));
-  await files.remove(archive);
-  return sizes;
+  if (steps.at(-1) === PARTS.manifest) return addressIn(folder, steps.slice(0, -1));
+  if (isInner) refuse(FAULTS.foreign);
+  return extract(device, addressIn(folder, steps), `${folder}-inner`, needRoom, true);
 }
 
-async function checkDatabase(device, uri, manifest) {
-  const driver = await device.sqlite.openCopy(uri);
-  try {
-    const tx = createStatements(driver, device);
-    const version = await tx.value('PRAGMA user_version');
-    if (version > SCHEMA_VERSION) refuse(FAULTS.newer);
-    if (version < 1) refuse(FAULTS.emptyDatabase);
-    const counts = await countRecords(tx);
-    const sound =
-      (await tx.value('PRAGMA integrity_check')) === 'ok' &&
-      !(await tx.get('PRAGMA foreign_key_check')) &&
-      Object.keys({ ...counts, ...manifest.counts }).every(
-        (table) => counts[table] === manifest.counts[table],
-      ) &&
-      (await photoNamesIn(tx)).every(isPhotoName);
-    if (!sound) refuse(FAULTS.damagedDatabase);
-    return (await tx.all('SELECT name FROM sites ORDER BY nameKey')).map(({ name }) => name);
-  } finally {
-    await driver.close();
-  }
-}
-
-/** Unpacks and checks the backup at `source`, and says what it holds. */
-export async function unpackBackup(device, source) {
+/** Unpacks one of Sahul's zips below `work`. `needRoom(bytes)` runs before anything is written. */
+export async function unpack(device, source, work, needRoom) {
   const { files } = device;
-  const { unpacking } = foldersOf(files);
-  const folder = `${unpacking}/books`;
-  const readJson = async (name, fault) => {
-    const text = await files.readText(`${folder}/${name}`);
-    return Promise.resolve(text).then(JSON.parse).catch(refuseAs(fault));
-  };
-  await emptyFolder(files, unpacking);
-  const sizes = await extract(device, source, `${unpacking}/books.zip`, folder);
+  // The zip library cannot read a picker's content:// address.
+  const archive = source.startsWith('file://') ? source : `${work}/picked.zip`;
+  if (archive !== source) {
+    await needRoom?.(await files.size(source));
+    await files.copy(source, archive);
+  }
+  const folder = await extract(device, archive, `${work}/unpacked`, needRoom);
+  if (archive !== source) await files.remove(archive);
 
-  const manifest = await readJson(PARTS.manifest, FAULTS.foreign);
+  const manifest = await readJson(files, `${folder}/${PARTS.manifest}`, FAULTS.foreign);
   if (manifest?.app !== APP_ID) refuse(FAULTS.foreign);
   if (manifest.schemaVersion > SCHEMA_VERSION) refuse(FAULTS.newer);
-  if (!Array.isArray(manifest.photos) || Number.isNaN(Date.parse(manifest.at)))
+  const { photos, photosApart = [], at } = manifest;
+  if (![photos, photosApart].every(Array.isArray) || Number.isNaN(Date.parse(at)))
     refuse(FAULTS.foreign);
-  if (!sizes.has(PARTS.database)) refuse(FAULTS.noDatabase);
-  if (sizes.get(PARTS.database) === 0) refuse(FAULTS.emptyDatabase);
-  const siteNames = await checkDatabase(device, `${folder}/${PARTS.database}`, manifest).catch(
+  if (![...photos, ...photosApart].every(isPhotoName)) refuse(FAULTS.incomplete);
+  return { folder, manifest: { ...manifest, photosApart, at: new Date(at).toISOString() } };
+}
+
+/** Books that were set aside unread have no `counts`. */
+async function checkDatabase(tx, { counts: declared }) {
+  const version = await formatOf(tx);
+  if (version > SCHEMA_VERSION) refuse(FAULTS.newer);
+  if (version < 1) refuse(FAULTS.emptyDatabase);
+  const counts = await countRecords(tx);
+  const differs = (table) => counts[table] !== declared[table];
+  if (!(await isSound(tx)) || (declared && Object.keys({ ...counts, ...declared }).some(differs)))
+    refuse(FAULTS.damagedDatabase);
+  return photoNamesIn(tx);
+}
+
+/** Checks an unpacked backup, and gives its `settings` and the `photos` that its books name. */
+export async function checkBackup(device, { folder, manifest }) {
+  const { files } = device;
+  const parts = await files.list(folder);
+  const database = `${folder}/${PARTS.database}`;
+  if (!parts.includes(PARTS.database)) refuse(FAULTS.noDatabase);
+  if ((await files.size(database)) === 0) refuse(FAULTS.emptyDatabase);
+  const photos = await readCopy(device, database, (tx) => checkDatabase(tx, manifest)).catch(
     refuseAs(FAULTS.damagedDatabase),
   );
 
-  const { at, counts, photos } = manifest;
-  const hasPhotos = photos.every(
-    (name) => isPhotoName(name) && sizes.has(`${PARTS.photos}/${name}`),
-  );
-  if (!hasPhotos || !sizes.has(PARTS.settings)) refuse(FAULTS.incomplete);
-  const settings = portableSettings({ ...(await readJson(PARTS.settings, FAULTS.incomplete)) });
+  const inside = new Set(await files.list(`${folder}/${PARTS.photos}`));
+  if (!manifest.photos.every((name) => inside.has(name)) || !parts.includes(PARTS.settings))
+    refuse(FAULTS.incomplete);
+  const settings = portableSettings({
+    ...(await readJson(files, `${folder}/${PARTS.settings}`, FAULTS.incomplete)),
+  });
   const preferences = field.peek(settings, PREFERENCE_RULES);
   if (Object.values(preferences).includes(null)) refuse(FAULTS.incomplete);
-  return { folder, at, counts, photos, siteNames, settings: { ...settings, ...preferences } };
+  return { photos, settings: { ...settings, ...preferences } };
 }

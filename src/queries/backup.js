@@ -1,0 +1,1 @@
+export { isOverdue as backupIsOverdue } from '../services/backup/health.js';
