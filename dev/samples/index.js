@@ -8,6 +8,7 @@ import { addKhatas } from './khata.js';
 import { addLabour } from './labour.js';
 import { addMaterials, addSuppliers } from './materials.js';
 import { addClient, addExpenses } from './money.js';
+import { addShuttering } from './shuttering.js';
 
 const site = (name, location, crew, budgetLakh, pace) => ({
   name,
@@ -89,6 +90,7 @@ export async function fillWithSample({ store, device }, sample, seed = 1) {
     await addStrandedAdvance(tx, today);
     await addKhatas(tx, { dice, days, suppliers, newId: device.newId });
     await addClient(tx, await tx.get('SELECT * FROM sites ORDER BY rowid LIMIT 1'));
+    await addShuttering(tx, { dice, days, newId: device.newId });
     return true;
   });
 }

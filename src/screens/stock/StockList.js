@@ -16,7 +16,7 @@ import { size, space } from '../../theme/tokens.js';
 import { formatQuantity, quantityText } from '../../utils/quantity.js';
 
 const useStyles = makeStyles((colors) => ({
-  row: { paddingVertical: size.outline, borderTopWidth: size.hairline, borderColor: colors.line },
+  row: { paddingVertical: space.xs, borderTopWidth: size.hairline, borderColor: colors.line },
   figures: { flex: 1 },
   report: { flexDirection: 'row', alignItems: 'center', gap: space.xs, marginVertical: -space.sm },
 }));

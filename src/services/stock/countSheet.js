@@ -26,7 +26,7 @@ export async function countKinds(tx, days, before) {
   });
 }
 
-/** Each material of a site, or one, with what the `book` says where a count of that day would lie. */
+/** Every material, or one, with what the `book` says where a count of that day would lie. */
 export async function countSheet(tx, { id, siteId, materialId, date }) {
   const before = await findEdited(tx, 'stockEntries', id);
   const registers = await registersAround(tx, { siteId, materialId, date }, before);
@@ -37,6 +37,7 @@ export async function countSheet(tx, { id, siteId, materialId, date }) {
     const place = sameDay(before, register.day) ? before.place : PLACE.afterCount;
     return {
       material: register.material,
+      hasEntries: register.hasEntries,
       isOpening: kinds[index] === 'opening',
       book: levelsAt(withoutCountOfDay(register), place).here,
     };
