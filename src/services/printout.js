@@ -1,26 +1,29 @@
 // What every paper gains on its way to the printer.
 import escapeHtml from 'escape-html';
 import { SEAMS } from '../constants/seams.js';
-import { dotted } from '../utils/text.js';
+import { dotted, tidy } from '../utils/text.js';
 
-// Heights in points. A page is taken as an eighth shorter than it is, since rows are only estimated.
-const PAGE_HEIGHT = { portrait: 630, landscape: 430 };
+// Heights in points. A page keeps some room to spare, since rows are only estimated.
+const PAGE_HEIGHT = { portrait: 660, landscape: 450 };
 const TITLE_HEIGHT = 130;
 const LINE_HEIGHT = 13.5;
 const ROW_PADDING = 6.5;
+const SMALL_PRINT = 0.85;
 
 const TABLE = new RegExp(`${SEAMS.table}([^]*?)${SEAMS.tableEnd}`, 'g');
 
 function heightOf(row) {
   const cells = row.split('</td>').slice(0, -1);
   // Figures and dates never wrap, so words get the width that the other columns leave.
-  const lettersInLine = Math.max(14, 100 - 13 * cells.length);
-  const linesIn = (cell) =>
-    cell
-      .split(/<(?:small|p|br|div)\b[^>]*>/)
-      .map((block) => block.replace(/<[^>]*>/g, '').trim())
-      .reduce((lines, words) => lines + Math.ceil(words.length / lettersInLine), 0);
-  return ROW_PADDING + LINE_HEIGHT * Math.max(1, ...cells.map(linesIn));
+  const lettersInLine = Math.max(16, 100 - 13 * cells.length);
+  function blockHeight(block) {
+    const scale = block.startsWith('<small') ? SMALL_PRINT : 1;
+    const { length } = tidy(block.replace(/<[^>]*>/g, ''));
+    return Math.ceil((length * scale) / lettersInLine) * LINE_HEIGHT * scale;
+  }
+  const cellHeight = (cell) =>
+    cell.split(/(?=<(?:small|p|br|div)\b)/).reduce((sum, block) => sum + blockHeight(block), 0);
+  return ROW_PADDING + Math.max(LINE_HEIGHT, ...cells.map(cellHeight));
 }
 
 /** Cuts a table into tables of less than a page, each under the same headings. */
