@@ -33,7 +33,9 @@ function CorrectionPreview({ days, difference }) {
     .slice(0, DAYS_LISTED)
     .map((day) => [
       dotted(formatDay(day.date, 'd MMM'), day.siteName),
-      `${money(day.was)} to ${money(day.amount)}`,
+      day.was === day.amount
+        ? `stays ${money(day.was)}`
+        : `${money(day.was)} to ${money(day.amount)}`,
     ]);
   const rest = days.slice(DAYS_LISTED);
   const restSites = [...new Set(rest.map(({ siteName }) => siteName))].join(', ');
