@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { suggestRate } from '../../src/services/attendance/dayLabour.js';
+import { lastAlike } from '../../src/services/attendance/dayLabour.js';
 import { describeEntries } from '../../src/services/postings/sources.js';
 import { allRows, edit, march, newBooks } from '../support/books.js';
 
@@ -70,13 +70,13 @@ test('a new entry starts as the last one, with the last rate of its category and
   await hire(11, { heads: '6' });
   const draft = await books.dayLabour.draft({ siteId, date: march(13) });
   assert.deepEqual(
-    [draft.date, draft.heads, draft.supplierId, draft.mode],
-    [march(13), '3', null, 'upi'],
+    [draft.date, draft.category, draft.supplierId, draft.mode],
+    [march(13), 'helper', null, 'upi'],
   );
   assert.deepEqual(
-    [{}, { category: 'mistri' }, { category: 'skilled' }, { supplierId }].map((typed) =>
-      suggestRate({ ...draft, ...typed }),
+    [{}, { category: 'mistri' }, { category: 'skilled' }, { supplierId }].map(
+      (typed) => lastAlike({ ...draft, ...typed })?.rate,
     ),
-    ['550', '900', '', ''],
+    ['550', '900', undefined, ''],
   );
 });

@@ -1,9 +1,10 @@
 import { Button, IconButton } from '../../components/Button.js';
 import { Screen } from '../../components/Screen.js';
 import { TabScreen } from '../../components/TabScreen.js';
-import { useSite, useSites } from '../../contexts/site.js';
+import { useSite } from '../../contexts/site.js';
 import { useToday } from '../../contexts/today.js';
 import { useLink } from '../../hooks/useLink.js';
+import { useRouteSite } from '../../hooks/useRouteSite.js';
 import { DaySheet } from './DaySheet.js';
 
 export function AttendanceScreen() {
@@ -31,9 +32,8 @@ export function AttendanceScreen() {
 
 /** One day's sheet, opened at a worker from their calendar or from a list of entries. */
 export function DayScreen({ route }) {
-  const { site: current, sites } = useSites();
-  const { date, workerId, siteId } = route.params;
-  const site = sites.find(({ id }) => id === siteId) ?? current;
+  const site = useRouteSite(route);
+  const { date, workerId } = route.params;
   return (
     <Screen title="Attendance" subtitle={site.name}>
       <DaySheet siteId={site.id} startDate={date} startWorkerId={workerId} />

@@ -11,7 +11,7 @@ import { CATEGORIES, optionsOf } from '../../constants/kinds.js';
 import { useBooks, useMoney } from '../../contexts/services.js';
 import { useForm } from '../../hooks/useForm.js';
 import { dayLabourDraft } from '../../queries/attendance.js';
-import { previewCost, suggestRate } from '../../services/attendance/dayLabour.js';
+import { lastAlike, previewCost } from '../../services/attendance/dayLabour.js';
 import { formatDay } from '../../utils/dates.js';
 import { dotted } from '../../utils/text.js';
 import { GangField } from './GangField.js';
@@ -22,7 +22,8 @@ function DayLabourForm({ draft }) {
   const form = useForm(draft);
   const [added, setAdded] = useState(0);
   const { values } = form;
-  const rate = values.rate ?? suggestRate(values);
+  const last = lastAlike(values);
+  const rate = values.rate ?? last?.rate;
   const cost = previewCost({ ...values, rate });
   const save = (typed) => dayLabour.save({ ...typed, rate });
   const isDone = added > 0 && !form.isChanged;
@@ -56,6 +57,7 @@ function DayLabourForm({ draft }) {
             half
             label="How many"
             inputMode="numeric"
+            hint={last && `Last time ${last.heads}`}
             autoFocus={!draft.id}
             {...form.field('heads')}
           />

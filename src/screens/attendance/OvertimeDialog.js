@@ -37,7 +37,7 @@ export function OvertimeDialog({ day, row, pressed, onClear, close }) {
     onClear();
   }
   return (
-    <FormDialog title={`Overtime for ${row.name}`} form={form} save={save} close={close}>
+    <FormDialog title={`Overtime for ${row.label}`} form={form} save={save} close={close}>
       <Segments label="Attendance" options={WORKED} {...form.field('status')} />
       <HoursFields form={form} hint={`${money(row.otRateSnapshot)} an hour`} />
       {row.otRateSnapshot === 0 && (

@@ -96,7 +96,7 @@ const Letter = memo(function MarkLetter({ workerId, name, status, chosen, action
 export const WorkerRow = memo(function Row({ saved, pending, actions }) {
   const styles = useStyles();
   const row = useStore(pending, ({ taps }) => asTapped(saved, taps));
-  const { workerId, name, elsewhere } = row;
+  const { workerId, label: name, elsewhere } = row;
   const worker = { workerId, name, actions };
   return (
     <View style={styles.row}>

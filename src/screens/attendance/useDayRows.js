@@ -36,8 +36,10 @@ export function useDayRows(day) {
     const lift = () =>
       pending.setState(({ taps }) => ({ taps: taps.filter((other) => other !== tap) }));
     function keep(changes) {
-      const kept = [rowsAfter(changes)];
-      client.setQueryData(key(), (all) => all?.map((row) => asTapped(row, kept)));
+      const kept = rowsAfter(changes);
+      const asKept = (row) =>
+        kept.has(row.workerId) ? { ...row, ...kept.get(row.workerId) } : row;
+      client.setQueryData(key(), (all) => all?.map(asKept));
       return changes;
     }
     pending.setState(({ taps }) => ({ taps: [...taps, tap] }));

@@ -73,7 +73,7 @@ export function useRowActions(day, sheet) {
 
   function more(row) {
     const isMarkedHere = row.status && !row.elsewhere;
-    menu(row.name, [
+    menu(row.label, [
       { icon: 'hand-coin-outline', label: 'Give kharchi', onPress: () => pay(row, 'advance') },
       { icon: 'cash-plus', label: 'Add extra pay', onPress: () => pay(row, 'extraPay') },
       {

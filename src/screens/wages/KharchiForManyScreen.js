@@ -15,6 +15,7 @@ import { useToday } from '../../contexts/today.js';
 import { useUndo } from '../../hooks/useAction.js';
 import { useForm } from '../../hooks/useForm.js';
 import { useLink } from '../../hooks/useLink.js';
+import { useRouteSite } from '../../hooks/useRouteSite.js';
 import { useRead } from '../../queries/useRead.js';
 import { kharchiSheet } from '../../queries/wages.js';
 import { elsewhereWords } from '../../reports/paySlip.js';
@@ -22,7 +23,6 @@ import { kharchiTotal } from '../../services/wages/kharchi.js';
 import { size, space } from '../../theme/tokens.js';
 import { balanceWords } from '../../utils/money.js';
 import { counted, dotted } from '../../utils/text.js';
-import { useRouteSite } from './useRouteSite.js';
 
 const styles = StyleSheet.create({
   row: { paddingBottom: space.xs },

@@ -9,7 +9,7 @@ import { useBooks } from '../../contexts/services.js';
 import { useSites } from '../../contexts/site.js';
 import { useForm } from '../../hooks/useForm.js';
 import { movedAdvanceDraft } from '../../queries/wages.js';
-import { OptionalInstalment } from './InstalmentField.js';
+import { OptionalInstalment } from '../workers/InstalmentField.js';
 
 function MoveAdvanceForm({ draft }) {
   const { movedAdvances, wages } = useBooks();

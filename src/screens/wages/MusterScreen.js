@@ -11,13 +11,13 @@ import { useOverlays } from '../../contexts/overlays.js';
 import { useMoney } from '../../contexts/services.js';
 import { useToday } from '../../contexts/today.js';
 import { useLink } from '../../hooks/useLink.js';
+import { useRouteSite } from '../../hooks/useRouteSite.js';
 import { useRead } from '../../queries/useRead.js';
 import { musterOfPeriod } from '../../queries/wages.js';
 import { musterFigures, musterSheet } from '../../reports/musterSheet.js';
 import { workedWords } from '../../reports/wording.js';
 import { formatPeriod } from '../../utils/dates.js';
 import { dotted } from '../../utils/text.js';
-import { useRouteSite } from './useRouteSite.js';
 
 const SPANS = [
   { value: 'week', label: 'Week' },

@@ -8,6 +8,7 @@ import { useOverlays } from '../../contexts/overlays.js';
 import { useMoney } from '../../contexts/services.js';
 import { useSites } from '../../contexts/site.js';
 import { useLink } from '../../hooks/useLink.js';
+import { useRouteSite } from '../../hooks/useRouteSite.js';
 import { usePages, useRead } from '../../queries/useRead.js';
 import { passbookPage, workerAccount } from '../../queries/wages.js';
 import { workerDetails } from '../../queries/workers.js';
@@ -17,7 +18,6 @@ import { dotted } from '../../utils/text.js';
 import { WorkerBadges } from '../workers/WorkerBadges.js';
 import { BalanceElsewhere } from './BalanceElsewhere.js';
 import { MonthCalendar, useMonth } from './MonthCalendar.js';
-import { useRouteSite } from './useRouteSite.js';
 import { WageEntryRow } from './WageEntryRow.js';
 
 function Summary({ worker, account, entry }) {

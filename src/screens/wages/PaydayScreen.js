@@ -11,13 +11,13 @@ import { useBooks, useMoney } from '../../contexts/services.js';
 import { useToday } from '../../contexts/today.js';
 import { useAttempt, useOnce } from '../../hooks/useAction.js';
 import { useLink } from '../../hooks/useLink.js';
+import { useRouteSite } from '../../hooks/useRouteSite.js';
 import { useRead } from '../../queries/useRead.js';
 import { paydaySheet } from '../../queries/wages.js';
 import { modeWords, payWords, planPayday } from '../../services/wages/payday.js';
 import { earlierOf, formatDay } from '../../utils/dates.js';
 import { PaydayPaid } from './PaydayPaid.js';
 import { PaydayRow } from './PaydayRow.js';
-import { useRouteSite } from './useRouteSite.js';
 
 const rowKey = ({ workerId }) => workerId;
 

@@ -9,8 +9,8 @@ import { wageKindOf } from '../../constants/wages.js';
 import { useBooks } from '../../contexts/services.js';
 import { useForm } from '../../hooks/useForm.js';
 import { wageEntryDraft } from '../../queries/wages.js';
+import { InstalmentField, OptionalInstalment } from '../workers/InstalmentField.js';
 import { AccountNow, accountTitle, useAccount } from './AccountNow.js';
-import { InstalmentField, OptionalInstalment } from './InstalmentField.js';
 
 // The entries that move no money.
 const WITH_REASON = {

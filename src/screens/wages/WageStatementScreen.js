@@ -10,6 +10,7 @@ import { Text } from '../../components/Text.js';
 import { MARKS } from '../../constants/kinds.js';
 import { useMoney } from '../../contexts/services.js';
 import { useEntryLink } from '../../hooks/useLink.js';
+import { useRouteSite } from '../../hooks/useRouteSite.js';
 import { useRead } from '../../queries/useRead.js';
 import { statementOfWorker } from '../../queries/wages.js';
 import { statementFigures, wageStatement } from '../../reports/wageStatement.js';
@@ -17,7 +18,6 @@ import { overtimeWords } from '../../reports/wageWording.js';
 import { workedWords } from '../../reports/wording.js';
 import { formatDay } from '../../utils/dates.js';
 import { dotted } from '../../utils/text.js';
-import { useRouteSite } from './useRouteSite.js';
 import { WageEntryRow } from './WageEntryRow.js';
 
 const PARTS = [

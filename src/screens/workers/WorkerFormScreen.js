@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { Button } from '../../components/Button.js';
 import { FormScreen, withDraft } from '../../components/form/FormScreen.js';
+import { MoreDetails } from '../../components/form/MoreDetails.js';
 import { PickerField } from '../../components/form/PickerField.js';
 import { NameField, TextField } from '../../components/form/TextField.js';
 import { CheckField, SwitchField, toggled } from '../../components/form/Toggles.js';
@@ -14,6 +15,7 @@ import { workerDraft } from '../../queries/workers.js';
 import { ratesDiffer } from '../../services/workers/rates.js';
 import { RATE_QUESTION } from '../../services/workers/workers.js';
 import { tidy } from '../../utils/text.js';
+import { OpeningFields } from './OpeningFields.js';
 import { FixPreview, RaiseFields, RateFields } from './RateFields.js';
 import { useRatesForm } from './useRatesForm.js';
 
@@ -44,7 +46,7 @@ function WorkerForm({ draft }) {
   async function saveAndContinue() {
     if (!(await form.submit(save)).saved) return;
     setAdded([...added, tidy(values.name)]);
-    startAnother({ name: '', phone: '' });
+    startAnother({ name: '', phone: '', opening: '', isAdvance: false, instalment: '' });
   }
 
   return (
@@ -75,6 +77,13 @@ function WorkerForm({ draft }) {
         <RateFields form={form} rates={rates} />
         {draft.id && ratesDiffer(rates, draft) && <RateQuestion form={form} rates={rates} />}
         <TextField label="Phone" inputMode="tel" {...form.field('phone')} />
+        <MoreDetails open={values.opening}>
+          <OpeningFields
+            form={form}
+            label="Opening balance"
+            hint={`Already owed or advanced at ${sites.find(({ id }) => id === draft.siteId)?.name}`}
+          />
+        </MoreDetails>
       </Card>
       <Card title="Works at">
         {sites.map(({ id, name }) => (

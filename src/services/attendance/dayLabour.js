@@ -36,7 +36,7 @@ export async function dayLabourIn(tx, { siteId, from, to }) {
   return { rows, heads: sumOf(rows, 'heads'), amount: sumOf(rows, 'amount') };
 }
 
-/** A new entry starts as the site's last one. Its rate is left for `suggestRate`, from `recent`. */
+/** A new entry starts as the site's last one, but for its count. Its rate is left for `lastAlike`, from `recent`. */
 export async function draft(tx, { id, siteId, date = tx.today }) {
   if (id) {
     const saved = await mustFind(tx, 'dayLabour', id);
@@ -54,16 +54,16 @@ export async function draft(tx, { id, siteId, date = tx.today }) {
      WHERE siteId = :siteId AND date <= :today ORDER BY date DESC, seq DESC LIMIT 30`,
     { siteId, today: tx.today },
   );
-  const { category = 'helper', heads = '', supplierId = null, mode } = recent[0] ?? {};
-  return { siteId, date, category, heads: String(heads), supplierId, mode: mode ?? 'cash', recent };
+  const { category = 'helper', supplierId = null, mode } = recent[0] ?? {};
+  return { siteId, date, category, supplierId, mode: mode ?? 'cash', recent };
 }
 
-/** The last rate for that kind of worker, from the same gang if there is one, as a field's text. */
-export function suggestRate({ recent = [], category, supplierId }) {
+/** The last `heads` and `rate` for that kind of worker, from the same gang if there is one. */
+export function lastAlike({ recent = [], category, supplierId }) {
   const alike = recent.filter((entry) => entry.category === category);
   const last =
     alike.find((entry) => entry.supplierId === supplierId) ?? alike.find(({ rate }) => rate);
-  return textOf(last?.rate ?? null);
+  return last && { heads: last.heads, rate: textOf(last.rate) };
 }
 
 /** What a form's figures come to so far. */

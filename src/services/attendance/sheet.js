@@ -1,10 +1,11 @@
 import { daysIn, earlierOf } from '../../utils/dates.js';
 import { refuse } from '../../utils/refusal.js';
+import { tellApart, WORKER } from '../wages/namesakes.js';
 import { RATE_ON_DATE } from '../workers/rates.js';
 
 // A worker's row for a day. An unmarked row carries the rates that a mark would copy.
 const ROWS = `
-  SELECT worker.id AS workerId, worker.name, category, mark.status,
+  SELECT ${WORKER}, mark.status,
     coalesce(otHalfHours, 0) AS otHalfHours, coalesce(amount, 0) AS amount,
     coalesce(rateSnapshot, dailyRate) AS rateSnapshot,
     coalesce(otRateSnapshot, otHourlyRate) AS otRateSnapshot,
@@ -13,17 +14,19 @@ const ROWS = `
     active AND worker.id IN (SELECT workerId FROM siteWorkers WHERE siteId = :siteId) AS onCrew,
     (SELECT coalesce(sum(amount), 0) FROM wageEntries
      WHERE siteId = :siteId AND workerId = worker.id AND date = :date
-       AND kind = 'advance' AND moveId IS NULL) AS kharchi
+       AND kind = 'advance' AND instalment IS NULL AND moveId IS NULL) AS kharchi
   FROM workers worker
   LEFT JOIN attendance mark ON mark.workerId = worker.id AND mark.date = :date
   ${RATE_ON_DATE}`;
 
 /** The site's crew, and anyone else who has a mark here that day. */
-export const sheet = (tx, { siteId, date }) =>
-  tx.all(`${ROWS} WHERE onCrew OR mark.siteId = :siteId ORDER BY nameKey, worker.id`, {
-    siteId,
-    date,
-  });
+export const sheet = async (tx, { siteId, date }) =>
+  tellApart(
+    await tx.all(`${ROWS} WHERE onCrew OR mark.siteId = :siteId ORDER BY nameKey, worker.id`, {
+      siteId,
+      date,
+    }),
+  );
 
 export const rowsOf = (tx, { siteId, date }, workerIds) =>
   tx.all(`${ROWS} WHERE worker.id IN (SELECT value FROM json_each(:workerIds))`, {

@@ -4,6 +4,7 @@ import { choose, refuse } from '../../utils/refusal.js';
 import { counted, matches, nameKeyOf } from '../../utils/text.js';
 import * as field from '../fields.js';
 import { hasAccount, mustFind, warnOfNamesake } from '../records.js';
+import { OPENING_RULES, openingDraft, setOpening } from '../wages/opening.js';
 import {
   addFirstRates,
   previewCorrection,
@@ -43,12 +44,15 @@ export async function getWorker(tx, { id }) {
   return { ...worker, active: worker.active === 1, siteIds: JSON.parse(worker.siteIds) };
 }
 
+/** With a `siteId`, it holds the opening balance at that site too. */
 export async function draft(tx, { id, siteId }) {
-  if (!id) return { category: 'mistri', active: true, siteIds: [siteId] };
+  const opening = siteId && { siteId, ...(await openingDraft(tx, { siteId, workerId: id })) };
+  if (!id) return { ...opening, category: 'mistri', active: true, siteIds: [siteId] };
   const worker = await getWorker(tx, { id });
   return {
     ...worker,
     ...ratesAsText(worker),
+    ...opening,
     from: tx.today,
     inUse: await hasAccount(tx, id),
   };
@@ -108,7 +112,7 @@ async function askIfReturning(tx, input) {
   const answer = choose(input, {
     code: 'returning',
     title: 'Is this the same person?',
-    message: `${former.name} worked for you and left${balance}. Bringing them back keeps their history. For someone else, add a father’s name or a nickname.`,
+    message: `${former.name} worked for you and left${balance}. Bringing them back keeps their history${input.opening ? ', in place of the opening balance that you typed' : ''}. For someone else, add a father’s name or a nickname.`,
     choices: [
       { value: 'new', label: 'Add as someone else' },
       { value: 'back', label: 'Bring them back' },
@@ -118,7 +122,7 @@ async function askIfReturning(tx, input) {
 }
 
 /** The new worker's form as an edit of the one who left. What it leaves empty stays, and new rates are a raise. */
-const asReturning = (former, input) => ({
+const asReturning = (former, { opening, ...input }) => ({
   ...former,
   ...Object.fromEntries(Object.entries(input).filter(([, typed]) => typed)),
   active: true,
@@ -133,11 +137,11 @@ async function save(tx, input) {
     trade: field.label,
     active: field.flag(true),
     ...RATE_RULES,
+    ...OPENING_RULES,
   });
-  const before = input.id ? await draft(tx, input) : null;
+  const before = input.id ? ratesAsText(await getWorker(tx, input)) : null;
   const returning = !before && (await askIfReturning(tx, input));
-  if (returning?.id)
-    return save(tx, asReturning(await draft(tx, { ...input, ...returning }), input));
+  if (returning?.id) return save(tx, asReturning(await draft(tx, returning), input));
   if (!returning) {
     const advice = `There is already a worker called ${name}. Add a father’s name or a nickname to tell them apart.`;
     await warnOfNamesake(tx, 'workers', input, advice);
@@ -162,6 +166,7 @@ async function save(tx, input) {
     { workerId, siteIds },
   );
   for (const siteId of siteIds) await addToSite(tx, { siteId, workerIds: [workerId] });
+  if ('opening' in input) await setOpening(tx, { ...input, workerId });
   return workerId;
 }
 

@@ -1,4 +1,4 @@
-import { useSites } from '../../contexts/site.js';
+import { useSites } from '../contexts/site.js';
 
 /** The site that a route names, or else the current one. */
 export function useRouteSite(route) {
