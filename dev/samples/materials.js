@@ -81,7 +81,7 @@ function deliver({ dice, suppliers, siteId, newId }, journal, pile, date) {
   const shared = { date, materialId: pile.id, supplierId };
   const challanId = newId();
   const id = journal.enter(
-    { ...shared, id: challanId, challanId, kind: 'delivery', units, amount: units * unitRate },
+    { ...shared, challanId, kind: 'delivery', units, amount: units * unitRate },
     'bill',
   );
   const challanNo = String(1000 + journal.challans.length);

@@ -57,7 +57,7 @@ export async function addCrew(app, ...crew) {
 
 /** Fills a delivery of 100 bags of cement at ₹380 from a new supplier, and leaves it unsaved. */
 export async function fillDelivery(app, supplier = 'Supplier S') {
-  await app.taps('Materials', 'Add delivery', /^Material:/, 'Cement', /^Supplier:/);
+  await app.taps('Materials', 'Add delivery', /^Material:/, 'Cement', /^Supplier:/, 'New supplier');
   await app.type('Supplier name', supplier);
   await app.tap('Save');
   await app.control(`Supplier: ${supplier}`).waitFor();

@@ -17,7 +17,11 @@ export function BillFields({ delivery: { form, figures, typeTotal } }) {
       {rows.length > 1 && <FigureLines lines={rows.map((row) => [row.label, money(row.amount)])} />}
       <MoneyField
         label="Total as billed"
-        hint="Type over it if the paper says otherwise"
+        hint={
+          workedOut === null
+            ? 'Leave it empty while a rate is pending'
+            : 'Type over it if the paper says otherwise'
+        }
         placeholder={moneyOrEmpty(workedOut)}
         {...form.field('total', moneyOrEmpty(workedOut))}
         onChange={typeTotal}

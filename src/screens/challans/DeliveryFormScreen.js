@@ -4,15 +4,15 @@ import { NoteField } from '../../components/form/PaymentDetails.js';
 import { ModeField } from '../../components/form/PickerField.js';
 import { MoneyField, TextField } from '../../components/form/TextField.js';
 import { Card, Row } from '../../components/Layout.js';
-import { Notice } from '../../components/Notice.js';
 import { CHALLAN_SOURCES } from '../../constants/challans.js';
 import { useBooks } from '../../contexts/services.js';
 import { challanDraft, countedMaterial } from '../../queries/challans.js';
 import { useRead } from '../../queries/useRead.js';
 import { lineField } from '../../services/challans/typed.js';
+import { MOST_PHOTOS } from '../../services/entryPhotos.js';
+import { PhotosField } from '../photos/PhotosField.js';
 import { BeforeCountField, MaterialAndDate } from '../stock/EntryFields.js';
 import { SupplierField } from '../suppliers/SupplierField.js';
-import { ChallanPhotoField } from './ChallanPhotoField.js';
 import { Items } from './Items.js';
 import { ReceivedLess } from './ReceivedLess.js';
 import { useDeliveryForm } from './useDeliveryForm.js';
@@ -69,6 +69,7 @@ function DeliveryForm({ draft, params }) {
       title={draft.id ? 'Edit delivery' : 'New delivery'}
       form={form}
       save={({ confirmed }) => challans.save({ ...shown, confirmed })}
+      savedMessage={figures.pending && 'Saved. Its rate can be filled in later.'}
       removal={{ what: 'delivery', message: REMOVAL, remove: challans.remove }}
     >
       <Card>
@@ -83,9 +84,6 @@ function DeliveryForm({ draft, params }) {
         <SourceField delivery={delivery} />
         <CountTick delivery={delivery} />
         <Items delivery={delivery} />
-        {figures.pending && shown.source === 'supplier' && figures.lines[0].quantity > 0 && (
-          <Notice message="Rate pending. The goods go into stock now, and the rate can be filled in later." />
-        )}
       </Card>
       <Card>
         <TextField
@@ -94,7 +92,7 @@ function DeliveryForm({ draft, params }) {
           autoCorrect={false}
           {...form.field('challanNo')}
         />
-        <ChallanPhotoField form={form} />
+        <PhotosField form={form} most={MOST_PHOTOS} />
         <PaymentFields form={form} />
         <NoteField form={form} />
       </Card>

@@ -107,7 +107,8 @@ export function Items({ delivery }) {
     if (lines.length === MOST_LINES) return notify(TOO_MANY_LINES);
     const materialId = await chooseMaterial();
     if (!materialId) return;
-    form.set({ lines: [...lines, { materialId }], supplierId: shown.supplierId });
+    const gst = lines.findLast((line) => line.materialId === materialId)?.gst;
+    form.set({ lines: [...lines, { materialId, gst }], supplierId: shown.supplierId });
     openLine(lines.length, true);
   }
 

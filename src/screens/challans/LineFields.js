@@ -79,6 +79,8 @@ function PriceFields({ delivery, at, isItemised }) {
   const terms = figures.lines[at];
   const fieldOf = (name, suggestion = line[name]) => form.field(lineField(at, name), suggestion);
   const workedOut = amountAtRate(terms);
+  const isPending =
+    shown.source === 'supplier' && figures.pending && terms.quantity > 0 && terms.price === null;
   // Once shown, GST stays, so that emptying it does not take it from under the thumb.
   const [hasGst, setHasGst] = useState(false);
   if (!hasGst && (isItemised || line.gst)) setHasGst(true);
@@ -94,7 +96,7 @@ function PriceFields({ delivery, at, isItemised }) {
         <MoneyField
           half
           label={hasGst ? 'Amount' : 'Total'}
-          hint={hasGst && 'Before GST'}
+          hint={isPending ? 'Rate pending' : hasGst && 'Before GST'}
           placeholder={moneyOrEmpty(workedOut)}
           {...fieldOf('amount', moneyOrEmpty(workedOut))}
           onChange={(amount) => typeAmount(at, amount)}

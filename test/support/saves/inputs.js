@@ -11,7 +11,17 @@ export const editing =
 export const removing = (...records) => records.map((record) => ({ ids }) => ({ id: ids[record] }));
 
 /** A challan of one line, from the line's fields given beside its own. */
-export const oneLine = ({ materialId, quantity, unit, per, rate, amount, gst, ...challan }) => ({
+export const oneLine = ({
+  materialId,
+  quantity,
+  unit,
+  per,
+  inverted,
+  rate,
+  amount,
+  gst,
+  ...challan
+}) => ({
   ...challan,
-  lines: [{ materialId, quantity, unit, per, rate, amount, gst }],
+  lines: [{ materialId, quantity, unit, per, inverted, rate, amount, gst }],
 });

@@ -1,1 +1,0 @@
-export { PhotosField as ChallanPhotoField } from '../photos/PhotosField.js';
