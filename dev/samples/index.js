@@ -3,6 +3,7 @@ import { booksBegan } from '../../src/services/backup/format.js';
 import { dayOf, daysIn, momentOf, shiftDay } from '../../src/utils/dates.js';
 import { nameKeyOf } from '../../src/utils/text.js';
 import { addDayLabour, addGang } from './attendance.js';
+import { addChallans } from './challans.js';
 import { createDice } from './dice.js';
 import { addKhatas } from './khata.js';
 import { addLabour } from './labour.js';
@@ -88,6 +89,7 @@ export async function fillWithSample({ store, device }, sample, seed = 1) {
       firstWorker += crew;
     }
     await addStrandedAdvance(tx, today);
+    await addChallans(tx, today);
     await addKhatas(tx, { dice, days, suppliers, newId: device.newId });
     await addClient(tx, await tx.get('SELECT * FROM sites ORDER BY rowid LIMIT 1'));
     await addShuttering(tx, { dice, days, newId: device.newId });

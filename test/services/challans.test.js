@@ -119,6 +119,7 @@ test('a line keeps its place and its "Received less" when others are added, move
     ],
   });
   const [first, second] = (await books.challans.draft({ id })).lines;
+  const later = await books.challans.save({ ...here, lines: [bags('7', '300')] });
   await books.returns.save({ deliveryId: second.id, quantity: '2' });
 
   await edit(books.challans, id, { lines: [bags('30', '100'), { ...second, rate: '500' }, first] });
@@ -128,7 +129,11 @@ test('a line keeps its place and its "Received less" when others are added, move
     [[3_000_00], [10_000_00, 1_000_00], [3_000_00]],
   );
   const { rows } = await books.stock.register(here);
-  assert.deepEqual(rows.map(({ quantity }) => quantity).reverse(), [10_000, 20_000, 30_000, 2000]);
+  assert.deepEqual(
+    rows.map(({ quantity }) => quantity).reverse(),
+    [30_000, 20_000, 10_000, 7000, 2000],
+  );
+  await books.challans.remove({ id: later });
 
   const without = { ...(await books.challans.draft({ id })), lines: [first] };
   await assert.rejects(books.challans.save(without), { code: 'receivedLessGoes' });

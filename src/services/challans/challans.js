@@ -1,30 +1,41 @@
 import { CHALLAN_SOURCES } from '../../constants/challans.js';
 import { matches, nameKeyOf } from '../../utils/text.js';
 import { readPage } from '../records.js';
+import { countsOnDaysOf } from '../stock/entries.js';
 import { lastLines, lastSupplier } from './lastTerms.js';
 import { findChallan } from './lines.js';
 import { fillRates, pendingCount, pendingRates } from './pending.js';
 import { challanSource } from './postings.js';
 import { draft, remove, save } from './save.js';
 
+const ALL_CHALLANS = { from: 'challans entry WHERE siteId = :siteId', date: 'entry.date' };
+
+// These are found from the material's own lines, so that a rare one costs no more than a common one.
+const WITH_MATERIAL = {
+  from: `stockEntries own CROSS JOIN challans entry ON entry.id = own.challanId
+    WHERE own.siteId = :siteId AND own.kind = 'delivery' AND own.materialId = :materialId
+      AND own.seq = (SELECT min(seq) FROM stockEntries
+                     WHERE challanId = entry.id AND +materialId = :materialId)`,
+  date: 'own.date',
+};
+
 /** A site's challans, newest first. `search` looks in suppliers' names and challan numbers. */
 export async function list(tx, { siteId, materialId, supplierId, search = '', ...page }) {
   const sources = Object.keys(CHALLAN_SOURCES).filter((source) =>
     matches(search, CHALLAN_SOURCES[source].name),
   );
+  const { from, date } = materialId ? WITH_MATERIAL : ALL_CHALLANS;
   const { rows, next } = await readPage(
     tx,
-    `SELECT entry.*, ${challanSource.describedWith} FROM challans entry
-     WHERE siteId = :siteId AND (:supplierId IS NULL OR supplierId = :supplierId)
+    `SELECT entry.*, ${challanSource.describedWith} FROM ${from}
+       AND (:supplierId IS NULL OR entry.supplierId = :supplierId)
        AND (source IN (SELECT value FROM json_each(:sources)) OR instr(challanKey, :key)
-         OR supplierId IN (SELECT id FROM suppliers WHERE instr(nameKey, :key)))
-       AND (:materialId IS NULL OR EXISTS
-         (SELECT 1 FROM stockEntries WHERE challanId = entry.id AND +materialId = :materialId))
-     ORDER BY date DESC, seq DESC`,
+         OR +entry.supplierId IN (SELECT id FROM suppliers WHERE instr(nameKey, :key)))
+     ORDER BY ${date} DESC, entry.seq DESC`,
     {
       siteId,
       sources,
-      materialId: materialId || null,
+      materialId,
       supplierId: supplierId || null,
       key: nameKeyOf(search),
     },
@@ -42,13 +53,13 @@ export async function list(tx, { siteId, materialId, supplierId, search = '', ..
 }
 
 /** One of a form's materials that was counted on its day, if any was. */
-export const countedMaterial = (tx, { siteId, date, materialIds }) =>
-  tx.value(
-    `SELECT materialId FROM stockEntries
-     WHERE siteId = :siteId AND materialId IN (SELECT value FROM json_each(:materialIds))
-       AND date = :date AND kind IN ('count', 'opening') ORDER BY +kind LIMIT 1`,
-    { siteId, date, materialIds },
+export async function countedMaterial(tx, { siteId, date, materialIds }) {
+  const counts = await countsOnDaysOf(
+    tx,
+    materialIds.map((materialId) => ({ siteId, materialId, date })),
   );
+  return (counts.find(({ kind }) => kind === 'count') ?? counts[0])?.materialId ?? null;
+}
 
 async function figures(tx, { id }) {
   const { bill, lines, pending } = await findChallan(tx, id);

@@ -10,32 +10,30 @@ import { answerOf } from './units.js';
 const RECENT_LINES = 20;
 const NOTABLE_PERCENT = 10n;
 
-async function recentLines(tx, where, values, limit) {
-  const rows = await tx.all(
-    `SELECT ${LINE} AS line FROM ${LINES}
-     WHERE ${where} AND materialId = :materialId AND kind = 'delivery' AND date <= :date
-       AND challanId <> :challanId
-     ORDER BY date DESC, seq DESC LIMIT ${limit}`,
-    values,
-  );
-  return rows.map(({ line }) => JSON.parse(line));
-}
-
 /** Who last delivered a material: to this site, if anyone has. */
-export async function lastSupplier(tx, { siteId, materialId }) {
-  const values = { siteId, materialId, date: tx.today, challanId: '' };
-  const at = async (sites) =>
-    (await recentLines(tx, `${sites} AND +supplierId IS NOT NULL`, values, 1))[0];
-  const line = (await at('siteId = :siteId')) ?? (await at('siteId IN (SELECT id FROM sites)'));
-  return line?.supplierId ?? null;
-}
+export const lastSupplier = (tx, { siteId, materialId }) =>
+  tx.value(
+    `SELECT supplierId FROM sites site CROSS JOIN stockEntries line ON line.seq = (
+       SELECT seq FROM stockEntries
+       WHERE siteId = site.id AND kind = 'delivery' AND materialId = :materialId AND date <= :today
+         AND +supplierId IS NOT NULL
+       ORDER BY date DESC, seq DESC LIMIT 1)
+     ORDER BY site.id = :siteId DESC, date DESC, seq DESC LIMIT 1`,
+    { siteId, materialId, today: tx.today },
+  );
 
 /** A supplier's latest lines of each material, newest first, leaving out the challan `id`. */
 export async function lastLines(tx, { id = '', supplierId, materialIds, date = tx.today }) {
   const found = {};
   for (const materialId of materialIds) {
-    const values = { supplierId, materialId, date, challanId: id };
-    found[materialId] = await recentLines(tx, 'supplierId = :supplierId', values, RECENT_LINES);
+    const rows = await tx.all(
+      `SELECT ${LINE} AS line FROM ${LINES}
+       WHERE supplierId = :supplierId AND materialId = :materialId AND kind = 'delivery'
+         AND date <= :date AND challanId <> :id
+       ORDER BY date DESC, seq DESC LIMIT ${RECENT_LINES}`,
+      { id, supplierId, materialId, date },
+    );
+    found[materialId] = rows.map(({ line }) => JSON.parse(line));
   }
   return found;
 }

@@ -3,11 +3,11 @@ import { nameKeyOf } from '../../utils/text.js';
 import { photosOf, setPhotos } from '../entryPhotos.js';
 import { askAboutPaidNow, paidNowOf, putPaidNow } from '../khata/paidNow.js';
 import { mustFind } from '../records.js';
-import { guardStock, putStockEntry } from '../stock/entries.js';
+import { guardStock, putStockEntries, removeStockEntries } from '../stock/entries.js';
 import { listMaterials } from '../stock/materials.js';
 import { findChallan, receivedLessByLine } from './lines.js';
 import { warnOfLostPayment, warnOfLostReturns, warnOfSlips } from './slips.js';
-import { lineAsTyped, moneyOrEmpty, readChallan, typedSum } from './typed.js';
+import { lineAsTyped, lineField, moneyOrEmpty, readChallan, typedSum } from './typed.js';
 import { amountStamp, totalStamp, withSumsConfirmed } from './typedSums.js';
 
 const TERMS = [
@@ -54,32 +54,29 @@ const stockEntriesOf = (tx, { id }) =>
 
 /** A line that was there before keeps its id, and so its place in the register and its returns. */
 async function putLines(tx, input, { id: challanId, siteId, supplierId, date, lines }, former) {
-  const kept = [];
-  const added = [];
-  const saved = [];
-  for (const [index, line] of lines.entries()) {
-    const { materialId, quantity, value: amount } = line;
-    const before = former.find(({ id }) => id === line.id);
-    const entry = await putStockEntry(
-      tx,
-      before,
-      { kind: 'delivery', challanId, siteId, supplierId, date, materialId, quantity, amount },
-      input.beforeCount,
-    );
-    const terms = Object.fromEntries(TERMS.map((name) => [name, line[name]]));
-    (before ? kept : added).push({ ...terms, id: entry.id, position: index + 1 });
-    saved.push(entry);
-  }
-  await tx.insertMany('challanLines', added);
-  if (kept.length) await tx.updateMany('challanLines', kept, { by: ['id'], set: TERMS });
-  if (kept.length < former.length) {
-    await tx.run(
-      `DELETE FROM stockEntries
-       WHERE challanId = :challanId AND id NOT IN (SELECT value FROM json_each(:ids))`,
-      { challanId, ids: saved.map(({ id }) => id) },
-    );
-  }
-  await guardStock(tx, input, { saved, gone: former });
+  const changes = lines.map(({ id, materialId, quantity, value: amount }, at) => ({
+    before: former.find((entry) => entry.id === id),
+    entry: { kind: 'delivery', challanId, siteId, supplierId, date, materialId, quantity, amount },
+    beforeCount: input.beforeCount,
+    field: lineField(at, 'quantity'),
+  }));
+  const kept = changes.map(({ before }) => before).filter(Boolean);
+  const removed = await removeStockEntries(
+    tx,
+    former.filter((entry) => !kept.includes(entry)),
+  );
+  const saved = await putStockEntries(tx, changes);
+  const rows = lines.map((line, at) => ({
+    ...Object.fromEntries(TERMS.map((name) => [name, line[name]])),
+    id: saved[at].id,
+    position: at + 1,
+  }));
+  if (kept.length) await tx.updateMany('challanLines', rows, { by: ['id'], set: TERMS });
+  await tx.insertMany(
+    'challanLines',
+    rows.filter((_, at) => !changes[at].before),
+  );
+  await guardStock(tx, input, { saved, gone: [...kept, ...removed] });
 }
 
 /** What an edit would take out of the books, besides what the form shows. */
@@ -120,8 +117,7 @@ export async function save(tx, input) {
 /** Its lines, their "Received less" and its photos go with it. */
 export async function remove(tx, input) {
   const challan = await mustFind(tx, 'challans', input.id);
-  const gone = await stockEntriesOf(tx, challan);
-  await tx.run('DELETE FROM stockEntries WHERE challanId = :id', challan);
+  const gone = await removeStockEntries(tx, await stockEntriesOf(tx, challan));
   // The stock comes first, so that nobody is asked about the payment and then refused.
   await guardStock(tx, input, { gone });
   await askAboutPaidNow(tx, input, { challanId: challan.id });
