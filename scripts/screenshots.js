@@ -12,7 +12,7 @@ const SHOTS = [
     ],
     '1 absent',
   ],
-  [['Payday'], 'Cash needed'],
+  [['Payday'], /^Pay ₹/],
   [['Back', 'Materials', 'Stock'], 'on hand'],
   [['Suppliers', /^Kaveri/], 'Debit (paid)'],
   [['Back', 'Dashboard'], 'Workers present'],

@@ -3,13 +3,21 @@ import { formatDay } from '../utils/dates.js';
 import { warn } from '../utils/refusal.js';
 import { mustFind } from './records.js';
 
-export async function warnIfBeforeSite(tx, input, { siteId, date }) {
+/** A sentence about a date before the site's start, and false for any other date. */
+export async function beforeSiteBegan(tx, { siteId, date }) {
   const { name, startDate } = await mustFind(tx, 'sites', siteId);
-  if (date >= startDate) return;
+  return (
+    date < startDate && `${formatDay(date)} is before ${name} began, on ${formatDay(startDate)}.`
+  );
+}
+
+export async function warnIfBeforeSite(tx, input, entry) {
+  const message = await beforeSiteBegan(tx, entry);
+  if (!message) return;
   warn(input, {
     code: 'beforeSite',
     title: 'Before the site began?',
-    message: `${formatDay(date)} is before ${name} began, on ${formatDay(startDate)}.`,
+    message,
     action: 'Save anyway',
   });
 }

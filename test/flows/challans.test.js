@@ -1,17 +1,8 @@
 import assert from 'node:assert/strict';
-import { fillDelivery, firstSite, flow } from '../support/flows.js';
+import { fillDelivery, firstSite, flow, tapCounter } from '../support/flows.js';
 
 /** How tall the form of one line is in the first release, at 360 dp. */
 const FIRST_FORM_HEIGHT = 800;
-
-/** Counts the taps of a job. */
-function tapCounter(app) {
-  const counter = {
-    count: 0,
-    taps: (...names) => ((counter.count += names.length), app.taps(...names)),
-  };
-  return counter;
-}
 
 const formHeight = (app) =>
   app.input('Quantity').evaluate((input) => {

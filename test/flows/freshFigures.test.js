@@ -32,7 +32,7 @@ flow('figures read for a finger that slid away are dropped by the next save', as
   await app.figures({ 'Workforce cost': '₹450' });
   await app.tap('Attendance');
   await activate(app, 'Payday');
-  await app.figures({ 'Cash needed': '₹450' });
+  await app.see('Pay ₹450 to');
   assert.deepEqual(await seen(), ['Pay ₹450 to']);
 });
 

@@ -21,6 +21,15 @@ export function flow(name, work, options) {
   });
 }
 
+/** Counts the taps of a job. */
+export function tapCounter(app) {
+  const counter = {
+    count: 0,
+    taps: (...names) => ((counter.count += names.length), app.taps(...names)),
+  };
+  return counter;
+}
+
 async function saveSite(app, name, budget) {
   await app.fill({ 'Site name': name, Budget: budget });
   await app.pickDate(/^Start date/, '2026-03-01');

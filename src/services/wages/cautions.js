@@ -20,16 +20,6 @@ function namesOf(workers) {
   return `${names.join(', ')}${others ? ` and ${counted(others, 'other')}` : ''}`;
 }
 
-export async function beforeSiteBegan(tx, { siteId, date }) {
-  const site = await tx.get('SELECT * FROM sites WHERE id = :siteId AND startDate > :date', {
-    siteId,
-    date,
-  });
-  return (
-    site && `${formatDay(date)} is before ${site.name} began, on ${formatDay(site.startDate)}.`
-  );
-}
-
 export const beforePeriodEnded = ({ paidOn, to }) =>
   paidOn < to && `It is paid on ${formatDay(paidOn)}, before the period ends on ${formatDay(to)}.`;
 

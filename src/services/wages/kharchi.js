@@ -3,8 +3,9 @@ import { PAYMENT_MODES } from '../../constants/kinds.js';
 import { sumOf } from '../../utils/numbers.js';
 import { refuse } from '../../utils/refusal.js';
 import * as field from '../fields.js';
+import { beforeSiteBegan } from '../slips.js';
 import { withElsewhere } from './balances.js';
-import { aboutLargeKharchi, beforeSiteBegan, warnOf } from './cautions.js';
+import { aboutLargeKharchi, warnOf } from './cautions.js';
 import { tellApart, WORKER } from './namesakes.js';
 
 /** The site's crew, each with what is due to them and the kharchi `given` on the day already. */

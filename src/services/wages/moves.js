@@ -3,8 +3,9 @@ import { moneyText } from '../../utils/money.js';
 import { refuse } from '../../utils/refusal.js';
 import * as field from '../fields.js';
 import { findEdited } from '../records.js';
+import { beforeSiteBegan } from '../slips.js';
 import { workerAccount } from './balances.js';
-import { beforeSiteBegan, warnOf } from './cautions.js';
+import { warnOf } from './cautions.js';
 import { guarded } from './guards.js';
 import { INSTALMENT, typedAmounts } from './typed.js';
 

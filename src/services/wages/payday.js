@@ -5,8 +5,9 @@ import { sumOf } from '../../utils/numbers.js';
 import { refuse, warn } from '../../utils/refusal.js';
 import { counted, dotted } from '../../utils/text.js';
 import * as field from '../fields.js';
+import { beforeSiteBegan } from '../slips.js';
 import { withElsewhere } from './balances.js';
-import { aboutMarks, beforeSiteBegan, farAbovePayable, typedBeforeChange } from './cautions.js';
+import { aboutMarks, farAbovePayable, typedBeforeChange } from './cautions.js';
 import { tellApart } from './namesakes.js';
 import {
   chosenPayment,

@@ -3,6 +3,7 @@ import { formatPeriod } from '../../utils/dates.js';
 import { refuse } from '../../utils/refusal.js';
 import * as field from '../fields.js';
 import { findEdited } from '../records.js';
+import { beforeSiteBegan } from '../slips.js';
 import { ACCOUNT } from './balances.js';
 import * as caution from './cautions.js';
 import { putGuarded } from './guards.js';
@@ -67,7 +68,7 @@ async function save(tx, input) {
   const standing = await figures(tx, { ...input, kind, paidOn });
   caution.warnOf(input, [
     ...(isAsBefore ? [] : await aboutAmounts(tx, input, standing, typed)),
-    paidOn !== before?.date && (await caution.beforeSiteBegan(tx, { siteId, date: paidOn })),
+    paidOn !== before?.date && (await beforeSiteBegan(tx, { siteId, date: paidOn })),
     (paidOn !== before?.date || to !== before.periodEnd) &&
       caution.beforePeriodEnded({ paidOn, to }),
   ]);

@@ -4,6 +4,7 @@ export async function full(stop, app) {
   await app.tap('Attendance');
   const worker = await firstWorker(app);
   await app.tap(`Present, ${worker}`);
+  await stop('kharchi-to-several', ['Whole crew', 'Kharchi to several'], / due$/, 'Back');
   await stop('payday', ['Payday'], /^Pay ₹/);
   await stop('payday-change', [starting(worker)], 'Payable', 'Cancel');
   await stop('payday-question', [/^Pay ₹/], 'Today is not marked yet');
