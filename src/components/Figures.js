@@ -1,4 +1,4 @@
-import { Children } from 'react';
+import { Children, createContext, use } from 'react';
 import { View } from 'react-native';
 import { useMoney } from '../contexts/services.js';
 import { makeStyles } from '../theme/makeStyles.js';
@@ -13,17 +13,32 @@ const useStyles = makeStyles(() => ({
   // A card takes half a row, or a whole one when its figure needs it.
   cell: { flexGrow: 1, minWidth: '49.9%', maxWidth: '100%', padding: space.xs },
   figure: { flexGrow: 1, justifyContent: 'center', gap: 0, padding: space.sm },
+  wide: { minWidth: '100%' },
   opener: { flexGrow: 1, borderRadius: radius.card },
   value: { marginLeft: 'auto' },
   label: { flexShrink: 1 },
 }));
 
+const HALF_ROW_LETTERS = 10;
+const WHOLE_ROW_LETTERS = 18;
+
+/** Whether any figure of a grid is long, so that all of them are set smaller together. */
+const CrowdedContext = createContext(false);
+
+/** FigureCards in pairs. A `wide` one has a row to itself. */
 export function FigureGrid({ children }) {
   const styles = useStyles();
+  const cards = Children.toArray(children);
   return (
-    <View style={styles.grid}>
-      {Children.map(children, (card) => card && <View style={styles.cell}>{card}</View>)}
-    </View>
+    <CrowdedContext value={cards.some(({ props }) => props.value.length > HALF_ROW_LETTERS)}>
+      <View style={styles.grid}>
+        {cards.map((card) => (
+          <View key={card.key} style={[styles.cell, card.props.wide && styles.wide]}>
+            {card}
+          </View>
+        ))}
+      </View>
+    </CrowdedContext>
   );
 }
 
@@ -48,7 +63,7 @@ function Figure({ label, value, tone, tinted }) {
       style={useStyles().figure}
     >
       <Text
-        variant={value.length > (tinted ? 18 : 10) ? 'title' : 'figure'}
+        variant={use(CrowdedContext) || value.length > WHOLE_ROW_LETTERS ? 'title' : 'figure'}
         tone={tone}
         align="center"
       >

@@ -26,7 +26,9 @@ flow('a running site is brought in, and its cash book follows a corrected receip
   await app.choose('Counts as', 'Material');
   await app.taps('Save', 'Add expense', 'Pipes');
   await app.type('Amount', '840');
-  await app.taps('Save', 'Back', 'Cash book');
+  await app.tap('Save');
+  await app.figures({ 'Total expenses': '₹4,000' });
+  await app.taps('Back', 'Cash book');
   await app.see('to see a balance');
 
   await app.tap('Add money in or out');
@@ -71,7 +73,11 @@ flow('the day is reported in two taps, and dues at a completed site open in two'
   await app.figures({ 'Total due': '₹38,900' });
   await app.taps(/^Supplier S/, 'Add payment');
   await app.type('Amount', '38,000');
-  await app.taps('Save', 'Back', /^Gopal/, 'Settle wages', 'Save', 'Back');
+  await app.tap('Save');
+  await app.control('Add payment').waitFor();
+  await app.taps('Back', /^Gopal/, 'Settle wages', 'Save');
+  await app.control('Settle wages').waitFor();
+  await app.tap('Back');
   await app.see('You owe nobody');
 });
 
@@ -82,7 +88,9 @@ flow('entries made under a wrong clock are found from the dashboard and mended',
   await app.see('14 Mar 2027');
   await app.taps('Present, Gopal', 'More', 'Expenses', 'Add expense', 'Tools');
   await app.type('Amount', '100');
-  await app.taps('Save', 'Back', 'Dashboard');
+  await app.tap('Save');
+  await app.figures({ 'Total expenses': '₹100' });
+  await app.taps('Back', 'Dashboard');
   await app.page.clock.setSystemTime(SATURDAY);
   await app.taps('Entries are dated after today', /^Attendance/, 'Move to today', /^Expense/);
   await app.pickDate(/^Date/, '2026-03-13');

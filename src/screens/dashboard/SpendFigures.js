@@ -35,6 +35,7 @@ export function SpendFigures({ spend, range }) {
       {Object.entries(SPEND_HEADS).map(([head, { label }]) => (
         <FigureCard
           key={head}
+          wide={head === 'other'}
           label={`${label} cost`}
           value={money(spend[head])}
           {...link('Spend', { head, range })}
