@@ -57,6 +57,8 @@ function createJournal({ siteId, newId }) {
       siteId,
       place: PLACE.beforeCount,
       challanId: null,
+      deliveryId: null,
+      gapUsed: 0,
       ...entry,
       supplierId,
       amount,
@@ -115,8 +117,9 @@ function deliver({ dice, suppliers, siteId, newId }, journal, pile, date) {
       mode: 'upi',
     });
   if (dice.chance(0.02)) {
+    const deliveryId = journal.challans.length % 2 ? id : null;
     journal.enter(
-      { ...shared, kind: 'return', units: use / 10, amount: (use / 10) * unitRate },
+      { ...shared, deliveryId, kind: 'return', units: use / 10, amount: (use / 10) * unitRate },
       'return',
     );
     pile.onHand -= use / 10;
@@ -141,7 +144,8 @@ function workOn(plan, journal, pile, date) {
   });
   if (date.endsWith('-28') && pile.onHand > 0) {
     pile.onHand = Math.max(0, pile.onHand - Math.round((use * dice.between(0, 3)) / 10));
-    journal.enter({ ...shared, kind: 'count', place: PLACE.count, units: pile.onHand });
+    const gapUsed = pile.name === 'Sand';
+    journal.enter({ ...shared, gapUsed, kind: 'count', place: PLACE.count, units: pile.onHand });
   }
 }
 

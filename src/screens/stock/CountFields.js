@@ -6,15 +6,11 @@ import { ONE_UNIT, unitWord } from '../../utils/quantity.js';
 export const OpeningRateField = ({ material, label = 'Rate', ...field }) => (
   <MoneyField
     label={label}
-    hint={`For one ${unitWord(material, ONE_UNIT)}, if you know it. It adds nothing to spend.`}
+    hint={`For one ${unitWord(material, ONE_UNIT)}, if known. It is not spend.`}
     {...field}
   />
 );
 
 export const GapUsedField = ({ material, ...field }) => (
-  <CheckField
-    label="The gap was used"
-    hint={`Tick if ${material.name} went into the work unlogged`}
-    {...field}
-  />
+  <CheckField label="The gap was used" hint={`${material.name} used but not logged`} {...field} />
 );

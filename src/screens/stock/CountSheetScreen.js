@@ -1,7 +1,6 @@
 import { View } from 'react-native';
 import { Button } from '../../components/Button.js';
 import { DateField } from '../../components/form/DateField.js';
-import { FieldNote } from '../../components/form/FieldNote.js';
 import { FormScreen, withDraft } from '../../components/form/FormScreen.js';
 import { MoreDetails } from '../../components/form/MoreDetails.js';
 import { NumberField } from '../../components/form/TextField.js';
@@ -14,11 +13,18 @@ import { countSheet, countSheetDraft } from '../../queries/stock.js';
 import { useRead } from '../../queries/useRead.js';
 import { gapFinding } from '../../reports/stockWording.js';
 import { gapAtCount } from '../../services/stock/countSheet.js';
+import { makeStyles } from '../../theme/makeStyles.js';
+import { size, space } from '../../theme/tokens.js';
 import { formatQuantity, unitWord } from '../../utils/quantity.js';
 import { GapUsedField, OpeningRateField } from './CountFields.js';
 import { useAddMaterial } from './MaterialField.js';
 
+const useStyles = makeStyles((colors) => ({
+  line: { paddingTop: space.sm, borderTopWidth: size.hairline, borderColor: colors.line },
+}));
+
 function SheetLine({ line, form }) {
+  const styles = useStyles();
   const { material, book, isOpening } = line;
   const [quantity, rate, gapUsed] = ['quantity', 'rate', 'gapUsed'].map((name) =>
     form.field(`lines.${material.id}.${name}`),
@@ -26,17 +32,18 @@ function SheetLine({ line, form }) {
   const gap = gapAtCount(line, quantity.value);
   const finding = gap !== null && gapFinding(gap, gapUsed.value, material);
   return (
-    <View role="group" aria-label={material.name}>
+    <View role="group" aria-label={material.name} style={styles.line}>
       <Row top>
         <Fill>
           <Text variant="heading">{material.name}</Text>
           <Text variant="caption">
             {isOpening ? 'Opening stock' : `Book: ${formatQuantity(book, material)}`}
           </Text>
-          {/* The line is there before its words are, so that typing moves nothing. */}
-          <Text variant="label" tone={finding?.tone}>
-            {finding ? finding.words : ' '}
-          </Text>
+          {finding && (
+            <Text variant="label" tone={finding.tone}>
+              {finding.words}
+            </Text>
+          )}
         </Fill>
         <NumberField
           half
@@ -69,9 +76,9 @@ function CountSheet({ draft }) {
     <FormScreen title="Count everything" subtitle={site.name} form={form} save={counts.saveAll}>
       <Card>
         <Row>
-          <Fill>
-            <FieldNote hint="Leave empty what you did not count." />
-          </Fill>
+          <Text variant="caption" fill>
+            Leave empty what you did not count.
+          </Text>
           <DateField half {...form.field('date')} />
         </Row>
         {sheet && (

@@ -113,7 +113,7 @@ export function RegisterScreen({ route }) {
         rows={view === 'entries' ? register?.rows : []}
         onEnd={view === 'entries' ? register?.more : null}
         header={header}
-        renderRow={(entry) => <RegisterRow entry={entry} material={summary.material} />}
+        renderRow={(entry) => <RegisterRow entry={entry} material={summary?.material} />}
       />
     </Screen>
   );

@@ -6,6 +6,7 @@ import { followLines, receivedLessOn } from './followLines.js';
 import { refuseAboveLine, refuseOverReturn, refuseShortfall } from './guards.js';
 import { daysOf, entriesOfDays, gatherDays, IS_COUNT, placeAmong } from './places.js';
 import { reworkStock } from './rework.js';
+import { warnOfValue } from './typedValues.js';
 
 export const entryRules = (tx) => ({
   materialId: field.chosen('a material'),
@@ -66,7 +67,7 @@ export async function removeStockEntries(tx, entries) {
  * Ends every add, edit and delete: `saved` are the entries as they stand, and `gone` as they stood.
  * Whatever hangs on them follows, and a refusal rolls the whole save back.
  */
-export async function guardStock(tx, _input, { saved = [], gone = [] }) {
+export async function guardStock(tx, input, { saved = [], gone = [] }) {
   const own = { saved, gone: gone.filter(Boolean) };
   const followed = await followLines(tx, own);
   await reworkStock(tx);
@@ -76,6 +77,8 @@ export async function guardStock(tx, _input, { saved = [], gone = [] }) {
     saved: [...saved, ...followed.saved],
     gone: [...own.gone, ...followed.gone],
   });
+  const typed = saved.find(({ valueTyped }) => valueTyped);
+  if (typed) await warnOfValue(tx, input, typed);
 }
 
 /** An entry, or what is left of a transfer's two halves, the sender's first. */

@@ -5,7 +5,7 @@ import { findEdited, mustFind } from '../records.js';
 import { entryDraft, entryRules, guardStock, putStockEntry } from './entries.js';
 import { inheritedFrom } from './followLines.js';
 import { REGISTER } from './places.js';
-import { valueColumns, warnOfValue, withTypedValue } from './typedValues.js';
+import { valueColumns, withTypedValue } from './typedValues.js';
 import { RETURN_RATE, returnValue } from './worth.js';
 
 /**
@@ -101,8 +101,7 @@ async function save(tx, input) {
   const entry = { ...typed, ...whose, ...value, kind: 'return' };
   const saved = await putStockEntry(tx, before, entry, input.beforeCount);
   await guardStock(tx, input, { saved: [saved], gone: [before] });
-  if (value.valueTyped) await warnOfValue(tx, input, saved);
-  else await askAboutValue(tx, input, saved);
+  if (!value.valueTyped) await askAboutValue(tx, input, saved);
   return saved.id;
 }
 

@@ -4,7 +4,7 @@ import * as field from '../fields.js';
 import { mustFind } from '../records.js';
 import { registersAround } from './available.js';
 import { entryDraft, entryRules, guardStock, halvesOf, putStockEntries } from './entries.js';
-import { valueColumns, warnOfValue, withTypedValue } from './typedValues.js';
+import { valueColumns, withTypedValue } from './typedValues.js';
 import { createValuer } from './worth.js';
 
 const savedHalves = async (tx, id) =>
@@ -65,7 +65,6 @@ async function save(tx, input) {
     })),
   );
   await guardStock(tx, input, { saved, gone });
-  if (value.valueTyped) await warnOfValue(tx, input, saved[0]);
   return saved.at(-1).id;
 }
 
