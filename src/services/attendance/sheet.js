@@ -22,7 +22,7 @@ const ROWS = `
 /** The site's crew, and anyone else who has a mark here that day. */
 export const sheet = async (tx, { siteId, date }) =>
   tellApart(
-    await tx.all(`${ROWS} WHERE onCrew OR mark.siteId = :siteId ORDER BY nameKey, worker.id`, {
+    await tx.all(`${ROWS} WHERE onCrew OR mark.siteId = :siteId ORDER BY nameKey, worker.rowid`, {
       siteId,
       date,
     }),
