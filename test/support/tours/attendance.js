@@ -12,9 +12,10 @@ export async function full(stop, app) {
   );
   await stop('whole-crew', ['Whole crew'], 'Kharchi to several');
   await stop('overtime-for-all', [/^Overtime for all/, '1½ hajri'], 'Their wages', 'Cancel');
-  await stop('day-labour', ['Whole crew', /^Day labour/], 'Rate each', 'Save');
-  await stop('attendance-hired', [], /\d+ hired/);
-  await stop('attendance-past', ['Previous week'], 'Not today’s sheet', 'Today');
+  await stop('day-labour', ['Whole crew', /^Day labour/], 'Last time');
+  await app.type('How many', '12');
+  await stop('attendance-hired', ['Save'], /\d+ hired/);
+  await stop('attendance-past', [/^Wed 11 March/], 'Not today’s sheet', 'Today');
   await stop('assign', ['Add workers to this site'], 'Or assign', 'Back');
   await stop('row-menu', [starting(worker)], 'Clear mark', 'Open passbook');
   await stop('worker-form', ['Edit worker'], 'Works at');
@@ -28,7 +29,12 @@ export async function full(stop, app) {
 
 export async function empty(stop) {
   await stop('attendance-empty', ['Attendance'], 'Add or assign workers');
-  await stop('worker-errors', ['Add or assign workers', 'Save'], 'Enter an amount', 'Back');
+  await stop(
+    'worker-errors',
+    ['Add or assign workers', 'More details', 'Save'],
+    'Enter an amount',
+    'Back',
+  );
   await stop('day-labour-errors', ['Add day labour', 'More details', 'Save'], 'Enter a number');
   await stop('new-gang', ['Owed to a gang'], 'It gets a khata', 'Cancel', 'Back');
   await stop('workers-empty', ['More', 'Workers'], 'No workers yet', 'Back');
