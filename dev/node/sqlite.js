@@ -20,7 +20,7 @@ export function openNodeDriver(path) {
 let scratch = null;
 let made = 0;
 
-function scratchFile() {
+export function scratchFile() {
   if (!scratch) {
     scratch = mkdtempSync(join(tmpdir(), 'sahul-'));
     process.on('exit', () => rmSync(scratch, { recursive: true, force: true }));

@@ -111,6 +111,8 @@ test('zip and SQLite are given plain, decoded paths', async () => {
     { useNewConnection: true },
     '/My App',
   );
+  live.connection.runAsync.mockResolvedValueOnce();
+  backupDatabaseAsync.mockResolvedValueOnce();
   await live.snapshot('file:///My%20App/copy.db');
   expect(live.connection.runAsync).toHaveBeenCalledWith('VACUUM INTO ?', ['/My App/copy.db']);
   await live.replaceWith(copy);
