@@ -137,22 +137,28 @@ flow('books that would not open are restored over, and can be gone back to', asy
 const backupIn = ({ page }, place) =>
   page.getByRole('group', { name: place }).getByRole('button', { name: / kB$/ }).first();
 
-flow('leaving a slow download abandons its restore', async (app) => {
-  await firstSite(app);
-  await app.taps('More', 'Backup', 'Connect cloud drive');
-  await app.see(/Last cloud backup14 Mar 2026/);
-  await app.standIn('drive', 'slow');
-  await app.tap('Restore…');
-  await backupIn(app, 'Your cloud drive').click();
-  await app.see('Fetching the backup');
-  await app.taps('Back', 'Restore…');
-  await backupIn(app, 'On this phone').click();
-  await app.see('Replace your books?');
-  await app.page.clock.fastForward('01:00');
-  await app.taps('Replace', 'OK');
-  await app.see('No records yet');
-  assert.equal(await app.page.getByRole('dialog').count(), 0);
-});
+flow(
+  'leaving a slow download abandons its restore, and the next one crashes no screen',
+  async (app) => {
+    await firstSite(app);
+    await app.taps('More', 'Backup', 'Connect cloud drive');
+    await app.see(/Last cloud backup14 Mar 2026/);
+    await app.standIn('drive', 'slow');
+    // The backup's current site is another, so the screens below read again in the middle of the swap.
+    await app.tap('Back');
+    await anotherSite(app, 'Tower C');
+    await app.taps('More', 'Backup', 'Restore…');
+    await backupIn(app, 'Your cloud drive').click();
+    await app.see('Fetching the backup');
+    await app.taps('Back', 'Restore…');
+    await backupIn(app, 'On this phone').click();
+    await app.see('It does not have Tower C.');
+    await app.page.clock.fastForward('01:00');
+    await app.taps('Replace', 'OK');
+    await app.see('No records yet');
+    assert.equal(await app.page.getByRole('dialog').count(), 0);
+  },
+);
 
 flow('the last site is deleted and restored while saves fail, with no word untrue', async (app) => {
   await firstSite(app);

@@ -23,6 +23,8 @@ export function createLocalBackups(context) {
   }
 
   async function noteFailure(error) {
+    // The app was closed under the backup, which is no failure to report or to wait out.
+    if (!database()) throw error;
     const damaged = error instanceof DamagedBooks;
     await settings.note({
       localFailure: { message: error.message, at: now().toISOString(), damaged },

@@ -3,7 +3,7 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { dayOf, daysBetween } from '../../utils/dates.js';
 
-export const KEPT = { latest: 7, days: 7, months: 6, safetyDays: 30, safetyForGood: 3 };
+const KEPT = { latest: 7, days: 7, months: 6, safetyDays: 30, safetyForGood: 3 };
 // A longer gap between two backups is taken for a jump of the clock.
 const LONGEST_GAP_DAYS = 14;
 const NAME = /^Sahul(?:-safety)?-(\d{4}-\d\d-\d\d)-(\d{6})-(\d+)\.zip$/;

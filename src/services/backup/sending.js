@@ -6,7 +6,7 @@ import { copyPhotos, locatePhotos, weigh } from './photoFiles.js';
 import { stampOf } from './retention.js';
 import { makeRoom, NoRoom } from './room.js';
 import { unpackSetAside, unpackUnopened } from './setAside.js';
-import { unpack } from './unpack.js';
+import { checkBackup, unpack } from './unpack.js';
 
 const WITHOUT_PHOTOS = 'withoutPhotos';
 
@@ -49,14 +49,18 @@ export function createSending(context, local) {
   }
 
   /** The zip stays until another day, as the app that it goes to may still be reading it. */
-  const zipWhole = (name, layOut, { places, confirmed }) =>
+  const zipWhole = (name, layOut, { places, confirmed, isChecked }) =>
     fileQueue.runExclusive(() =>
       workspace.within(async (work) => {
         await files.removeFolder(sent);
         const unpacked = await layOut(work);
         if (!confirmed.includes(WITHOUT_PHOTOS)) await addPhotos(unpacked, places, confirmed);
+        const whole = `${work}/whole.zip`;
+        await zip.pack(unpacked.folder, whole);
+        await files.removeFolder(unpacked.folder);
+        if (isChecked) await checkBackup(device, await unpack(device, whole, work));
         await files.makeFolder(sent);
-        await zip.pack(unpacked.folder, `${sent}/${name}`);
+        await files.move(whole, `${sent}/${name}`);
         await settings.note({ sentOn: dayOf(now()) });
         return `${sent}/${name}`;
       }),
@@ -70,7 +74,7 @@ export function createSending(context, local) {
     if (!copy.photosApart.length || confirmed.includes(WITHOUT_PHOTOS)) return copy.uri;
     const layOut = (work) =>
       unpack(device, copy.uri, work, needRoom).catch(offerWithoutPhotos(confirmed));
-    return zipWhole(copy.name, layOut, { confirmed });
+    return zipWhole(copy.name, layOut, { confirmed, isChecked: true });
   }
 
   const share = (uri) => sharing.shareFile(uri, 'application/zip');

@@ -17,10 +17,11 @@ export class DamagedBooks extends Refusal {
 
 /** Puts a checked backup of `database` on a shelf, with a `note`. The caller holds the file queue. */
 export async function takeBackup(context, database, shelf, { note, spare } = {}) {
-  const { device, shelves, workspace } = context;
+  const { device, settings, shelves, workspace } = context;
   const names = (await shelves.index(shelf)).map(({ name }) => name);
   const nameAt = (at) => nextName(PREFIXES[shelf], names, at);
-  const booksAreSound = () => database.read(isSound).catch(() => false);
+  // Damage can make the check itself fail. Books that were closed meanwhile only refuse it.
+  const booksAreSound = () => database.read(isSound).catch((error) => error instanceof Refusal);
 
   async function take(work) {
     // No good backup makes way for one that could not be restored.
@@ -28,6 +29,7 @@ export async function takeBackup(context, database, shelf, { note, spare } = {})
       agree: booksAreSound,
       spare,
     });
+    if (removedForRoom) await settings.note({ removedForRoom });
     const packed = await packBooks(context, database, work);
     const copy = await shelves.add(shelf, nameAt(packed.at), { ...packed.note, ...note }, (uri) =>
       device.files.move(packed.uri, uri),
