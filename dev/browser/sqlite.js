@@ -1,4 +1,9 @@
-import { deleteDatabaseAsync, deserializeDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import {
+  backupDatabaseAsync,
+  deleteDatabaseAsync,
+  deserializeDatabaseAsync,
+  openDatabaseAsync,
+} from 'expo-sqlite';
 import { DATABASE_NAME, driverOver } from '../../src/device/sqliteDriver.js';
 import { bytesOf } from '../standIns/files.js';
 import { behaviourOf, setBehaviour } from './behaviour.js';
@@ -18,6 +23,21 @@ function withFaults(driver) {
         values,
       ),
   };
+}
+
+/** On the web, a deserialised database that grows writes past its buffer, so it is copied first. */
+async function inMemory(bytes) {
+  const sourceDatabase = await deserializeDatabaseAsync(bytes);
+  const destDatabase = await openDatabaseAsync(':memory:', { useNewConnection: true });
+  try {
+    await backupDatabaseAsync({ sourceDatabase, destDatabase });
+    return destDatabase;
+  } catch (error) {
+    await destDatabase.closeAsync();
+    throw error;
+  } finally {
+    await sourceDatabase.closeAsync();
+  }
 }
 
 /** The real expo-sqlite. A browser has no paths, so copies of the database travel as bytes. */
@@ -46,8 +66,7 @@ export function createBrowserSqlite(files) {
 
   return {
     open,
-    openCopy: async (uri) =>
-      driverOver(await deserializeDatabaseAsync(await bytesOf(await files.read(uri)))),
+    openCopy: async (uri) => driverOver(await inMemory(await bytesOf(await files.read(uri)))),
     copyTo,
     async moveTo(folder) {
       await copyTo(folder);

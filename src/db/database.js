@@ -64,7 +64,7 @@ export async function connect(driver, { now, newId }, prepare) {
     await prepare?.(database);
     await driver.exec('PRAGMA foreign_keys = ON');
   } catch (error) {
-    await driver.close();
+    await driver.close().catch(() => {});
     throw error;
   }
   return database;

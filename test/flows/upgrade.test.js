@@ -12,7 +12,7 @@ async function markAndPay(app) {
   await app.taps('Attendance', 'Present, Gopal', 'Absent, रेखा');
   await app.marked('Absent, रेखा');
   await app.taps('Payday', /^Pay \D+1,900/, 'Pay');
-  await app.see(/^Paid \D+1,900/);
+  await app.page.getByRole('group', { name: /^Paid to 1 worker: \D+1,900$/ }).waitFor();
 }
 
 flow('a format 1 backup restores, offers the lock, and a day is marked and paid', async (app) => {
