@@ -34,9 +34,16 @@ function inventWorker({ dice, newId }, number) {
 }
 
 /** Marks up to yesterday, kharchi on some Wednesdays, and a settlement every Saturday. */
-function workHistory({ dice, siteId, days, today }, workerId, number, rates) {
+function workHistory({ dice, siteId, formerSiteId, days, today, newId }, workerId, number, rates) {
   const marks = [];
-  const book = createWageBook({ siteId, workerId, number });
+  const book = createWageBook({
+    siteId,
+    workerId,
+    number,
+    firstDay: days[0].date,
+    formerSiteId,
+    newId,
+  });
   for (const { date, weekday } of days.filter((day) => day.date < today)) {
     if (weekday === 0) {
       book.earn(date, 0);
@@ -67,6 +74,10 @@ const inDayOrder = (rows) => rows.sort((a, b) => (a.date > b.date) - (a.date < b
 
 export async function addLabour(tx, plan) {
   const { siteId, days, crew, firstWorker } = plan;
+  const formerSiteId = await tx.value(
+    'SELECT id FROM sites WHERE id <> :siteId ORDER BY rowid DESC',
+    plan,
+  );
   const raisedOn = days[Math.floor(days.length * 0.6)].date;
   const people = Array.from({ length: crew }, (_, index) => {
     const { worker, dailyRate } = inventWorker(plan, firstWorker + index);
@@ -77,7 +88,11 @@ export async function addLabour(tx, plan) {
       otHourlyRate: Math.round(daily / 8000) * 1000,
     });
     const rates = [rateFrom(FIRST_DAY, dailyRate), rateFrom(raisedOn, dailyRate + 50_00)];
-    return { worker, rates, ...workHistory(plan, worker.id, firstWorker + index, rates) };
+    return {
+      worker,
+      rates,
+      ...workHistory({ ...plan, formerSiteId }, worker.id, firstWorker + index, rates),
+    };
   });
   const all = (key) => people.flatMap((person) => person[key]);
   await tx.insertMany('workers', all('worker'));

@@ -2,6 +2,7 @@ import { FIRST_DAY } from '../../src/utils/dates.js';
 
 const PESHGI = 20_000_00;
 const INSTALMENT = 500_00;
+const MOVED = 1000_00;
 
 const BLANK = {
   mode: null,
@@ -12,10 +13,12 @@ const BLANK = {
   periodEnd: null,
   earned: null,
   note: null,
+  moveId: null,
+  otherSiteId: null,
 };
 
 /** Writes one worker's wage entries as their days go by. Their `number` decides what befalls them. */
-export function createWageBook({ siteId, workerId, number }) {
+export function createWageBook({ siteId, workerId, number, firstDay, formerSiteId, newId }) {
   const entries = [];
   const add = (date, kind, amount, more) =>
     entries.push({ siteId, workerId, date, kind, amount, ...BLANK, ...more });
@@ -28,6 +31,14 @@ export function createWageBook({ siteId, workerId, number }) {
   if (number % 6 === 1) {
     free = 2350_00;
     add(FIRST_DAY, 'opening', free);
+  }
+
+  if (formerSiteId && number % 9 === 2) {
+    const move = { moveId: newId(), otherSiteId: formerSiteId };
+    pay(firstDay, 'advance', MOVED, { siteId: formerSiteId });
+    add(firstDay, 'repayment', MOVED, { ...move, siteId: formerSiteId, otherSiteId: siteId });
+    add(firstDay, 'advance', MOVED, move);
+    free -= MOVED;
   }
 
   function earn(date, amount) {

@@ -47,7 +47,7 @@ function Summary({ worker, account, entry }) {
   );
 }
 
-/** What can be done to an advance is offered only while there is one. */
+/** An advance can be written off or moved only while there is one. */
 function menuOf({ due, peshgi }, hasOtherSites, open, entry) {
   const item = (icon, label, press) => ({ icon, label, ...press });
   return [

@@ -2,7 +2,7 @@
 import { wageKindOf } from '../../constants/wages.js';
 import { formatDay } from '../../utils/dates.js';
 import { refuse } from '../../utils/refusal.js';
-import { ACCOUNT, dueUpTo, workerBalances } from './balances.js';
+import { ACCOUNT, dueUpTo } from './balances.js';
 
 /** Moves away and write-offs, which `where` picks, with what is due just after each and overall. */
 const givenUp = (tx, where, values) =>
@@ -43,16 +43,18 @@ function refuseUnbacked(tx, entry, was, field) {
   );
 }
 
-async function refuseOverRepaid(tx, account, field) {
-  const [{ paid, siteName }] = await workerBalances(tx, account);
-  if (paid >= 0) return;
-  const opening = await tx.value(
-    `SELECT amount FROM wageEntries WHERE ${ACCOUNT} AND kind = 'opening' AND isAdvance`,
-    account,
+async function refuseOverRepaid(tx, entries, field) {
+  const account = await tx.get(
+    `SELECT (SELECT name FROM sites WHERE id = account.siteId) AS siteName, -paid - coalesce(
+       (SELECT amount FROM wageEntries WHERE siteId = account.siteId AND workerId = holderId
+          AND kind = 'opening' AND isAdvance), 0) AS excess
+     FROM json_each(:accounts) CROSS JOIN accounts account
+     WHERE account.siteId = value ->> 0 AND holderId = value ->> 1 AND excess > 0`,
+    { accounts: entries.map(({ siteId, workerId }) => [siteId, workerId]) },
   );
-  const over = -paid - (opening ?? 0);
-  if (over > 0)
-    refuse(`Repayments at ${siteName} would be ${tx.money(over)} more than was paid there`, field);
+  if (!account) return;
+  const { siteName, excess } = account;
+  refuse(`Repayments at ${siteName} would be ${tx.money(excess)} more than was paid there`, field);
 }
 
 /**
@@ -61,11 +63,9 @@ async function refuseOverRepaid(tx, account, field) {
  */
 export async function guarded(tx, befores, write, field) {
   const old = befores.filter(Boolean);
-  const advance = old.find(isAnAdvance);
-  const watched = [
-    ...(advance ? await givenUp(tx, `${ACCOUNT} AND date >= :date`, advance) : []),
-    ...(old.some(givesUp) ? await givenUp(tx, AMONG, { ids: idsOf(old) }) : []),
-  ];
+  const watched = old.some(givesUp) ? await givenUp(tx, AMONG, { ids: idsOf(old) }) : [];
+  for (const advance of old.filter(isAnAdvance))
+    watched.push(...(await givenUp(tx, `${ACCOUNT} AND date >= :date`, advance)));
   const saved = (await write()) ?? [];
   await tx.post();
 
@@ -75,7 +75,7 @@ export async function guarded(tx, befores, write, field) {
     const was = watched.find(({ id }) => id === entry.id);
     check(tx, entry, was, field);
   }
-  for (const account of [...saved, ...old]) await refuseOverRepaid(tx, account, field);
+  await refuseOverRepaid(tx, [...saved, ...old], field);
   return saved;
 }
 

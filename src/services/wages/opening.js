@@ -1,5 +1,6 @@
 // What a worker was owed, or held as an advance, when the site's books began.
 import { FIRST_DAY } from '../../utils/dates.js';
+import { refuse } from '../../utils/refusal.js';
 import * as field from '../fields.js';
 import { findEdited } from '../records.js';
 import { ACCOUNT, workerAccount } from './balances.js';
@@ -18,13 +19,15 @@ export async function openingDraft(tx, { siteId, workerId = null }) {
 }
 
 /** An empty amount removes the opening balance. */
-export async function setOpening(tx, input) {
+export async function setOpening(tx, input, edited) {
   const { siteId, workerId } = input;
   const { opening: amount, ...terms } = field.read(input, {
     ...OPENING_RULES,
     instalment: input.isAdvance ? INSTALMENT : () => null,
   });
-  const before = await findOpening(tx, { siteId, workerId });
+  const standing = await findOpening(tx, { siteId, workerId });
+  const before = edited ?? standing;
+  if (standing && standing.id !== before.id) refuse('There is an opening balance there already');
   if (!amount) return before && removeGuarded(tx, [before], 'opening');
   const entry = { siteId, workerId, kind: 'opening', date: FIRST_DAY, amount, ...terms };
   if (Object.keys(entry).every((key) => entry[key] === before?.[key])) return before.id;
@@ -37,4 +40,7 @@ export async function draft(tx, input) {
   return { id: input.id, siteId, workerId, ...(await openingDraft(tx, account)), account };
 }
 
-export const workerOpenings = { reads: { draft }, saves: { save: setOpening } };
+const save = async (tx, input) =>
+  setOpening(tx, input, await findEdited(tx, 'wageEntries', input.id));
+
+export const workerOpenings = { reads: { draft }, saves: { save } };

@@ -61,6 +61,12 @@ async function aboutRepayment(tx, { id }) {
   return `${stands}. What is handed back beyond an advance becomes due to the worker.`;
 }
 
+async function aboutInstalment(tx, { id }) {
+  const entry = await mustFind(tx, 'wageEntries', id);
+  const { peshgi } = await advanceBefore(tx, { ...entry, seq: entry.seq + 1 });
+  return !peshgi && 'There is no advance on that date for an instalment to act on.';
+}
+
 async function save(tx, input) {
   const { siteId, workerId } = input;
   const { kind } = field.read(input, { kind: field.oneOf(RULES) });
@@ -70,10 +76,12 @@ async function save(tx, input) {
     note: field.note,
   });
   const before = await findEdited(tx, 'wageEntries', input.id);
+  // Odd rupees that the user has retyped are theirs, and outlast the payment.
+  const paymentId = before && before.amount === typed.amount ? before.paymentId : null;
   const entry = await putGuarded(
     tx,
     before,
-    { siteId, workerId, kind, amount: 0, instalment: null, mode: null, ...typed },
+    { siteId, workerId, kind, amount: 0, instalment: null, mode: null, paymentId, ...typed },
     'amount',
   );
   if (kind === 'cut') await refuseCutAboveEarned(tx, entry);
@@ -85,6 +93,7 @@ async function save(tx, input) {
   const isKharchi = entry.kind === 'advance' && entry.instalment === null;
   warnOf(input, [
     changed('date') && (await beforeSiteBegan(tx, entry)),
+    kind === 'instalment' && (await aboutInstalment(tx, entry)),
     kind === 'repayment' && (await aboutRepayment(tx, entry)),
     ...(isKharchi ? await aboutLargeKharchi(tx, [entry]) : []),
   ]);
