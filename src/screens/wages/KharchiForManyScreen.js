@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { DateField } from '../../components/form/DateField.js';
-import { FormProblem } from '../../components/form/FormProblem.js';
+import { FormProblem, MarkedErrors } from '../../components/form/FormProblem.js';
 import { useLeave } from '../../components/form/FormScreen.js';
 import { ModeField } from '../../components/form/PickerField.js';
 import { MoneyField } from '../../components/form/TextField.js';
@@ -10,6 +10,7 @@ import { Fill, Row } from '../../components/Layout.js';
 import { List } from '../../components/List.js';
 import { Screen } from '../../components/Screen.js';
 import { Text } from '../../components/Text.js';
+import { navigationRef } from '../../contexts/navigation.js';
 import { useBooks, useMoney } from '../../contexts/services.js';
 import { useToday } from '../../contexts/today.js';
 import { useUndo } from '../../hooks/useAction.js';
@@ -31,6 +32,12 @@ const styles = StyleSheet.create({
 
 const rowKey = ({ workerId }) => workerId;
 const pathOf = ({ workerId }) => `amounts.${workerId}`;
+
+const screenChangedBy = (navigate) =>
+  new Promise((resolve) => {
+    const stop = navigationRef.addListener('state', () => resolve(stop()));
+    navigate();
+  });
 
 function KharchiRow({ worker, ...amount }) {
   const money = useMoney();
@@ -78,7 +85,8 @@ export function KharchiForManyScreen({ route }) {
   async function give() {
     const { saved, result: ids } = await form.submit(wages.giveKharchi);
     if (!saved) return;
-    leave();
+    // A change of screen withdraws any Undo, so this one waits for the day sheet.
+    await screenChangedBy(leave);
     offerUndo(`Kharchi of ${sum}`, () => wages.undo({ ids }));
   }
 
@@ -92,26 +100,28 @@ export function KharchiForManyScreen({ route }) {
     </>
   );
   return (
-    <Screen title="Kharchi to several" subtitle={site.name} footer={footer}>
-      <List
-        rows={crew}
-        rowKey={rowKey}
-        header={
-          <Row top>
-            <DateField half {...form.field('date')} />
-            <ModeField half {...form.field('mode')} />
-          </Row>
-        }
-        renderRow={(worker) => <KharchiRow worker={worker} {...form.field(pathOf(worker))} />}
-        empty={
-          <EmptyState
-            icon="account-group-outline"
-            message="Nobody works at this site yet."
-            action="Add or assign workers"
-            {...link('AssignWorkers')}
-          />
-        }
-      />
-    </Screen>
+    <MarkedErrors>
+      <Screen title="Kharchi to several" subtitle={site.name} footer={footer}>
+        <List
+          rows={crew}
+          rowKey={rowKey}
+          header={
+            <Row top>
+              <DateField half {...form.field('date')} />
+              <ModeField half {...form.field('mode')} />
+            </Row>
+          }
+          renderRow={(worker) => <KharchiRow worker={worker} {...form.field(pathOf(worker))} />}
+          empty={
+            <EmptyState
+              icon="account-group-outline"
+              message="Nobody works at this site yet."
+              action="Add or assign workers"
+              {...link('AssignWorkers')}
+            />
+          }
+        />
+      </Screen>
+    </MarkedErrors>
   );
 }
