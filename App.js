@@ -7,10 +7,10 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import regularFont from './assets/fonts/Hind-Regular.ttf';
 import strongFont from './assets/fonts/Hind-SemiBold.ttf';
 import { CrashGuard, CrashScreen } from './src/components/Crash.js';
+import { Icon } from './src/components/Icon.js';
 import { SplashContext } from './src/contexts/splash.js';
 import { TodayProvider } from './src/contexts/today.js';
 import { Overlays } from './src/dialogs/Overlays.js';
-import { useAfterPaint } from './src/hooks/useAfterPaint.js';
 import { useOpenedServices } from './src/hooks/useOpenedServices.js';
 import { Root } from './src/navigation/Root.js';
 import { ServicesProvider } from './src/queries/ServicesProvider.js';
@@ -25,6 +25,8 @@ const FONT_FILES = {
   MaterialDesignIcons: iconFont,
 };
 
+const PAPER_SETTINGS = { icon: (props) => <Icon {...props} /> };
+
 function Themed({ device, children }) {
   const theme = useSystemTheme();
   useEffect(() => {
@@ -33,7 +35,7 @@ function Themed({ device, children }) {
   return (
     <SafeAreaProvider>
       <ThemeContext value={theme}>
-        <PaperProvider theme={theme}>
+        <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
           <StatusBar style="auto" />
           <SplashContext value={device.hideSplash}>
             <CrashGuard>{children}</CrashGuard>
@@ -44,12 +46,8 @@ function Themed({ device, children }) {
   );
 }
 
-export function App({ device }) {
-  const { services, upgraded, error, retry } = useOpenedServices(device);
-  const [fontsLoaded, fontFailure] = useFonts(FONT_FILES);
-  const hasFonts = fontsLoaded || Boolean(fontFailure);
-  // The database and the fonts get a frame to start, then load while the screens' code does.
-  if (!useAfterPaint(true)) return null;
+/** Drawn before there are `services`, so that the screens' code loads while the database opens. */
+function Screens({ services }) {
   const screens = (
     <TodayProvider>
       <LockGate>
@@ -59,11 +57,18 @@ export function App({ device }) {
       </LockGate>
     </TodayProvider>
   );
+  return services && <ServicesProvider services={services}>{screens}</ServicesProvider>;
+}
+
+export function App({ device }) {
+  const { services, upgraded, error, retry } = useOpenedServices(device);
+  const [fontsLoaded, fontFailure] = useFonts(FONT_FILES);
+  const hasFonts = fontsLoaded || Boolean(fontFailure);
   return (
     <Themed device={device}>
       {error && <CrashScreen error={error} resetErrorBoundary={retry} />}
       {upgraded !== undefined && hasFonts && <UpgradeScreen done={upgraded} />}
-      {services && hasFonts && <ServicesProvider services={services}>{screens}</ServicesProvider>}
+      <Screens services={hasFonts ? services : null} />
     </Themed>
   );
 }

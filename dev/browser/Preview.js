@@ -1,5 +1,9 @@
 import { useWindowDimensions, View } from 'react-native';
+import { behaviourOf } from './behaviour.js';
+import { enlargeText } from './largeText.js';
 import { Panel } from './Panel.js';
+
+if (behaviourOf('text') === 'large') enlargeText(2);
 
 // A phone detaches a hidden screen and keeps its layout. This is the same for a browser.
 const DETACHED_SCREENS = `

@@ -10,6 +10,7 @@ export const BEHAVIOURS = {
   camera: { label: 'Camera permission', choices: ['granted', 'denied'] },
   database: { label: 'Database', choices: ['working', 'failsToSave', 'failsToOpen', 'newer'] },
   disk: { label: 'Disk', choices: ['roomy', 'nearlyFull', 'full'] },
+  text: { label: 'Text size, after a reload', choices: ['normal', 'large'] },
   output: { label: 'Print and share', choices: ['working', 'failing'] },
 };
 

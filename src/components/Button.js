@@ -1,4 +1,5 @@
-import { makeStyles } from '../theme/makeStyles.js';
+import { FAB } from 'react-native-paper';
+import { makeStyles, useColors } from '../theme/makeStyles.js';
 import { radius, size, space } from '../theme/tokens.js';
 import { Icon } from './Icon.js';
 import { Tap } from './Tap.js';
@@ -24,12 +25,7 @@ const useStyles = makeStyles((colors) => ({
     position: 'absolute',
     right: space.md,
     bottom: space.md,
-    width: size.field,
-    height: size.field,
-    alignItems: 'center',
-    borderRadius: radius.round,
     backgroundColor: colors.primary,
-    boxShadow: `0 2px 6px ${colors.backdrop}`,
   },
 }));
 
@@ -68,8 +64,13 @@ export function IconButton({ icon, label, tone, ...props }) {
 
 export function AddButton({ label, ...props }) {
   return (
-    <Tap aria-label={label} {...props} style={useStyles().floating}>
-      <Icon name="plus" tone="onPrimary" />
-    </Tap>
+    <FAB
+      icon="plus"
+      animated={false}
+      accessibilityLabel={label}
+      color={useColors().onPrimary}
+      {...props}
+      style={useStyles().floating}
+    />
   );
 }

@@ -1,5 +1,5 @@
 import { ScrollView, View } from 'react-native';
-import { makeStyles } from '../theme/makeStyles.js';
+import { isTextLarge, makeStyles } from '../theme/makeStyles.js';
 import { radius, size, space } from '../theme/tokens.js';
 import { Text } from './Text.js';
 
@@ -24,12 +24,20 @@ export const useLayout = makeStyles((colors) => ({
   tinted: { borderColor: colors.tint, backgroundColor: colors.tint },
 }));
 
+/** A `top` row is one of fields, which go under each other when text is large. */
 export function Row({ wrap, top, between, style, ...props }) {
   const layout = useLayout();
   return (
     <View
       {...props}
-      style={[layout.row, wrap && layout.wrap, top && layout.top, between && layout.between, style]}
+      style={[
+        layout.row,
+        wrap && layout.wrap,
+        top && layout.top,
+        top && isTextLarge() && layout.wrap,
+        between && layout.between,
+        style,
+      ]}
     />
   );
 }

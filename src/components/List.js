@@ -1,4 +1,4 @@
-import { FlatList, View } from 'react-native';
+import { Dimensions, FlatList, View } from 'react-native';
 import { makeStyles } from '../theme/makeStyles.js';
 import { size, space } from '../theme/tokens.js';
 import { FigureLine } from './Figures.js';
@@ -17,18 +17,11 @@ const Gap = () => <View style={useStyles().group} />;
 
 const idOf = ({ id }) => id;
 
-/** A virtualised list that draws about a screenful first. `empty` shows once `rows` is known to be. */
-export function List({
-  rows,
-  renderRow,
-  rowKey = idOf,
-  header,
-  footer,
-  empty,
-  onEnd,
-  spaced,
-  firstRows = 8,
-}) {
+// As many rows as fit between a header and a footer.
+const screenful = () => Math.ceil(Dimensions.get('window').height / size.row) - 2;
+
+/** A virtualised list. `empty` shows once `rows` is known to be. */
+export function List({ rows, renderRow, rowKey = idOf, header, footer, empty, onEnd, spaced }) {
   const styles = useStyles();
   return (
     <FlatList
@@ -46,9 +39,9 @@ export function List({
       onEndReachedThreshold={2}
       contentContainerStyle={styles.content}
       keyboardShouldPersistTaps="handled"
-      initialNumToRender={firstRows}
-      maxToRenderPerBatch={6}
-      windowSize={3}
+      initialNumToRender={screenful()}
+      // Five screens each way stay ahead of a fast scroll. More would only slow a change to every row.
+      windowSize={11}
     />
   );
 }

@@ -1,33 +1,41 @@
 import { StyleSheet } from 'react-native';
+import { List } from 'react-native-paper';
 import { size, space } from '../theme/tokens.js';
 import { Icon } from './Icon.js';
-import { Fill } from './Layout.js';
-import { Tap } from './Tap.js';
 import { Text } from './Text.js';
 
+// The card or dialog around a row gives it its margins.
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
+  item: {
+    justifyContent: 'center',
     minHeight: size.field,
     paddingVertical: space.xs,
+    paddingRight: 0,
   },
+  row: { alignItems: 'center', gap: space.md, marginVertical: 0 },
+  words: { paddingLeft: 0 },
+  disabled: { opacity: 0.4 },
 });
 
-export function MenuRow({ icon, label, caption, captionTone, trailing, ...props }) {
+/** A row of a menu. Its words wrap, where Paper's own would be cut short. */
+export function MenuRow({ icon, leading, label, caption, captionTone, trailing, ...props }) {
   return (
-    <Tap {...props} style={styles.row}>
-      {icon && <Icon name={icon} tone="primary" />}
-      <Fill>
-        <Text>{label}</Text>
-        {Boolean(caption) && (
+    <List.Item
+      role="button"
+      {...props}
+      left={() => leading ?? (icon && <Icon name={icon} tone="primary" />)}
+      title={() => <Text>{label}</Text>}
+      description={() =>
+        Boolean(caption) && (
           <Text variant="caption" tone={captionTone}>
             {caption}
           </Text>
-        )}
-      </Fill>
-      {trailing === undefined ? <Icon name="chevron-right" /> : trailing}
-    </Tap>
+        )
+      }
+      right={() => (trailing === undefined ? <Icon name="chevron-right" /> : trailing)}
+      style={[styles.item, props.disabled && styles.disabled]}
+      containerStyle={styles.row}
+      contentStyle={styles.words}
+    />
   );
 }

@@ -1,21 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { use } from 'react';
+import { View } from 'react-native';
+import { Appbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BehindContext } from '../contexts/shown.js';
 import { useHideSplash } from '../contexts/splash.js';
 import { makeStyles } from '../theme/makeStyles.js';
-import { size, space } from '../theme/tokens.js';
-import { IconButton } from './Button.js';
+import { BAR_TEXT_SCALE, radius, size, space } from '../theme/tokens.js';
+import { FieldOrder } from './form/FieldOrder.js';
 import { Fill } from './Layout.js';
+import { LongName } from './LongName.js';
 import { Text } from './Text.js';
 
 const useStyles = makeStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    minHeight: size.field,
-    paddingHorizontal: space.xs,
-  },
+  // The bar grows with large text.
+  header: { height: 'auto', minHeight: size.field },
+  back: { width: size.target, height: size.target, margin: 0, borderRadius: radius.round },
+  body: { flex: 1 },
+  outdated: { opacity: 0, pointerEvents: 'none' },
   titles: { flex: 1, paddingTop: space.xs, paddingHorizontal: space.xs },
   alone: { paddingLeft: space.md - space.xs },
   footer: {
@@ -27,18 +30,35 @@ const useStyles = makeStyles((colors) => ({
   },
 }));
 
-/** A header, a body, and a footer that stays above the keyboard. The tab bar has its own inset. */
+/** Figures from before a save keep their place, but are neither seen nor touched. */
+function Body({ children }) {
+  const styles = useStyles();
+  const isBehind = use(BehindContext);
+  return (
+    <View
+      collapsable={false}
+      aria-hidden={isBehind}
+      style={[styles.body, isBehind && styles.outdated]}
+    >
+      <FieldOrder>{children}</FieldOrder>
+    </View>
+  );
+}
+
+/** A header, a body and a footer. The tab bar has its own inset. */
 export function Frame({ header, footer, overTabs, children }) {
   const styles = useStyles();
-  const { top, bottom } = useSafeAreaInsets();
   useHideSplash();
+  const { bottom } = useSafeAreaInsets();
   return (
-    <View style={[styles.screen, { paddingTop: top, paddingBottom: overTabs ? 0 : bottom }]}>
-      <View style={styles.header}>{header}</View>
-      <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <View style={[styles.screen, { paddingBottom: overTabs ? 0 : bottom }]}>
+      <Appbar.Header mode="small" style={styles.header}>
+        {header}
+      </Appbar.Header>
+      <Body>
         <Fill>{children}</Fill>
         {footer && <View style={styles.footer}>{footer}</View>}
-      </KeyboardAvoidingView>
+      </Body>
     </View>
   );
 }
@@ -47,18 +67,28 @@ export function Heading({ title, subtitle, onBack }) {
   const styles = useStyles();
   return (
     <>
-      {onBack && <IconButton icon="arrow-left" label="Back" tone="text" onPress={onBack} />}
+      {onBack && (
+        <Appbar.Action
+          isLeading
+          icon="arrow-left"
+          animated={false}
+          accessibilityLabel="Back"
+          onPress={onBack}
+          style={styles.back}
+        />
+      )}
       <View style={[styles.titles, !onBack && styles.alone]}>
         {Boolean(title) && (
-          <Text variant="title" role="heading" numberOfLines={1}>
+          <Text
+            variant="title"
+            role="heading"
+            numberOfLines={1}
+            maxFontSizeMultiplier={BAR_TEXT_SCALE}
+          >
             {title}
           </Text>
         )}
-        {subtitle && (
-          <Text variant="caption" numberOfLines={1}>
-            {subtitle}
-          </Text>
-        )}
+        {Boolean(subtitle) && <LongName variant="caption" name={subtitle} />}
       </View>
     </>
   );

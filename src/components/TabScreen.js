@@ -7,9 +7,9 @@ import { useLink } from '../hooks/useLink.js';
 import { space } from '../theme/tokens.js';
 import { Badge } from './Badge.js';
 import { Icon } from './Icon.js';
+import { LongName } from './LongName.js';
 import { Frame } from './Screen.js';
 import { Tap } from './Tap.js';
-import { Text } from './Text.js';
 
 const styles = StyleSheet.create({
   switcher: {
@@ -20,7 +20,6 @@ const styles = StyleSheet.create({
     gap: space.xs,
     paddingLeft: space.md - space.xs,
   },
-  name: { flexShrink: 1 },
 });
 
 function SiteSwitcher() {
@@ -45,9 +44,7 @@ function SiteSwitcher() {
     ]);
   return (
     <Tap aria-label={`${site.name}, switch site`} onPress={open} style={styles.switcher}>
-      <Text variant="title" numberOfLines={1} style={styles.name}>
-        {site.name}
-      </Text>
+      <LongName variant="title" name={site.name} />
       <Icon name="menu-down" tone="text" />
       {site.status !== 'active' && <Badge {...SITE_STATUSES[site.status]} />}
     </Tap>

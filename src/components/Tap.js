@@ -1,19 +1,28 @@
-import { Pressable, StyleSheet } from 'react-native';
-import { size } from '../theme/tokens.js';
+import { Platform, Pressable, StyleSheet } from 'react-native';
+import { RIPPLE_COLOR, size } from '../theme/tokens.js';
+
+const RIPPLES = Platform.OS === 'android';
+const RIPPLE = { color: RIPPLE_COLOR, foreground: true };
 
 const styles = StyleSheet.create({
-  target: { minHeight: size.target, justifyContent: 'center' },
-  pressed: { opacity: 0.6 },
+  target: {
+    minHeight: size.target,
+    justifyContent: 'center',
+    // A ripple keeps to rounded corners only where they clip.
+    ...(RIPPLES && { overflow: 'hidden' }),
+  },
+  pressed: RIPPLES ? {} : { opacity: 0.6 },
   disabled: { opacity: 0.4 },
 });
 
-/** Anything that can be tapped: large enough for a thumb, and dimmed while pressed. */
+/** Anything that can be tapped: large enough for a thumb. It ripples on Android, and dims elsewhere. */
 export function Tap({ style, disabled, ...props }) {
   return (
     <Pressable
       role="button"
       disabled={disabled}
       delayPressIn={0}
+      android_ripple={RIPPLE}
       {...props}
       style={({ pressed }) => [
         styles.target,

@@ -1,5 +1,6 @@
 import { ScrollView, View } from 'react-native';
 import { Button } from '../components/Button.js';
+import { FieldOrder } from '../components/form/FieldOrder.js';
 import { Row } from '../components/Layout.js';
 import { Text } from '../components/Text.js';
 import { makeStyles } from '../theme/makeStyles.js';
@@ -31,7 +32,7 @@ export function Dialog({ title, cancel = 'Cancel', onCancel, actions, children }
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.body}
       >
-        {children}
+        <FieldOrder>{children}</FieldOrder>
       </ScrollView>
       <Row wrap style={styles.actions}>
         {onCancel && <Button label={cancel} onPress={() => onCancel()} />}

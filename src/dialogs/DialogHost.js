@@ -1,4 +1,4 @@
-import { Keyboard, KeyboardAvoidingView, Pressable, View } from 'react-native';
+import { Keyboard, Pressable, View } from 'react-native';
 import { ReactNativeModal } from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DismissGuardContext } from '../contexts/overlays.js';
@@ -40,13 +40,13 @@ export function DialogHost({ dialogs }) {
       }
       style={styles.modal}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.centre}>
+      <View style={styles.centre}>
         {dialogs.map((dialog) => (
           <View key={dialog.key} style={dialog === top ? [styles.top, margins] : styles.beneath}>
             <DismissGuardContext value={dialog.guard}>{dialog.content}</DismissGuardContext>
           </View>
         ))}
-      </KeyboardAvoidingView>
+      </View>
     </ReactNativeModal>
   );
 }

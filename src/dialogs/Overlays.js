@@ -1,9 +1,9 @@
 import { useRef, useState } from 'react';
-import { View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
-import { Fill } from '../components/Layout.js';
+import { Fill, useLayout } from '../components/Layout.js';
 import { OverlayContext } from '../contexts/overlays.js';
-import { useAfterPaint } from '../hooks/useAfterPaint.js';
 import { makeStyles } from '../theme/makeStyles.js';
 import { size } from '../theme/tokens.js';
 import { AppSnackbar } from './AppSnackbar.js';
@@ -20,9 +20,8 @@ const useStyles = makeStyles(() => ({
 }));
 
 function SnackbarHost({ store }) {
-  const wanted = useStore(store, (state) => state.note);
-  const note = useAfterPaint(wanted);
-  if (!wanted || note !== wanted) return null;
+  const note = useStore(store, (state) => state.note);
+  if (!note) return null;
   return (
     <AppSnackbar
       key={note.key}
@@ -47,6 +46,23 @@ function TapShield({ store }) {
   );
 }
 
+/**
+ * One for the whole app, because each hears only of a keyboard that opens after it has mounted. What
+ * it holds keeps clear of the home bar already, and the keyboard covers that.
+ */
+function AboveKeyboard({ children }) {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-bottom}
+      style={useLayout().fill}
+    >
+      <Fill>{children}</Fill>
+    </KeyboardAvoidingView>
+  );
+}
+
 /** What lies over the screens: the app's one dialog, its one snackbar, and the tap shield. */
 export function Overlays({ children }) {
   const [overlays] = useState(createOverlays);
@@ -68,12 +84,14 @@ export function Overlays({ children }) {
         collapsable={false}
         onStartShouldSetResponderCapture={noteTouch}
       >
-        {/* Never flattened, or Android would rebuild every screen as a dialog opens. */}
-        <Fill collapsable={false} aria-hidden={dialogs.length > 0}>
-          {children}
-          <SnackbarHost store={overlays.store} />
-        </Fill>
-        {dialogs.length > 0 && <DialogHost dialogs={dialogs} />}
+        <AboveKeyboard>
+          {/* Never flattened, or Android would rebuild every screen as a dialog opens. */}
+          <Fill collapsable={false} aria-hidden={dialogs.length > 0}>
+            {children}
+            <SnackbarHost store={overlays.store} />
+          </Fill>
+          {dialogs.length > 0 && <DialogHost dialogs={dialogs} />}
+        </AboveKeyboard>
       </Fill>
       <TapShield store={overlays.store} />
     </OverlayContext>

@@ -1,6 +1,5 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { useQueryClient } from '@tanstack/react-query';
 import { use } from 'react';
 import { useStore } from 'zustand';
 import { navigationRef } from '../contexts/navigation.js';
@@ -8,7 +7,6 @@ import { useOverlays } from '../contexts/overlays.js';
 import { useServices } from '../contexts/services.js';
 import { useSite } from '../contexts/site.js';
 import { useUpkeep } from '../hooks/useUpkeep.js';
-import { catchUp } from '../queries/client.js';
 import { UnopenedScreen } from '../screens/backup/UnopenedScreen.js';
 import { ThemeContext } from '../theme/makeStyles.js';
 import { navigationThemeOf } from '../theme/tokens.js';
@@ -24,9 +22,7 @@ const STACK_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
 
 function Navigator({ screens, ...container }) {
   const { shield, withdrawAction } = useOverlays();
-  const client = useQueryClient();
   function screenChanged() {
-    catchUp(client);
     shield();
     withdrawAction();
   }

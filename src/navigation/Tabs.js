@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/Icon.js';
 import { Tap } from '../components/Tap.js';
 import { Text } from '../components/Text.js';
@@ -9,81 +10,58 @@ import { DashboardScreen } from '../screens/dashboard/DashboardScreen.js';
 import { MaterialsScreen } from '../screens/materials/MaterialsScreen.js';
 import { MoreScreen } from '../screens/more/MoreScreen.js';
 import { SuppliersScreen } from '../screens/suppliers/SuppliersScreen.js';
-import { makeStyles } from '../theme/makeStyles.js';
 import { size } from '../theme/tokens.js';
-import { setPressedTab, tabLayout } from './tabLayout.js';
+import { tabLayout } from './tabLayout.js';
 
 const Tab = createBottomTabNavigator();
 
 const TABS = {
-  Dashboard: { component: DashboardScreen, icon: 'view-dashboard' },
-  Attendance: { component: AttendanceScreen, icon: 'account-check' },
-  Materials: { component: MaterialsScreen, icon: 'truck' },
-  Suppliers: { component: SuppliersScreen, icon: 'notebook' },
-  More: { component: MoreScreen, icon: 'dots-horizontal-circle' },
+  Dashboard: { screen: () => DashboardScreen, icon: 'view-dashboard' },
+  Attendance: { screen: () => AttendanceScreen, icon: 'account-check' },
+  Materials: { screen: () => MaterialsScreen, icon: 'truck' },
+  Suppliers: { screen: () => SuppliersScreen, icon: 'notebook' },
+  More: { screen: () => MoreScreen, icon: 'dots-horizontal-circle' },
 };
 
-const useStyles = makeStyles((colors) => ({
-  bar: {
-    flexDirection: 'row',
-    borderTopWidth: size.hairline,
-    borderColor: colors.line,
-    backgroundColor: colors.background,
-  },
-  tab: { flexGrow: 1, minWidth: size.field, minHeight: size.row, alignItems: 'center' },
-}));
+const styles = StyleSheet.create({ tab: { flex: 1, alignItems: 'center' } });
 
-function TabButton({ name, active, navigate }) {
-  const { touched } = useOverlays();
-  const tone = active ? 'primary' : 'muted';
+const toneOf = (focused) => (focused ? 'primary' : 'muted');
 
-  function land() {
-    // The bar stays under the finger, so a second tap on it needs no shield.
-    touched(null);
-    setPressedTab(name);
-  }
-  return (
-    <Tap
-      role="tab"
-      aria-selected={active}
-      onPressIn={land}
-      onPressOut={() => setPressedTab(null)}
-      onPress={() => navigate(name)}
-      style={useStyles().tab}
-    >
-      <Icon name={TABS[name].icon + (active ? '' : '-outline')} tone={tone} />
-      <Text variant="tag" tone={tone} maxFontSizeMultiplier={1.2}>
-        {name}
-      </Text>
+const OPTIONS = {
+  headerShown: false,
+  tabBarHideOnKeyboard: true,
+  tabBarLabelPosition: 'below-icon',
+  tabBarLabel: ({ focused, children }) => (
+    <Text variant="tag" tone={toneOf(focused)} maxFontSizeMultiplier={1.1}>
+      {children}
+    </Text>
+  ),
+  // The bar's own button has margins that leave no room for "Attendance" on a narrow phone.
+  tabBarButton: ({ 'aria-selected': selected, onPress, children }) => (
+    <Tap role="tab" aria-selected={selected} onPress={onPress} style={styles.tab}>
+      {children}
     </Tap>
-  );
-}
+  ),
+};
 
-function TabBar({ state, navigation, insets }) {
-  return (
-    <View role="tablist" style={[useStyles().bar, { paddingBottom: insets.bottom }]}>
-      {state.routeNames.map((name, index) => (
-        <TabButton
-          key={name}
-          name={name}
-          active={index === state.index}
-          navigate={navigation.navigate}
-        />
-      ))}
-    </View>
+const screens = Object.entries(TABS).map(([name, { screen, icon }]) => {
+  const tabBarIcon = ({ focused }) => (
+    <Icon name={focused ? icon : `${icon}-outline`} tone={toneOf(focused)} />
   );
-}
+  return <Tab.Screen key={name} name={name} getComponent={screen} options={{ tabBarIcon }} />;
+});
 
 export function Tabs() {
+  const { touched } = useOverlays();
+  const { bottom } = useSafeAreaInsets();
   return (
     <Tab.Navigator
-      screenOptions={{ headerShown: false, lazy: false }}
+      screenOptions={{ ...OPTIONS, tabBarStyle: { height: size.row + bottom } }}
       screenLayout={tabLayout}
-      tabBar={(props) => <TabBar {...props} />}
+      // The bar stays under the finger, so a second tap on it needs no shield.
+      screenListeners={{ tabPress: () => touched(null) }}
     >
-      {Object.entries(TABS).map(([name, { component }]) => (
-        <Tab.Screen key={name} name={name} component={component} />
-      ))}
+      {screens}
     </Tab.Navigator>
   );
 }

@@ -1,8 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useNavigation, useNavigationState } from '@react-navigation/native';
 import { Button } from '../components/Button.js';
 import { crashGuard, CrashScreen } from '../components/Crash.js';
-import { RestContext, ShownContext } from '../contexts/shown.js';
+import { ReadWhile } from '../queries/ReadWhile.js';
 
 function ScreenCrash(props) {
   const navigation = useNavigation();
@@ -17,29 +16,14 @@ function ScreenCrash(props) {
 export const ScreenGuard = crashGuard(ScreenCrash);
 
 function ScreenShell({ routeKey, children }) {
-  const navigation = useNavigation();
-  const resting = useRef(0);
-  // The screen under a form keeps up too, so it has the new figures as the form closes.
-  const isShown = () =>
-    !resting.current &&
-    navigation
-      .getState()
-      .routes.slice(-2)
-      .some(({ key }) => key === routeKey);
-
-  function restWhile(work) {
-    resting.current += 1;
-    return work().finally(() => {
-      resting.current -= 1;
-    });
-  }
-
+  // The screen under a form keeps up too, so it has the new figures as the form slides away.
+  const shown = useNavigationState(({ routes }) =>
+    routes.slice(-2).some(({ key }) => key === routeKey),
+  );
   return (
-    <ShownContext value={isShown}>
-      <RestContext value={restWhile}>
-        <ScreenGuard>{children}</ScreenGuard>
-      </RestContext>
-    </ShownContext>
+    <ReadWhile shown={shown}>
+      <ScreenGuard>{children}</ScreenGuard>
+    </ReadWhile>
   );
 }
 

@@ -12,6 +12,14 @@ export function ServicesProvider({ services, children }) {
     notifyManager.setScheduler((draw) => Promise.resolve(database?.whenIdle()).then(draw));
     return database?.onChange(() => client.invalidateQueries());
   }, [database, client]);
+  // Some answers hold amounts as words.
+  useEffect(
+    () =>
+      services.settings.store.subscribe((now, before) => {
+        if (now.currencySymbol !== before.currencySymbol) client.invalidateQueries();
+      }),
+    [services, client],
+  );
   return (
     <ServicesContext value={services}>
       <QueryClientProvider client={client}>{children}</QueryClientProvider>

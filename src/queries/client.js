@@ -1,21 +1,13 @@
-// How the books' reads are keyed, run and kept fresh in react-query.
+// How the books' reads are keyed and run in react-query.
 
 import { QueryClient } from '@tanstack/react-query';
 
-// The database is the only cache: a read hardly outlives its screen, and goes stale on a save.
+// An answer holds until the books change, however long that is.
 const DEFAULTS = { networkMode: 'always', retry: false, staleTime: Infinity, gcTime: 0 };
+// A hidden screen is not subscribed, so this is all that keeps its answers for its return.
+const KEEP_MS = 10 * 60_000;
 
-/** An outdated read that no screen holds is dropped at once, so that none can open on old figures. */
-export function createReadClient() {
-  const client = new QueryClient({ defaultOptions: { queries: DEFAULTS } });
-  const cache = client.getQueryCache();
-  cache.subscribe(({ type, action, query }) => {
-    const mayBeLeft = type === 'observerRemoved' || action?.type === 'invalidate';
-    if (mayBeLeft && query.state.isInvalidated && query.getObserversCount() === 0)
-      cache.remove(query);
-  });
-  return client;
-}
+export const createReadClient = () => new QueryClient({ defaultOptions: { queries: DEFAULTS } });
 
 // A key must be plain data, and minifying does not keep a function's name apart from the others'.
 const numbers = new Map();
@@ -26,14 +18,6 @@ export function queryOf({ edition, books }, read, input = {}) {
   return {
     queryKey: [edition, numbers.get(read), input],
     queryFn: ({ pageParam }) => books.read(read, { ...input, offset: pageParam }),
+    gcTime: KEEP_MS,
   };
 }
-
-export const PAGED = { initialPageParam: 0, getNextPageParam: ({ next }) => next };
-
-/** For a screen coming into view: reads what went out of date while it was hidden. */
-export const catchUp = (client) =>
-  client.refetchQueries(
-    { predicate: (query) => query.state.isInvalidated && query.isActive() },
-    { cancelRefetch: false },
-  );

@@ -1,40 +1,60 @@
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
+import { hashKey, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useId, useState } from 'react';
 import { useStore } from 'zustand';
 import { useServices } from '../contexts/services.js';
 import { useWhileShown } from '../contexts/shown.js';
 import { Refusal } from '../utils/refusal.js';
-import { PAGED, queryOf } from './client.js';
+import { queryOf } from './client.js';
 
-function useReadOptions(read, input, keep) {
-  const whileShown = useWhileShown();
-  return {
-    ...queryOf(useStore(useServices().store), read, input),
-    enabled: Boolean(input) && whileShown,
-    // Figures may stay up while a filter changes, but never across sites.
-    placeholderData: (data, query) =>
-      keep && input && query?.queryKey[2]?.siteId === input.siteId ? data : undefined,
-    // A refused read means that its record was just deleted, and the screen is on its way out.
-    throwOnError: (error) => !(error instanceof Refusal),
-  };
+// A refused read means that its record was just deleted, and the screen is on its way out.
+const throwOnError = (error) => !(error instanceof Refusal);
+
+function useReadOptions(read, input) {
+  const subscribed = useWhileShown();
+  const query = queryOf(useStore(useServices().store), read, input);
+  return { ...query, subscribed, enabled: Boolean(input), throwOnError };
 }
 
 /**
- * What a read answers, read again after every save. It is undefined until
- * the answer is in, and while `input` is false or null.
+ * The latest answer that was true as it reached this screen, so none opens on one that a save has
+ * outdated. It stays up until the next, for as long as it is `about` the same thing.
+ */
+function useTrueAnswer({ data, isStale }, { subscribed, enabled, queryKey }, keep) {
+  const [edition, read, input] = queryKey;
+  const about = hashKey(keep ? [edition, read, input?.siteId] : queryKey);
+  const [drawn, setDrawn] = useState({});
+  if (!enabled) return undefined;
+  if (subscribed && !isStale) {
+    if (drawn.data !== data || drawn.about !== about) setDrawn({ about, data });
+    return data;
+  }
+  return drawn.about === about ? drawn.data : undefined;
+}
+
+/**
+ * What a read answers, read again after every save. It is undefined until the answer is in, and
+ * while `input` is false or null. With `keep`, figures stay up while a filter changes, though never
+ * across sites.
  */
 export function useRead(read, input = {}, { keep = false } = {}) {
-  return useQuery(useReadOptions(read, input, keep)).data;
+  const options = useReadOptions(read, input);
+  return useTrueAnswer(useQuery(options), options, keep);
 }
 
 /** A read that a form starts from. Later saves, its own included, do not change it. */
 export function useReadOnce(read, input = {}) {
   const [kept, keep] = useState();
-  const options = useReadOptions(read, input, false);
-  const { data, isStale } = useQuery({ ...options, enabled: !kept });
+  const options = useReadOptions(read, input);
+  const { data, isStale } = useQuery({
+    ...options,
+    subscribed: !kept,
+    throwOnError: !kept,
+  });
   if (!kept && data && !isStale) keep(data);
   return kept;
 }
+
+const PAGED = { initialPageParam: 0, getNextPageParam: ({ next }) => next };
 
 async function addPage(fetchNextPage, count) {
   const result = await fetchNextPage({ cancelRefetch: false });
@@ -45,10 +65,13 @@ async function addPage(fetchNextPage, count) {
 
 /** A paged read: the first page's other figures, the rows so far, and `more` for the next page. */
 export function usePages(read, input) {
-  const options = useReadOptions(read, input, true);
-  const { data, fetchNextPage } = useInfiniteQuery({ ...options, ...PAGED });
-  if (!data) return undefined;
-  const { pages } = data;
+  const options = useReadOptions(read, input);
+  // Pages belong to the list that was scrolled. Opened again, it reads only its first.
+  const queryKey = [...options.queryKey, useId()];
+  const result = useInfiniteQuery({ ...options, ...PAGED, queryKey });
+  const { fetchNextPage } = result;
+  const pages = useTrueAnswer(result, options, true)?.pages;
+  if (!pages) return undefined;
   const more = () => pages.at(-1).next !== null && addPage(fetchNextPage, pages.length);
   return {
     ...pages[0],

@@ -1,5 +1,5 @@
 import { createContext, use } from 'react';
-import { StyleSheet, useColorScheme } from 'react-native';
+import { PixelRatio, StyleSheet, useColorScheme } from 'react-native';
 import { THEMES } from './tokens.js';
 
 // Paper's own hook merges themes on every call, which adds up over a list of rows.
@@ -8,6 +8,9 @@ export const ThemeContext = createContext(THEMES.light);
 export const useSystemTheme = () => THEMES[useColorScheme()] ?? THEMES.light;
 
 export const useColors = () => use(ThemeContext).colors;
+
+/** Whether the phone's text is set so large that two fields no longer fit side by side. */
+export const isTextLarge = () => PixelRatio.getFontScale() > 1.3;
 
 /** A hook that gives a style sheet built once for each theme. */
 export function makeStyles(describe) {

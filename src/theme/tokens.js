@@ -15,6 +15,9 @@ export const size = {
   emblem: 72,
 };
 
+// A grey that shows on every ground, light or dark.
+export const RIPPLE_COLOR = '#80808050';
+
 export const FONT = { regular: 'Hind-Regular', strong: 'Hind-SemiBold' };
 
 // Hind sets a decimal point so tight that 0.5 can read as 05. A little spacing opens it up.
@@ -35,6 +38,9 @@ export const typeScale = {
   caption: face(FONT.regular, 14, 21),
   tag: face(FONT.strong, 12, 18),
 };
+
+/** How far the words in a header follow the phone's text size. Past it, too few would fit to read. */
+export const BAR_TEXT_SCALE = 1.3;
 
 // Each weight is a family of its own, so no style may ask for a heavier one.
 const paperFonts = Object.fromEntries(

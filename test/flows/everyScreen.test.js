@@ -3,7 +3,7 @@ import axe from 'axe-core';
 import { flow } from '../support/flows.js';
 import { tourEmptyBooks, tourFullBooks } from '../support/tour.js';
 
-/** Runs in the page: serious accessibility findings, small targets, and anything off the side. */
+/** Runs in the page: serious accessibility findings, small targets, anything off the side, and covered values. */
 async function findFaults() {
   const { violations } = await window.axe.run({ resultTypes: ['violations'] });
   const inFront = [...document.querySelectorAll('[role], [dir=auto]')].filter(
@@ -13,6 +13,12 @@ async function findFaults() {
     inFront
       .filter((element) => isFaulty(element.getBoundingClientRect(), element))
       .map((element) => `${fault}: ${element.ariaLabel ?? element.textContent}`);
+  function isCovered({ top }, element) {
+    const label = element.closest('[aria-hidden=true][dir] + div')?.previousElementSibling;
+    if (!label || getComputedStyle(label).zIndex !== '1' || element.children.length) return false;
+    const textTop = top + parseFloat(getComputedStyle(element).paddingTop);
+    return label.getBoundingClientRect().bottom > textTop + 0.5;
+  }
   return [
     ...violations
       .filter(({ impact }) => ['serious', 'critical'].includes(impact))
@@ -23,15 +29,23 @@ async function findFaults() {
         ['button', 'radio', 'tab', 'checkbox'].includes(role) && Math.min(width, height) < 47.5,
     ),
     ...failing('off the side', ({ left, right }) => left < 0 || right > innerWidth),
+    ...failing('under its label', isCovered),
   ];
 }
 
-const TOURS = { empty: [tourEmptyBooks, ''], full: [tourFullBooks, '?sample=usual'] };
+const THEMES = {
+  'in the light theme': { colorScheme: 'light' },
+  'in the dark theme': { colorScheme: 'dark' },
+};
+const TOURS = {
+  empty: [tourEmptyBooks, '', THEMES],
+  full: [tourFullBooks, '?sample=usual', { ...THEMES, 'with large text': { largeText: true } }],
+};
 
-for (const [books, [tour, query]] of Object.entries(TOURS)) {
-  for (const colorScheme of ['light', 'dark']) {
+for (const [books, [tour, query, looks]] of Object.entries(TOURS)) {
+  for (const [look, options] of Object.entries(looks)) {
     flow(
-      `every screen of ${books} books is accessible in the ${colorScheme} theme`,
+      `every screen of ${books} books is accessible ${look}`,
       async (app) => {
         const faults = [];
         await tour(app, async (screen) => {
@@ -42,7 +56,7 @@ for (const [books, [tour, query]] of Object.entries(TOURS)) {
         });
         assert.deepEqual(faults, []);
       },
-      { query, colorScheme, beforeLoad: (page) => page.addInitScript(axe.source) },
+      { query, ...options, beforeLoad: (page) => page.addInitScript(axe.source) },
     );
   }
 }

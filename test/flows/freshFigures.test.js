@@ -1,39 +1,81 @@
-// Screens read ahead and paint ahead. Neither may show an old figure, even for one frame.
+// Answers are kept and taps are painted ahead. Neither may show an old figure, even for one frame.
 import assert from 'node:assert/strict';
-import { addCrew, fillDelivery, firstSite, flow } from '../support/flows.js';
+import {
+  addCrew,
+  anotherSite,
+  fillDelivery,
+  firstSite,
+  flow,
+  switchSite,
+} from '../support/flows.js';
 
-/** Starts noting each text that matches, as it comes and goes. Resolves to a reader of the notes. */
+/** Starts noting each text in front that matches, as it comes and goes. Resolves to a reader of the notes. */
 async function watch({ page }, pattern) {
   await page.evaluate((wanted) => {
     window.seen = [];
+    const textOf = (node) =>
+      node.ariaHidden === 'true' ? '' : (node.data ?? [...node.childNodes].map(textOf).join(''));
     new MutationObserver(() => {
-      const [text] = wanted.exec(document.body.textContent) ?? [];
+      const [text] = wanted.exec(textOf(document.body)) ?? [];
       if (text && text !== window.seen.at(-1)) window.seen.push(text);
-    }).observe(document.body, { subtree: true, childList: true, characterData: true });
+    }).observe(document.body, {
+      subtree: true,
+      childList: true,
+      characterData: true,
+      attributes: true,
+    });
   }, pattern);
   return () => page.evaluate(() => window.seen);
 }
 
-/** As a screen reader presses: no finger lands first. */
-const activate = (app, name) => app.control(name).first().dispatchEvent('click');
-
-flow('figures read for a finger that slid away are dropped by the next save', async (app) => {
+flow('a tab or a screen that missed a save never shows its old figures', async (app) => {
   await firstSite(app);
   await addCrew(app, ['Salim', 'Mistri', '900']);
-  await app.tap('Present, Salim');
-  await app.control('Payday').hover();
-  await app.page.mouse.down();
-  await app.page.waitForTimeout(300);
-  await app.page.mouse.move(180, 450);
-  await app.page.mouse.up();
+  await app.taps('Present, Salim', 'Payday');
+  await app.see('₹900');
+  await app.taps('Back', 'Dashboard');
+  await app.see('Workforce cost', '₹900');
+  await app.taps('Attendance', 'Half day, Salim', 'Suppliers');
+  await app.see('No suppliers yet');
 
-  const seen = await watch(app, /Pay ₹\d+ to/);
-  await app.taps('Half day, Salim', 'Dashboard');
-  await app.figures({ 'Workforce cost': '₹450' });
+  const seen = await watch(app, /₹900(Workforce cost| to)/);
+  await app.tap('Dashboard');
+  await app.see('Workforce cost', '₹450');
+  await app.taps('Attendance', 'Payday');
+  await app.see(/^Pay ₹450 to/);
+  assert.deepEqual(await seen(), []);
+});
+
+flow('a tab never shows the site that it was left at', async (app) => {
+  await firstSite(app);
+  await anotherSite(app, 'Neem Villa');
+  await addCrew(app, ['Salim', 'Mistri', '900']);
+  await app.tap('Dashboard');
+  await switchSite(app, 'Tower B');
+  const seen = await watch(app, /Not marked/);
   await app.tap('Attendance');
-  await activate(app, 'Payday');
-  await app.see('Pay ₹450 to');
-  assert.deepEqual(await seen(), ['Pay ₹450 to']);
+  await app.see('Add or assign workers');
+  assert.deepEqual(await seen(), []);
+});
+
+flow('the site that follows a deleted one stays current when another is added', async (app) => {
+  await firstSite(app, 'Tower B');
+  await anotherSite(app, 'Neem Villa');
+  await app.taps(/switch site$/, 'Manage sites', 'Edit Neem Villa', 'Delete site', 'Delete');
+  await app.tap('Add site');
+  await app.type('Site name', 'Ashok Nagar');
+  await app.tap('Save');
+  await app.control('Edit Ashok Nagar').waitFor();
+  await app.page.reload();
+  await app.control('Tower B, switch site').waitFor();
+});
+
+flow('the header shows the end of a long site name', async (app) => {
+  await firstSite(app, 'Shree Krishna Residency Phase Two Tower B');
+  await app.tap('Attendance');
+  const header = await app.control(/switch site$/).boundingBox();
+  const ending = await app.text(/^ ?Tower B$/).boundingBox();
+  assert.ok(ending.x + ending.width <= header.x + header.width);
 });
 
 flow('a form opened again at once holds what was just saved', async (app) => {
@@ -54,7 +96,7 @@ flow('a form opened again at once shows the stock that its last save left', asyn
   await app.tap('Save');
   await app.see('70 bags on hand');
   const seen = await watch(app, /On hand\d+/);
-  await activate(app, 'Use Cement');
+  await app.tap('Use Cement');
   await app.see(/^70 bags$/);
   assert.deepEqual(await seen(), ['On hand70']);
 });

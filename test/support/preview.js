@@ -99,7 +99,7 @@ export async function startPreview() {
   const browser = await chromium.launch(chromiumOptions());
 
   /** A fresh install, or the one kept in the folder `profile`. `problems` gathers what must never happen. */
-  async function open({ query = '', time, profile, beforeLoad, ...options } = {}) {
+  async function open({ query = '', time, profile, largeText, beforeLoad, ...options } = {}) {
     const phone = { ...PHONE, ...options };
     const context = await (profile
       ? chromium.launchPersistentContext(profile, { ...chromiumOptions(), ...phone })
@@ -117,6 +117,7 @@ export async function startPreview() {
         problems.push(request.url()),
     );
     if (time) await page.clock.install({ time });
+    if (largeText) await page.addInitScript(() => localStorage.setItem('standIn.text', 'large'));
     await beforeLoad?.(page);
     await page.goto(address + query);
     return { ...handsOn(page), address, context, problems };

@@ -6,18 +6,19 @@ import { Button } from '../Button.js';
 import { Row } from '../Layout.js';
 import { Text } from '../Text.js';
 
-const MarkedContext = createContext(null);
+const createMarks = () => createStore(() => ({ marks: [] }));
+const MarkedContext = createContext(createMarks());
 
 /** Around a form: keeps track of the errors that stand under a field on screen. */
 export function MarkedErrors({ children }) {
-  const [store] = useState(() => createStore(() => ({ marks: [] })));
+  const [store] = useState(createMarks);
   return <MarkedContext value={store}>{children}</MarkedContext>;
 }
 
 export function useMarkError(error) {
   const store = use(MarkedContext);
   useLayoutEffect(() => {
-    if (!error || !store) return;
+    if (!error) return;
     const mark = { error };
     store.setState(({ marks }) => ({ marks: [...marks, mark] }));
     return () => store.setState(({ marks }) => ({ marks: marks.filter((one) => one !== mark) }));

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { use, useEffect, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useOverlays } from '../../contexts/overlays.js';
 import { useServices } from '../../contexts/services.js';
-import { RestContext } from '../../contexts/shown.js';
 import { useSite } from '../../contexts/site.js';
 import { useAction } from '../../hooks/useAction.js';
 import { DISCARD } from '../../hooks/useForm.js';
@@ -59,13 +58,12 @@ export function FormScreen({
   ...screen
 }) {
   const leave = useLeave(form.isChanged);
-  const restWhile = use(RestContext);
   const { store } = useServices();
   const { notify, ask } = useOverlays();
   const [act] = useAction();
 
   async function submit() {
-    if (!(await restWhile(() => form.submit(save))).saved) return;
+    if (!(await form.submit(save)).saved) return;
     // The save has set the screen beneath reading. Waiting for it spares a frame of old figures.
     await store.getState().database.whenIdle();
     leave();

@@ -1,51 +1,55 @@
 import { View } from 'react-native';
-import { makeStyles } from '../../theme/makeStyles.js';
-import { radius, size, space, typeScale } from '../../theme/tokens.js';
+import { isTextLarge, makeStyles } from '../../theme/makeStyles.js';
+import { radius, size, space } from '../../theme/tokens.js';
 import { Icon } from '../Icon.js';
 import { Tap } from '../Tap.js';
 import { Text } from '../Text.js';
 import { FieldNote } from './FieldNote.js';
 
+export const FIELD_PADDING = space.md - space.xs;
+
 const useStyles = makeStyles((colors) => ({
   half: { flex: 1 },
+  wide: { minWidth: '55%' },
   box: {
-    marginTop: space.sm,
     justifyContent: 'center',
-  },
-  border: {
     borderRadius: radius.control,
     borderWidth: size.hairline,
     borderColor: colors.outline,
   },
+  // The border thickens outwards, so that nothing moves.
+  focused: { margin: -size.hairline, borderWidth: size.outline, borderColor: colors.primary },
   wrong: { borderColor: colors.error },
+  // However large or long, the label grows upwards: only its foot reaches into the box.
   label: {
-    position: 'absolute',
-    top: -typeScale.caption.lineHeight / 2,
-    left: space.sm,
-    paddingHorizontal: size.dot,
+    zIndex: 1,
+    alignSelf: 'flex-start',
+    marginTop: -size.outline,
+    marginBottom: -size.bar - size.hairline,
+    marginHorizontal: space.sm,
+    paddingHorizontal: space.xs,
     pointerEvents: 'none',
     backgroundColor: colors.card,
   },
   opener: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingLeft: space.md - size.outline,
+    paddingLeft: FIELD_PADDING,
     paddingRight: space.sm,
-    paddingVertical: size.bar,
+    paddingVertical: FIELD_PADDING,
   },
 }));
 
-/** A field's outline, label and note. A `bare` control draws its own outline. */
-export function Outline({ label, error, hint, half, bare, children }) {
+/** A field's label, outline and note. */
+export function Outline({ label, error, hint, half, focused, children }) {
   const styles = useStyles();
+  const tone = focused ? 'primary' : 'muted';
   return (
-    <View style={half && styles.half}>
-      <View style={[styles.box, !bare && styles.border, error && styles.wrong]}>
-        {children}
-        <Text aria-hidden variant="caption" tone={error ? 'error' : 'muted'} style={styles.label}>
-          {label}
-        </Text>
-      </View>
+    <View style={half && [styles.half, isTextLarge() && styles.wide]}>
+      <Text aria-hidden variant="caption" tone={error ? 'error' : tone} style={styles.label}>
+        {label}
+      </Text>
+      <View style={[styles.box, focused && styles.focused, error && styles.wrong]}>{children}</View>
       <FieldNote error={error} hint={hint} />
     </View>
   );

@@ -1,21 +1,36 @@
-import { useEffect, useRef, useState } from 'react';
-import { TextInput } from 'react-native-paper';
+import { memo, useEffect, useRef, useState } from 'react';
+import { TextInput } from 'react-native';
 import { useSetting } from '../../contexts/services.js';
 import * as field from '../../services/fields.js';
-import { makeStyles } from '../../theme/makeStyles.js';
-import { radius, size, typeScale } from '../../theme/tokens.js';
+import { makeStyles, useColors } from '../../theme/makeStyles.js';
+import { size, typeScale } from '../../theme/tokens.js';
 import { amountInWords } from '../../utils/money.js';
 import { dotted } from '../../utils/text.js';
-import { Outline } from './Outline.js';
+import { useNextKey } from './FieldOrder.js';
+import { FIELD_PADDING, Outline } from './Outline.js';
+
+// With a line height, iOS sets the text of an input off its centre.
+const faceOf = ({ lineHeight, ...face }) => face;
 
 const useStyles = makeStyles((colors) => ({
-  input: { height: size.target + size.outline, backgroundColor: colors.card },
-  outline: { borderRadius: radius.control },
-  digits: { letterSpacing: typeScale.digits.letterSpacing },
+  // The outline shows the focus, in place of a browser's ring.
+  input: {
+    minHeight: size.target,
+    padding: FIELD_PADDING,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+    color: colors.text,
+  },
+  fixed: { color: colors.muted },
+  body: faceOf(typeScale.body),
+  digits: faceOf(typeScale.digits),
 }));
 
-/** `half` shares a row with one other field. A `focusRequest` brings the field into sight. */
-export function TextField({
+/**
+ * `half` shares a row with one other field. A `focusRequest` brings the field into sight. A long
+ * challan has a hundred of these, so it is the platform's own input, which is far lighter than Paper's.
+ */
+export const TextField = memo(function Field({
   label,
   unit,
   value,
@@ -24,30 +39,49 @@ export function TextField({
   hint,
   focusRequest,
   half,
+  variant = 'body',
   ...props
 }) {
   const styles = useStyles();
+  const colors = useColors();
   const input = useRef(null);
+  const [focused, setFocused] = useState(false);
+  const isEditable = !props.disabled && props.editable !== false;
+  const nextKey = useNextKey(input, isEditable);
   useEffect(() => {
     if (focusRequest) input.current.focus();
   }, [focusRequest]);
   return (
-    // Paper's floating label measures and redraws itself three times, so the outline draws a fixed one.
-    <Outline label={unit ? `${label} (${unit})` : label} error={error} hint={hint} half={half} bare>
+    <Outline
+      label={unit ? `${label} (${unit})` : label}
+      error={error}
+      hint={hint}
+      half={half}
+      focused={focused}
+    >
       <TextInput
         ref={input}
-        mode="outlined"
         aria-label={label}
         value={value ?? ''}
         onChangeText={onChange}
-        error={Boolean(error)}
-        outlineStyle={styles.outline}
-        style={styles.input}
+        editable={isEditable}
+        placeholderTextColor={colors.muted}
+        cursorColor={colors.primary}
+        {...(!props.multiline && nextKey)}
         {...props}
+        onFocus={(event) => {
+          setFocused(true);
+          props.onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setFocused(false);
+          props.onBlur?.(event);
+        }}
+        style={[styles.input, styles[variant], !isEditable && styles.fixed]}
       />
     </Outline>
   );
-}
+});
 
 export const NameField = (props) => (
   <TextField autoCapitalize="words" autoCorrect={false} {...props} />
@@ -56,14 +90,7 @@ export const NameField = (props) => (
 export function NumberField(props) {
   // Typing replaces a suggested figure. A field that opens empty and focused has none to select.
   const [selects] = useState(!props.autoFocus || Boolean(props.value));
-  return (
-    <TextField
-      inputMode="decimal"
-      selectTextOnFocus={selects}
-      contentStyle={useStyles().digits}
-      {...props}
-    />
-  );
+  return <TextField inputMode="decimal" selectTextOnFocus={selects} variant="digits" {...props} />;
 }
 
 export function MoneyField({ hint, ...props }) {

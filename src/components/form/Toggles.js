@@ -1,4 +1,5 @@
-import { Switch } from 'react-native-paper';
+import { View } from 'react-native';
+import { Checkbox, Switch } from 'react-native-paper';
 import { MenuRow } from '../MenuRow.js';
 
 export function CheckField({ value, onChange, ...row }) {
@@ -6,7 +7,12 @@ export function CheckField({ value, onChange, ...row }) {
     <MenuRow
       role="checkbox"
       aria-checked={Boolean(value)}
-      icon={value ? 'checkbox-marked' : 'checkbox-blank-outline'}
+      leading={
+        // The whole row is the control, so the box only shows its state.
+        <View aria-hidden style={{ pointerEvents: 'none' }}>
+          <Checkbox.Android role="none" tabIndex={null} status={value ? 'checked' : 'unchecked'} />
+        </View>
+      }
       label={row.label}
       caption={row.hint}
       trailing={null}
