@@ -99,9 +99,7 @@ export function MusterScreen({ route }) {
         rows={muster?.rows}
         rowKey={rowKey}
         header={header}
-        renderRow={(worker) => (
-          <MusterRow worker={worker} siteId={site.id} period={muster.period} />
-        )}
+        renderRow={(worker) => <MusterRow worker={worker} siteId={site.id} period={period} />}
         empty={
           <Text variant="caption" align="center">
             Nobody was marked or paid on these dates.
