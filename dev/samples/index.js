@@ -10,6 +10,7 @@ import { addLabour } from './labour.js';
 import { addMaterials, addSuppliers } from './materials.js';
 import { addClient, addExpenses } from './money.js';
 import { addShuttering } from './shuttering.js';
+import { addWorks } from './works.js';
 
 const site = (name, location, crew, budgetLakh, pace) => ({
   name,
@@ -93,6 +94,7 @@ export async function fillWithSample({ store, device }, sample, seed = 1) {
     await addKhatas(tx, { dice, days, suppliers, newId: device.newId });
     await addClient(tx, await tx.get('SELECT * FROM sites ORDER BY rowid LIMIT 1'));
     await addShuttering(tx, { dice, days, newId: device.newId });
+    await addWorks(tx, dice);
     return true;
   });
 }

@@ -16,16 +16,11 @@ const SUPPLIERS = [
 
 // For each preset: its price in rupees, a typical use, and the supplier who deals in nothing else.
 const TERMS = {
-  Cement: {
-    price: 380,
-    use: 20,
-    specialist: 1,
-    purposes: ['Slab', 'Plaster', 'Brickwork', 'Columns'],
-  },
-  Steel: { price: 62, use: 160, specialist: 2, purposes: ['Slab', 'Columns', 'Lintels'] },
-  Bricks: { price: 9, use: 700, specialist: 3, purposes: ['Brickwork', 'Boundary wall'] },
-  Sand: { price: 55, use: 80, specialist: 4, purposes: ['Plaster', 'Slab', 'Brickwork'] },
-  Gravel: { price: 48, use: 70, specialist: 5, purposes: ['Slab', 'Footings'] },
+  Cement: { price: 380, use: 20, specialist: 1 },
+  Steel: { price: 62, use: 160, specialist: 2 },
+  Bricks: { price: 9, use: 700, specialist: 3 },
+  Sand: { price: 55, use: 80, specialist: 4 },
+  Gravel: { price: 48, use: 70, specialist: 5 },
 };
 
 export const addSuppliers = (tx) =>
@@ -51,7 +46,7 @@ function createJournal({ siteId, newId }) {
     owe(entry);
   };
   journal.enter = ({ units, ...entry }, khataType) => {
-    const { supplierId = null, amount = null, purpose = null } = entry;
+    const { supplierId = null, amount = null } = entry;
     const row = {
       id: newId(),
       siteId,
@@ -59,16 +54,12 @@ function createJournal({ siteId, newId }) {
       challanId: null,
       deliveryId: null,
       gapUsed: 0,
+      cause: null,
       ...entry,
       supplierId,
       amount,
-      purpose,
     };
-    journal.stock.push({
-      ...row,
-      quantity: units * ONE_UNIT,
-      purposeKey: purpose && nameKeyOf(purpose),
-    });
+    journal.stock.push({ ...row, quantity: units * ONE_UNIT });
     if (khataType) owe({ supplierId, amount, type: khataType });
     return row.id;
   };
@@ -128,7 +119,7 @@ function deliver({ dice, suppliers, siteId, newId }, journal, pile, date) {
 
 function workOn(plan, journal, pile, date) {
   const { dice, pace } = plan;
-  const { use, purposes } = TERMS[pile.name];
+  const { use } = TERMS[pile.name];
   const shared = { date, materialId: pile.id };
   dice.times(pace, () => {
     if (pile.onHand < use * 2) deliver(plan, journal, pile, date);
@@ -138,7 +129,7 @@ function workOn(plan, journal, pile, date) {
       ...shared,
       kind: wasted ? 'waste' : 'use',
       units,
-      purpose: wasted ? 'Rain damage' : dice.pick(purposes),
+      cause: wasted ? 'Rain damage' : null,
     });
     pile.onHand -= units;
   });

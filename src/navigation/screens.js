@@ -12,6 +12,7 @@ import { stockRoutes } from '../screens/stock/routes.js';
 import { suppliersRoutes } from '../screens/suppliers/routes.js';
 import { wagesRoutes } from '../screens/wages/routes.js';
 import { workersRoutes } from '../screens/workers/routes.js';
+import { worksRoutes } from '../screens/works/routes.js';
 import { Tabs } from './Tabs.js';
 
 // Each screen sits behind a function, so that its code first runs when it is opened.
@@ -24,6 +25,7 @@ export const SITE_SCREENS = {
   ...wagesRoutes,
   ...challansRoutes,
   ...stockRoutes,
+  ...worksRoutes,
   ...photosRoutes,
   ...suppliersRoutes,
   ...moneyRoutes,

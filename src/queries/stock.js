@@ -1,5 +1,5 @@
 export { stockAvailable } from '../services/stock/available.js';
-export { draft as countDraft, sheetDraft as countSheetDraft } from '../services/stock/counts.js';
+export { draft as countDraft } from '../services/stock/counts.js';
 export { countSheet, expectedAtCount } from '../services/stock/countSheet.js';
 export {
   draft as materialDraft,
@@ -14,3 +14,4 @@ export {
 export { register as stockRegister } from '../services/stock/register.js';
 export { lowStock, stockOverview, stockSummary } from '../services/stock/summaries.js';
 export { draft as transferDraft, preview as transferPreview } from '../services/stock/transfers.js';
+export { sheetDraft } from '../services/stock/sheets.js';

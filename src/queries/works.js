@@ -1,5 +1,6 @@
-export {
-  byPurpose as consumedByPurpose,
-  draft as consumptionDraft,
-  recentPurposes,
-} from '../services/stock/consumption.js';
+export { allAvailable } from '../services/stock/available.js';
+export { byWork as usedByWork, draft as consumptionDraft } from '../services/works/consumption.js';
+export { listWorks as workList, workEstimate, workFigures } from '../services/works/figures.js';
+export { offeredWorks } from '../services/works/naming.js';
+export { draft as workTypeDraft, list as workTypeList } from '../services/works/types.js';
+export { draft as workDraft, entries as workEntries } from '../services/works/works.js';

@@ -32,7 +32,8 @@ const consumedLine = (line) =>
   commas(
     line.used > 0 && formatQuantity(line.used, line),
     line.wasted > 0 && `${formatQuantity(line.wasted, line)} wasted`,
-    line.purpose,
+    line.workName,
+    line.cause,
   );
 
 const moneyLines = ({ wages, dayLabour, cash }, money) =>

@@ -18,7 +18,6 @@ import { expenses } from './money/expenses.js';
 import { spend } from './money/spend.js';
 import { rebuild, saveAndPost } from './posting.js';
 import { sites } from './sites.js';
-import { consumption } from './stock/consumption.js';
 import { counts } from './stock/counts.js';
 import { materials } from './stock/materials.js';
 import { returns } from './stock/returns.js';
@@ -33,6 +32,9 @@ import { wageSheets } from './wages/sheets.js';
 import { wages } from './wages/wages.js';
 import { workerRates } from './workers/rates.js';
 import { workers } from './workers/workers.js';
+import { consumption } from './works/consumption.js';
+import { workTypes } from './works/types.js';
+import { works } from './works/works.js';
 
 export const SUBJECTS = {
   sites,
@@ -59,6 +61,8 @@ export const SUBJECTS = {
   stock,
   challans,
   consumption,
+  works,
+  workTypes,
   counts,
   returns,
   transfers,

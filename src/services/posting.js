@@ -6,12 +6,13 @@ import { mergeAccounts, rewritePostings } from './postings/rewrite.js';
 import { SOURCES } from './postings/sources.js';
 import { RESTART_STOCK, workOutStock } from './stock/rework.js';
 import { workOutAdvances } from './wages/advances.js';
+import { RESTART_WORKS, workOutWorks } from './works/judge.js';
 
 /**
  * Each `(tx, { tables, accounts })` works out again the figures that follow from other entries, and
  * writes only those that differ. It never refuses or asks: an upgrade runs it too.
  */
-const WORKINGS = [workOutAdvances, workOutStock, splitDiscounts];
+const WORKINGS = [workOutAdvances, workOutStock, workOutWorks, splitDiscounts];
 
 /** Each `(tx, input, accounts)` may refuse a save, or ask about it, whichever form it came from. */
 const GUARDS = [guardRests, guardTallies];
@@ -39,6 +40,7 @@ export async function rebuild(tx, onProgress) {
   await tx.exec(`
     DELETE FROM postings; DELETE FROM accounts; DELETE FROM siteTotals; DELETE FROM dayTotals;
     ${RESTART_STOCK}
+    ${RESTART_WORKS}
     ${Object.keys(SOURCES)
       .map((table) => `INSERT OR IGNORE INTO unposted SELECT seq, '${table}' FROM ${table};`)
       .join('')}`);

@@ -66,7 +66,7 @@ test('the day’s report leaves amounts out unless asked', async () => {
   await books.attendance.markAll(here);
   await agreed(books.dayLabour.save, { siteId, date, category: 'helper', heads: '4', rate: '500' });
   await books.challans.save({ ...here, lines: [{ materialId, quantity: '100', rate: '380' }] });
-  await books.consumption.save({ ...here, quantity: '30', purpose: 'Slab' });
+  await books.consumption.save({ ...here, quantity: '30', workName: 'Slab' });
   const report = await books.dashboard.dayReport(here);
   assert.deepEqual(dayMessage(report, { note: 'Rain after 4 ' }).split('\n').filter(Boolean), [
     'Neem Villa',

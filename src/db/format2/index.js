@@ -9,12 +9,25 @@ import { postings } from './postings.js';
 import { revision } from './revision.js';
 import { stock } from './stock.js';
 import { wages } from './wages.js';
+import { works } from './works.js';
 
 /**
  * Each part `replaces` some of format 1's tables, which wait as `old_…` while it creates its
  * `tables` and `fill`s them. `sameCounts` pairs rows of format 1 with what they must become.
  */
-const PARTS = [revision, postings, names, attendance, wages, challans, stock, khata, money, photos];
+const PARTS = [
+  revision,
+  postings,
+  names,
+  attendance,
+  wages,
+  challans,
+  stock,
+  works,
+  khata,
+  money,
+  photos,
+];
 
 const REPLACED = PARTS.flatMap(({ replaces }) => replaces);
 

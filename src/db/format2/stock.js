@@ -51,7 +51,8 @@ export const stock = {
         ('opening', 'delivery', 'use', 'waste', 'count', 'return', 'transferIn', 'transferOut')),
       ${whole('quantity')}, amount INTEGER CHECK (amount >= 0), ${flag('valueTyped')},
       openingRate INTEGER CHECK (openingRate >= 0), ${flag('gapUsed')},
-      supplierId TEXT REFERENCES suppliers, purpose TEXT, purposeKey TEXT, ${NOTE},
+      supplierId TEXT REFERENCES suppliers, ${NOTE},
+      workId TEXT REFERENCES works ON DELETE SET NULL, cause TEXT,
       refundMode TEXT CHECK (refundMode IN ('cash', 'upi', 'bank')),
       challanId TEXT REFERENCES challans (id) ON DELETE CASCADE,
       deliveryId TEXT REFERENCES stockEntries (id) ON DELETE CASCADE,
@@ -89,8 +90,8 @@ export const stock = {
       ${copy(
         'old_stockEntries',
         'stockEntries',
-        `seq, id, siteId, materialId, date, place, kind, quantity, amount, supplierId, purpose,
-         purposeKey, deliveryId, transferId, otherSiteId`,
+        `seq, id, siteId, materialId, date, place, kind, quantity, amount, supplierId,
+         deliveryId, transferId, otherSiteId`,
         {
           challanId: "iif(kind = 'delivery', id, NULL)",
           note: "iif(kind = 'delivery', NULL, note)",

@@ -1,6 +1,7 @@
 import { CHALLAN_SOURCES } from '../../constants/challans.js';
 import { STOCK_KINDS } from '../../constants/stock.js';
 import { unitWord } from '../../utils/quantity.js';
+import { dotted } from '../../utils/text.js';
 import { challanWords } from '../wording.js';
 import { date, percent, rupees, site, text, units } from './cells.js';
 
@@ -39,7 +40,7 @@ export const MATERIAL_TABLES = {
       Supplier: text('supplierName'),
       Challan: challanWords,
       'Other site': text('otherSiteName'),
-      Purpose: text('purpose'),
+      Purpose: ({ workName, cause }) => dotted(workName, cause),
       Note: ({ note, challanNote }) => note ?? challanNote,
       Cost: rupees('cost'),
       'On hand': units('level'),

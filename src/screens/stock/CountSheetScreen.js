@@ -9,7 +9,7 @@ import { Text } from '../../components/Text.js';
 import { useBooks } from '../../contexts/services.js';
 import { useSite } from '../../contexts/site.js';
 import { useForm } from '../../hooks/useForm.js';
-import { countSheet, countSheetDraft } from '../../queries/stock.js';
+import { countSheet, sheetDraft } from '../../queries/stock.js';
 import { useRead } from '../../queries/useRead.js';
 import { gapFinding } from '../../reports/stockWording.js';
 import { gapAtCount } from '../../services/stock/countSheet.js';
@@ -95,4 +95,4 @@ function CountSheet({ draft }) {
   );
 }
 
-export const CountSheetScreen = withDraft(countSheetDraft, CountSheet);
+export const CountSheetScreen = withDraft(sheetDraft, CountSheet);

@@ -37,7 +37,8 @@ export function RegisterRow({ entry, material }) {
     kind === 'transferIn' && `From ${otherSite(entry)}`,
     kind === 'transferOut' && `To ${otherSite(entry)}`,
     value > 0 && money(value),
-    entry.purpose,
+    entry.workName,
+    entry.cause,
     entry.note,
   );
   return (

@@ -3,15 +3,15 @@ import { Card } from '../../components/Layout.js';
 import { Text } from '../../components/Text.js';
 import { useMoney } from '../../contexts/services.js';
 import { useRead } from '../../queries/useRead.js';
-import { consumedByPurpose } from '../../queries/works.js';
+import { usedByWork } from '../../queries/works.js';
 import { formatPercent } from '../../utils/numbers.js';
 import { formatQuantity } from '../../utils/quantity.js';
 import { dotted } from '../../utils/text.js';
 
 export function UseAndLoss({ scope, summary }) {
   const money = useMoney();
-  const purposes = useRead(consumedByPurpose, scope) ?? [];
-  const { material, received, consumed, wasted, short, loss } = summary;
+  const byWork = useRead(usedByWork, scope);
+  const { material, received, wasted, short, loss } = summary;
   const share = (quantity, whole) =>
     dotted(formatQuantity(quantity, material), whole > 0 && formatPercent(quantity, whole));
   const lost = (label, quantity, worth) => [
@@ -35,15 +35,17 @@ export function UseAndLoss({ scope, summary }) {
         />
         <Text variant="caption">{`Percentages are of the ${formatQuantity(received, material)} that came in.`}</Text>
       </Card>
-      <Card title="Use by purpose">
-        {consumed === 0 && <Text variant="caption">None has been used yet.</Text>}
-        <FigureLines
-          lines={purposes.map(({ purpose, quantity }) => [
-            purpose ?? 'No purpose given',
-            share(quantity, consumed),
-          ])}
-        />
-      </Card>
+      {byWork?.used > 0 && (
+        <Card title="Use by work">
+          <FigureLines
+            lines={[
+              ...byWork.works,
+              { name: 'Other works', used: byWork.others },
+              { name: 'No work named', used: byWork.unnamed },
+            ].map(({ name, used }) => used > 0 && [name, share(used, byWork.used)])}
+          />
+        </Card>
+      )}
     </>
   );
 }

@@ -1,4 +1,3 @@
-import { ConsumptionFormScreen } from './ConsumptionFormScreen.js';
 import { CountFormScreen } from './CountFormScreen.js';
 import { CountSheetScreen } from './CountSheetScreen.js';
 import { MaterialReportScreen } from './MaterialReportScreen.js';
@@ -8,7 +7,6 @@ import { ReturnFormScreen } from './ReturnFormScreen.js';
 import { TransferFormScreen } from './TransferFormScreen.js';
 
 export const stockRoutes = {
-  ConsumptionForm: () => ConsumptionFormScreen,
   CountForm: () => CountFormScreen,
   CountSheet: () => CountSheetScreen,
   ReturnForm: () => ReturnFormScreen,

@@ -4,6 +4,7 @@ import { totalDay } from '../attendance/marks.js';
 import { sheet } from '../attendance/sheet.js';
 import { cashTotals } from '../money/cashBook.js';
 import { mustFind } from '../records.js';
+import { WORK_NAME } from '../works/naming.js';
 
 const OF_THE_DAY = `materials material CROSS JOIN stockEntries entry
   WHERE siteId = :siteId AND materialId = material.id AND date = :date`;
@@ -30,9 +31,10 @@ export async function dayReport(tx, { siteId, date }) {
       day,
     ),
     consumed: await tx.all(
-      `SELECT material.name, unit, unitName, purpose, sum(used) AS used,
+      `SELECT material.name, unit, unitName, ${WORK_NAME}, cause, sum(used) AS used,
          sum(iif(kind = 'waste', quantity, 0)) AS wasted
-       FROM ${OF_THE_DAY} AND (used OR kind = 'waste') GROUP BY materialId, purpose ORDER BY min(seq)`,
+       FROM ${OF_THE_DAY} AND (used OR kind = 'waste')
+       GROUP BY materialId, workId, cause ORDER BY min(seq)`,
       day,
     ),
     cash: await cashTotals(tx, day),

@@ -3,6 +3,7 @@ import { FIRST_DAY } from '../../utils/dates.js';
 import { LINES_OF_ENTRY, withLines } from '../challans/lines.js';
 import { nameIn } from '../postings/items.js';
 import { describeEntries } from '../postings/sources.js';
+import { WORK_NAME } from '../works/naming.js';
 
 const IN_STRETCH = 'siteId = :siteId AND date BETWEEN :from AND :to';
 const WORKER = `${nameIn('workers', 'workerId')} AS name`;
@@ -54,7 +55,7 @@ export const FEEDS = {
         challan.lines.map((line, index) => ({ ...line, challan, isFirst: index === 0 })),
       ),
   stock: entries(
-    `entry.*, material.name, unit, unitName, ${SUPPLIER}, ${OTHER_SITE}, ${posted('cost')},
+    `entry.*, material.name, unit, unitName, ${SUPPLIER}, ${OTHER_SITE}, ${WORK_NAME}, ${posted('cost')},
      (SELECT challanNo FROM challans WHERE id = challanId) AS challanNo,
      (SELECT note FROM challans WHERE id = challanId) AS challanNote`,
     'materials material CROSS JOIN stockEntries',

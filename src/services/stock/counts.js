@@ -5,6 +5,7 @@ import { formatQuantity, ONE_UNIT } from '../../utils/quantity.js';
 import { refuse, warn } from '../../utils/refusal.js';
 import * as field from '../fields.js';
 import { findEdited } from '../records.js';
+import { findOrAddWork, WORK_RULES, workNameOf } from '../works/naming.js';
 import { countKinds, countSheet, expectedAtCount } from './countSheet.js';
 import {
   countsOnDaysOf,
@@ -16,15 +17,13 @@ import {
 } from './entries.js';
 import { listMaterials } from './materials.js';
 import { gatherDays, PLACE, sameDay } from './places.js';
+import { readSheet, sheetDraft } from './sheets.js';
 
 export async function draft(tx, input) {
   const { openingRate = null, gapUsed, ...entry } = await entryDraft(tx, input);
   const rate = openingRate === null ? '' : moneyText(openingRate);
-  return { ...entry, rate, gapUsed: Boolean(gapUsed) };
+  return { ...entry, rate, gapUsed: Boolean(gapUsed), workName: await workNameOf(tx, entry) };
 }
-
-/** The form that counts everything keeps each material's fields under `lines`, by its id. */
-export const sheetDraft = (tx, { siteId }) => ({ siteId, date: tx.today, lines: {} });
 
 /** A day keeps one count of each kind. Returns those that these take the place of. */
 async function removeReplaced(tx, input, counts) {
@@ -47,23 +46,26 @@ async function removeReplaced(tx, input, counts) {
 }
 
 /** Only opening stock has a rate, and only another count a gap. */
-function columnsOf({ rate, gapUsed, path = '', ...count }, kind) {
-  if (kind === 'count') return { ...count, kind, gapUsed, openingRate: null, amount: null };
+async function columnsOf(tx, { rate, gapUsed, workName, path = '', ...count }, kind) {
+  if (kind === 'count') {
+    const workId = await findOrAddWork(tx, { ...count, workName: gapUsed && workName, path });
+    return { ...count, kind, gapUsed, workId, openingRate: null, amount: null };
+  }
   const amount = withinMoneyLimit(
     multiplyDivide(count.quantity, rate ?? 0, ONE_UNIT),
     `${path}rate`,
   );
-  return { ...count, kind, gapUsed: 0, openingRate: rate, amount };
+  return { ...count, kind, gapUsed: 0, workId: null, openingRate: rate, amount };
 }
 
 /** Saves counts of one site and day. `before` is the saved count, when one is edited. */
 async function putCounts(tx, input, counts, before = null) {
   const kinds = await countKinds(tx, counts, before);
-  const changes = counts.map((count, index) => ({
-    before,
-    entry: { ...columnsOf(count, kinds[index]), place: PLACE[kinds[index]] },
-    field: count.path && `${count.path}quantity`,
-  }));
+  const changes = [];
+  for (const [index, count] of counts.entries()) {
+    const entry = { ...(await columnsOf(tx, count, kinds[index])), place: PLACE[kinds[index]] };
+    changes.push({ before, entry, field: count.path && `${count.path}quantity` });
+  }
   const arriving = changes.map(({ entry }) => entry).filter((entry) => !sameDay(before, entry));
   const replaced = await removeReplaced(tx, input, arriving);
   if (arriving.length) await gatherDays(tx, [...arriving, before].filter(Boolean));
@@ -72,40 +74,27 @@ async function putCounts(tx, input, counts, before = null) {
   return saved.map(({ id }) => id);
 }
 
-const LINE_RULES = { rate: field.optional(field.money), gapUsed: field.flag(false) };
+const LINE_RULES = { rate: field.optional(field.money), gapUsed: field.flag(false), ...WORK_RULES };
 
 async function save(tx, input) {
   const typed = field.read(input, { ...entryRules(tx), quantity: field.quantity, ...LINE_RULES });
   const before = await findEdited(tx, 'stockEntries', input.id);
-  const [id] = await putCounts(tx, input, [{ ...typed, siteId: input.siteId }], before);
+  const { siteId, workId } = input;
+  const [id] = await putCounts(tx, input, [{ ...typed, siteId, workId }], before);
   return id;
 }
 
 /** Saves a count of each material that has a figure, or none of them. */
 async function saveAll(tx, input) {
-  const lineRules = Object.entries({ quantity: field.optional(field.quantity), ...LINE_RULES });
-  const lines = Object.entries(input.lines).map(([materialId, line]) => ({
-    materialId,
-    line,
-    path: `lines.${materialId}.`,
-  }));
-  const { date, ...typed } = field.read(input, {
-    date: field.dayUpTo(tx.today),
-    ...Object.fromEntries(
-      lines.flatMap(({ line, path }) =>
-        lineRules.map(([name, rule]) => [path + name, () => rule(line[name])]),
-      ),
-    ),
-  });
+  const { shared, lines } = readSheet(
+    input,
+    { date: field.dayUpTo(tx.today) },
+    { quantity: field.optional(field.quantity), ...LINE_RULES },
+  );
+  const { siteId } = input;
   const counts = lines
-    .map(({ materialId, path }) => ({
-      ...Object.fromEntries(lineRules.map(([name]) => [name, typed[path + name]])),
-      siteId: input.siteId,
-      materialId,
-      date,
-      path,
-    }))
-    .filter(({ quantity }) => quantity !== null);
+    .filter(({ quantity }) => quantity !== null)
+    .map((line) => ({ ...line, ...shared, siteId, workId: input.lines[line.materialId].workId }));
   if (!counts.length) refuse('Enter what you counted of at least one material');
   return putCounts(tx, input, counts);
 }

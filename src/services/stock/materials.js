@@ -3,6 +3,7 @@ import { refuse, warn } from '../../utils/refusal.js';
 import { nameKeyOf } from '../../utils/text.js';
 import * as field from '../fields.js';
 import { findEdited, hasEntries, mustFind, refuseNamesake } from '../records.js';
+import { dropStrandedNorms } from '../works/unitChange.js';
 
 /** Only the unit "other" takes a name. */
 export const unitRules = ({ unit }) => ({
@@ -40,8 +41,10 @@ async function save(tx, input) {
   const material = field.read(input, { name: field.name, ...unitRules(input) });
   const before = await findEdited(tx, 'materials', input.id);
   await refuseNamesake(tx, 'materials', material.name, input.id);
-  if (before && !sameUnit(before, material) && (await inUse(tx, before.id)))
-    allowOnlyRespelling(input, before, material);
+  if (before && !sameUnit(before, material)) {
+    if (await inUse(tx, before.id)) allowOnlyRespelling(input, before, material);
+    else await dropStrandedNorms(tx, input, before, material);
+  }
   return tx.put('materials', input.id, { ...material, nameKey: nameKeyOf(material.name) });
 }
 

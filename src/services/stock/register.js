@@ -1,4 +1,5 @@
 import { readPage } from '../records.js';
+import { WORK_NAME } from '../works/naming.js';
 import { REGISTER } from './places.js';
 import { openerOf } from './postings.js';
 import { takers } from './returns.js';
@@ -9,8 +10,8 @@ export async function register(tx, { siteId, materialId, ...page }) {
   const scope = { siteId, materialId };
   const { rows, next } = await readPage(
     tx,
-    `SELECT entry.id, entry.date, entryKind, quantity, entry.amount, level, gap, used, loss, purpose,
-       entry.note, challanId, challanNo, source,
+    `SELECT entry.id, entry.date, entryKind, quantity, entry.amount, level, gap, used, loss, cause,
+       ${WORK_NAME}, entry.note, challanId, challanNo, source,
        (SELECT name FROM suppliers WHERE id = entry.supplierId) AS supplierName,
        (SELECT name FROM sites WHERE id = otherSiteId) AS otherSiteName
      FROM (SELECT * FROM stockEntries WHERE ${REGISTER}) entry

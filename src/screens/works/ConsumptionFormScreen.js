@@ -1,12 +1,12 @@
 import { FormScreen, withDraft } from '../../components/form/FormScreen.js';
 import { TextField } from '../../components/form/TextField.js';
 import { Card } from '../../components/Layout.js';
-import { Segments, Suggestions } from '../../components/Segments.js';
+import { Segments } from '../../components/Segments.js';
 import { useBooks } from '../../contexts/services.js';
 import { useForm } from '../../hooks/useForm.js';
-import { useRead } from '../../queries/useRead.js';
-import { consumptionDraft, recentPurposes } from '../../queries/works.js';
-import { OutgoingFields } from './EntryFields.js';
+import { consumptionDraft } from '../../queries/works.js';
+import { OutgoingFields } from '../stock/EntryFields.js';
+import { WorkField } from '../stock/WorkField.js';
 
 const FATES = [
   { value: false, label: 'Used' },
@@ -16,10 +16,6 @@ const FATES = [
 function ConsumptionForm({ draft }) {
   const { consumption, stock } = useBooks();
   const form = useForm(draft);
-  const purposes = useRead(recentPurposes, {
-    siteId: draft.siteId,
-    materialId: form.values.materialId,
-  });
   return (
     <FormScreen
       title={draft.id ? 'Edit use' : 'Use material'}
@@ -30,8 +26,8 @@ function ConsumptionForm({ draft }) {
       <Card>
         <OutgoingFields form={form} />
         <Segments label="Used or wasted" options={FATES} {...form.field('wasted')} />
-        <TextField label="Purpose" {...form.field('purpose')} />
-        <Suggestions label="Recent purposes" texts={purposes} {...form.field('purpose')} />
+        {form.values.wasted && <TextField label="Cause" {...form.field('cause')} />}
+        <WorkField form={form} />
       </Card>
     </FormScreen>
   );

@@ -1,0 +1,35 @@
+import { TextField } from '../../components/form/TextField.js';
+import { Segments } from '../../components/Segments.js';
+import { useRead } from '../../queries/useRead.js';
+import { offeredWorks } from '../../queries/works.js';
+
+/** Names a work, new or old, with the latest ones a tap away. `path` leads to a line of a sheet. */
+export function WorkField({ form, path = '', label = 'Work' }) {
+  const name = form.field(`${path}workName`);
+  const picked = form.field(`${path}workId`).value;
+  const search = picked ? '' : (name.value ?? '');
+  const works = useRead(offeredWorks, { siteId: form.values.siteId, search }, { keep: true });
+  const set = (workId, workName) =>
+    form.set({ [`${path}workId`]: workId, [`${path}workName`]: workName });
+  const toggle = (id) =>
+    id === picked ? set(null, '') : set(id, works.find((work) => work.id === id).name);
+  return (
+    <>
+      <TextField
+        label={label}
+        placeholder="Optional, such as First floor slab"
+        {...name}
+        onChange={(text) => set(undefined, text)}
+      />
+      {works?.length > 0 && (
+        <Segments
+          chips
+          label="Recent works"
+          options={works.map((work) => ({ value: work.id, label: work.name }))}
+          value={picked}
+          onChange={toggle}
+        />
+      )}
+    </>
+  );
+}

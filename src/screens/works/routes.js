@@ -1,0 +1,5 @@
+import { ConsumptionFormScreen } from './ConsumptionFormScreen.js';
+
+export const worksRoutes = {
+  ConsumptionForm: () => ConsumptionFormScreen,
+};
