@@ -48,6 +48,16 @@ test('opening stock stays so when it is re-dated, unless entries were there befo
   assert.deepEqual(await kinds(), ['delivery', 'delivery', 'count']);
 });
 
+test('a recount replaces a count that has outlived the entries before it', async () => {
+  const { books, count, deliver, figures } = await stockBooks();
+  const id = await deliver(1, 10, '380');
+  await count(2, 10);
+  await agreed(books.challans.remove, { id });
+  await count(2, 7);
+  const found = { onHand: 7000, surplus: 7000 };
+  assert.deepEqual(await figures(found), found);
+});
+
 test('what came in is listed before what went out, so no line is below zero', async () => {
   const { books, here, deliver, consume } = await stockBooks();
   const first = await deliver(3, 500, '60');

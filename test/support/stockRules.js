@@ -108,8 +108,8 @@ function putCount(entries, count) {
     ({ site, day, seq }) =>
       site === count.site && day <= count.day && (count.kind !== 'opening' || seq < count.seq),
   );
-  const replacesAll = earlier.every((entry) => isCount(entry) && entry.day === count.day);
-  const kind = earlier.length <= 1 && replacesAll ? 'opening' : 'count';
+  const isFirst = earlier.every((entry) => entry.kind === 'opening' && entry.day === count.day);
+  const kind = isFirst ? 'opening' : 'count';
   const replaced = dayOf(entries, count).find((entry) => entry.kind === kind);
   if (replaced) takeOut(entries, replaced);
   const [side, cleared] = kind === 'opening' ? [1, 'gapUsed'] : [3, 'rate'];

@@ -39,6 +39,7 @@ export function ReceivedLess({ id }) {
         icon="plus"
         label="Received less"
         caption="If less came than the challan says"
+        disabled={!lines.length}
         onPress={lines.length === 1 ? choices[0].onPress : () => menu('Which item?', choices)}
       />
     </Card>

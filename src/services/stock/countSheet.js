@@ -2,21 +2,21 @@
 import * as field from '../fields.js';
 import { findEdited } from '../records.js';
 import { levelsAt, registersAround } from './available.js';
-import { daysOf, IS_COUNT, PLACE, sameDay } from './places.js';
+import { daysOf, PLACE, sameDay } from './places.js';
 import { lossWorth } from './worth.js';
 
 /**
  * Whether a count on each day is `opening` stock or a `count`. It is opening stock with no entry up
- * to its day but one count that it replaces. An edit within its day changes nothing, and opening
+ * to its day but that day's opening stock. An edit within its day changes nothing, and opening
  * stock that is moved takes no notice of what was entered after it.
  */
 export async function countKinds(tx, days, before) {
   const rows = await tx.all(
-    `SELECT (
-       SELECT count(*) = coalesce(max(isReplaced), 0) FROM (
-         SELECT ${IS_COUNT} AND date = day.value ->> 2 AS isReplaced FROM stockEntries
-         WHERE siteId = day.value ->> 0 AND materialId = day.value ->> 1 AND date <= day.value ->> 2
-           AND iif(:wasOpening, seq < :seq, seq <> :seq) LIMIT 2)) AS isOpening
+    `SELECT NOT EXISTS (
+       SELECT 1 FROM stockEntries
+       WHERE siteId = day.value ->> 0 AND materialId = day.value ->> 1 AND date <= day.value ->> 2
+         AND NOT (kind = 'opening' AND date = day.value ->> 2)
+         AND iif(:wasOpening, seq < :seq, seq <> :seq)) AS isOpening
      FROM json_each(:days) day`,
     { ...daysOf(days), seq: before?.seq ?? 0, wasOpening: before?.kind === 'opening' },
   );
