@@ -136,3 +136,24 @@ test('a hajri of overtime goes by the standard day, in half hours and within twe
     [2, 4, 13],
   ]);
 });
+
+test('a row shows the kharchi given here that day, and no peshgi or moved advance', async () => {
+  const { books, here, siteId, lakeId } = await newBooks();
+  const give = (amount, more) =>
+    agreed(books.wages.save, { ...here, kind: 'advance', amount, ...more });
+  await give('200');
+  await give('100');
+  await give('400', { date: march(13) });
+  await give('5,000', { instalment: '500' });
+  await give('800', { siteId: lakeId });
+  await agreed(books.advanceMoves.save, {
+    ...here,
+    siteId: lakeId,
+    toSiteId: siteId,
+    amount: '800',
+  });
+  assert.deepEqual(
+    (await books.attendance.sheet(here)).map(({ kharchi }) => kharchi),
+    [30000, 0],
+  );
+});

@@ -159,3 +159,32 @@ test('someone who left comes back to one site, from the list or from a new worke
     [null, 900],
   ]);
 });
+
+test('the form saves a worker and their opening balance together, or neither', async () => {
+  const { books, siteId, lakeId } = await newBooks();
+  const typed = {
+    ...(await books.workers.draft({ siteId })),
+    name: 'Kalu',
+    dailyRate: '500',
+    opening: '4,000',
+    isAdvance: true,
+  };
+  await assert.rejects(books.workers.save({ ...typed, instalment: '5k' }), /digits only/);
+  assert.equal((await books.workers.list({ siteId })).length, 2);
+  const id = await books.workers.save({ ...typed, instalment: '500' });
+  await books.workers.save({
+    ...(await books.workers.draft({ id, siteId: lakeId })),
+    opening: '6,350',
+  });
+  const accountAt = async (site) => {
+    const { due, peshgi } = await books.wages.account({ siteId: site, workerId: id });
+    return [due, peshgi];
+  };
+  assert.deepEqual(
+    [await accountAt(siteId), await accountAt(lakeId)],
+    [
+      [-400000, 400000],
+      [635000, 0],
+    ],
+  );
+});

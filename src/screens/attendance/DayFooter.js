@@ -24,13 +24,17 @@ const useStyles = makeStyles((colors) => ({
   crew: { minWidth: size.target, alignItems: 'center' },
 }));
 
+const totalTapped = (saved, taps) => totalDay(saved.map((row) => asTapped(row, taps)));
+
 export function DayFooter({ saved, pending, hired, actions }) {
   const { taps } = useStore(pending);
+  return <Footer {...totalTapped(saved, taps)} hired={hired} actions={actions} />;
+}
+
+// It takes the figures apart from the rows, so that a tap redraws only the words that changed.
+function Footer({ present, half, absent, unmarked, wages, hired, actions }) {
   const styles = useStyles();
   const money = useMoney();
-  const { present, half, absent, unmarked, wages } = totalDay(
-    saved.map((row) => asTapped(row, taps)),
-  );
   return (
     <View style={styles.footer}>
       <Text variant="tag" tone="muted" role="status">

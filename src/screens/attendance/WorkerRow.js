@@ -109,7 +109,7 @@ export const WorkerRow = memo(function Row({ saved, pending, actions }) {
         <Wage row={row} />
         {row.kharchi > 0 && <Kharchi amount={row.kharchi} />}
       </Tap>
-      <OvertimeButton {...worker} halfHours={elsewhere ? 0 : row.otHalfHours} />
+      {!elsewhere && <OvertimeButton {...worker} halfHours={row.otHalfHours} />}
       <View role="radiogroup" aria-label={name} style={styles.letters}>
         {Object.keys(MARKS).map((status) => (
           <Letter

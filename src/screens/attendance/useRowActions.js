@@ -26,8 +26,9 @@ export function useRowActions(day, sheet) {
   const { present, notify, ask, menu } = useOverlays();
   const attempt = useAttempt();
   const pickDay = usePickDay();
+  const today = useToday();
   // A wrong clock can leave a mark, and so a sheet, in the future.
-  const date = earlierOf(day.date, useToday());
+  const date = earlierOf(day.date, today);
 
   const pay = ({ workerId }, kind) =>
     navigation.navigate('WagePaymentForm', { siteId: day.siteId, date, workerId, kind });

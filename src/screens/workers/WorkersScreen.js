@@ -1,16 +1,17 @@
 import { useState } from 'react';
 import { Directory } from '../../components/Directory.js';
 import { useBalance } from '../../components/Figures.js';
+import { Fill, Row } from '../../components/Layout.js';
 import { EntryRow } from '../../components/List.js';
 import { Screen } from '../../components/Screen.js';
 import { SearchField } from '../../components/SearchField.js';
+import { Text } from '../../components/Text.js';
 import { useMoney } from '../../contexts/services.js';
 import { useSite } from '../../contexts/site.js';
 import { useLink } from '../../hooks/useLink.js';
 import { useRead } from '../../queries/useRead.js';
 import { workerList } from '../../queries/workers.js';
 import { searchWorkers } from '../../services/workers/workers.js';
-import { dotted } from '../../utils/text.js';
 import { standingElsewhere } from './standing.js';
 import { WorkerBadges } from './WorkerBadges.js';
 
@@ -34,10 +35,15 @@ export function WorkersScreen() {
           <EntryRow
             title={worker.name}
             {...balance(worker.due)}
-            caption={dotted(`${money(worker.dailyRate)} a day`, standingElsewhere(worker, money))}
+            caption={standingElsewhere(worker, money)}
             {...link('Worker', { workerId: worker.id })}
           >
-            <WorkerBadges worker={worker} atThisSite={worker.assigned} />
+            <Row>
+              <Fill>
+                <WorkerBadges worker={worker} atThisSite={worker.assigned} />
+              </Fill>
+              <Text variant="caption">{`${money(worker.dailyRate)} a day`}</Text>
+            </Row>
           </EntryRow>
         )}
       />

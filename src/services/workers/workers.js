@@ -1,5 +1,5 @@
 import { CATEGORIES } from '../../constants/kinds.js';
-import { balanceWords, moreOrLess } from '../../utils/money.js';
+import { moreOrLess } from '../../utils/money.js';
 import { choose, refuse } from '../../utils/refusal.js';
 import { counted, matches, nameKeyOf } from '../../utils/text.js';
 import * as field from '../fields.js';
@@ -14,6 +14,7 @@ import {
   ratesDiffer,
   saveRates,
 } from './rates.js';
+import { askIfReturning, asReturning, bringBack } from './returning.js';
 
 /** Every worker with today's rate, whether they are assigned to the site, and what stands here and elsewhere. */
 export const list = (tx, { siteId }) =>
@@ -67,17 +68,8 @@ async function addToSite(tx, { siteId, workerIds }) {
   await tx.insertMany('siteWorkers', newcomers);
 }
 
-/** Anyone who had left comes back to this site alone, so that "Mark all" at an old one does not pay them. */
 async function assign(tx, { siteId, workerIds }) {
-  const returning = await tx.all(
-    'SELECT id, 1 AS active FROM workers WHERE NOT active AND id IN (SELECT value FROM json_each(:workerIds))',
-    { workerIds },
-  );
-  await tx.updateMany('workers', returning, { by: ['id'], set: ['active'] });
-  await tx.run(
-    "DELETE FROM siteWorkers WHERE workerId IN (SELECT value ->> 'id' FROM json_each(:returning))",
-    { returning },
-  );
+  await bringBack(tx, workerIds);
   await addToSite(tx, { siteId, workerIds });
 }
 
@@ -99,35 +91,6 @@ async function askReason(tx, change) {
     message: `A raise holds from today, and marked days stay as they are.\n\nA mistake is fixed for every day that had the wrong rates${days.length ? effect : ''}.`,
   });
 }
-
-/** Asks whether a new worker is a namesake who left, if there is one. The answer has their `id` if so. */
-async function askIfReturning(tx, input) {
-  const former = await tx.get(
-    `SELECT id, name, (SELECT sum(owed) FROM accounts WHERE holderId = id) AS due
-     FROM workers WHERE nameKey = :key AND NOT active ORDER BY updatedAt DESC`,
-    { key: nameKeyOf(input.name) },
-  );
-  if (!former) return null;
-  const balance = former.due ? `, with ${balanceWords(former.due, tx.money)}` : '';
-  const answer = choose(input, {
-    code: 'returning',
-    title: 'Is this the same person?',
-    message: `${former.name} worked for you and left${balance}. Bringing them back keeps their history${input.opening ? ', in place of the opening balance that you typed' : ''}. For someone else, add a father’s name or a nickname.`,
-    choices: [
-      { value: 'new', label: 'Add as someone else' },
-      { value: 'back', label: 'Bring them back' },
-    ],
-  });
-  return { id: answer === 'back' ? former.id : null };
-}
-
-/** The new worker's form as an edit of the one who left. What it leaves empty stays, and new rates are a raise. */
-const asReturning = (former, { opening, ...input }) => ({
-  ...former,
-  ...Object.fromEntries(Object.entries(input).filter(([, typed]) => typed)),
-  active: true,
-  reason: 'raise',
-});
 
 async function save(tx, input) {
   const { name, phone, category, trade, active } = field.read(input, {

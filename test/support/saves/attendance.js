@@ -31,7 +31,13 @@ const undoing =
 
 export const INPUTS = {
   'workers.save': [
-    newWorker,
+    (start) => ({
+      ...newWorker(start),
+      siteId: start.siteId,
+      opening: '4,000',
+      isAdvance: true,
+      instalment: '500',
+    }),
     async ({ books, workerId }) => ({
       ...(await books.workers.draft({ id: workerId })),
       dailyRate: '950',
@@ -42,10 +48,14 @@ export const INPUTS = {
     }),
   ],
   'workers.assign': [
-    async ({ books, workerId, rekhaId }) => ({
-      siteId: await books.sites.save({ name: 'New', startDate: march(1) }),
-      workerIds: [workerId, rekhaId],
-    }),
+    async (start) => {
+      const { books, workerId } = start;
+      const former = { ...newWorker(start), name: 'Kalu', active: false };
+      return {
+        siteId: await books.sites.save({ name: 'New', startDate: march(1) }),
+        workerIds: [workerId, await books.workers.save(former)],
+      };
+    },
   ],
   'workers.remove': [async (start) => ({ id: await start.books.workers.save(newWorker(start)) })],
   'rates.save': [
