@@ -146,7 +146,7 @@ test('a row shows the kharchi given here that day, and no peshgi or moved advanc
   await give('400', { date: march(13) });
   await give('5,000', { instalment: '500' });
   await give('800', { siteId: lakeId });
-  await agreed(books.advanceMoves.save, {
+  await agreed(books.movedAdvances.save, {
     ...here,
     siteId: lakeId,
     toSiteId: siteId,
