@@ -1,5 +1,5 @@
 // A worker who left is brought back, not added again: a second record would lose their advance.
-import { balanceWords } from '../../utils/money.js';
+import { balanceWords, totalBalances } from '../../utils/money.js';
 import { choose } from '../../utils/refusal.js';
 import { nameKeyOf } from '../../utils/text.js';
 
@@ -27,7 +27,8 @@ export async function askIfReturning(tx, input) {
     { key: nameKeyOf(input.name) },
   );
   if (!former) return null;
-  const balances = JSON.parse(former.balances).map((paise) => balanceWords(paise, tx.money));
+  const { toPay, advances } = totalBalances(JSON.parse(former.balances));
+  const balances = [toPay, -advances].filter(Boolean).map((paise) => balanceWords(paise, tx.money));
   const standing = balances.length ? `, with ${balances.join(' and ')}` : '';
   const dropped = input.opening ? ', in place of the opening balance that you typed' : '';
   const answer = choose(input, {
