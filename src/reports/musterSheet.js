@@ -33,16 +33,17 @@ const apart = ({ toPay, advances }) => [toPay, -advances].filter(Boolean);
 
 /** `balancesOf` gives the one balance of a worker, or the crew's dues and advances. */
 function moneyCells(figures, balancesOf, { totals }, money) {
-  const balance = (key) =>
-    balancesOf(figures[key]).map(
-      (paise) => paise !== 0 && noted(money(Math.abs(paise)), paise > 0 ? 'due' : 'advance'),
-    );
+  const worded = (paise) => noted(money(Math.abs(paise)), paise > 0 ? 'due' : 'advance');
+  function balance(key) {
+    const standing = balancesOf(figures[key]).filter(Boolean);
+    return standing.length ? standing.map(worded) : money(0);
+  }
   const part = (name, paise) => paise && `${name} ${money(paise)}`;
   return numberCells(
     balance('broughtForward'),
     noted(money(figures.earned), part('extra', figures.extraPay), part('cut', figures.cuts)),
     ...(totals.writtenOff ? [money(figures.writtenOff)] : []),
-    money(figures.paid),
+    noted(money(figures.paid), part('adv.', figures.advanced)),
     balance('closing'),
   );
 }
@@ -132,6 +133,6 @@ export function musterSheet(muster, money) {
       dayLabour.rows.length > 0 && dayLabourTable(dayLabour, money),
     ],
     footnote:
-      'P is present, H half day and A absent. A number under a letter is hours of overtime. Earned includes extra pay and cuts. Paid is wages, kharchi and peshgi given on these dates, less repayments. “Due” is owed to the worker. “Advance” is held by the worker.',
+      'P is present, H half day and A absent. A number under a letter is hours of overtime. Earned includes the extra pay and cuts shown under it. Paid is the wages and the advances (adv.) given on these dates, less repayments. “Due” is owed to the worker. “Advance” is held by the worker.',
   });
 }

@@ -7,7 +7,7 @@ import { counted, dotted } from '../utils/text.js';
 
 const shortWork = ({ marks, halfDays, otHalfHours }) =>
   marks
-    ? `${counted(formatHalves(halfDays), 'day')}${otHalfHours ? `, ${formatHalves(otHalfHours)} h` : ''}`
+    ? `${counted(formatHalves(halfDays), 'day')}${otHalfHours ? `, ${formatHalves(otHalfHours)} h OT` : ''}`
     : 'earned';
 
 /** Each `[name, paise]` that leads from earnings to what is payable. */

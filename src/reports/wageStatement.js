@@ -35,7 +35,7 @@ const daysTable = ({ marks, halfDays, otHalfHours, dayWages }, money) =>
     ],
   });
 
-function entriesTable({ title, column, entries, amountOf, total }, money) {
+function entriesTable({ entries, paid }, money) {
   const entryRow = (entry) =>
     row(
       dateCell(entry.date),
@@ -44,21 +44,19 @@ function entriesTable({ title, column, entries, amountOf, total }, money) {
         dotted(wageEntryDetail(entry, money), settlementChange(entry, money)),
       ),
       numberCells(
-        entry.kind !== 'instalment' && money(amountOf(entry)),
+        entry.cost !== 0 && money(entry.cost),
+        entry.paid !== 0 && money(entry.paid),
         balanceWords(entry.balance, money),
       ),
     );
-  return (
-    entries.length > 0 &&
-    table({
-      title,
-      head: [textHeads('Date', 'Entry'), numberHeads(column, 'Balance after it')],
-      rows: [
-        entries.map(entryRow),
-        total && totalRow(wideCell('Total', 2), numberCells(total, '')),
-      ],
-    })
-  );
+  return table({
+    title: 'Payments and other entries',
+    head: [textHeads('Date', 'Entry'), numberHeads('Added', 'Paid', 'Balance after it')],
+    rows: [
+      entries.map(entryRow),
+      totalRow(wideCell('Total paid', 3), numberCells(money(paid), '')),
+    ],
+  });
 }
 
 /** From brought forward to the closing balance. A line with nothing to say is left out. */
@@ -76,19 +74,6 @@ export const statementFigures = (statement, money) =>
 
 export function wageStatement(statement, money) {
   const { worker, site, period, entries, peshgi } = statement;
-  const adjustments = {
-    title: 'Extra pay, cuts and write-offs',
-    column: 'Amount',
-    entries: entries.filter(({ cost }) => cost),
-    amountOf: ({ cost }) => cost,
-  };
-  const payments = {
-    title: 'Payments',
-    column: 'Paid',
-    entries: entries.filter(({ cost }) => !cost),
-    amountOf: ({ paid }) => paid,
-    total: money(statement.paid),
-  };
   return page({
     title: `Wages ${period.to} ${worker.name}`,
     heading: worker.name,
@@ -98,8 +83,7 @@ export function wageStatement(statement, money) {
     figures: statementFigures(statement, money),
     body: [
       statement.marks.length > 0 && daysTable(statement, money),
-      entriesTable(adjustments, money),
-      entriesTable(payments, money),
+      entries.length > 0 && entriesTable(statement, money),
     ],
     signatures: ['For the site', 'Worker’s signature or thumbprint'],
     footnote: `${peshgi ? `The closing balance includes ${money(peshgi)} of peshgi. ` : ''}Earned is the days and any extra pay, less cuts. “Due” is owed to the worker. “Advance” is held by the worker.`,

@@ -108,12 +108,11 @@ test('payday’s one question counts those who get money, and names every likely
   await assert.rejects(books.payday.payAll(await planned(books, terms, changes)), {
     title: 'Pay ₹5,000 to 1 worker?',
     message: [
-      'Wages up to 14 Mar 2026, paid today.',
-      'Cash: ₹5,000',
+      'Wages up to 14 Mar 2026, paid today.\nCash: ₹5,000',
       'Today is not marked yet for Gopal, रेखा.',
       'Imran worked at a rate of ₹0.',
       'You typed ₹5,000 for Gopal when ₹5,400 was payable. That has changed to ₹4,600.',
-    ].join('\n'),
+    ].join('\n\n'),
   });
   await assert.rejects(books.payday.sheet({ ...terms, paidOn: march(13) }), /cannot be before/);
 });

@@ -9,7 +9,7 @@ const MOST_NAMES = 3;
 
 /** Asks once about all of them. */
 export function warnOf(input, cautions) {
-  const message = cautions.filter(Boolean).join('\n');
+  const message = cautions.filter(Boolean).join('\n\n');
   if (message)
     warn(input, { code: 'slip', title: 'Is this right?', message, action: 'Save anyway' });
 }

@@ -85,9 +85,11 @@ export function planPayday(rows, changes = {}) {
 async function confirm(tx, input, { to, paidOn }, payments) {
   const { siteId } = input;
   const totals = totalsOf(payments);
-  const lines = [
+  const facts = [
     `Wages up to ${formatDay(to)}, paid ${paidOn === tx.today ? 'today' : `on ${formatDay(paidOn)}`}.`,
     modeWords(totals, tx.money),
+  ];
+  const cautions = [
     ...(await aboutMarks(tx, { siteId, to }, payments)),
     await beforeSiteBegan(tx, { siteId, date: paidOn }),
     ...payments.map(
@@ -99,7 +101,7 @@ async function confirm(tx, input, { to, paidOn }, payments) {
   warn(input, {
     code: 'pay',
     title: `${payWords(totals, tx.money)}?`,
-    message: lines.filter(Boolean).join('\n'),
+    message: [facts.filter(Boolean).join('\n'), ...cautions].filter(Boolean).join('\n\n'),
     action: totals.total ? 'Pay' : 'Settle',
   });
 }

@@ -28,17 +28,27 @@ export async function statement(tx, { siteId, workerId, from, to }) {
   };
 }
 
-const SUMS = ['halfDays', 'otHalfHours', 'earned', 'extraPay', 'cuts', 'writtenOff', 'paid'];
+const SUMS = [
+  'halfDays',
+  'otHalfHours',
+  'earned',
+  'extraPay',
+  'cuts',
+  'writtenOff',
+  'paid',
+  'advanced',
+];
+const IN_MUSTER = 'workerId = worker.id AND siteId = :siteId AND date BETWEEN :from AND :to';
 const BALANCES = ['broughtForward', 'closing'];
 
 /** Everyone with a mark, an entry or a balance. Dues and advances are totalled apart. */
 export async function muster(tx, { siteId, from, to }) {
   const accounts = await tx.all(
     `SELECT ${WORKER}, ${RANGE_FIGURES},
+       (SELECT coalesce(sum(amount), 0) FROM wageEntries WHERE ${IN_MUSTER} AND kind = 'advance') AS advanced,
        (SELECT json_group_array(json_object('date', date, 'status', status,
                  'otHalfHours', otHalfHours, 'rate', rateSnapshot))
-        FROM attendance
-        WHERE workerId = worker.id AND siteId = :siteId AND date BETWEEN :from AND :to) AS marks
+        FROM attendance WHERE ${IN_MUSTER}) AS marks
      FROM accounts account CROSS JOIN workers worker ON worker.id = holderId
      WHERE account.siteId = :siteId ORDER BY nameKey, worker.rowid`,
     { siteId, from, to },

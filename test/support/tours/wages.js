@@ -13,7 +13,7 @@ export async function full(stop, app) {
   await app.see(/^Pay ₹/);
   await app.taps('Back', starting(worker));
   await stop('passbook', ['Open passbook'], 'Payments');
-  await stop('day', [/, Present/], 'Mark all present', 'Back');
+  await stop('day', [/, Present/], 'Show the whole crew', 'Back');
   await stop('kharchi', ['Give kharchi'], 'Balance now', 'Back');
   await stop('settlement', ['Settle wages'], 'Earned in this period', 'Back');
   await stop('move-advance', ['Bring advance here'], 'No cash changes hands', 'Back');
