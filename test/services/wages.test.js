@@ -87,6 +87,7 @@ test('a likely slip is asked about before it is saved', async () => {
   await asks(enter('advance', { amount: '50,000' }), /more than a month’s wages/);
   await settle();
   await asks(enter('repayment'), /There is no advance to repay/);
+  await asks(enter('instalment', { instalment: '500' }), /no advance on that date/);
   await asks(enter('cut', { date: march(4) }), /2 Mar – 7 Mar 2026 are settled/);
 });
 
@@ -156,4 +157,19 @@ test('a statement for all time opens with the opening balance', async () => {
   const { books, siteId, workerId } = await fullBooks();
   const statement = await books.wageSheets.statement({ siteId, workerId });
   assert.deepEqual([statement.broughtForward, statement.closing], [10000, 100000]);
+});
+
+test('what a wrong clock left in the future is kept off payday, and can be re-dated', async () => {
+  const { books, here, week, enter } = await workedWeek();
+  const setAhead = (id, changes) => books.save((tx) => tx.update('wageEntries', id, changes));
+  const kharchi = await enter('advance', 4, '800');
+  await setAhead(kharchi, { date: '2027-03-04' });
+  assert.equal((await books.settlements.draft(here)).paid, '5,400');
+  await edit(books.wages, kharchi, { date: march(4) });
+
+  const id = await books.settlements.save({ ...week, paid: '4,600' });
+  await setAhead(id, { date: '2027-03-07', periodEnd: '2027-03-07' });
+  await edit(books.settlements, id, { to: march(7), paidOn: march(7) });
+  const { from, paid } = await books.settlements.draft(here);
+  assert.deepEqual([from, paid], [march(8), '0']);
 });
