@@ -8,9 +8,10 @@ import * as money from './tours/money.js';
 import * as more from './tours/more.js';
 import * as stock from './tours/stock.js';
 import * as wages from './tours/wages.js';
+import * as works from './tours/works.js';
 
 // The backup's tour of empty books ends with the app shut, so it goes last.
-const TOURS = { dashboard, attendance, wages, challans, stock, khata, money, more, backup };
+const TOURS = { dashboard, attendance, wages, challans, stock, works, khata, money, more, backup };
 
 /** Taps in, waits for the words, calls `visit(name)`, and taps out. */
 const stopsOn = (app, visit) =>

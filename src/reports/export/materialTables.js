@@ -1,8 +1,10 @@
 import { CHALLAN_SOURCES } from '../../constants/challans.js';
 import { STOCK_KINDS } from '../../constants/stock.js';
+import { WORK_UNITS } from '../../constants/works.js';
 import { unitWord } from '../../utils/quantity.js';
 import { dotted } from '../../utils/text.js';
 import { challanWords } from '../wording.js';
+import { sizeWords } from '../workWording.js';
 import { date, percent, rupees, site, text, units } from './cells.js';
 
 /** A figure of the whole challan stands on its first line only, so that its column adds up. */
@@ -45,6 +47,26 @@ export const MATERIAL_TABLES = {
       Cost: rupees('cost'),
       'On hand': units('level'),
       Loss: rupees(({ loss }) => loss || null),
+      Site: site,
+    },
+  },
+  works: {
+    file: 'works.csv',
+    columns: {
+      Work: ({ work }) => work.name,
+      Type: ({ work }) => work.typeName,
+      Measured: ({ work }) => work.extent && sizeWords(work),
+      Size: units(({ work }) => work.extent?.quantity),
+      'Size unit': ({ work }) => WORK_UNITS[work.extent?.unit]?.label,
+      Material: ({ material }) => material?.name,
+      Unit: ({ material }) => material && unitWord(material),
+      Used: units('used'),
+      Expected: units('expected'),
+      Excess: units('excess'),
+      'Excess value (estimate)': rupees('value'),
+      Flagged: ({ flagged }) => (flagged ? 'Yes' : ''),
+      Wasted: units('wasted'),
+      'Last used': text('lastUsed'),
       Site: site,
     },
   },

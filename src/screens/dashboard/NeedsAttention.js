@@ -22,7 +22,13 @@ const useStyles = makeStyles((colors) => ({
 const someOf = (names, kind) =>
   names.length > 2 ? counted(names.length, kind) : names.join(' and ');
 
-export function NeedsAttention({ entriesAhead, todayUnmarked, lowMaterials, pendingRates }) {
+export function NeedsAttention({
+  entriesAhead,
+  todayUnmarked,
+  lowMaterials,
+  flaggedWorks,
+  pendingRates,
+}) {
   const link = useLink();
   const styles = useStyles();
   const layout = useLayout();
@@ -34,6 +40,16 @@ export function NeedsAttention({ entriesAhead, todayUnmarked, lowMaterials, pend
       'truck-outline',
       `Low stock: ${someOf(lowMaterials, 'material')}`,
       link('Materials', { view: 'Stock' }),
+    ],
+    flaggedWorks.length === 1 && [
+      'ruler-square',
+      `Over the estimate: ${flaggedWorks[0].name}`,
+      link('Work', { id: flaggedWorks[0].id }),
+    ],
+    flaggedWorks.length > 1 && [
+      'ruler-square',
+      `Over the estimate: ${flaggedWorks.length} works`,
+      link('Materials', { view: 'Works' }),
     ],
     pendingRates > 0 && [
       'tag-outline',

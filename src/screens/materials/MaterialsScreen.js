@@ -7,11 +7,14 @@ import { useSite } from '../../contexts/site.js';
 import { useLink } from '../../hooks/useLink.js';
 import { DeliveryList } from '../challans/DeliveryList.js';
 import { StockList } from '../stock/StockList.js';
+import { WorkList } from '../works/WorkList.js';
 
 const VIEWS = [
   { value: 'Deliveries', label: 'Deliveries' },
   { value: 'Stock', label: 'Stock' },
+  { value: 'Works', label: 'Works' },
 ];
+const LISTS = { Deliveries: DeliveryList, Stock: StockList, Works: WorkList };
 
 /** Each row of stock ends in a button, which a floating + would cover. */
 function StockActions() {
@@ -24,14 +27,29 @@ function StockActions() {
   );
 }
 
+function WorkActions() {
+  const link = useLink();
+  return (
+    <Row>
+      <Button grow mode="outlined" label="Norms" {...link('Norms')} />
+      <Button grow mode="contained" icon="plus" label="Add work" {...link('WorkForm')} />
+    </Row>
+  );
+}
+
+const FOOTERS = { Stock: <StockActions />, Works: <WorkActions /> };
+
 export function MaterialsScreen({ navigation, route }) {
   const link = useLink();
   const site = useSite();
   const view = route.params?.view ?? 'Deliveries';
   const setView = (next) => navigation.setParams({ view: next });
-  const Shown = view === 'Stock' ? StockList : DeliveryList;
+  const Shown = LISTS[view];
   return (
-    <TabScreen footer={view === 'Stock' && <StockActions />}>
+    <TabScreen
+      actions={<Button icon="playlist-edit" label="Day’s use" {...link('DayUse')} />}
+      footer={FOOTERS[view]}
+    >
       <View style={useLayout().inset}>
         <Segments label="View" options={VIEWS} value={view} onChange={setView} />
       </View>

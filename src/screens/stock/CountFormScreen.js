@@ -10,6 +10,7 @@ import { gapFinding } from '../../reports/stockWording.js';
 import { dotted } from '../../utils/text.js';
 import { GapUsedField, OpeningRateField } from './CountFields.js';
 import { MaterialAndDate, QuantityField } from './EntryFields.js';
+import { WorkField } from './WorkField.js';
 
 function Finding({ form, expected: { material, gap, worth } }) {
   const money = useMoney();
@@ -22,6 +23,7 @@ function Finding({ form, expected: { material, gap, worth } }) {
       {(gap > 0 || form.values.gapUsed) && (
         <GapUsedField material={material} {...form.field('gapUsed')} />
       )}
+      {form.values.gapUsed && <WorkField form={form} />}
     </Card>
   );
 }

@@ -18,6 +18,7 @@ import { size, space } from '../../theme/tokens.js';
 import { formatQuantity, unitWord } from '../../utils/quantity.js';
 import { GapUsedField, OpeningRateField } from './CountFields.js';
 import { useAddMaterial } from './MaterialField.js';
+import { WorkField } from './WorkField.js';
 
 const useStyles = makeStyles((colors) => ({
   line: { paddingTop: space.sm, borderTopWidth: size.hairline, borderColor: colors.line },
@@ -54,6 +55,13 @@ function SheetLine({ line, form }) {
         />
       </Row>
       {(gap > 0 || gapUsed.value) && <GapUsedField material={material} {...gapUsed} />}
+      {gapUsed.value && (
+        <WorkField
+          form={form}
+          path={`lines.${material.id}.`}
+          aria-label={`Work, ${material.name}`}
+        />
+      )}
       {isOpening && Boolean(quantity.value) && (
         <OpeningRateField label={`${material.name} rate`} material={material} {...rate} />
       )}

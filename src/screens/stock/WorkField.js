@@ -4,7 +4,7 @@ import { useRead } from '../../queries/useRead.js';
 import { offeredWorks } from '../../queries/works.js';
 
 /** Names a work, new or old, with the latest ones a tap away. `path` leads to a line of a sheet. */
-export function WorkField({ form, path = '', label = 'Work' }) {
+export function WorkField({ form, path = '', ...input }) {
   const name = form.field(`${path}workName`);
   const picked = form.field(`${path}workId`).value;
   const search = picked ? '' : (name.value ?? '');
@@ -16,8 +16,9 @@ export function WorkField({ form, path = '', label = 'Work' }) {
   return (
     <>
       <TextField
-        label={label}
+        label="Work"
         placeholder="Optional, such as First floor slab"
+        {...input}
         {...name}
         onChange={(text) => set(undefined, text)}
       />

@@ -1,17 +1,11 @@
 import { FormScreen, withDraft } from '../../components/form/FormScreen.js';
-import { TextField } from '../../components/form/TextField.js';
 import { Card } from '../../components/Layout.js';
-import { Segments } from '../../components/Segments.js';
 import { useBooks } from '../../contexts/services.js';
 import { useForm } from '../../hooks/useForm.js';
 import { consumptionDraft } from '../../queries/works.js';
 import { OutgoingFields } from '../stock/EntryFields.js';
 import { WorkField } from '../stock/WorkField.js';
-
-const FATES = [
-  { value: false, label: 'Used' },
-  { value: true, label: 'Wasted' },
-];
+import { FateFields } from './FateFields.js';
 
 function ConsumptionForm({ draft }) {
   const { consumption, stock } = useBooks();
@@ -25,8 +19,7 @@ function ConsumptionForm({ draft }) {
     >
       <Card>
         <OutgoingFields form={form} />
-        <Segments label="Used or wasted" options={FATES} {...form.field('wasted')} />
-        {form.values.wasted && <TextField label="Cause" {...form.field('cause')} />}
+        <FateFields form={form} />
         <WorkField form={form} />
       </Card>
     </FormScreen>

@@ -1,6 +1,7 @@
 // What at a site wants the contractor's eye today.
 import { pendingCount } from '../challans/pending.js';
 import { lowStock } from '../stock/summaries.js';
+import { flaggedLately } from '../works/figures.js';
 import { HAS_ENTRIES_AHEAD } from './entriesAhead.js';
 
 // Someone who is marked at another site today leaves nothing to mark here.
@@ -21,6 +22,7 @@ export async function needsAttention(tx, { siteId }) {
     todayUnmarked: Boolean(unmarked),
     entriesAhead: Boolean(ahead),
     lowMaterials: (await lowStock(tx, { siteId })).map(({ material }) => material.name),
+    flaggedWorks: await flaggedLately(tx, { siteId }),
     pendingRates: await pendingCount(tx, { siteId }),
   };
 }

@@ -6,6 +6,7 @@ import { earlierAt } from '../money/earlier.js';
 import { gangTotals, itemNamer } from '../money/spend.js';
 import { nameIn } from '../postings/items.js';
 import { bounded } from '../records.js';
+import { workRows } from '../works/figures.js';
 import { FEEDS } from './feeds.js';
 
 async function stretchesOf(tx, scope) {
@@ -59,6 +60,8 @@ async function readSite(tx, site, range, take) {
     }
   }
   await give('spend', (await gangTotals(tx, scope)).map(finishing.spend));
+  // A work is judged on all that it took, so dates do not cut it.
+  await give('works', await workRows(tx, scope));
 }
 
 /** Calls `take(feed, rows)` with every entry of a site, or with no `siteId` of all, oldest first. */

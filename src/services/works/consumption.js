@@ -15,6 +15,14 @@ export async function draft(tx, input) {
   return { ...entry, wasted: entry.kind === 'waste', workName: await workNameOf(tx, entry) };
 }
 
+/** The form of a day's use, with today's `sheet` of what is on hand. */
+export const dayUseDraft = async (tx, { siteId, workId }) => ({
+  ...sheetDraft(tx, { siteId }),
+  workId,
+  workName: await workNameOf(tx, { workId }),
+  sheet: await allAvailable(tx, { siteId, date: tx.today }),
+});
+
 /** A material's use by its largest `works`, by all the `others`, and with no work named. */
 export async function byWork(tx, { siteId, materialId }) {
   const works = await tx.all(
@@ -67,6 +75,6 @@ async function saveAll(tx, input) {
 }
 
 export const consumption = {
-  reads: { draft, sheetDraft, sheet: allAvailable, byWork },
+  reads: { draft, sheetDraft: dayUseDraft, byWork },
   saves: { save, saveAll },
 };

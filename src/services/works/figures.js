@@ -86,12 +86,20 @@ export async function listWorks(tx, { siteId, order = 'worst', search, ...page }
   return { rows: await withLines(tx, rows), next };
 }
 
-/** The names of the flagged works that are still going on, worst first. */
-export async function flaggedLately(tx, { siteId }) {
-  const rows = await tx.all(
-    `SELECT name FROM works INDEXED BY flaggedWorks
+/** The flagged works that are still going on, worst first. */
+export const flaggedLately = (tx, { siteId }) =>
+  tx.all(
+    `SELECT id, name FROM works INDEXED BY flaggedWorks
      WHERE siteId = :siteId AND flaggedOn BETWEEN :from AND :to ORDER BY excessValue DESC`,
     { siteId, from: shiftDay(tx.today, -ATTENTION_DAYS), to: tx.today },
   );
-  return rows.map(({ name }) => name);
+
+/** A row for each material of each work at a site, and one for a work that has none. */
+export async function workRows(tx, { siteId }) {
+  const works = await tx.all('SELECT * FROM works WHERE siteId = :siteId ORDER BY rowid', {
+    siteId,
+  });
+  return (await withLines(tx, works)).flatMap((work) =>
+    work.lines.length ? work.lines.map((line) => ({ ...line, work })) : { work },
+  );
 }

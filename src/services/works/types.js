@@ -13,11 +13,13 @@ const inUse = (tx, id) => hasEntries(tx, 'typeId', id, ['works']);
 
 const normsOf = (tx, id) => tx.all('SELECT * FROM norms WHERE typeId = :id', { id });
 
+export const listTypes = (tx) => tx.all('SELECT * FROM workTypes ORDER BY rowid');
+
 /** Every type, with its `norms` in the order of their materials. */
 export async function list(tx) {
   const materials = await listMaterials(tx);
   const norms = await tx.all('SELECT * FROM norms');
-  return (await tx.all('SELECT * FROM workTypes ORDER BY rowid')).map((type) => ({
+  return (await listTypes(tx)).map((type) => ({
     ...type,
     norms: materials.flatMap(({ id, name, unitName }) =>
       norms
@@ -29,7 +31,8 @@ export async function list(tx) {
 
 export async function draft(tx, { id }) {
   if (!id) return { unit: 'cum', lines: {} };
-  const lines = (await normsOf(tx, id)).map((norm) => [
+  const norms = await normsOf(tx, id);
+  const lines = norms.map((norm) => [
     norm.materialId,
     { ...norm, quantity: quantityText(norm.quantity) },
   ]);
@@ -37,6 +40,8 @@ export async function draft(tx, { id }) {
     ...(await mustFind(tx, 'workTypes', id)),
     lines: Object.fromEntries(lines),
     inUse: await inUse(tx, id),
+    // A preset's source speaks of one unit.
+    isUnitFixed: norms.some(({ presetSource }) => presetSource),
   };
 }
 

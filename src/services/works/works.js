@@ -7,18 +7,21 @@ import { listWorks, workEstimate, workFigures } from './figures.js';
 import { COUNTS_FOR_WORK, judgeWorks } from './judge.js';
 import { offeredWorks } from './naming.js';
 import { DIMENSIONS, extentOf, refuseWrongSize, sizeRules } from './sizes.js';
+import { listTypes } from './types.js';
 
 const SIZING = ['typeId', 'unit', ...DIMENSIONS];
 
 const inUse = (tx, id) => hasEntries(tx, 'workId', id, ['workTotals']);
 
 export async function draft(tx, { id, siteId }) {
-  if (!id) return { siteId };
+  const types = await listTypes(tx);
+  if (!id) return { siteId, types };
   const work = await mustFind(tx, 'works', id);
   const typed = DIMENSIONS.map((name) => [name, work[name] ? quantityText(work[name]) : '']);
   return {
     ...work,
     ...Object.fromEntries(typed),
+    types,
     bySides: work.length !== null,
     inUse: await inUse(tx, id),
   };

@@ -1,0 +1,47 @@
+import { EmptyState } from '../../components/EmptyState.js';
+import { EntryRow, List } from '../../components/List.js';
+import { Screen } from '../../components/Screen.js';
+import { STOCK_KINDS } from '../../constants/stock.js';
+import { useEntryLink, useLink } from '../../hooks/useLink.js';
+import { usePages, useRead } from '../../queries/useRead.js';
+import { workEntries, workFigures } from '../../queries/works.js';
+import { formatDay } from '../../utils/dates.js';
+import { formatQuantity } from '../../utils/quantity.js';
+import { dotted } from '../../utils/text.js';
+import { useMaterial } from '../stock/MaterialField.js';
+
+const kindWords = ({ kind }) => (kind === 'count' ? 'The gap at a count' : STOCK_KINDS[kind].label);
+
+/** The entries behind what a work took of one material. */
+export function WorkEntriesScreen({ route }) {
+  const link = useLink();
+  const entryLink = useEntryLink();
+  const { id = null, materialId } = route.params;
+  const material = useMaterial(materialId);
+  const work = useRead(workFigures, { id });
+  const entries = usePages(workEntries, { id, materialId });
+  return (
+    <Screen title={material?.name} subtitle={work?.name}>
+      <List
+        rows={material && entries?.rows}
+        onEnd={entries?.more}
+        renderRow={(entry) => (
+          <EntryRow
+            title={formatDay(entry.date)}
+            value={formatQuantity(entry.quantity, material)}
+            caption={dotted(kindWords(entry), entry.cause)}
+            {...entryLink(entry)}
+          />
+        )}
+        empty={
+          <EmptyState
+            icon="warehouse"
+            message="None has been used for this work."
+            action="Add use"
+            {...link('DayUse', { workId: id })}
+          />
+        }
+      />
+    </Screen>
+  );
+}

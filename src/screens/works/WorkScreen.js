@@ -1,0 +1,97 @@
+import { Badge } from '../../components/Badge.js';
+import { Button, IconButton } from '../../components/Button.js';
+import { FigureLine, FigureLines } from '../../components/Figures.js';
+import { Card, Row } from '../../components/Layout.js';
+import { EntryRow, List } from '../../components/List.js';
+import { Screen } from '../../components/Screen.js';
+import { Text } from '../../components/Text.js';
+import { useMoney } from '../../contexts/services.js';
+import { useSite } from '../../contexts/site.js';
+import { useLink } from '../../hooks/useLink.js';
+import { useRead } from '../../queries/useRead.js';
+import { workFigures } from '../../queries/works.js';
+import {
+  ESTIMATE_NOTE,
+  excessWords,
+  supplyWords,
+  verdictOf,
+  workWords,
+} from '../../reports/workWording.js';
+import { formatQuantity } from '../../utils/quantity.js';
+
+const lineKey = ({ material }) => material.id;
+
+function MaterialLine({ workId, line }) {
+  const link = useLink();
+  const money = useMoney();
+  const { material, used, expected, excess, wasted, toGo, toOrder, flagged } = line;
+  const quantity = (figure) => formatQuantity(figure, material);
+  return (
+    <EntryRow
+      title={material.name}
+      value={`${quantity(used)} used`}
+      {...link('WorkEntries', { id: workId, materialId: material.id })}
+    >
+      <FigureLines
+        lines={[
+          expected !== null && ['Should take', quantity(expected)],
+          excess > 0 && [
+            flagged ? 'Flagged excess' : 'Excess',
+            excessWords(line, money),
+            flagged ? 'warning' : 'text',
+          ],
+          toGo > 0 && ['Stock', supplyWords(line), toOrder > 0 ? 'warning' : 'text'],
+          wasted > 0 && ['Wasted, counted as loss', quantity(wasted)],
+        ]}
+      />
+    </EntryRow>
+  );
+}
+
+function Summary({ work }) {
+  const link = useLink();
+  const money = useMoney();
+  const { id, typeId, hasEstimate, extent } = work;
+  return (
+    <Card>
+      <FigureLine strong label={work.name} {...verdictOf(work, money)} />
+      <Row wrap>
+        {Boolean(work.flagged) && <Badge label="Flagged" tone="warning" />}
+        <Text>{workWords(work)}</Text>
+      </Row>
+      {hasEstimate && <Text variant="caption">{ESTIMATE_NOTE}</Text>}
+      {typeId && extent ? (
+        <Button mode="outlined" label="See its norms" {...link('WorkTypeForm', { id: typeId })} />
+      ) : (
+        <Button
+          mode="tonal"
+          label={extent ? 'Choose its type' : 'Size this work'}
+          {...link('WorkForm', { id })}
+        />
+      )}
+    </Card>
+  );
+}
+
+export function WorkScreen({ route }) {
+  const link = useLink();
+  const site = useSite();
+  const { id } = route.params;
+  const work = useRead(workFigures, { id });
+  return (
+    <Screen
+      title="Work"
+      subtitle={site.name}
+      actions={<IconButton icon="pencil-outline" label="Edit work" {...link('WorkForm', { id })} />}
+      footer={<Button mode="contained" label="Add use" {...link('DayUse', { workId: id })} />}
+    >
+      <List
+        rows={work?.lines}
+        rowKey={lineKey}
+        header={work && <Summary work={work} />}
+        renderRow={(line) => <MaterialLine workId={id} line={line} />}
+        empty={<Text variant="caption">Nothing has been used for it yet.</Text>}
+      />
+    </Screen>
+  );
+}
