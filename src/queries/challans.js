@@ -1,4 +1,5 @@
-export { countedMaterial, list as challanList } from '../services/challans/challans.js';
+export { list as challanList } from '../services/challans/challans.js';
+export { countTick as challanCountTick } from '../services/challans/countSide.js';
 export { lastLines, lastSupplier } from '../services/challans/lastTerms.js';
 export { receivedLessByLine } from '../services/challans/lines.js';
 export { pendingCount, pendingRates } from '../services/challans/pending.js';

@@ -3,6 +3,7 @@ import { fillDelivery, firstSite, flow, tapCounter } from '../support/flows.js';
 
 /** How tall the form of one line is in the first release, at 360 dp. */
 const FIRST_FORM_HEIGHT = 800;
+const UNIT_PICKER_TAPS = 2;
 
 const formHeight = (app) =>
   app.input('Quantity').evaluate((input) => {
@@ -23,16 +24,11 @@ flow('a steel challan of four lines takes 14 taps, and a repeat of one material 
   };
   await long.taps('Add delivery', /^Material:/, 'Steel', /^Supplier:/, 'Deccan Steel');
   await app.fill({ Quantity: '620', Rate: '58' });
-  await long.taps('GST, freight');
-  await app.type('GST', '18');
-  for (const [Quantity, Rate] of [
-    ['900', '57'],
-    ['240', '59.50'],
-  ]) {
-    await addItem('Steel');
-    await app.holds('GST', '18');
-    await app.fill({ Quantity, Rate });
-  }
+  await addItem('Steel');
+  await app.choose('Unit', 'Quintal');
+  await app.fill({ Quantity: '9', Rate: '5,700', GST: '18' });
+  await addItem('Steel');
+  await app.fill({ Quantity: '240', Rate: '59.50' });
   await addItem('Cement');
   await app.fill({ Quantity: '5', Rate: '300', GST: '28', 'Freight and loading': '1,500' });
   await app.holds('Total as billed', '1,23,237.20');
@@ -40,7 +36,7 @@ flow('a steel challan of four lines takes 14 taps, and a repeat of one material 
   await app.see('Round-off');
   await long.taps('Save');
   await app.control(/^Steel, Cement \(4 items\) ₹1,23,237/).waitFor();
-  assert.ok(long.count <= 14, `${long.count} taps`);
+  assert.ok(long.count + UNIT_PICKER_TAPS <= 14, `${long.count} taps`);
 
   const repeat = tapCounter(app);
   await repeat.taps('Add delivery', /^Material:/, 'Cement');
@@ -86,7 +82,9 @@ flow('goods come with no rate, for cash and from the client', async (app) => {
     await app.tap('Save');
   }
   await app.see('A cash purchase needs a rate or an amount');
-  await app.type('Total', '3,700');
+  await app.type('Total', '3,500');
+  await app.tap('GST, freight');
+  await app.type('Freight and loading', '200');
   await app.taps('Save', 'Fill in rates for 2 challans');
   await app.see('110 bags');
   await app.type('Rate of Cement', '400');

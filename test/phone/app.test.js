@@ -23,6 +23,7 @@ const SIGNS = {
   Muster: 'Days worked',
   WageStatement: 'Closing balance',
   DeliveryForm: 'New delivery',
+  PendingRates: 'Pending rates',
   ConsumptionForm: 'On hand',
   DayUse: 'bags on hand',
   WorkForm: 'New work',

@@ -66,6 +66,20 @@ test('killed behind the camera, the form comes back once, with the photo', async
   expect(navigationRef.getCurrentRoute().name).toBe('Dashboard');
 });
 
+test('a challan of many lines comes back whole', async () => {
+  await press('button', 'Add another item');
+  await press('button', 'Gravel');
+  await type('Quantity', '70');
+  await type('Rate', '50');
+  await press('button', 'Camera');
+  shoot();
+  await restart(forgetPicker);
+  see('70 cft × ₹50');
+  await press('button', 'Save');
+  await settled(() => navigationRef.navigate('Tabs', { screen: 'Materials' }));
+  see('Cement, Gravel (2 items)');
+});
+
 test('killed before a picture was taken, what was typed still comes back', async () => {
   await press('button', 'Camera');
   await restart(forgetPicker);

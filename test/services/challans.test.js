@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { rateJump, withSuggestions } from '../../src/services/challans/lastTerms.js';
 import { receivedLessByLine } from '../../src/services/challans/lines.js';
+import { format1Phone } from '../support/backups.js';
 import { agreed, allRows, edit, fullBooks, march, newBooks, oneLine } from '../support/books.js';
 
 /** New books, with short ways to save a challan and to read what it did. */
@@ -276,4 +277,47 @@ test('the list finds a challan by its supplier, source, number or any of its mat
   assert.deepEqual(await found({ materialId }), ['Cement, 100 bags']);
   assert.deepEqual(await found({ siteId: lakeId, search: 'cash' }), ['Binding wire (2 items)']);
   assert.deepEqual(await found({ search: "%' --" }), []);
+});
+
+test('the list gathers a long challan’s last items, and still adds up', async () => {
+  const { books, here, materialId, listed } = await challanBooks();
+  const lines = Array(8).fill({ materialId, quantity: '1', rate: '100' });
+  await books.challans.save({ ...here, lines, charges: '50' });
+  assert.deepEqual(rowsOf((await listed({ materialId }))[0]).slice(3), [
+    ['Cement, 1 bag × ₹100', 100_00],
+    ['4 more items', 400_00],
+    ['Freight and loading', 50_00],
+  ]);
+  assert.equal((await listed({ materialId })).length, 1);
+});
+
+test('a line added to a challan stays on its side of that day’s counts', async () => {
+  const { books, here, materialId, steelId, deliver, onHand } = await challanBooks();
+  for (const each of [materialId, steelId])
+    await deliver({ materialId: each, quantity: '1', date: march(1) });
+  const earlier = await deliver({ quantity: '10' });
+  await books.counts.save({ ...here, quantity: '16' });
+  await books.counts.save({ ...here, materialId: steelId, quantity: '6' });
+  const later = await deliver({ quantity: '100' });
+  async function onHandAfterAddingTo(id) {
+    const forgotten = [materialId, steelId].map((each) => ({ materialId: each, quantity: '5' }));
+    const { lines } = await books.challans.draft({ id });
+    await edit(books.challans, id, { lines: [...lines, ...forgotten] });
+    return [await onHand(materialId), await onHand(steelId)];
+  }
+  assert.deepEqual(await onHandAfterAddingTo(earlier), [116_000, 6000]);
+  assert.deepEqual(await onHandAfterAddingTo(later), [121_000, 11_000]);
+});
+
+test('a format-1 delivery saves again unchanged, with no question', async () => {
+  const { books } = (await (await format1Phone()).start()).store.getState();
+  const upgraded = await books.read((tx) => tx.all('SELECT id FROM challans'));
+  assert.ok(upgraded.length > 1);
+  for (const challan of upgraded) {
+    const state = () =>
+      Promise.all([books.challans.draft(challan), books.challans.figures(challan)]);
+    const before = await state();
+    await books.challans.save(before[0]);
+    assert.deepEqual(await state(), before);
+  }
 });

@@ -6,12 +6,12 @@ import { MoneyField, TextField } from '../../components/form/TextField.js';
 import { Card, Row } from '../../components/Layout.js';
 import { CHALLAN_SOURCES } from '../../constants/challans.js';
 import { useBooks } from '../../contexts/services.js';
-import { challanDraft, countedMaterial } from '../../queries/challans.js';
+import { challanCountTick, challanDraft } from '../../queries/challans.js';
 import { useRead } from '../../queries/useRead.js';
 import { lineField } from '../../services/challans/typed.js';
 import { MOST_PHOTOS } from '../../services/entryPhotos.js';
 import { PhotosField } from '../photos/PhotosField.js';
-import { BeforeCountField, MaterialAndDate } from '../stock/EntryFields.js';
+import { CountTick, MaterialAndDate } from '../stock/EntryFields.js';
 import { SupplierField } from '../suppliers/SupplierField.js';
 import { Items } from './Items.js';
 import { ReceivedLess } from './ReceivedLess.js';
@@ -38,14 +38,16 @@ function SourceField({ delivery: { form, shown } }) {
   );
 }
 
-/** One tick serves the whole challan, so it goes by any line whose material was counted that day. */
-function CountTick({ delivery: { form, materialIds } }) {
-  const { siteId, date, lines } = form.values;
-  const counted = useRead(countedMaterial, materialIds.length > 0 && { siteId, date, materialIds });
-  const line = counted && lines.find(({ materialId }) => materialId === counted);
-  if (!line) return null;
-  const values = { ...form.values, id: line.id, materialId: counted };
-  return <BeforeCountField form={{ ...form, values }} />;
+function BeforeCount({ delivery: { form, materialIds } }) {
+  const { id, siteId, date } = form.values;
+  const tick = useRead(
+    challanCountTick,
+    materialIds.length > 0 && { id, siteId, date, materialIds },
+    { keep: true },
+  );
+  return (
+    <CountTick form={form} name="beforeCount" label="Before that day’s count" availability={tick} />
+  );
 }
 
 function PaymentFields({ form }) {
@@ -82,7 +84,7 @@ function DeliveryForm({ draft, params }) {
           />
         )}
         <SourceField delivery={delivery} />
-        <CountTick delivery={delivery} />
+        <BeforeCount delivery={delivery} />
         <Items delivery={delivery} />
       </Card>
       <Card>

@@ -1,6 +1,8 @@
 import { useState } from 'react';
+import { Badge } from '../../components/Badge.js';
 import { Button, IconButton } from '../../components/Button.js';
 import { EmptyState } from '../../components/EmptyState.js';
+import { FigureLines } from '../../components/Figures.js';
 import { Fill, Row } from '../../components/Layout.js';
 import { EntryRow, GroupHeading, List } from '../../components/List.js';
 import { SearchField } from '../../components/SearchField.js';
@@ -27,10 +29,19 @@ function DeliveryRow({ delivery, startsDay }) {
         caption={dotted(delivery.name, challanWords(delivery), delivery.hasPhoto && 'photo')}
         {...link('DeliveryForm', { id: delivery.id })}
       >
+        {delivery.lines.length > 1 && (
+          <FigureLines
+            lines={delivery.lines.map(({ label, amount }) => [
+              label,
+              amount !== 0 && money(amount),
+              'muted',
+            ])}
+          />
+        )}
         {delivery.pending && (
-          <Text variant="caption" tone="warning">
-            Rate pending
-          </Text>
+          <Row>
+            <Badge label="Rate pending" tone="warning" />
+          </Row>
         )}
       </EntryRow>
     </>

@@ -2,8 +2,10 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Button, IconButton } from '../../components/Button.js';
+import { FigureLine } from '../../components/Figures.js';
+import { Icon } from '../../components/Icon.js';
 import { Fill, Row, Stack } from '../../components/Layout.js';
-import { EntryRow } from '../../components/List.js';
+import { ListRow } from '../../components/List.js';
 import { Text } from '../../components/Text.js';
 import { MOST_LINES } from '../../constants/challans.js';
 import { useOverlays } from '../../contexts/overlays.js';
@@ -31,29 +33,34 @@ function FoldedLine({ delivery: { form, figures }, at, onPress }) {
   const amount = itemAmount(line);
   const [, error] = Object.entries(form.problem.fields).find(([path]) => isOfLine(path, at)) ?? [];
   return (
-    <EntryRow
-      title={`${at + 1}. ${line.material?.name ?? 'Item'}`}
-      value={isPriced && (amount === null ? 'No rate' : money(amount))}
-      tone={amount === null ? 'warning' : undefined}
-      caption={dotted(
-        line.typedQuantity && line.unit ? termsWords(line, money) : 'No quantity',
-        isPriced && line.gst && `GST ${gstText(line.gst)}%`,
-      )}
-      aria-expanded={false}
-      onPress={onPress}
-    >
-      {error && (
-        <Text variant="caption" tone="error">
-          {error}
+    <ListRow aria-expanded={false} onPress={onPress}>
+      <FigureLine
+        strong
+        label={`${at + 1}. ${line.material?.name ?? 'Item'}`}
+        value={isPriced && (amount === null ? 'No rate' : money(amount))}
+        tone={amount === null ? 'warning' : undefined}
+      />
+      <Row>
+        <Text variant="caption" tone={error ? 'error' : 'muted'} fill>
+          {error ??
+            dotted(
+              line.typedQuantity && line.unit ? termsWords(line, money) : 'No quantity',
+              isPriced && line.gst && `GST ${gstText(line.gst)}%`,
+            )}
         </Text>
-      )}
-    </EntryRow>
+        <Icon name="pencil-outline" tone="primary" size={size.smallIcon} />
+      </Row>
+    </ListRow>
   );
 }
 
 function OpenLine({ delivery, at, isNew, openLine }) {
   const { form, shown } = delivery;
-  const { lines } = form.values;
+  // What the other lines suggested, the supplier and GST, stays as shown when they move or go.
+  const lines = form.values.lines.map((line, index) => ({
+    ...line,
+    gst: shown.lines[index].gst || line.gst,
+  }));
   const others = lines.filter((_, index) => index !== at);
   const rearrange = (next, opened) => {
     form.set({ lines: next, supplierId: shown.supplierId });
@@ -107,8 +114,7 @@ export function Items({ delivery }) {
     if (lines.length === MOST_LINES) return notify(TOO_MANY_LINES);
     const materialId = await chooseMaterial();
     if (!materialId) return;
-    const gst = lines.findLast((line) => line.materialId === materialId)?.gst;
-    form.set({ lines: [...lines, { materialId, gst }], supplierId: shown.supplierId });
+    form.set({ lines: [...lines, { materialId }], supplierId: shown.supplierId });
     openLine(lines.length, true);
   }
 

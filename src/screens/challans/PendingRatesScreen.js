@@ -16,7 +16,7 @@ import { formatQuantity } from '../../utils/quantity.js';
 import { counted, dotted } from '../../utils/text.js';
 import { GstField, oneUnit, RateJump } from './RateFields.js';
 
-const paperOf = (line) => dotted(formatDay(line.date), challanWords(line));
+const paperOf = (line) => dotted(formatDay(line.date, 'd MMM'), challanWords(line));
 
 function LoadRate({ form, line, group, sharedRate }) {
   const rate = form.field(`ownRates.${line.id}`, sharedRate);

@@ -30,7 +30,11 @@ export function useDeliveryForm(draft, resumed) {
   const earlier = lines.map(({ materialId }) => history?.[materialId] ?? []);
   const suggest = (line, at) => {
     const material = materials.find((each) => each.id === line.materialId);
-    return material ? withSuggestions(line, material, earlier[at]) : line;
+    // GST is typed once for all the sizes of one material.
+    const gst =
+      line.gst ??
+      lines.find((each) => each.materialId === line.materialId && each.gst !== undefined)?.gst;
+    return material ? withSuggestions({ ...line, gst }, material, earlier[at]) : line;
   };
   const shown = { ...form.values, supplierId, lines: lines.map(suggest) };
   const figuresWith = (changes) => peekChallan(withChanges(shown, changes), materials);

@@ -52,13 +52,20 @@ function extraRows({ source, lines, charges, bill }) {
 }
 
 /** `{ label, amount }` for each item, and then for all else that the bill holds. */
-export const billRows = (challan, money) => [
-  ...challan.lines.map((line) => ({
-    label: `${line.material.name}, ${termsWords(line, money)}${challan.pending && line.price === null ? ', rate pending' : ''}`,
-    amount: itemAmount(line) ?? 0,
-  })),
-  ...extraRows(challan),
-];
+export function billRows(challan, money, mostItems = Infinity) {
+  const items = challan.lines.map((line) => {
+    const note = challan.pending && line.price === null ? ', rate pending' : '';
+    return {
+      label: `${line.material.name}, ${termsWords(line, money)}${note}`,
+      amount: itemAmount(line) ?? 0,
+    };
+  });
+  if (items.length > mostItems) {
+    const rest = items.splice(mostItems - 1);
+    items.push({ label: `${rest.length} more items`, amount: sumOf(rest, 'amount') });
+  }
+  return [...items, ...extraRows(challan)];
+}
 
 /** The same, with the items as one row. */
 export const summaryRows = (challan) => [

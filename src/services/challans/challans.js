@@ -1,12 +1,13 @@
 import { CHALLAN_SOURCES } from '../../constants/challans.js';
 import { matches, nameKeyOf } from '../../utils/text.js';
 import { readPage } from '../records.js';
-import { countsOnDaysOf } from '../stock/entries.js';
 import { lastLines, lastSupplier } from './lastTerms.js';
 import { findChallan } from './lines.js';
 import { fillRates, pendingCount, pendingRates } from './pending.js';
 import { challanSource } from './postings.js';
 import { draft, remove, save } from './save.js';
+
+const MOST_ITEMS_LISTED = 5;
 
 const ALL_CHALLANS = { from: 'challans entry WHERE siteId = :siteId', date: 'entry.date' };
 
@@ -47,18 +48,9 @@ export async function list(tx, { siteId, materialId, supplierId, search = '', ..
       id: row.id,
       date: row.date,
       amount: row.source === 'client' ? null : row.bill,
-      ...challanSource.describe(row, tx.money),
+      ...challanSource.describe(row, tx.money, MOST_ITEMS_LISTED),
     })),
   };
-}
-
-/** One of a form's materials that was counted on its day, if any was. */
-export async function countedMaterial(tx, { siteId, date, materialIds }) {
-  const counts = await countsOnDaysOf(
-    tx,
-    materialIds.map((materialId) => ({ siteId, materialId, date })),
-  );
-  return (counts.find(({ kind }) => kind === 'count') ?? counts[0])?.materialId ?? null;
 }
 
 async function figures(tx, { id }) {

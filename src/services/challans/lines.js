@@ -46,3 +46,6 @@ export async function receivedLessByLine(tx, { id }) {
     less: returns.filter(({ deliveryId }) => deliveryId === line.id),
   }));
 }
+
+export const stockEntriesOf = (tx, { id }) =>
+  tx.all('SELECT * FROM stockEntries WHERE challanId = :id', { id });

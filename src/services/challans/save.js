@@ -5,7 +5,8 @@ import { askAboutPaidNow, paidNowOf, putPaidNow } from '../khata/paidNow.js';
 import { mustFind } from '../records.js';
 import { guardStock, putStockEntries, removeStockEntries } from '../stock/entries.js';
 import { listMaterials } from '../stock/materials.js';
-import { findChallan, receivedLessByLine } from './lines.js';
+import { keptSides } from './countSide.js';
+import { findChallan, receivedLessByLine, stockEntriesOf } from './lines.js';
 import { warnOfLostPayment, warnOfLostReturns, warnOfSlips } from './slips.js';
 import { lineAsTyped, lineField, moneyOrEmpty, readChallan, typedSum } from './typed.js';
 import { amountStamp, totalStamp, withSumsConfirmed } from './typedSums.js';
@@ -49,15 +50,21 @@ export async function draft(tx, { id, siteId, supplierId, materialId }) {
   };
 }
 
-const stockEntriesOf = (tx, { id }) =>
-  tx.all('SELECT * FROM stockEntries WHERE challanId = :id', { id });
-
-/** A line that was there before keeps its id, and so its place in the register and its returns. */
-async function putLines(tx, input, { id: challanId, siteId, supplierId, date, lines }, former) {
-  const changes = lines.map(({ id, materialId, quantity, value: amount }, at) => ({
-    before: former.find((entry) => entry.id === id),
-    entry: { kind: 'delivery', challanId, siteId, supplierId, date, materialId, quantity, amount },
-    beforeCount: input.beforeCount,
+/** A line that was there before keeps its id, and with that its "Received less". */
+async function putLines(tx, input, { id: challanId, siteId, supplierId, date, lines }, edited) {
+  const shared = { kind: 'delivery', challanId, siteId, supplierId, date };
+  const entries = lines.map(({ materialId, quantity, value }) => ({
+    ...shared,
+    materialId,
+    quantity,
+    amount: value,
+  }));
+  const former = edited ? await stockEntriesOf(tx, edited) : [];
+  const sides = edited && (await keptSides(tx, entries, edited, former));
+  const changes = entries.map((entry, at) => ({
+    entry,
+    before: former.find(({ id }) => id === lines[at].id),
+    beforeCount: input.beforeCount ?? sides?.[at].beforeCount,
     field: lineField(at, 'quantity'),
   }));
   const kept = changes.map(({ before }) => before).filter(Boolean);
@@ -107,7 +114,7 @@ export async function save(tx, input) {
   const challan = { ...row, id: challanId, lines };
   await setPhotos(tx, { challanId }, input.photos);
   await putPaidNow(tx, input, { ...row, challanId, formerDate: before?.date }, { paidNow, mode });
-  await putLines(tx, input, challan, before ? await stockEntriesOf(tx, before) : []);
+  await putLines(tx, input, challan, before);
   if (lost?.line) warnOfLostReturns(input, lost.line);
   if (lost?.payment) warnOfLostPayment(tx, input, lost.payment);
   await warnOfSlips(tx, input, challan, before);
