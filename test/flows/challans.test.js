@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { fillDelivery, firstSite, flow, tapCounter } from '../support/flows.js';
 
 /** How tall the form of one line is in the first release, at 360 dp. */
-const FIRST_FORM_HEIGHT = 800;
+const FIRST_FORM_HEIGHT = 791;
 const UNIT_PICKER_TAPS = 2;
 
 const formHeight = (app) =>

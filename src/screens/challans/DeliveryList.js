@@ -6,7 +6,6 @@ import { FigureLines } from '../../components/Figures.js';
 import { Fill, Row } from '../../components/Layout.js';
 import { EntryRow, GroupHeading, List } from '../../components/List.js';
 import { SearchField } from '../../components/SearchField.js';
-import { Text } from '../../components/Text.js';
 import { useOverlays } from '../../contexts/overlays.js';
 import { useMoney } from '../../contexts/services.js';
 import { useLink } from '../../hooks/useLink.js';

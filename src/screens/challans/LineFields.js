@@ -8,7 +8,7 @@ import { Text } from '../../components/Text.js';
 import { UNITS } from '../../constants/units.js';
 import { useMoney } from '../../contexts/services.js';
 import { amountAtRate } from '../../services/challans/pricing.js';
-import { lineField, moneyOrEmpty } from '../../services/challans/typed.js';
+import { lineField, lineFields, moneyOrEmpty } from '../../services/challans/typed.js';
 import { isInverted, unitQuestion } from '../../services/challans/units.js';
 import { sameUnit } from '../../services/stock/materials.js';
 import { formatQuantity } from '../../utils/quantity.js';
@@ -27,22 +27,22 @@ export function WorkOutAgain({ typed, workedOut, onPress }) {
 function QuantityFields({ delivery: { form, shown, figures }, at, autoFocus }) {
   const line = shown.lines[at];
   const { material, quantity } = figures.lines[at];
-  const fieldOf = (name, changesWith = {}) => ({
+  // A figure is typed for the unit in sight, so another supplier or date must not suggest a new one.
+  const unitInSight = material && {
+    unit: sameUnit(line, material) ? null : line.unit,
+    unitName: line.unitName,
+  };
+  const fieldOf = (name, changesWith) => ({
     ...form.field(lineField(at, name)),
     value: line[name] ?? NO_MATERIAL[name],
     onChange: (value) =>
-      form.set({ [`lines.${at}`]: { ...form.values.lines[at], [name]: value, ...changesWith } }),
+      form.set(lineFields({ ...unitInSight, ...changesWith, [name]: value }, at)),
   });
   const question = material && unitQuestion(line, material);
   return (
     <>
       <Row top>
-        <NumberField
-          half
-          label="Quantity"
-          autoFocus={autoFocus}
-          {...form.field(lineField(at, 'quantity'))}
-        />
+        <NumberField half label="Quantity" autoFocus={autoFocus} {...fieldOf('quantity')} />
         <PickerField
           half
           label="Unit"
@@ -54,11 +54,7 @@ function QuantityFields({ delivery: { form, shown, figures }, at, autoFocus }) {
       {question && (
         <NumberField
           label={question}
-          {...fieldOf('per', {
-            unit: line.unit,
-            unitName: line.unitName,
-            inverted: isInverted(line, material),
-          })}
+          {...fieldOf('per', { inverted: isInverted(line, material) })}
         />
       )}
       {quantity > 0 && !sameUnit(line, material) && (

@@ -3,7 +3,7 @@ import { lastLines, lastSupplier } from '../../queries/challans.js';
 import { materialList } from '../../queries/stock.js';
 import { useRead } from '../../queries/useRead.js';
 import { withSuggestions } from '../../services/challans/lastTerms.js';
-import { lineField, peekChallan } from '../../services/challans/typed.js';
+import { lineFields, peekChallan } from '../../services/challans/typed.js';
 import { amountStamp, totalStamp } from '../../services/challans/typedSums.js';
 import { withChanges } from '../../utils/paths.js';
 
@@ -46,10 +46,8 @@ export function useDeliveryForm(draft, resumed) {
     materialIds,
     figures: figuresWith({}),
     typeAmount(at, amount) {
-      const typed = { [lineField(at, 'amount')]: amount };
-      const line = suggest({ ...lines[at], amount }, at);
-      const stamp = amountStamp(figuresWith({ lines: [line] }).lines[0]);
-      form.set({ ...typed, [lineField(at, 'amountFor')]: stamp });
+      const [line] = figuresWith({ lines: [suggest({ ...lines[at], amount }, at)] }).lines;
+      form.set(lineFields({ amount, amountFor: amountStamp(line) }, at));
     },
     typeTotal: (total) => form.set({ total, totalFor: totalStamp(figuresWith({ total })) }),
   };

@@ -15,13 +15,11 @@ export const TOO_MANY_LINES = `A challan takes at most ${MOST_LINES} lines`;
 
 export const lineField = (index, name) => `lines.${index}.${name}`;
 
-/** The values or rules of each line, under the names of their fields. */
-const byLineField = (lines) =>
-  Object.fromEntries(
-    lines.flatMap((line, index) =>
-      Object.entries(line).map(([name, value]) => [lineField(index, name), value]),
-    ),
-  );
+/** A line's values or rules, under the names of its fields. */
+export const lineFields = (line, index) =>
+  Object.fromEntries(Object.entries(line).map(([name, value]) => [lineField(index, name), value]));
+
+const byLineField = (lines) => Object.assign({}, ...lines.map(lineFields));
 
 export const optionalMoney = field.optional(field.money);
 
