@@ -32,7 +32,8 @@ function SourceField({ delivery: { form, shown } }) {
   return (
     <SupplierField
       others={NO_SUPPLIER}
-      {...form.field('supplierId', shown.supplierId ?? shown.source)}
+      {...(!shown.supplierId && form.field('supplierId'))}
+      value={shown.source === 'supplier' ? shown.supplierId : shown.source}
       onChange={choose}
     />
   );

@@ -20,7 +20,8 @@ function NewSupplierDialog({ name, close }) {
 /** `others` are choices that are not suppliers, each with an `id` and a `name`. */
 export function SupplierField({ value, onChange, others = [], ...outline }) {
   const { present } = useOverlays();
-  const suppliers = [...others, ...(useRead(supplierNames) ?? [])];
+  const names = useRead(supplierNames);
+  const suppliers = [...others, ...(names ?? [])];
   const add = (name) => present((close) => <NewSupplierDialog name={name} close={close} />);
   const choose = () =>
     suppliers.length
@@ -28,7 +29,8 @@ export function SupplierField({ value, onChange, others = [], ...outline }) {
           <ChooserDialog what="supplier" records={suppliers} add={add} close={close} />
         ))
       : add('');
-  const text = suppliers.find(({ id }) => id === value)?.name ?? 'Choose or add';
+  const text =
+    suppliers.find(({ id }) => id === value)?.name ?? (value && !names ? '…' : 'Choose or add');
   return (
     <OpenerField
       label="Supplier"
