@@ -22,6 +22,13 @@ async function reinstall(app) {
   await app.see('Create your first site');
 }
 
+async function connectThenSlowDown(app) {
+  await firstSite(app);
+  await app.taps('More', 'Backup', 'Connect cloud drive');
+  await app.see(/Last cloud backup14 Mar 2026/);
+  await app.standIn('drive', 'slow');
+}
+
 const BESIDE_THE_PANEL = { viewport: { width: 900, height: 844 } };
 
 flow('with no network everything saves, and the cloud buttons need internet', async (app) => {
@@ -91,11 +98,7 @@ flow(
 flow(
   'a slow drive can be cancelled, an unreachable one is retried, and a refusing one asks to reconnect',
   async (app) => {
-    await firstSite(app);
-    await app.taps('More', 'Backup', 'Connect cloud drive');
-    await app.see(/Last cloud backup14 Mar 2026/);
-
-    await app.standIn('drive', 'slow');
+    await connectThenSlowDown(app);
     await app.tap('Back up now');
     await app.see('Handing a copy to the drive app');
     assert.equal(await app.control('Cancel').count(), 0);
@@ -140,10 +143,7 @@ const backupIn = ({ page }, place) =>
 flow(
   'leaving a slow download abandons its restore, and the next one crashes no screen',
   async (app) => {
-    await firstSite(app);
-    await app.taps('More', 'Backup', 'Connect cloud drive');
-    await app.see(/Last cloud backup14 Mar 2026/);
-    await app.standIn('drive', 'slow');
+    await connectThenSlowDown(app);
     // The backup's current site is another, so the screens below read again in the middle of the swap.
     await app.tap('Back');
     await anotherSite(app, 'Tower C');

@@ -1,4 +1,3 @@
-import { View } from 'react-native';
 import { IconButton } from '../../components/Button.js';
 import { Card, Fill, Row } from '../../components/Layout.js';
 import { MenuRow } from '../../components/MenuRow.js';
@@ -10,12 +9,13 @@ import { useAction } from '../../hooks/useAction.js';
 import { formatMoment } from '../../utils/dates.js';
 import { formatBytes } from '../../utils/numbers.js';
 import { counted, dotted } from '../../utils/text.js';
+import { LatestFirst } from './LatestFirst.js';
 import { useCopies } from './useCopies.js';
 
 const SHELVES = {
   backups: {
     title: 'On this phone',
-    about: 'The latest 7, and the first of each of the last 7 days and 6 months.',
+    about: 'The latest 7, and older ones for 6 months.',
   },
   safety: { title: 'Safety backups', about: 'Kept for 30 days, and the latest 3 for good.' },
   setAside: {
@@ -97,7 +97,7 @@ export function PhoneCopies({ restore, busy, tapRestores }) {
     .map(([shelf, { title, about }]) => (
       <Place key={shelf} title={title}>
         <Text variant="caption">{data?.[shelf].length === 0 ? 'No backups here.' : about}</Text>
-        {data?.[shelf].length > 0 && <View>{data[shelf].map(rowOf)}</View>}
+        {data?.[shelf].length > 0 && <LatestFirst copies={data[shelf]} renderRow={rowOf} />}
       </Place>
     ));
 }

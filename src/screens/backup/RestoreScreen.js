@@ -1,4 +1,3 @@
-import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '../../components/Button.js';
 import { Page } from '../../components/Layout.js';
@@ -12,6 +11,7 @@ import { useOnline } from '../../hooks/useOnline.js';
 import { formatMoment } from '../../utils/dates.js';
 import { formatBytes } from '../../utils/numbers.js';
 import { dotted } from '../../utils/text.js';
+import { LatestFirst } from './LatestFirst.js';
 import { PhoneCopies, Place } from './PhoneCopies.js';
 import { Transfers } from './Transfers.js';
 import { useCopies } from './useCopies.js';
@@ -29,20 +29,17 @@ function DriveList({ restore, busy }) {
   const again = { action: 'Try again', onPress: () => refetch() };
   if (error) return <Notice message={error.message} {...again} />;
   if (backups?.length === 0) return <Notice message="The drive shows no backups." {...again} />;
-  return (
-    <View>
-      {backups?.map(({ id, name, at, arrivedAt, size }) => (
-        <MenuRow
-          key={id}
-          icon="cloud-download-outline"
-          label={at || arrivedAt ? formatMoment(at ?? arrivedAt) : name}
-          caption={dotted(!at && arrivedAt && 'Time of upload', formatBytes(size))}
-          disabled={busy}
-          onPress={() => restore(() => ({ driveId: id, size }))}
-        />
-      ))}
-    </View>
+  const rowOf = ({ id, name, at, arrivedAt, size }) => (
+    <MenuRow
+      key={id}
+      icon="cloud-download-outline"
+      label={at || arrivedAt ? formatMoment(at ?? arrivedAt) : name}
+      caption={dotted(!at && arrivedAt && 'Time of upload', formatBytes(size))}
+      disabled={busy}
+      onPress={() => restore(() => ({ driveId: id, size }))}
+    />
   );
+  return backups && <LatestFirst copies={backups} renderRow={rowOf} />;
 }
 
 function DriveBackups(restoring) {
@@ -86,11 +83,11 @@ export function RestoreScreen() {
   return (
     <Screen title="Restore" footer={progress ?? fromFile}>
       <Page>
+        <PhoneCopies tapRestores {...restoring} />
         <Place title="Your cloud drive">
           {!progress && <Transfers />}
           <DriveBackups {...restoring} />
         </Place>
-        <PhoneCopies tapRestores {...restoring} />
       </Page>
     </Screen>
   );

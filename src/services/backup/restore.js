@@ -2,7 +2,8 @@ import { refuse } from '../../utils/refusal.js';
 import { foldersOf } from '../folders.js';
 import { giveRevision, revisionOf } from './format.js';
 import { readLog, replaceLog } from './log.js';
-import { installPhotos, locatePhotos } from './photoFiles.js';
+import { locatePhotos } from './photoFiles.js';
+import { installIfRoom } from './room.js';
 import { secureForRestore } from './safety.js';
 import { setAside } from './setAside.js';
 
@@ -46,7 +47,7 @@ export async function replaceBooks(context, backup) {
   const { copy, damaged } = await secureForRestore(context, backup.uri);
 
   const photos = await locatePhotos(files, backup.photos, backup.photoPlaces);
-  await installPhotos(files, photos, foldersOf(files).photos, backup.work);
+  await installIfRoom(context, photos, foldersOf(files).photos, backup.work);
   const log = (!damaged && (await database()?.read(readLog))) || [];
   await backup.incoming.writeQuietly(async (tx) => {
     await replaceLog(tx, log);

@@ -1,6 +1,7 @@
 import { formatBytes, sumOf } from '../../utils/numbers.js';
 import { Refusal } from '../../utils/refusal.js';
 import { foldersOf } from '../folders.js';
+import { absentFrom, installPhotos, weigh } from './photoFiles.js';
 import { leastNeededFirst } from './retention.js';
 
 export class NoRoom extends Refusal {
@@ -37,4 +38,12 @@ export async function makeRoom({ device, shelves, workspace }, bytes, { agree, s
   if (!isEnough() || !(await agree?.(going))) throw new NoRoom(bytes, free);
   await shelves.remove(going);
   return going.length;
+}
+
+/** `installPhotos`, refused before the first one if they would not all fit. */
+export async function installIfRoom(context, photos, folder, work) {
+  const { files } = context.device;
+  const toCopy = [...photos].filter(([, uri]) => !uri.startsWith(`${work}/`));
+  await makeRoom(context, await weigh(files, await absentFrom(files, folder, toCopy)));
+  await installPhotos(files, photos, folder, work);
 }

@@ -1,17 +1,19 @@
 // Books that cannot be backed up are kept as the files that they are, unread and unchecked.
 import { foldersOf } from '../folders.js';
 import { isPhotoName, PARTS, portableSettings, writeManifest, writeSettings } from './format.js';
-import { installPhotos, locatePhotos } from './photoFiles.js';
+import { locatePhotos } from './photoFiles.js';
+import { installIfRoom } from './room.js';
 
 const livePhotos = async (files) => (await files.list(foldersOf(files).photos)).filter(isPhotoName);
 
 /** Shelves the books with every photo on the phone. `bring(folder)` moves or copies the database. */
-export async function setAside({ device, settings, shelves, workspace }, why, bring) {
+export async function setAside(context, why, bring) {
+  const { device, settings, shelves, workspace } = context;
   const { files, now } = device;
   const photosApart = await livePhotos(files);
   const photos = await locatePhotos(files, photosApart);
   await workspace.within((work) =>
-    installPhotos(files, photos, foldersOf(files).backupPhotos, work),
+    installIfRoom(context, photos, foldersOf(files).backupPhotos, work),
   );
   const note = { ...why, photosApart, settings: portableSettings(settings.get()) };
   return shelves.add('setAside', String(now().getTime()), note, async (folder) => {
