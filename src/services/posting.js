@@ -1,7 +1,7 @@
 // What happens to the books after any save, before it commits.
 import { splitDiscounts } from './khata/discounts.js';
 import { guardRests } from './khata/rests.js';
-import { guardTallies } from './khata/tallies.js';
+import { guardTallies } from './khata/tallyGuard.js';
 import { mergeAccounts, rewritePostings } from './postings/rewrite.js';
 import { SOURCES } from './postings/sources.js';
 import { RESTART_STOCK, workOutStock } from './stock/rework.js';

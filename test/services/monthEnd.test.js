@@ -110,6 +110,38 @@ test('a tally for all sites guards their sum, and is drawn after the last entry 
   assert.equal((await books.khata.summary(here)).tally.difference, -2_000_00);
 });
 
+test('a change before several tallies asks once, and each shows its own difference', async () => {
+  const { books, supplierId, billId } = await owingAtTwoSites();
+  for (const day of [1, 2, 3, 9]) await books.tallies.save({ supplierId, date: march(day) });
+  const corrected = {
+    ...(await books.khata.draft({ id: billId })),
+    amount: '2,100',
+    date: march(4),
+  };
+  assert.deepEqual(await questionsOf(books.khata.save, corrected), MOVES_TALLY);
+  const { tallies } = await books.khata.page({ supplierId });
+  assert.deepEqual(
+    tallies.map(({ difference }) => difference),
+    [100_00, -2_000_00, -2_000_00, 0],
+  );
+});
+
+test('what a wrong clock left in the future holds up no payment, and can be re-dated', async () => {
+  const { books, here, add } = await khataBooks();
+  await add('bill', '1,000');
+  const id = await books.tallies.save(here);
+  const billId = await add('bill', '7,000');
+  await books.save((tx) =>
+    tx.exec(`UPDATE tallies SET date = '2027-03-14';
+             UPDATE khataEntries SET date = '2027-03-14' WHERE amount = 700000`),
+  );
+  const payment = { ...here, type: 'payment', amount: '990', discountRest: true };
+  assert.deepEqual(await questionsOf(books.khata.save, payment), []);
+  await edit(books.khata, billId, { date: march(14) });
+  await edit(books.tallies, id, { date: march(14), amount: '' });
+  assert.equal((await books.khata.summary(here)).tally.agreed, 7_000_00);
+});
+
 test('deleting a site is not held up by a tally, which then shows what went with it', async () => {
   const { books, services, here, supplierId, lakeId } = await owingAtTwoSites();
   await books.tallies.save({ supplierId, date: march(2) });

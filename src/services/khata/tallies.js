@@ -1,12 +1,10 @@
 // "Tallied up to": the balance that both sides agreed for a day, at one site or for all together.
 // A tally also keeps `inBooks`, the khata's own balance for that day as the user last let it stand.
-import { formatDay } from '../../utils/dates.js';
-import { balanceWords, moneyText } from '../../utils/money.js';
-import { refuse, warn } from '../../utils/refusal.js';
+import { moneyText } from '../../utils/money.js';
+import { refuse } from '../../utils/refusal.js';
 import * as field from '../fields.js';
-import { totalUpTo } from '../postings/totals.js';
 import { bounded, findEdited, mustFind } from '../records.js';
-import { balanceOn, MOVED, ofMovedKhatas, supplierAccount } from './balances.js';
+import { balanceOn, supplierAccount } from './balances.js';
 
 const SHOWN = 'id, siteId, date, agreed, inBooks - agreed AS difference, note';
 
@@ -76,42 +74,6 @@ async function save(tx, input) {
 async function remove(tx, { id }) {
   await mustFind(tx, 'tallies', id);
   await tx.remove('tallies', id);
-}
-
-/**
- * Asks before a save moves a tallied balance, unless it brings the khata back to what was agreed.
- * Deleting a site has asked already, with all that is owed there.
- */
-export async function guardTallies(tx, input, accounts) {
-  const reached = await ofMovedKhatas(
-    tx,
-    accounts,
-    `SELECT tally.*, supplier.name, (
-       SELECT coalesce(sum(${totalUpTo('owed', 'tally.date')}), 0) FROM accounts account
-       WHERE holderId = tally.supplierId AND account.siteId = coalesce(tally.siteId, account.siteId)) AS balance,
-       EXISTS (SELECT 1 FROM ${MOVED} JOIN sites ON sites.id = moved.siteId) AS siteStays
-     FROM tallies tally JOIN suppliers supplier ON supplier.id = tally.supplierId
-     WHERE tally.seq IN (
-       SELECT seq FROM ${MOVED} CROSS JOIN tallies USING (supplierId)
-       WHERE date >= since AND moved.siteId = coalesce(tallies.siteId, moved.siteId))
-     ORDER BY tally.date DESC`,
-  );
-  const moved = reached.filter(({ balance, inBooks }) => balance !== inBooks);
-  if (!moved.length) return;
-  for (const { supplierId, siteId, name, date, agreed, balance, siteStays } of moved) {
-    if (balance === agreed || date > tx.today || !siteStays) continue;
-    warn(input, {
-      code: `tally ${supplierId}`,
-      title: 'Change a tallied balance?',
-      message: `You and ${name} agreed on “${balanceWords(agreed, tx.money)}” up to ${formatDay(date)}${siteId ? '' : ', for all sites'}. This change makes it “${balanceWords(balance, tx.money)}”.`,
-      action: 'Change it',
-    });
-  }
-  await tx.updateMany(
-    'tallies',
-    moved.map(({ seq, balance }) => ({ seq, inBooks: balance })),
-    { by: ['seq'], set: ['inBooks'] },
-  );
 }
 
 export const tallies = { reads: { draft }, saves: { save, remove } };
