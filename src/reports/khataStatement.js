@@ -43,7 +43,7 @@ function entryRow(entry, money) {
   const amount = money(entry.amount);
   return row(
     dateCell(entry.date),
-    textCell(dotted(khataLabel(entry), entry.siteName, entry.pending && 'Rate pending'), [
+    textCell(dotted(khataLabel(entry), entry.siteName), [
       dotted(detail, PAYMENT_MODES[entry.mode]?.label, entry.note),
       lines.map(
         (line) =>

@@ -47,18 +47,31 @@ const rulesOf = (tx, type, input) => ({
   note: field.note,
 });
 
-/** An entry that leaves its khata lets go of its bill. So does a discount of its payment, or one typed larger. */
+/** An entry stands by itself once it leaves its khata, and so does a discount that is typed larger. */
 function brokenLinks(before, entry) {
   if (!inSameKhata(before, entry)) return { challanId: null, billId: null, ...ORDINARY };
   return entry.amount > before.amount && ORDINARY;
 }
 
-async function payWithBill(tx, input, bill, typed, { balanceBefore }) {
-  const paidBefore = (await paidNowOf(tx, bill))?.amount ?? 0;
-  if (typed.paidNow > paidBefore)
-    warnOfOverpayment(tx, input, typed.paidNow, Math.max(0, balanceBefore) + bill.amount);
-  await putPaidNow(tx, input, bill, typed);
-}
+/** What is saved along with a bill, and along with a payment. */
+const SAVED_WITH = {
+  async bill(tx, input, { entry, before, typed, standing }) {
+    const bill = { ...entry, billId: entry.id, formerDate: before?.date };
+    const due = Math.max(0, standing.balanceBefore) + entry.amount;
+    const paidBefore = (await paidNowOf(tx, bill))?.amount ?? 0;
+    if (typed.paidNow > paidBefore) warnOfOverpayment(tx, input, typed.paidNow, due);
+    await putPaidNow(tx, input, bill, typed);
+  },
+  async payment(tx, input, { entry, before, standing }) {
+    if (before) {
+      await moveRestDiscount(tx, before, entry);
+      await correctShares(tx, input, before, entry);
+    }
+    if (typeof input.discountRest !== 'boolean') return;
+    const { discount, rest } = outcomeOf(standing, { ...input, type: entry.type });
+    await putRestDiscount(tx, entry, { amount: discount, rest });
+  },
+};
 
 export async function save(tx, input) {
   const before = await findEdited(tx, 'khataEntries', input.id);
@@ -74,35 +87,15 @@ export async function save(tx, input) {
     mode: HAND_ENTRIES[type].movesMoney ? mode : null,
     ...(type === 'bill' && billColumns(typed, standing, before)),
   };
-  await warnOfSlips(
-    tx,
-    input,
-    entry,
-    standing,
-    before && inSameKhata(before, entry) ? before : null,
-  );
+  const wasHere = before && inSameKhata(before, entry);
+  await warnOfSlips(tx, input, entry, standing, wasHere ? before : null);
 
   const id = await tx.putEntry('khataEntries', input.id, {
     ...entry,
     ...(before && brokenLinks(before, entry)),
   });
   await setPhotos(tx, { khataEntryId: id }, input.photos);
-  if (type === 'bill')
-    await payWithBill(
-      tx,
-      input,
-      { ...entry, billId: id, formerDate: before?.date },
-      typed,
-      standing,
-    );
-  if (type === 'payment' && before) {
-    await moveRestDiscount(tx, before, entry);
-    await correctShares(tx, input, before, entry);
-  }
-  if (type === 'payment' && typeof input.discountRest === 'boolean') {
-    const { discount, rest } = outcomeOf(standing, { ...input, type });
-    await putRestDiscount(tx, { ...entry, id }, { amount: discount, rest });
-  }
+  await SAVED_WITH[type]?.(tx, input, { entry: { ...entry, id }, before, typed, standing });
   return id;
 }
 

@@ -6,6 +6,9 @@ import { supplierAccount } from './balances.js';
 import { amountBilled, billRules } from './bills.js';
 import { toSettleOf } from './rests.js';
 
+const ATTACHED =
+  'SELECT coalesce(sum(amount), 0) FROM khataEntries WHERE restOfId = :id OR billId = :id';
+
 export const inSameKhata = (a, b) => a.siteId === b.siteId && a.supplierId === b.supplierId;
 
 /**
@@ -15,12 +18,7 @@ export const inSameKhata = (a, b) => a.siteId === b.siteId && a.supplierId === b
 export async function standingOf(tx, { id, type, siteId, supplierId, date, upTo }) {
   const account = await supplierAccount(tx, { siteId, supplierId });
   const saved = await findEdited(tx, 'khataEntries', id);
-  const attached = saved
-    ? ((await tx.value(
-        'SELECT amount FROM khataEntries WHERE restOfId = :id OR billId = :id',
-        saved,
-      )) ?? 0)
-    : 0;
+  const attached = saved ? await tx.value(ATTACHED, saved) : 0;
   const stays = saved && inSameKhata(saved, account);
   const payment = { ...(stays && saved), seq: saved?.seq, siteId, supplierId, date, upTo };
   return {

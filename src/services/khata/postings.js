@@ -31,7 +31,7 @@ function describeBill({ quantity, unitName, rate, amount }, money) {
   const measured = measuredAmount({ quantity, rate });
   const lines = [
     { label: detail, amount: measured },
-    { label: 'Rounded off', amount: amount - measured },
+    { label: 'Adjusted on the bill', amount: amount - measured },
   ];
   return { detail, ...(measured !== amount && { lines }) };
 }

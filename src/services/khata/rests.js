@@ -33,8 +33,8 @@ const OWN_BILL = `
   WHERE credit.owed IS NOT NULL AND credit.seq = coalesce(
     (SELECT seq FROM challans WHERE id = :challanId), (SELECT seq FROM khataEntries WHERE id = :billId))`;
 
-// The balance before the payment, less the credits that it is not for. Its own discount is never
-// among the entries before it, whatever date that was given.
+// The balance before the payment, less the credits that it is not for. Neither its own discount
+// nor the payment as it stood before an edit is among the entries before it, whatever their dates.
 const UNPAID_UP_TO = `
   SELECT max(0, account.owed
     - ${sumPosted('owed', 'account.number', '(date, seq) >= (:date, :seq)')}
