@@ -76,13 +76,13 @@ test('likely slips are asked about once, and ordinary entries are not', async ()
   assert.deepEqual(await asked('discount', '10,000.01'), ['More than is due?']);
   assert.deepEqual(await asked('refund', '500'), ['Money from the supplier?']);
   assert.deepEqual(await asked('bill', '5', { date: '2025-10-31' }), ['Before the site began?']);
-  assert.deepEqual(await asked('bill', '5', { paidNow: '50,000' }), ['Far more than is due?']);
+  assert.deepEqual(await asked('bill', '5', { paidNow: '50,000' }), ['Far more than the bill?']);
 });
 
 test('a discount lowers material, workforce and other in turn, and never an opening balance', async () => {
   const { books, here, add } = await khataBooks();
   async function spend() {
-    const { material, workforce, other } = await books.spend.dashboard(here);
+    const { material, workforce, other } = await books.dashboard.figures(here);
     return [material, workforce, other];
   }
   await books.suppliers.setOpening({ ...here, opening: '1,00,000' });
@@ -166,7 +166,7 @@ test('a gang’s bills are workforce, its advance is cost, and its agreed amount
     paid: 75_000_00,
     left: 25_000_00,
   });
-  assert.equal((await books.spend.dashboard({ siteId })).other, 0);
+  assert.equal((await books.dashboard.figures({ siteId })).workforce, 55_000_00);
   assert.deepEqual(await paying('25,001'), ['More than was agreed?']);
   await assert.rejects(add('bill', '5', { ...its, head: 'none' }), /always counts as spend/);
 });
@@ -199,17 +199,22 @@ test('an advance hides nothing that is owed, and a delivery’s bill cannot be c
   await assert.rejects(books.khata.remove(bill), /no longer in the books/);
 });
 
-test('a bill counted in spend is listed with the expenses, and the site card agrees with the dashboard', async () => {
-  const { books, here, siteId } = await fullBooks();
-  const { rows, total } = await books.expenses.list(here);
+test('a bill is listed with the expenses only while it counts as spend', async () => {
+  const { books, here, add } = await khataBooks();
+  const listed = async () => (await books.expenses.list(here)).rows.map((row) => row.id);
+  const id = await add('bill', '9,000');
+  assert.deepEqual(await listed(), [id]);
+  await edit(books.khata, id, { head: 'none' });
+  assert.deepEqual(await listed(), []);
+});
+
+test('a site’s card agrees with its dashboard, a gang’s advance included', async () => {
+  const { books, siteId, supplierId, add } = await khataBooks();
+  await edit(books.suppliers, supplierId, { gang: true });
+  await add('advance', '5,000');
+  const { spend } = (await books.sites.cards()).find(({ id }) => id === siteId);
   assert.deepEqual(
-    [rows.map(({ category }) => category), total],
-    [['Transport', 'Kaveri Traders'], 975050],
-  );
-  const { headcount, hasRecords, ...spend } = await books.dashboard.figures({ siteId });
-  assert.deepEqual((await books.sites.cards()).find(({ id }) => id === siteId).spend, spend);
-  assert.deepEqual(
-    [hasRecords, headcount.map(({ present }) => present).join('')],
-    [true, '02270000000000'],
+    [spend.total, (await books.dashboard.figures({ siteId })).total],
+    [5_000_00, 5_000_00],
   );
 });

@@ -8,10 +8,10 @@ import { findEdited, mustFind } from '../records.js';
 import { billColumns, billDraft, billRules } from './bills.js';
 import { hasOpenChallans } from './openChallans.js';
 import { inSameKhata, outcomeOf, standingOf } from './outcome.js';
-import { askAboutPaidNow, paidNowOf, putPaidNow } from './paidNow.js';
+import { askAboutPaidNow, putPaidNow } from './paidNow.js';
 import { moveRestDiscount, ORDINARY, putRestDiscount } from './rests.js';
 import { askAboutShares, correctShares, otherShares } from './shares.js';
-import { warnOfOverpayment, warnOfSlips } from './slips.js';
+import { warnOfSlips } from './slips.js';
 
 /** A new payment settles up to the end of a past range on screen, given as `upTo`. */
 export async function draft(tx, { id, siteId, supplierId, type, upTo }) {
@@ -55,12 +55,9 @@ function brokenLinks(before, entry) {
 
 /** What is saved along with a bill, and along with a payment. */
 const SAVED_WITH = {
-  async bill(tx, input, { entry, before, typed, standing }) {
-    const bill = { ...entry, billId: entry.id, formerDate: before?.date };
-    const due = Math.max(0, standing.balanceBefore) + entry.amount;
-    const paidBefore = (await paidNowOf(tx, bill))?.amount ?? 0;
-    if (typed.paidNow > paidBefore) warnOfOverpayment(tx, input, typed.paidNow, due);
-    await putPaidNow(tx, input, bill, typed);
+  bill(tx, input, { entry, before, typed }) {
+    const owner = { ...entry, billId: entry.id, bill: entry.amount, formerDate: before?.date };
+    return putPaidNow(tx, input, owner, typed);
   },
   async payment(tx, input, { entry, before, standing }) {
     if (before) {

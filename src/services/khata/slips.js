@@ -54,6 +54,15 @@ function ask(input, code, question) {
 export const warnOfOverpayment = (tx, input, paid, due) =>
   ask(input, 'overpaid', paymentSlip(tx, paid, due));
 
+/** A bill that waits for a rate is no measure of what is paid with it. */
+export function warnOfPaidNow({ money }, input, paid, { bill, pending }) {
+  if (pending || !isFarAbove(paid, bill)) return;
+  ask(input, 'paidAboveBill', {
+    title: 'Far more than the bill?',
+    message: `The bill is ${money(bill)}, and “Paid now” is ${money(paid)}.`,
+  });
+}
+
 /** Asks only about what a save adds or changes. */
 export async function warnOfSlips(tx, input, entry, standing, before) {
   if (entry.date !== before?.date) await warnIfBeforeSite(tx, input, entry);

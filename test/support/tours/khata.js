@@ -25,5 +25,6 @@ export async function empty(stop, app) {
   await stop('suppliers-empty', ['Suppliers'], 'No suppliers yet');
   await stop('supplier-new', ['Add supplier'], 'Opening balance');
   await app.type('Supplier name', 'Kaveri Traders');
-  await stop('khata-empty', ['Save', /^Kaveri/], 'No entries at this site', 'Back');
+  await stop('khata-empty', ['Save', /^Kaveri/], 'No entries at this site');
+  await stop('first-payment', ['Add payment'], 'Balance after', 'Back', 'Back');
 }
