@@ -1,7 +1,7 @@
 import { Badge } from '../../components/Badge.js';
 import { FigureLine, FigureLines, useBalance } from '../../components/Figures.js';
 import { Icon } from '../../components/Icon.js';
-import { Row } from '../../components/Layout.js';
+import { Card, Row } from '../../components/Layout.js';
 import { ListRow } from '../../components/List.js';
 import { Text } from '../../components/Text.js';
 import { PAYMENT_MODES } from '../../constants/kinds.js';
@@ -17,6 +17,7 @@ const useStyles = makeStyles((colors) => ({
   // A row fills only one of the two columns, so a long amount has room to grow.
   column: { minWidth: size.emblem + space.md },
   head: { paddingBottom: space.xs, borderBottomWidth: size.outline, borderColor: colors.primary },
+  lines: { marginVertical: space.xs, padding: space.sm },
 }));
 
 function Columns({ title, debit, credit, variant, debitTone, style }) {
@@ -49,6 +50,7 @@ export function KhataHead() {
 }
 
 export function KhataRow({ entry }) {
+  const styles = useStyles();
   const link = useEntryLink();
   const money = useMoney();
   const balance = useBalance();
@@ -70,7 +72,9 @@ export function KhataRow({ entry }) {
       />
       {caption !== '' && <Text variant="caption">{caption}</Text>}
       {lines.length > 0 && (
-        <FigureLines lines={lines.map(({ label, amount }) => [label, money(amount), 'muted'])} />
+        <Card style={styles.lines}>
+          <FigureLines lines={lines.map(({ label, amount }) => [label, money(amount)])} />
+        </Card>
       )}
       {entry.pending && (
         <Row>

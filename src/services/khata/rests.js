@@ -67,11 +67,11 @@ export async function putRestDiscount(tx, payment, { amount, rest }) {
 }
 
 async function askAboutDiscount(tx, input, payment, rest) {
-  const { id, name, date, amount, discountId, discount } = payment;
+  const { id, name, date, discountId, discount } = payment;
   const answer = choose(input, {
     code: `rest ${id}`,
     title: rest > 0 ? 'Lower the discount?' : 'Remove the discount?',
-    message: `The ${tx.money(amount)} paid to ${name} on ${formatDay(date)} left a discount of ${tx.money(discount)}. After this change it leaves ${rest > 0 ? `only ${tx.money(rest)}` : 'nothing'} unpaid.`,
+    message: `The payment to ${name} on ${formatDay(date)} left a discount of ${tx.money(discount)}. After this change it leaves ${rest > 0 ? `only ${tx.money(rest)}` : 'nothing'} unpaid.`,
     choices: [
       { value: 'lower', label: rest > 0 ? `Lower it to ${tx.money(rest)}` : 'Remove it' },
       { value: 'keep', label: `Keep ${tx.money(discount)}` },
