@@ -62,11 +62,15 @@ export function IconButton({ icon, label, tone, ...props }) {
   );
 }
 
+// Paper would otherwise run a fade, from whole to whole, as each list opens.
+const STILL = { animation: { scale: 0 } };
+
 export function AddButton({ label, ...props }) {
   return (
     <FAB
       icon="plus"
       animated={false}
+      theme={STILL}
       accessibilityLabel={label}
       color={useColors().onPrimary}
       {...props}

@@ -1,3 +1,5 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { memo } from 'react';
 import { Dimensions, FlatList, View } from 'react-native';
 import { makeStyles } from '../theme/makeStyles.js';
 import { size, space } from '../theme/tokens.js';
@@ -20,14 +22,30 @@ const idOf = ({ id }) => id;
 // As many rows as fit between a header and a footer.
 const screenful = () => Math.ceil(Dimensions.get('window').height / size.row) - 2;
 
-/** A virtualised list. `empty` shows once `rows` is known to be. */
+const isSame = (a, b) => replaceEqualDeep(a, b) === a;
+
+// A new entry moves every row down one place. Those that read the same are not drawn again.
+const Drawn = memo(
+  function DrawnRow({ row, above, renderRow }) {
+    return renderRow(row, above);
+  },
+  (before, now) =>
+    before.renderRow === now.renderRow &&
+    isSame(before.row, now.row) &&
+    isSame(before.above, now.above),
+);
+
+/** A virtualised list, drawn by `renderRow(row, above)`. `empty` shows once `rows` is known to be. */
 export function List({ rows, renderRow, rowKey = idOf, header, footer, empty, onEnd, spaced }) {
   const styles = useStyles();
   return (
     <FlatList
       data={rows}
       keyExtractor={rowKey}
-      renderItem={({ item, index }) => renderRow(item, index)}
+      renderItem={({ item, index }) => (
+        <Drawn row={item} above={rows?.[index - 1]} renderRow={renderRow} />
+      )}
+      strictMode
       ListHeaderComponent={
         <View style={(header || rows?.length === 0 || spaced) && styles.header}>{header}</View>
       }

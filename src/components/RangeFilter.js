@@ -30,7 +30,8 @@ function choiceOf(start, named) {
  * from one of the filter's options, or from a `{ from, to }` that another screen handed over.
  */
 export function useRange(start) {
-  const named = namedRanges(useToday());
+  const today = useToday();
+  const named = namedRanges(today);
   const [{ kind, custom }, choose] = useState(() => choiceOf(start ?? 'all', named));
   return { range: custom ?? named[kind], kind, choose, proposal: custom ?? named.month };
 }

@@ -5,5 +5,8 @@ export const ShownContext = createContext(true);
 
 export const useWhileShown = () => use(ShownContext);
 
+/** Holds `setResting(true)`, which stops a screen reading while it does work that will close it. */
+export const RestContext = createContext(null);
+
 /** Whether a screen that has come back into view still holds figures from before a save. */
 export const BehindContext = createContext(false);

@@ -1,6 +1,7 @@
 import { Keyboard } from 'react-native';
 import { createStore } from 'zustand';
 import { Progress } from '../components/Progress.js';
+import { navigationRef } from '../contexts/navigation.js';
 import { CalendarDialog } from './CalendarDialog.js';
 import { Dialog } from './Dialog.js';
 import { Menu } from './Menu.js';
@@ -8,6 +9,8 @@ import { Question } from './Question.js';
 import { RangeDialog } from './RangeDialog.js';
 
 const DOUBLE_TAP_MS = 400;
+
+const screenInFront = () => navigationRef.isReady() && navigationRef.getCurrentRoute()?.key;
 
 /** The state of the dialog, the snackbar and the tap shield. contexts/overlays.js hands it out. */
 export function createOverlays() {
@@ -62,6 +65,17 @@ export function createOverlays() {
     return running;
   }
 
+  const notify = (message, action) =>
+    store.setState({ note: { key: (count += 1), message, action, screen: screenInFront() } });
+
+  /** An Undo is on offer only while what it would undo is on screen. */
+  const withdrawAction = () => store.setState(({ note }) => ({ note: note?.action ? null : note }));
+
+  function screenChanged() {
+    shield();
+    if (store.getState().note?.screen !== screenInFront()) withdrawAction();
+  }
+
   const show = (Content, props) => present((close) => <Content {...props} close={close} />);
 
   return {
@@ -74,10 +88,9 @@ export function createOverlays() {
     showCalendar: (calendar) => show(CalendarDialog, calendar),
     chooseRange: (proposal) => show(RangeDialog, { proposal }),
     closeDialogs: () => store.getState().dialogs.forEach(({ close }) => close()),
-    shield,
     touched: (point) => void (lastTouch = point),
-    notify: (message, action) => store.setState({ note: { key: (count += 1), message, action } }),
-    /** An Undo is on offer only while what it would undo is on screen. */
-    withdrawAction: () => store.setState(({ note }) => ({ note: note?.action ? null : note })),
+    notify,
+    withdrawAction,
+    screenChanged,
   };
 }

@@ -76,7 +76,6 @@ export function useForm(draft, resumed = draft) {
     set,
     submit,
     problem,
-    message: problem.message,
     isChanged: Object.keys(values).some((name) => readsDifferently(values[name], start[name])),
     field: (path, suggestion) => ({
       value: valueAt(values, path) ?? suggestion,

@@ -21,11 +21,7 @@ const UNOPENED_SCREENS = { Unopened: () => UnopenedScreen, Restore: GENERAL_SCRE
 const STACK_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
 
 function Navigator({ screens, ...container }) {
-  const { shield, withdrawAction } = useOverlays();
-  function screenChanged() {
-    shield();
-    withdrawAction();
-  }
+  const { screenChanged } = useOverlays();
   return (
     <NavigationContainer
       ref={navigationRef}

@@ -17,11 +17,11 @@ export const ScreenGuard = crashGuard(ScreenCrash);
 
 function ScreenShell({ routeKey, children }) {
   // The screen under a form keeps up too, so it has the new figures as the form slides away.
-  const shown = useNavigationState(({ routes }) =>
+  const inView = useNavigationState(({ routes }) =>
     routes.slice(-2).some(({ key }) => key === routeKey),
   );
   return (
-    <ReadWhile shown={shown}>
+    <ReadWhile inView={inView}>
       <ScreenGuard>{children}</ScreenGuard>
     </ReadWhile>
   );

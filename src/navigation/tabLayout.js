@@ -14,7 +14,7 @@ function TabShell({ routeKey, children }) {
   if (inFront && followed !== current) follow(current);
   return (
     <SiteContext value={followed}>
-      <ReadWhile shown={inFront && tabsAreShown}>
+      <ReadWhile inView={inFront && tabsAreShown}>
         <ScreenGuard>{children}</ScreenGuard>
       </ReadWhile>
     </SiteContext>

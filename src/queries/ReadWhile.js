@@ -1,26 +1,36 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { BehindContext, ShownContext } from '../contexts/shown.js';
+import { BehindContext, RestContext, ShownContext } from '../contexts/shown.js';
+import { caughtUp } from './client.js';
 
-/** Around a screen: it reads only while it is `shown`, and is behind until it has read what it missed. */
-export function ReadWhile({ shown, children }) {
+/** Around a screen: it reads only while it is `inView`, and is behind until it has read what it missed. */
+export function ReadWhile({ inView, children }) {
   const client = useQueryClient();
-  const [missedSave, setMissedSave] = useState(false);
+  const [isBehind, setBehind] = useState(false);
+  const [isResting, setResting] = useState(false);
+  const shown = inView && !isResting;
 
   useEffect(() => {
-    if (shown && !missedSave) return;
-    function look({ action }) {
-      if (!shown && action?.type === 'invalidate') setMissedSave(true);
-      if (shown && client.isFetching() === 0) setMissedSave(false);
-    }
-    // The screen's own effects have run by now, so whatever it must read again is under way.
-    look({});
-    return client.getQueryCache().subscribe((event) => event.type === 'updated' && look(event));
-  }, [client, shown, missedSave]);
+    if (shown) return;
+    return client.getQueryCache().subscribe(({ type, action }) => {
+      if (action?.type === 'invalidate' || type === 'removed') setBehind(true);
+    });
+  }, [client, shown]);
+
+  useEffect(() => {
+    if (!shown || !isBehind) return;
+    let stillShown = true;
+    caughtUp(client).then(() => stillShown && setBehind(false));
+    return () => {
+      stillShown = false;
+    };
+  }, [client, shown, isBehind]);
 
   return (
     <ShownContext value={shown}>
-      <BehindContext value={shown && missedSave}>{children}</BehindContext>
+      <BehindContext value={shown && isBehind}>
+        <RestContext value={setResting}>{children}</RestContext>
+      </BehindContext>
     </ShownContext>
   );
 }

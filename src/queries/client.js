@@ -9,6 +9,15 @@ const KEEP_MS = 10 * 60_000;
 
 export const createReadClient = () => new QueryClient({ defaultOptions: { queries: DEFAULTS } });
 
+/** Resolves once every screen that is shown has read what the last save changed. */
+export const caughtUp = (client) =>
+  client.refetchQueries(
+    { type: 'active', stale: true, predicate: ({ meta }) => Boolean(meta?.ofBooks) },
+    { cancelRefetch: false },
+  );
+
+const OF_BOOKS = { ofBooks: true };
+
 // A key must be plain data, and minifying does not keep a function's name apart from the others'.
 const numbers = new Map();
 
@@ -19,5 +28,6 @@ export function queryOf({ edition, books }, read, input = {}) {
     queryKey: [edition, numbers.get(read), input],
     queryFn: ({ pageParam }) => books.read(read, { ...input, offset: pageParam }),
     gcTime: KEEP_MS,
+    meta: OF_BOOKS,
   };
 }

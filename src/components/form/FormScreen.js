@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
+import { useQueryClient } from '@tanstack/react-query';
+import { use, useEffect, useRef, useState } from 'react';
 import { useOverlays } from '../../contexts/overlays.js';
-import { useServices } from '../../contexts/services.js';
+import { RestContext } from '../../contexts/shown.js';
 import { useSite } from '../../contexts/site.js';
 import { useAction } from '../../hooks/useAction.js';
 import { DISCARD } from '../../hooks/useForm.js';
+import { caughtUp } from '../../queries/client.js';
 import { useReadOnce } from '../../queries/useRead.js';
 import { Button, IconButton } from '../Button.js';
 import { Page, Row } from '../Layout.js';
@@ -58,16 +60,25 @@ export function FormScreen({
   ...screen
 }) {
   const leave = useLeave(form.isChanged);
-  const { store } = useServices();
+  const setResting = use(RestContext);
+  const navigation = useNavigation();
+  const client = useQueryClient();
   const { notify, ask } = useOverlays();
   const [act] = useAction();
 
-  async function submit() {
-    if (!(await form.submit(save)).saved) return;
+  async function leaveAfter(work, screens = 1) {
+    // Read again after the save, the form's own figures would count its entry twice.
+    setResting(true);
+    const { saved } = await work();
     // The save has set the screen beneath reading. Waiting for it spares a frame of old figures.
-    await store.getState().database.whenIdle();
-    leave();
-    if (savedMessage) notify(savedMessage);
+    if (saved && screens === 1) await caughtUp(client);
+    if (!saved || !navigation.isFocused()) setResting(false);
+    if (saved) leave(screens);
+    return saved;
+  }
+
+  async function submit() {
+    if ((await leaveAfter(() => form.submit(save))) && savedMessage) notify(savedMessage);
   }
 
   async function remove() {
@@ -76,8 +87,7 @@ export function FormScreen({
     // A record in use will be refused, so there is nothing to confirm.
     if (!form.values.inUse && !(await ask(question))) return;
     const work = (confirmed) => removal.remove({ id: form.values.id, confirmed });
-    const { saved } = await act(work, 'Not deleted');
-    if (saved) leave(removal.withItsPage ? 2 : 1);
+    await leaveAfter(() => act(work, 'Not deleted'), removal.withItsPage ? 2 : 1);
   }
 
   const deletion = removal && form.values.id && (

@@ -98,11 +98,8 @@ export function DeliveryList({ siteId }) {
       rows={list?.rows}
       onEnd={list?.more}
       header={header}
-      renderRow={(delivery, index) => (
-        <DeliveryRow
-          delivery={delivery}
-          startsDay={delivery.date !== list?.rows[index - 1]?.date}
-        />
+      renderRow={(delivery, above) => (
+        <DeliveryRow delivery={delivery} startsDay={delivery.date !== above?.date} />
       )}
       empty={
         isNarrowed ? (

@@ -120,10 +120,10 @@ export function CashBookScreen() {
         adding={{ label: 'Add money in or out', ...link('CashEntryForm') }}
         header={header}
         unmatched={<NothingFound isSearching={book?.isSearching} search={search} />}
-        renderRow={(entry, index) => (
+        renderRow={(entry, above) => (
           <CashRow
             entry={entry}
-            startsDay={entry.date !== book?.rows[index - 1]?.date}
+            startsDay={entry.date !== above?.date}
             withBalance={book?.isFunded}
           />
         )}

@@ -10,7 +10,6 @@ import { Fill, Row } from '../../components/Layout.js';
 import { List } from '../../components/List.js';
 import { Screen } from '../../components/Screen.js';
 import { Text } from '../../components/Text.js';
-import { navigationRef } from '../../contexts/navigation.js';
 import { useBooks, useMoney } from '../../contexts/services.js';
 import { useToday } from '../../contexts/today.js';
 import { useUndo } from '../../hooks/useAction.js';
@@ -32,12 +31,6 @@ const styles = StyleSheet.create({
 
 const rowKey = ({ workerId }) => workerId;
 const pathOf = ({ workerId }) => `amounts.${workerId}`;
-
-const screenChangedBy = (navigate) =>
-  new Promise((resolve) => {
-    const stop = navigationRef.addListener('state', () => resolve(stop()));
-    navigate();
-  });
 
 function KharchiRow({ worker, ...amount }) {
   const money = useMoney();
@@ -85,14 +78,15 @@ export function KharchiForManyScreen({ route }) {
   async function give() {
     const { saved, result: ids } = await form.submit(wages.giveKharchi);
     if (!saved) return;
-    // A change of screen withdraws any Undo, so this one waits for the day sheet.
-    await screenChangedBy(leave);
+    leave();
     offerUndo(`Kharchi of ${sum}`, () => wages.undo({ ids }));
   }
 
   // The row that is wrong may have been scrolled out of sight.
   const wrong = crew?.find((worker) => form.problem.fields[pathOf(worker)]);
-  const message = wrong ? `${wrong.label}: ${form.problem.fields[pathOf(wrong)]}` : form.message;
+  const message = wrong
+    ? `${wrong.label}: ${form.problem.fields[pathOf(wrong)]}`
+    : form.problem.message;
   const footer = crew?.length > 0 && (
     <>
       <FormProblem problem={{ fields: {}, message }} />
