@@ -37,20 +37,15 @@ const useStyles = makeStyles((colors) => ({
   ),
 }));
 
-function Wage({ row }) {
+function Wage({ status, amount, elsewhere }) {
   const money = useMoney();
-  if (row.elsewhere)
-    return (
-      <Text
-        variant="label"
-        tone="warning"
-        numberOfLines={1}
-      >{`${MARKS[row.status].label} at ${row.elsewhere}`}</Text>
-    );
-  if (!row.status) return <Text variant="caption">Not marked</Text>;
-  return (
-    <Text variant="label" tone={MARKS[row.status].tone}>
-      {money(row.amount)}
+  if (!status) return <Text variant="caption">Not marked</Text>;
+  const { label, tone } = MARKS[status];
+  return elsewhere ? (
+    <Text variant="caption" numberOfLines={1}>{`${label} at ${elsewhere}`}</Text>
+  ) : (
+    <Text variant="label" tone={tone}>
+      {money(amount)}
     </Text>
   );
 }
@@ -93,10 +88,17 @@ const Letter = memo(function MarkLetter({ workerId, name, status, chosen, action
   );
 });
 
-export const WorkerRow = memo(function Row({ saved, pending, actions }) {
+const Row = memo(function MarkRow({
+  workerId,
+  label: name,
+  status,
+  amount,
+  otHalfHours,
+  kharchi,
+  elsewhere,
+  actions,
+}) {
   const styles = useStyles();
-  const row = useStore(pending, ({ taps }) => asTapped(saved, taps));
-  const { workerId, label: name, elsewhere } = row;
   const worker = { workerId, name, actions };
   return (
     <View style={styles.row}>
@@ -106,20 +108,25 @@ export const WorkerRow = memo(function Row({ saved, pending, actions }) {
         style={styles.who}
       >
         <Text variant="heading">{name}</Text>
-        <Wage row={row} />
-        {row.kharchi > 0 && <Kharchi amount={row.kharchi} />}
+        <Wage status={status} amount={amount} elsewhere={elsewhere} />
+        {kharchi > 0 && <Kharchi amount={kharchi} />}
       </Tap>
-      {!elsewhere && <OvertimeButton {...worker} halfHours={row.otHalfHours} />}
+      {!elsewhere && <OvertimeButton {...worker} halfHours={otHalfHours} />}
       <View role="radiogroup" aria-label={name} style={styles.letters}>
-        {Object.keys(MARKS).map((status) => (
+        {Object.keys(MARKS).map((letter) => (
           <Letter
-            key={status}
+            key={letter}
             {...worker}
-            status={status}
-            chosen={row.status === status && !elsewhere}
+            status={letter}
+            chosen={letter === status && !elsewhere}
           />
         ))}
       </View>
     </View>
   );
+});
+
+export const WorkerRow = memo(function TappedRow({ saved, pending, actions }) {
+  const row = useStore(pending, ({ taps }) => asTapped(saved, taps));
+  return <Row {...row} actions={actions} />;
 });
