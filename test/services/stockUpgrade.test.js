@@ -21,14 +21,14 @@ const ENTRIES = [
   ['second', 4, 1, 'count', 20, null],
 ];
 
-async function format1Stock() {
+async function format1Stock(entries) {
   const driver = openNodeDriver();
   const tx = createStatements(driver, { now: () => new Date(), newId: randomUUID });
   await tx.exec(`${schema1} PRAGMA user_version = 1;`);
   const named = (id) => ({ id, name: id, nameKey: id });
   await tx.insert('sites', { ...named('neem'), budget: 0, startDate: march(1), status: 'active' });
   await tx.insert('suppliers', named(supplierId));
-  for (const [id, day, place, kind, bags, rupees, more] of ENTRIES) {
+  for (const [id, day, place, kind, bags, rupees, more] of entries) {
     const shared = { siteId: 'neem', date: march(day), amount: rupees && rupees * 100 };
     const entry = { ...REGISTER, ...shared, ...more, id, place, kind, quantity: bags * 1000 };
     await tx.insertEntries('stockEntries', [entry]);
@@ -48,7 +48,7 @@ async function format1Stock() {
 }
 
 test('format-1 stock keeps its opening stock and its values, and stays editable', async () => {
-  const { books, play } = await createPlayer(await format1Stock());
+  const { books, play } = await createPlayer(await format1Stock(ENTRIES));
   await play({ do: 'today', date: march(14) });
   const column = async (name) =>
     (await books.stock.register(REGISTER)).rows.map((row) => row[name]).reverse();
@@ -64,4 +64,43 @@ test('format-1 stock keeps its opening stock and its values, and stays editable'
   await edit(books.returns, 'back', { quantity: '29' });
   assert.deepEqual(await column('amount'), [0, 3300_00, 660_00, 100_00, 900_00, 1234_00, null]);
   await assert.rejects(edit(books.returns, 'back', { quantity: '30' }), /cannot go back/);
+});
+
+test('format-1 purposes become works, and the purpose of a waste alone its cause', async () => {
+  const consumed = [
+    ['use', 4, 'Floor 1 slab'],
+    ['use', 5, 'floor 1 slab'],
+    ['waste', 1, 'floor 1 slab'],
+    ['use', 2, 'छत'],
+    ['waste', 3, 'Rain'],
+    ['use', 1, null],
+  ].map(([kind, bags, purpose], index) => {
+    const more = { purpose, purposeKey: purpose && purpose.toLowerCase() };
+    return [`use${index}`, 5 + index, 0, kind, bags, null, more];
+  });
+  const { books, play } = await createPlayer(await format1Stock([...ENTRIES, ...consumed]));
+  await play({ do: 'today', date: march(14) });
+  const { rows: works } = await books.works.list(REGISTER);
+  assert.deepEqual(
+    works.map(({ name, lines: [{ used, wasted }] }) => [name, used, wasted]),
+    [
+      ['छत', 2000, 0],
+      ['Floor 1 slab', 9000, 1000],
+    ],
+  );
+  const { rows } = await books.stock.register(REGISTER);
+  assert.deepEqual(
+    rows.slice(0, 3).map(({ workName, cause }) => [workName, cause]),
+    [
+      [null, null],
+      [null, 'Rain'],
+      ['छत', null],
+    ],
+  );
+
+  const [[{ id: typeId }], [, { id }]] = [await books.workTypes.list(), works];
+  await edit(books.works, id, { typeId, size: '1' });
+  const use = { ...REGISTER, date: march(14), quantity: '1' };
+  await books.consumption.save({ ...use, workName: 'Floor1 slab' });
+  assert.equal((await books.works.figures({ id })).excessValue, 760_00);
 });

@@ -1,6 +1,8 @@
 // What works took, against what they should have.
+import { SMALL_UNITS } from '../../constants/units.js';
 import { ATTENTION_DAYS } from '../../constants/works.js';
 import { shiftDay } from '../../utils/dates.js';
+import { ONE_UNIT } from '../../utils/quantity.js';
 import { nameKeyOf } from '../../utils/text.js';
 import * as field from '../fields.js';
 import { findEdited, mustFind, readPage } from '../records.js';
@@ -43,6 +45,13 @@ export async function withLines(tx, works) {
   });
 }
 
+const SOLD_WHOLE = ['bag', ...SMALL_UNITS];
+
+function orderFor(lack, { unit }) {
+  const step = SOLD_WHOLE.includes(unit) ? ONE_UNIT : 1;
+  return Math.ceil(Math.max(0, lack) / step) * step;
+}
+
 /** One work, each line with what it has `toGo`, what is `onHand`, and what is left `toOrder`. */
 async function besideStock(tx, sized) {
   const [work] = await withLines(tx, [sized]);
@@ -50,7 +59,7 @@ async function besideStock(tx, sized) {
   const lines = work.lines.map((line) => {
     const onHand = levels.find(({ material }) => material.id === line.material.id).level;
     const toGo = Math.max(0, (line.expected ?? 0) - line.used);
-    return { ...line, onHand, toGo, toOrder: Math.max(0, toGo - onHand) };
+    return { ...line, onHand, toGo, toOrder: orderFor(toGo - onHand, line.material) };
   });
   return { ...work, lines };
 }
