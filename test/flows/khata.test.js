@@ -24,7 +24,9 @@ flow(
     await fillDelivery(app, 'M/s Rao & Sons');
     await app.taps('Save', 'Suppliers', 'Add supplier');
     await app.type('Supplier name', 'm/s rao  & sons');
-    await app.taps('Use that supplier', 'Save', /^M\/s Rao/);
+    await app.tap('Use that supplier');
+    await app.see('Edit supplier');
+    await app.taps('Save', /^M\/s Rao/);
     await app.control(/^Bill ₹38,000/).waitFor();
     await app.tap('Add payment');
     await app.type('Amount', '15,000');

@@ -24,7 +24,7 @@ flow(
     await app.taps(
       'Suppliers',
       /^Supplier S/,
-      /^Bill ₹38,000.*Challan 12\/3 · Cement, 100 bags × ₹380/,
+      /^Bill ₹38,000.*Cement, 100 bags × ₹380 · Challan 12\/3/,
       'View photo 1',
     );
     await app.see(/^Photo$/);
