@@ -1,27 +1,60 @@
 import { quantityText, unitWord } from '../utils/quantity.js';
-import { markup, numberCells, numberHeads, page, row, table, textCell, textHeads } from './page.js';
-import { REPORT_NOTE, REPORT_STEPS } from './stockWording.js';
+import {
+  markup,
+  numberCells,
+  numberHeads,
+  page,
+  row,
+  table,
+  textCell,
+  textHeads,
+  totalRow,
+} from './page.js';
+
+/** What leads from a report's opening to its closing. An `optional` step is left out at zero. */
+const REPORT_STEPS = [
+  { label: 'Opening', figure: 'opening', rupees: 'openingWorth' },
+  { label: '+ In', figure: 'cameIn', rupees: 'inValue' },
+  { label: '+ Surplus', figure: 'surplus', rupees: 'surplusWorth', optional: true },
+  { label: '− Sent out', figure: 'wentOut', rupees: 'outValue', optional: true },
+  {
+    label: '− Before opening stock',
+    figure: 'beforeOpening',
+    rupees: 'beforeOpeningWorth',
+    optional: true,
+  },
+  { label: '− Used', figure: 'used', rupees: 'usedWorth' },
+  { label: '− Wasted', figure: 'wasted', rupees: 'wasteLoss' },
+  { label: '− Short', figure: 'short', rupees: 'shortLoss' },
+  { label: '+ Rate difference', rupees: 'rateGain', optional: true },
+  { label: '− Rate difference', rupees: 'rateDrop', optional: true },
+  { label: '= Closing', figure: 'closing', rupees: 'closingWorth' },
+];
+
+export const REPORT_NOTE =
+  'In is what was received and transferred in. Sent out is what was returned and transferred away. Stock, waste and shortages are valued at what the latest loads cost, and the rest of the cost is what was used.';
+
+/** The steps that these lines of a report need. */
+export const stepsOf = (lines) =>
+  REPORT_STEPS.filter(
+    ({ figure, rupees, optional }) => !optional || lines.some((line) => line[figure ?? rupees] > 0),
+  );
 
 export const reportFigures = (report, money) => [
   ['Came in', money(report.inValue)],
+  ['Used', money(report.usedWorth)],
   ['Wasted and short', money(report.loss)],
   ['Closing stock', money(report.closingWorth)],
 ];
 
 export function materialReportPage({ site, period, report }, money) {
-  const steps = REPORT_STEPS.filter(
-    ({ figure, optional }) => !optional || report.rows.some((line) => line[figure] > 0),
-  );
-  const columns = [
-    { figure: 'opening', label: 'Opening' },
-    ...steps.map((step) => ({ ...step, label: `${step.sign} ${step.label}` })),
-    { figure: 'closing', label: '= Closing', rupees: 'closingWorth' },
-  ];
+  const steps = stepsOf(report.rows);
   const cellsOf = (line) =>
-    columns.map(
+    steps.map(
       ({ figure, rupees }) =>
-        markup`${quantityText(line[figure])}<small>${line[rupees] > 0 && money(line[rupees])}</small>`,
+        markup`${figure ? quantityText(line[figure]) : '–'}<small>${line[rupees] > 0 && money(line[rupees])}</small>`,
     );
+  const totals = steps.map(({ rupees }) => markup`<small>${money(report[rupees])}</small>`);
   return page({
     title: `Material report ${period.to} ${site.name}`,
     heading: 'Material report',
@@ -29,10 +62,13 @@ export function materialReportPage({ site, period, report }, money) {
     period,
     figures: reportFigures(report, money),
     body: table({
-      head: [textHeads('Material'), numberHeads(...columns.map(({ label }) => label))],
-      rows: report.rows.map((line) =>
-        row(textCell(line.material.name, unitWord(line.material)), numberCells(...cellsOf(line))),
-      ),
+      head: [textHeads('Material'), numberHeads(...steps.map(({ label }) => label))],
+      rows: [
+        report.rows.map((line) =>
+          row(textCell(line.material.name, unitWord(line.material)), numberCells(...cellsOf(line))),
+        ),
+        totalRow(textCell('Total'), numberCells(...totals)),
+      ],
     }),
     footnote: REPORT_NOTE,
     landscape: true,

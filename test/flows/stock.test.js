@@ -43,7 +43,7 @@ flow('opening stock, a delivery, a use and a count on one day show two bags shor
   await app.taps('Back', /^Material report/);
   await app
     .control(
-      /^Cement, in bags Opening 20 \+ In 100 ₹38,000 − Used 31 − Wasted 0 − Short 1 ₹380 = Closing 88/,
+      /^Cement, in bags Opening 20 ₹7,000 \+ In 100 ₹38,000 − Used 31 ₹11,180 − Wasted 0 − Short 1 ₹380 = Closing 88 ₹33,440/,
     )
     .waitFor();
   assert.match((await app.receive('Share PDF')).name, /^Material report 2026-03-14 Tower B/);

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
-import { REPORT_STEPS } from '../../src/reports/stockWording.js';
+import { stepsOf } from '../../src/reports/materialReport.js';
 import { march } from '../support/books.js';
 import { applyStep, figuresOf, registerOf } from '../support/stockRules.js';
 import {
@@ -88,11 +88,15 @@ async function checkReport(run, entries, site) {
   const { rows } = await run.books.stock.report({ ...(await run.scopeOf(site)), ...dates });
   const closing = registerOf(entries, site).findLast(({ day }) => day <= 5)?.level ?? 0;
   for (const row of rows) {
-    const addedUp = REPORT_STEPS.reduce(
-      (level, { figure, sign }) => level + (sign === '+' ? row[figure] : -row[figure]),
-      row.opening,
-    );
-    assert.deepEqual([addedUp, row.closing], [closing * 1000, closing * 1000]);
+    const addedUp = (part) =>
+      stepsOf([row])
+        .slice(0, -1)
+        .reduce(
+          (sum, step) => sum + (step.label.startsWith('−') ? -1 : 1) * (row[step[part]] ?? 0),
+          0,
+        );
+    assert.deepEqual([addedUp('figure'), row.closing], [closing * 1000, closing * 1000]);
+    assert.equal(addedUp('rupees'), row.closingWorth);
   }
 }
 

@@ -189,7 +189,7 @@ test('the material report leads from opening to closing, on paper too', async ()
   );
   assert.equal(
     cells('OPC &lt;'),
-    'OPC &lt;53&gt; | bags | 98 | 0 | 15 | ₹5,700 | 40 | 3 | ₹1,140 | 6 | ₹2,280 | 34 | ₹12,920',
+    'OPC &lt;53&gt; | bags | 98 | ₹37,240 | 0 | 15 | ₹5,700 | 40 | ₹15,200 | 3 | ₹1,140 | 6 | ₹2,280 | 34 | ₹12,920',
   );
 });
 

@@ -12,8 +12,12 @@ import { useToday } from '../../contexts/today.js';
 import { useLink } from '../../hooks/useLink.js';
 import { materialReport } from '../../queries/stock.js';
 import { useRead } from '../../queries/useRead.js';
-import { materialReportPage, reportFigures } from '../../reports/materialReport.js';
-import { REPORT_NOTE, REPORT_STEPS } from '../../reports/stockWording.js';
+import {
+  materialReportPage,
+  REPORT_NOTE,
+  reportFigures,
+  stepsOf,
+} from '../../reports/materialReport.js';
 import { makeStyles } from '../../theme/makeStyles.js';
 import { space } from '../../theme/tokens.js';
 import { quantityText, unitWord } from '../../utils/quantity.js';
@@ -25,14 +29,14 @@ const useStyles = makeStyles(() => ({
 
 const rowKey = ({ material }) => material.id;
 
-function Step({ label, quantity, paise, variant = 'caption' }) {
+function Step({ label, quantity, paise, variant }) {
   const money = useMoney();
   return (
     <Row>
       <Text variant={variant} fill>
         {label}
       </Text>
-      <Text variant="label">{quantityText(quantity)}</Text>
+      <Text variant="label">{quantity !== undefined && quantityText(quantity)}</Text>
       <Text variant={variant} align="right" style={useStyles().rupees}>
         {paise > 0 && money(paise)}
       </Text>
@@ -46,16 +50,15 @@ function ReportRow({ line }) {
   return (
     <ListRow {...link('Register', { materialId: material.id })}>
       <Text variant="heading" tone="primary">{`${material.name}, in ${unitWord(material)}`}</Text>
-      <Step label="Opening" quantity={line.opening} />
-      {REPORT_STEPS.filter(({ figure, optional }) => !optional || line[figure] > 0).map((step) => (
+      {stepsOf([line]).map(({ label, figure, rupees }) => (
         <Step
-          key={step.figure}
-          label={`${step.sign} ${step.label}`}
-          quantity={line[step.figure]}
-          paise={line[step.rupees]}
+          key={label}
+          label={label}
+          quantity={line[figure]}
+          paise={line[rupees]}
+          variant={figure === 'closing' ? 'label' : 'caption'}
         />
       ))}
-      <Step variant="label" label="= Closing" quantity={line.closing} paise={line.closingWorth} />
     </ListRow>
   );
 }

@@ -23,11 +23,10 @@ export async function stockSummaries(tx, { siteId, materialId = null }) {
     const quantityIn = (rows) =>
       rows.find((row) => row.materialId === figures.material.id)?.quantity;
     const lowLevel = quantityIn(lowLevels) ?? null;
-    const { opening, beforeOpening, delivered, receivedLess, transferredIn } = figures;
     return {
       ...figures,
       onHand,
-      received: opening - beforeOpening + delivered - receivedLess + transferredIn,
+      received: figures.opening - figures.beforeOpening + figures.cameIn,
       consumed: figures.used + figures.wasted,
       lowLevel,
       underLevel: lowLevel !== null && onHand < lowLevel,

@@ -25,6 +25,8 @@ function figuresOf(totals) {
     (net, row) => net + STOCK_KINDS[row.entryKind].sign * row.quantity,
     0,
   );
+  const cameIn = (column) =>
+    sum(column, 'delivery') - sum(column, 'receivedLess') + sum(column, 'transferIn');
   const short = sum('lost', 'count');
   return {
     hasEntries: totals.length > 0,
@@ -34,6 +36,7 @@ function figuresOf(totals) {
     delivered: sum('quantity', 'delivery'),
     receivedLess: sum('quantity', 'receivedLess'),
     transferredIn: sum('quantity', 'transferIn'),
+    cameIn: cameIn('quantity'),
     surplus: short + sum('used', 'count') - sum('gap', 'count'),
     used: sum('used'),
     wasted: sum('quantity', 'waste'),
@@ -41,8 +44,7 @@ function figuresOf(totals) {
     transferredOut: sum('quantity', 'transferOut'),
     short,
     change: moved - sum('gap'),
-    inValue:
-      sum('amount', 'delivery') - sum('amount', 'receivedLess') + sum('amount', 'transferIn'),
+    inValue: cameIn('amount'),
     outValue: sum('amount', 'return') + sum('amount', 'transferOut'),
     openingValue: sum('amount', 'opening'),
     wasteLoss: sum('loss', 'waste'),
