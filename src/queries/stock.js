@@ -12,6 +12,6 @@ export {
   takers as returnTakers,
 } from '../services/stock/returns.js';
 export { register as stockRegister } from '../services/stock/register.js';
-export { lowStock, stockOverview, stockSummary } from '../services/stock/summaries.js';
+export { stockOverview } from '../services/stock/summaries.js';
 export { draft as transferDraft, preview as transferPreview } from '../services/stock/transfers.js';
 export { sheetDraft } from '../services/stock/sheets.js';

@@ -42,3 +42,12 @@ export const postedWhenChanged = (table, columns) =>
       END;`,
     )
     .join('');
+
+/** Triggers, each given by its name as `[when, ...statements]`. */
+export const triggers = (table) =>
+  Object.entries(table)
+    .map(
+      ([name, [when, ...does]]) =>
+        `CREATE TRIGGER ${name} AFTER ${when} BEGIN ${does.join('')} END;`,
+    )
+    .join('\n');

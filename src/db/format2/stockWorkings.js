@@ -1,4 +1,5 @@
 // Stock's kept totals, and the day from which each register must be worked out again.
+import { triggers } from './columns.js';
 
 const SUMS = ['quantity', 'amount', 'gap', 'used', 'lost', 'loss'];
 const TOTALLED = 'siteId, materialId, kind, supplierId, quantity, amount, gap, gapUsed, loss';
@@ -48,9 +49,4 @@ export const stockWorkings = `
     PRIMARY KEY (siteId, materialId)
   ) STRICT, WITHOUT ROWID;
 
-  ${Object.entries(TRIGGERS)
-    .map(
-      ([name, [when, ...does]]) =>
-        `CREATE TRIGGER ${name} AFTER ${when} BEGIN ${does.join('')} END;`,
-    )
-    .join('\n')}`;
+  ${triggers(TRIGGERS)}`;

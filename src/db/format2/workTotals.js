@@ -1,4 +1,5 @@
 // What each work has taken of each material, and which of those must be judged again.
+import { triggers } from './columns.js';
 
 const SUMS = { entries: () => 1, used: (row) => `${row}.used`, wasted: (row) => `${row}.lost` };
 const TOTALLED = 'workId, materialId, date, kind, quantity, gap, gapUsed';
@@ -58,6 +59,4 @@ export const workTotals = `
     workId TEXT NOT NULL, materialId TEXT NOT NULL, PRIMARY KEY (workId, materialId)
   ) STRICT, WITHOUT ROWID;
 
-  ${Object.entries(TRIGGERS)
-    .map(([name, [when, does]]) => `CREATE TRIGGER ${name} AFTER ${when} BEGIN ${does} END;`)
-    .join('\n')}`;
+  ${triggers(TRIGGERS)}`;

@@ -1,13 +1,7 @@
 // How the unit on a line becomes its material's stock unit.
-import { SMALL_UNITS, UNIT_FAMILIES } from '../../constants/units.js';
+import { SMALL_UNITS } from '../../constants/units.js';
 import { ONE_UNIT, quantityText, unitWord } from '../../utils/quantity.js';
-import { sameUnit } from '../stock/materials.js';
-
-function knownRatio(line, material) {
-  if (sameUnit(line, material)) return [1, 1];
-  const family = UNIT_FAMILIES.find((sizes) => sizes[line.unit] && sizes[material.unit]);
-  return family && [family[line.unit], family[material.unit]];
-}
+import { knownRatio } from '../stock/materials.js';
 
 /**
  * Whether `per` counts the line's units in one stock unit, and not the other way round: nobody

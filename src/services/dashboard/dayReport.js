@@ -4,7 +4,7 @@ import { totalDay } from '../attendance/marks.js';
 import { sheet } from '../attendance/sheet.js';
 import { cashTotals } from '../money/cashBook.js';
 import { mustFind } from '../records.js';
-import { WORK_NAME } from '../works/naming.js';
+import { WORK_NAME } from '../stock/workNames.js';
 
 const OF_THE_DAY = `materials material CROSS JOIN stockEntries entry
   WHERE siteId = :siteId AND materialId = material.id AND date = :date`;

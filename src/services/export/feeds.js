@@ -3,7 +3,7 @@ import { FIRST_DAY } from '../../utils/dates.js';
 import { LINES_OF_ENTRY, withLines } from '../challans/lines.js';
 import { nameIn } from '../postings/items.js';
 import { describeEntries } from '../postings/sources.js';
-import { WORK_NAME } from '../works/naming.js';
+import { WORK_NAME } from '../stock/workNames.js';
 
 const IN_STRETCH = 'siteId = :siteId AND date BETWEEN :from AND :to';
 const WORKER = `${nameIn('workers', 'workerId')} AS name`;

@@ -5,7 +5,6 @@ import { formatQuantity, ONE_UNIT } from '../../utils/quantity.js';
 import { refuse, warn } from '../../utils/refusal.js';
 import * as field from '../fields.js';
 import { findEdited } from '../records.js';
-import { findOrAddWork, WORK_RULES, workNameOf } from '../works/naming.js';
 import { countKinds, countSheet, expectedAtCount } from './countSheet.js';
 import {
   countsOnDaysOf,
@@ -18,6 +17,7 @@ import {
 import { listMaterials } from './materials.js';
 import { gatherDays, PLACE, sameDay } from './places.js';
 import { readSheet, sheetDraft } from './sheets.js';
+import { findOrAddWork, WORK_RULES, workNameOf } from './workNames.js';
 
 export async function draft(tx, input) {
   const { openingRate = null, gapUsed, ...entry } = await entryDraft(tx, input);

@@ -49,9 +49,6 @@ export async function putStockEntries(tx, changes) {
   return rows.map((row, index) => ({ ...row, field: changes[index].field }));
 }
 
-export const putStockEntry = async (tx, before, entry, beforeCount) =>
-  (await putStockEntries(tx, [{ before, entry, beforeCount }]))[0];
-
 /** Deletes entries, and returns them with the "received less" that went along. */
 export async function removeStockEntries(tx, entries) {
   if (!entries.length) return [];

@@ -1,9 +1,9 @@
-import { UNITS } from '../../constants/units.js';
+import { UNIT_FAMILIES, UNITS } from '../../constants/units.js';
+import { unitWord } from '../../utils/quantity.js';
 import { refuse, warn } from '../../utils/refusal.js';
-import { nameKeyOf } from '../../utils/text.js';
+import { counted, nameKeyOf } from '../../utils/text.js';
 import * as field from '../fields.js';
 import { findEdited, hasEntries, mustFind, refuseNamesake } from '../records.js';
-import { dropStrandedNorms } from '../works/unitChange.js';
 
 /** Only the unit "other" takes a name. */
 export const unitRules = ({ unit }) => ({
@@ -13,6 +13,13 @@ export const unitRules = ({ unit }) => ({
 
 export const sameUnit = (a, b) =>
   a.unit === b.unit && (a.unit !== 'other' || nameKeyOf(a.unitName) === nameKeyOf(b.unitName));
+
+/** The sizes of two things' units against each other, if they convert by themselves. */
+export function knownRatio(a, b) {
+  if (sameUnit(a, b)) return [1, 1];
+  const family = UNIT_FAMILIES.find((sizes) => sizes[a.unit] && sizes[b.unit]);
+  return family && [family[a.unit], family[b.unit]];
+}
 
 const inUse = (tx, id) => hasEntries(tx, 'materialId', id, ['stockTotals']);
 
@@ -34,6 +41,19 @@ function allowOnlyRespelling(input, before, { unit, unitName }) {
     title: 'Correct the unit’s spelling?',
     message: `Every quantity of ${before.name} stays as it is, and reads “${unitName}” in place of “${before.unitName}”.`,
     action: 'Correct it',
+  });
+}
+
+/** A material's norms follow it to a unit that converts. For any other, they would be wrong. */
+async function dropStrandedNorms(tx, input, before, material) {
+  if (knownRatio(before, material)) return;
+  const dropped = await tx.all('DELETE FROM norms WHERE materialId = :id RETURNING id', before);
+  if (!dropped.length) return;
+  warn(input, {
+    code: 'norms',
+    title: `Remove the norms for ${before.name}?`,
+    message: `It has a norm in ${counted(dropped.length, 'type')} of work, and Sahul cannot turn ${unitWord(before)} into ${unitWord(material)}. You can enter new figures under Works, Norms.`,
+    action: 'Change the unit',
   });
 }
 

@@ -1,9 +1,9 @@
 import { readPage } from '../records.js';
-import { WORK_NAME } from '../works/naming.js';
 import { REGISTER } from './places.js';
 import { openerOf } from './postings.js';
 import { takers } from './returns.js';
 import { stockSummary } from './summaries.js';
+import { WORK_NAME } from './workNames.js';
 
 /** A page of a material's entries, newest first, each with the `level` that it leaves. */
 export async function register(tx, { siteId, materialId, ...page }) {

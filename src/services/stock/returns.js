@@ -2,7 +2,7 @@ import { PAYMENT_MODES } from '../../constants/kinds.js';
 import { warn } from '../../utils/refusal.js';
 import * as field from '../fields.js';
 import { findEdited, mustFind } from '../records.js';
-import { entryDraft, entryRules, guardStock, putStockEntry } from './entries.js';
+import { entryDraft, entryRules, guardStock, putStockEntries } from './entries.js';
 import { inheritedFrom } from './followLines.js';
 import { REGISTER } from './places.js';
 import { valueColumns, withTypedValue } from './typedValues.js';
@@ -99,7 +99,7 @@ async function save(tx, input) {
   const before = await findEdited(tx, 'stockEntries', input.id);
   const value = await valueColumns(tx, input, before, typed);
   const entry = { ...typed, ...whose, ...value, kind: 'return' };
-  const saved = await putStockEntry(tx, before, entry, input.beforeCount);
+  const [saved] = await putStockEntries(tx, [{ before, entry, beforeCount: input.beforeCount }]);
   await guardStock(tx, input, { saved: [saved], gone: [before] });
   if (!value.valueTyped) await askAboutValue(tx, input, saved);
   return saved.id;

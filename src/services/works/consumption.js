@@ -6,7 +6,7 @@ import { allAvailable } from '../stock/available.js';
 import { entryDraft, entryRules, guardStock, putStockEntries } from '../stock/entries.js';
 import { REGISTER } from '../stock/places.js';
 import { readSheet, sheetDraft } from '../stock/sheets.js';
-import { findOrAddWork, WORK_RULES, workNameOf } from './naming.js';
+import { findOrAddWork, WORK_RULES, workNameOf } from '../stock/workNames.js';
 
 const LARGEST_WORKS = 12;
 

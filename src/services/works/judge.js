@@ -1,9 +1,7 @@
 // Holds each work's use against its norms again, wherever triggers have noted a change.
+import { COUNTS_FOR_WORK } from '../stock/workNames.js';
 import { lossWorth } from '../stock/worth.js';
 import { DIMENSIONS, excessOf, expectedOf } from './sizes.js';
-
-/** SQL for whether a stock entry counts towards the work that it names. */
-export const COUNTS_FOR_WORK = "(kind <> 'count' OR gapUsed)";
 
 /** SQL that adds up the totals afresh, and leaves every one of them to be judged. */
 export const RESTART_WORKS = `

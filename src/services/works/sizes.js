@@ -1,10 +1,10 @@
 // A work's size, and what a norm expects of it. A size stays an exact fraction until then.
-import { UNIT_FAMILIES } from '../../constants/units.js';
 import { FLAGGED_ABOVE_PERCENT, isArea, WORK_UNITS } from '../../constants/works.js';
 import { multiplyDivide } from '../../utils/numbers.js';
 import { ONE_UNIT, withinQuantityLimit } from '../../utils/quantity.js';
 import { refuse } from '../../utils/refusal.js';
 import * as field from '../fields.js';
+import { knownRatio } from '../stock/materials.js';
 
 export const DIMENSIONS = ['size', 'length', 'breadth', 'thickness'];
 
@@ -28,18 +28,11 @@ export function extentOf(work) {
   return { unit: measure.unit, quantity };
 }
 
-/** The sizes of two units of stock against each other, or null if they do not convert. */
-export function scalesOf(from, to) {
-  if (from === to) return [1, 1];
-  const family = UNIT_FAMILIES.find((sizes) => sizes[from] && sizes[to]);
-  return family ? [family[from], family[to]] : null;
-}
-
 /** Size × norm, in the material's stock unit. The `norm` is so many `normUnit` for one `typeUnit`. */
 export function expectedOf(work, { norm, normUnit, typeUnit, stockUnit }) {
   const measure = measureOf(work);
   if (!measure || !norm || isArea(measure.unit) !== isArea(typeUnit)) return null;
-  const [given, kept] = scalesOf(normUnit, stockUnit);
+  const [given, kept] = knownRatio({ unit: normUnit }, { unit: stockUnit });
   return multiplyDivide(
     norm,
     product([...measure.times, WORK_UNITS[measure.unit].scale, given]),

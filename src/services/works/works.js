@@ -3,9 +3,9 @@ import { choose, refuse, warn } from '../../utils/refusal.js';
 import { nameKeyOf } from '../../utils/text.js';
 import * as field from '../fields.js';
 import { findEdited, hasEntries, mustFind, readPage } from '../records.js';
+import { COUNTS_FOR_WORK, offeredWorks } from '../stock/workNames.js';
 import { listWorks, workEstimate, workFigures } from './figures.js';
-import { COUNTS_FOR_WORK, judgeWorks } from './judge.js';
-import { offeredWorks } from './naming.js';
+import { judgeWorks } from './judge.js';
 import { DIMENSIONS, extentOf, refuseWrongSize, sizeRules } from './sizes.js';
 import { listTypes } from './types.js';
 

@@ -3,9 +3,11 @@ import { refuse } from '../../utils/refusal.js';
 import { nameKeyOf } from '../../utils/text.js';
 import * as field from '../fields.js';
 import { findEdited } from '../records.js';
-import { COUNTS_FOR_WORK } from './judge.js';
 
 const OFFERED = 4;
+
+/** SQL for whether a stock entry counts towards the work that it names. */
+export const COUNTS_FOR_WORK = "(kind <> 'count' OR gapUsed)";
 
 /** SQL for the name of a stock entry's work. */
 export const WORK_NAME = `(SELECT name FROM works WHERE id = workId AND ${COUNTS_FOR_WORK}) AS workName`;
