@@ -12,7 +12,7 @@ export const lowWords = ({ material, lowLevel, underLevel, runningOut }) =>
 export function gapFinding(gap, gapUsed, material) {
   const quantity = formatQuantity(Math.abs(gap), material);
   if (gap === 0) return { words: 'Matches the book', tone: 'success' };
-  if (gap < 0) return { words: `${quantity} surplus`, tone: 'success' };
+  if (gap < 0) return { words: `${quantity} surplus`, tone: 'warning' };
   return gapUsed
     ? { words: `${quantity} used`, tone: 'text' }
     : { words: `${quantity} short`, tone: 'error' };

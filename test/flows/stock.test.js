@@ -32,7 +32,7 @@ flow('opening stock, a delivery, a use and a count on one day show two bags shor
   await app.fill({ 'Cement counted': '88' });
   await app.see('Book: 90 bags', '2 bags short', '160 cft used');
   await app.tap('Save');
-  await app.see('₹760 wasted or short', '88 bags on hand', 'Delivered 0 · consumed 180');
+  await app.see('₹760 wasted or short', '88 bags on hand', 'Came in 300 · consumed 180');
 
   await enter(app, 'Use Cement', { Quantity: '1' }, /^Before that day’s count/);
   await app.tap(CEMENT);

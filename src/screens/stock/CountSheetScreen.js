@@ -1,11 +1,7 @@
-import { View } from 'react-native';
 import { Button } from '../../components/Button.js';
-import { DateField } from '../../components/form/DateField.js';
 import { FormScreen, withDraft } from '../../components/form/FormScreen.js';
 import { MoreDetails } from '../../components/form/MoreDetails.js';
-import { NumberField } from '../../components/form/TextField.js';
-import { Card, Fill, Row } from '../../components/Layout.js';
-import { Text } from '../../components/Text.js';
+import { Card } from '../../components/Layout.js';
 import { useBooks } from '../../contexts/services.js';
 import { useSite } from '../../contexts/site.js';
 import { useForm } from '../../hooks/useForm.js';
@@ -13,47 +9,26 @@ import { countSheet, sheetDraft } from '../../queries/stock.js';
 import { useRead } from '../../queries/useRead.js';
 import { gapFinding } from '../../reports/stockWording.js';
 import { gapAtCount } from '../../services/stock/countSheet.js';
-import { makeStyles } from '../../theme/makeStyles.js';
-import { size, space } from '../../theme/tokens.js';
-import { formatQuantity, unitWord } from '../../utils/quantity.js';
+import { formatQuantity } from '../../utils/quantity.js';
 import { GapUsedField, OpeningRateField } from './CountFields.js';
 import { useAddMaterial } from './MaterialField.js';
+import { SheetDate, SheetLine } from './SheetFields.js';
 import { WorkField } from './WorkField.js';
 
-const useStyles = makeStyles((colors) => ({
-  line: { paddingTop: space.sm, borderTopWidth: size.hairline, borderColor: colors.line },
-}));
-
-function SheetLine({ line, form }) {
-  const styles = useStyles();
+function CountLine({ line, form, autoFocus }) {
   const { material, book, isOpening } = line;
   const [quantity, rate, gapUsed] = ['quantity', 'rate', 'gapUsed'].map((name) =>
     form.field(`lines.${material.id}.${name}`),
   );
   const gap = gapAtCount(line, quantity.value);
-  const finding = gap !== null && gapFinding(gap, gapUsed.value, material);
   return (
-    <View role="group" aria-label={material.name} style={styles.line}>
-      <Row top>
-        <Fill>
-          <Text variant="heading">{material.name}</Text>
-          <Text variant="caption">
-            {isOpening ? 'Opening stock' : `Book: ${formatQuantity(book, material)}`}
-          </Text>
-          {finding && (
-            <Text variant="label" tone={finding.tone}>
-              {finding.words}
-            </Text>
-          )}
-        </Fill>
-        <NumberField
-          half
-          label="Counted"
-          aria-label={`${material.name} counted`}
-          unit={unitWord(material)}
-          {...quantity}
-        />
-      </Row>
+    <SheetLine
+      material={material}
+      caption={isOpening ? 'Opening stock' : `Book: ${formatQuantity(book, material)}`}
+      finding={gap !== null && gapFinding(gap, gapUsed.value, material)}
+      label="Counted"
+      field={{ ...quantity, autoFocus }}
+    >
       {(gap > 0 || gapUsed.value) && <GapUsedField material={material} {...gapUsed} />}
       {gapUsed.value && (
         <WorkField
@@ -62,10 +37,10 @@ function SheetLine({ line, form }) {
           aria-label={`Work, ${material.name}`}
         />
       )}
-      {isOpening && Boolean(quantity.value) && (
+      {isOpening && Boolean(quantity.value || rate.value) && (
         <OpeningRateField label={`${material.name} rate`} material={material} {...rate} />
       )}
-    </View>
+    </SheetLine>
   );
 }
 
@@ -79,16 +54,18 @@ function CountSheet({ draft }) {
   const linesOf = (atSite) =>
     sheet
       .filter(({ hasEntries }) => hasEntries === atSite)
-      .map((line) => <SheetLine key={line.material.id} line={line} form={form} />);
+      .map((line, _, { length }) => (
+        <CountLine
+          key={line.material.id}
+          line={line}
+          form={form}
+          autoFocus={atSite && length === 1}
+        />
+      ));
   return (
     <FormScreen title="Count everything" subtitle={site.name} form={form} save={counts.saveAll}>
       <Card>
-        <Row>
-          <Text variant="caption" fill>
-            Leave empty what you did not count.
-          </Text>
-          <DateField half {...form.field('date')} />
-        </Row>
+        <SheetDate hint="Leave empty what you did not count." {...form.field('date')} />
         {sheet && (
           <>
             {linesOf(true)}

@@ -38,7 +38,12 @@ export function MaterialAndDate({ form, materialPath = 'materialId' }) {
 }
 
 /** Offered only on a day that has a count, or opening stock. */
-export function CountTick({ form, name, label, availability }) {
+export function CountTick({
+  form,
+  name = 'beforeCount',
+  label = 'Before that day’s count',
+  availability,
+}) {
   return (
     Boolean(availability?.hasCount) && (
       <CheckField
@@ -52,14 +57,7 @@ export function CountTick({ form, name, label, availability }) {
 
 export function BeforeCountField({ form }) {
   const availability = useAvailability(form);
-  return (
-    <CountTick
-      form={form}
-      name="beforeCount"
-      label="Before that day’s count"
-      availability={availability}
-    />
-  );
+  return <CountTick form={form} availability={availability} />;
 }
 
 /** A quantity, with the stock that it is measured against beside it. */
@@ -95,7 +93,7 @@ export function OutgoingFields({ form }) {
     <>
       <MaterialAndDate form={form} />
       <QuantityField form={form} beside="On hand" level={availability?.available} />
-      <BeforeCountField form={form} />
+      <CountTick form={form} availability={availability} />
     </>
   );
 }

@@ -63,12 +63,12 @@ function ReportRow({ line }) {
   );
 }
 
-export function MaterialReportScreen({ route }) {
+export function MaterialReportScreen() {
   const styles = useStyles();
   const site = useSite();
   const money = useMoney();
   const today = useToday();
-  const dates = useRange(route.params?.range ?? 'month');
+  const dates = useRange('all');
   const report = useRead(materialReport, { siteId: site.id, ...dates.range }, { keep: true });
   const hasRows = report?.rows.length > 0;
   const make = () =>

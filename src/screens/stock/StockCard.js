@@ -11,7 +11,7 @@ const PARTS = [
   ['opening', 'Opening stock'],
   ['delivered', '+ Delivered'],
   ['transferredIn', '+ Transferred in'],
-  ['surplus', '+ Surplus at counts', 'success'],
+  ['surplus', '+ Surplus at counts', 'warning'],
   ['receivedLess', '− Received less'],
   ['beforeOpening', '− Before opening stock'],
   ['consumed', '− Consumed'],

@@ -23,10 +23,16 @@ const useStyles = makeStyles((colors) => ({
 
 const rowKey = ({ material }) => material.id;
 
+// Deliveries alone would not explain stock that came another way.
+const cameInWords = ({ opening, transferredIn, received, delivered }) =>
+  opening || transferredIn
+    ? `Came in ${quantityText(received)}`
+    : `Delivered ${quantityText(delivered)}`;
+
 function StockRow({ summary }) {
   const styles = useStyles();
   const link = useLink();
-  const { material, onHand, delivered, consumed } = summary;
+  const { material, onHand, consumed } = summary;
   const isLow = Boolean(lowWords(summary));
   return (
     <Row style={styles.row}>
@@ -38,7 +44,7 @@ function StockRow({ summary }) {
           value={`${formatQuantity(onHand, material)}${isLow ? ', low' : ' on hand'}`}
         />
         <Text variant="tag" tone="muted">
-          {`Delivered ${quantityText(delivered)} · consumed ${quantityText(consumed)}`}
+          {`${cameInWords(summary)} · consumed ${quantityText(consumed)}`}
         </Text>
       </Tap>
       <Button
@@ -55,7 +61,7 @@ function ReportLink({ loss }) {
   const link = useLink();
   const money = useMoney();
   return (
-    <Tap style={useStyles().report} {...link('MaterialReport', { range: 'all' })}>
+    <Tap style={useStyles().report} {...link('MaterialReport')}>
       <Text variant="label" tone="primary" fill>
         Material report
       </Text>

@@ -1,7 +1,10 @@
+import { View } from 'react-native';
 import { FigureLine, FigureLines } from '../../components/Figures.js';
 import { Card } from '../../components/Layout.js';
+import { Tap } from '../../components/Tap.js';
 import { Text } from '../../components/Text.js';
 import { useMoney } from '../../contexts/services.js';
+import { useLink } from '../../hooks/useLink.js';
 import { useRead } from '../../queries/useRead.js';
 import { usedByWork } from '../../queries/works.js';
 import { formatPercent } from '../../utils/numbers.js';
@@ -9,6 +12,7 @@ import { formatQuantity } from '../../utils/quantity.js';
 import { dotted } from '../../utils/text.js';
 
 export function UseAndLoss({ scope, summary }) {
+  const link = useLink();
   const money = useMoney();
   const byWork = useRead(usedByWork, scope);
   const { material, received, wasted, short, loss } = summary;
@@ -35,14 +39,20 @@ export function UseAndLoss({ scope, summary }) {
         />
         <Text variant="caption">{`Percentages are of the ${formatQuantity(received, material)} that came in.`}</Text>
       </Card>
-      {byWork?.used > 0 && (
+      {byWork?.works.length > 0 && (
         <Card title="Use by work">
+          <View>
+            {byWork.works.map(({ id, name, used }) => (
+              <Tap key={id} {...link('Work', { id })}>
+                <FigureLine label={name} value={share(used, byWork.used)} tone="primary" />
+              </Tap>
+            ))}
+          </View>
           <FigureLines
             lines={[
-              ...byWork.works,
-              { name: 'Other works', used: byWork.others },
-              { name: 'No work named', used: byWork.unnamed },
-            ].map(({ name, used }) => used > 0 && [name, share(used, byWork.used)])}
+              byWork.others > 0 && ['Other works', share(byWork.others, byWork.used)],
+              byWork.unnamed > 0 && ['No work named', share(byWork.unnamed, byWork.used)],
+            ]}
           />
         </Card>
       )}

@@ -1,40 +1,22 @@
-import { DateField } from '../../components/form/DateField.js';
+import { EmptyState } from '../../components/EmptyState.js';
 import { FormScreen, withDraft } from '../../components/form/FormScreen.js';
 import { MoreDetails } from '../../components/form/MoreDetails.js';
-import { NumberField } from '../../components/form/TextField.js';
-import { Card, Fill, Row } from '../../components/Layout.js';
-import { Text } from '../../components/Text.js';
+import { Card } from '../../components/Layout.js';
 import { useBooks } from '../../contexts/services.js';
 import { useSite } from '../../contexts/site.js';
 import { useForm } from '../../hooks/useForm.js';
+import { useLink } from '../../hooks/useLink.js';
 import { useRead } from '../../queries/useRead.js';
 import { dayUseDraft, dayUseSheet } from '../../queries/works.js';
-import { formatQuantity, unitWord } from '../../utils/quantity.js';
+import { formatQuantity } from '../../utils/quantity.js';
 import { CountTick } from '../stock/EntryFields.js';
+import { SheetDate, SheetLine } from '../stock/SheetFields.js';
 import { WorkField } from '../stock/WorkField.js';
 import { FateFields } from './FateFields.js';
 
-const pathOf = (material) => `lines.${material.id}.quantity`;
-
-function UseLine({ material, available, ...field }) {
-  return (
-    <Row role="group" aria-label={material.name}>
-      <Fill>
-        <Text variant="heading">{material.name}</Text>
-        <Text variant="caption">{`${formatQuantity(available, material)} on hand`}</Text>
-      </Fill>
-      <NumberField
-        half
-        label={unitWord(material)}
-        aria-label={`${material.name}, ${unitWord(material)}`}
-        {...field}
-      />
-    </Row>
-  );
-}
-
 function DayUse({ draft }) {
   const { consumption } = useBooks();
+  const link = useLink();
   const site = useSite();
   const form = useForm(draft);
   const { siteId, date, beforeCount, wasted, lines } = form.values;
@@ -50,37 +32,41 @@ function DayUse({ draft }) {
       saveLabel={wasted ? 'Save as wasted' : 'Save'}
       savedMessage={wasted ? 'Waste saved' : 'Use saved'}
     >
-      <Card>
-        <WorkField form={form} />
-      </Card>
-      <Card>
-        {shown.map(({ material, available }) => (
-          <UseLine
-            key={material.id}
-            material={material}
-            available={available}
-            {...form.field(pathOf(material))}
+      {shown.length > 0 && (
+        <Card>
+          <WorkField form={form} />
+        </Card>
+      )}
+      {sheet.length > 0 && (
+        <Card>
+          <SheetDate
+            hint="Leave empty what was not used."
+            {...form.field('date')}
+            onChange={(day) => form.set({ date: day, beforeCount: undefined })}
           />
-        ))}
-        {shown.length === 0 && (
-          <Text>Nothing is on hand on this day. Add a delivery, or count the stock, first.</Text>
-        )}
-      </Card>
-      <Card>
-        <DateField
-          {...form.field('date')}
-          onChange={(day) => form.set({ date: day, beforeCount: undefined })}
+          <CountTick form={form} availability={sheet.find(({ hasCount }) => hasCount)} />
+          {shown.map(({ material, available }) => (
+            <SheetLine
+              key={material.id}
+              material={material}
+              caption={`${formatQuantity(available, material)} on hand`}
+              label={wasted ? 'Wasted' : 'Used'}
+              field={form.field(`lines.${material.id}.quantity`)}
+            />
+          ))}
+          <MoreDetails>
+            <FateFields form={form} />
+          </MoreDetails>
+        </Card>
+      )}
+      {shown.length === 0 && (
+        <EmptyState
+          icon="warehouse"
+          message="Nothing is on hand on this day. Add a delivery first, or count what is there."
+          action="Count stock already on site"
+          {...link('CountSheet')}
         />
-        <CountTick
-          form={form}
-          name="beforeCount"
-          label="Before that day’s count"
-          availability={sheet.find(({ hasCount }) => hasCount)}
-        />
-        <MoreDetails>
-          <FateFields form={form} />
-        </MoreDetails>
-      </Card>
+      )}
     </FormScreen>
   );
 }

@@ -1,4 +1,5 @@
-import { AddButton } from '../../components/Button.js';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { EntryRow, List } from '../../components/List.js';
 import { Screen } from '../../components/Screen.js';
@@ -7,26 +8,34 @@ import { WORK_UNITS } from '../../constants/works.js';
 import { useLink } from '../../hooks/useLink.js';
 import { useRead } from '../../queries/useRead.js';
 import { workTypeList } from '../../queries/works.js';
+import { space } from '../../theme/tokens.js';
 import { formatQuantity } from '../../utils/quantity.js';
 import { dotted } from '../../utils/text.js';
+
+const styles = StyleSheet.create({ sources: { paddingTop: space.sm } });
 
 const normWords = (norm) => `${norm.name} ${formatQuantity(norm.quantity, norm)}`;
 
 const Sources = () => (
-  <Text variant="caption">
+  <Text variant="caption" style={styles.sources}>
     Sahul’s cement figures follow CPWD’s Delhi Schedule of Rates, in 50 kg bags, with 0.25 cum of
     mortar to a cum of brickwork and 0.0144 to a sq m of plaster. The others are usual estimating
-    figures. Tap a type to use your own.
+    figures.
   </Text>
 );
 
 export function NormsScreen() {
   const link = useLink();
   return (
-    <Screen title="Norms" subtitle="For every site">
+    <Screen
+      title="Norms"
+      subtitle="For every site"
+      footer={<Button mode="contained" icon="plus" label="Add type" {...link('WorkTypeForm')} />}
+    >
       <List
         rows={useRead(workTypeList)}
-        header={<Sources />}
+        header={<Text variant="caption">What each type of work takes. Tap one to change it.</Text>}
+        footer={<Sources />}
         renderRow={(type) => (
           <EntryRow
             title={type.name}
@@ -45,7 +54,6 @@ export function NormsScreen() {
           />
         }
       />
-      <AddButton label="Add type" {...link('WorkTypeForm')} />
     </Screen>
   );
 }

@@ -1,7 +1,6 @@
 import { EmptyState } from '../../components/EmptyState.js';
 import { EntryRow, List } from '../../components/List.js';
 import { Screen } from '../../components/Screen.js';
-import { STOCK_KINDS } from '../../constants/stock.js';
 import { useEntryLink, useLink } from '../../hooks/useLink.js';
 import { usePages, useRead } from '../../queries/useRead.js';
 import { workEntries, workFigures } from '../../queries/works.js';
@@ -10,7 +9,7 @@ import { formatQuantity } from '../../utils/quantity.js';
 import { dotted } from '../../utils/text.js';
 import { useMaterial } from '../stock/MaterialField.js';
 
-const kindWords = ({ kind }) => (kind === 'count' ? 'The gap at a count' : STOCK_KINDS[kind].label);
+const KIND_WORDS = { count: 'The gap at a count', waste: 'Wasted' };
 
 /** The entries behind what a work took of one material. */
 export function WorkEntriesScreen({ route }) {
@@ -29,7 +28,8 @@ export function WorkEntriesScreen({ route }) {
           <EntryRow
             title={formatDay(entry.date)}
             value={formatQuantity(entry.quantity, material)}
-            caption={dotted(kindWords(entry), entry.cause)}
+            tone={entry.kind === 'waste' ? 'error' : 'text'}
+            caption={dotted(KIND_WORDS[entry.kind], entry.cause)}
             {...entryLink(entry)}
           />
         )}

@@ -10,13 +10,13 @@ import { Segments } from '../../components/Segments.js';
 import { Text } from '../../components/Text.js';
 import { optionsOf } from '../../constants/kinds.js';
 import { isArea, WORK_UNITS } from '../../constants/works.js';
+import { navigationRef } from '../../contexts/navigation.js';
+import { useOverlays } from '../../contexts/overlays.js';
 import { useBooks } from '../../contexts/services.js';
 import { useForm } from '../../hooks/useForm.js';
 import { useRead } from '../../queries/useRead.js';
 import { workDraft, workEstimate } from '../../queries/works.js';
-import { extentWords, supplyWords } from '../../reports/workWording.js';
-import { formatQuantity, quantityText } from '../../utils/quantity.js';
-import { dotted } from '../../utils/text.js';
+import { expectedWords, extentWords, supplyWords } from '../../reports/workWording.js';
 
 const USUAL_UNIT = 'sqft';
 
@@ -66,10 +66,10 @@ function Estimate({ extent, lines }) {
             strong
             tone="primary"
             label={line.material.name}
-            value={formatQuantity(line.expected, line.material)}
+            value={expectedWords(line)}
           />
           <Text variant="caption" tone={line.toOrder > 0 ? 'warning' : 'muted'}>
-            {dotted(line.used > 0 && `${quantityText(line.used)} used`, supplyWords(line))}
+            {supplyWords(line)}
           </Text>
         </View>
       ))}
@@ -79,6 +79,7 @@ function Estimate({ extent, lines }) {
 
 function WorkForm({ draft: { types, ...draft } }) {
   const { works } = useBooks();
+  const { notify } = useOverlays();
   const form = useForm({ ...draft, unit: draft.unit ?? USUAL_UNIT });
   const { id, siteId, typeId, unit, bySides, size, length, breadth, thickness } = form.values;
   const sizing = { id, siteId, typeId, unit, bySides, size, length, breadth, thickness };
@@ -87,12 +88,16 @@ function WorkForm({ draft: { types, ...draft } }) {
     '': { label: 'Not chosen' },
     ...Object.fromEntries(types.map((type) => [type.id, { label: type.name }])),
   };
+  // With the worst first, a new work may be far down the list.
+  async function add(input) {
+    const added = { id: await works.save(input) };
+    notify('Work added', { label: 'Open', onPress: () => navigationRef.navigate('Work', added) });
+  }
   return (
     <FormScreen
       title={id ? 'Edit work' : 'New work'}
       form={form}
-      save={works.save}
-      savedMessage={!id && 'Work added'}
+      save={id ? works.save : add}
       removal={{
         what: 'work',
         message: 'Its name and size will be forgotten.',

@@ -1,40 +1,37 @@
 import { useState } from 'react';
-import { IconButton } from '../../components/Button.js';
+import { StyleSheet } from 'react-native';
+import { Button, IconButton } from '../../components/Button.js';
 import { EmptyState, NoMatches } from '../../components/EmptyState.js';
 import { FigureLines } from '../../components/Figures.js';
 import { Row } from '../../components/Layout.js';
 import { EntryRow, List } from '../../components/List.js';
 import { SearchField } from '../../components/SearchField.js';
-import { Segments } from '../../components/Segments.js';
 import { Text } from '../../components/Text.js';
 import { useMoney } from '../../contexts/services.js';
 import { useLink } from '../../hooks/useLink.js';
 import { usePages } from '../../queries/useRead.js';
 import { workList } from '../../queries/works.js';
-import {
-  againstWords,
-  ESTIMATE_NOTE,
-  usedWords,
-  verdictOf,
-  workWords,
-} from '../../reports/workWording.js';
+import { againstWords, usedWords, verdictOf, workWords } from '../../reports/workWording.js';
 import { dotted } from '../../utils/text.js';
 
-const ORDERS = [
-  { value: 'worst', label: 'Worst first' },
-  { value: 'latest', label: 'Latest first' },
-];
+const ORDERS = {
+  worst: { label: 'Worst first', next: 'latest' },
+  latest: { label: 'Latest first', next: 'worst' },
+};
+const FEW_WORKS = 3;
+
+const styles = StyleSheet.create({ note: { minWidth: '40%' } });
 
 function WorkRow({ work }) {
   const link = useLink();
   const money = useMoney();
   const judged = work.lines.filter(({ expected }) => expected !== null);
-  const unjudged = work.lines.filter(({ expected, used }) => expected === null && used > 0);
+  const uses = work.hasEstimate ? [] : work.lines.filter(({ used }) => used > 0);
   return (
     <EntryRow
       title={work.name}
       {...verdictOf(work, money)}
-      caption={dotted(work.flagged && 'Flagged', workWords(work), ...unjudged.map(usedWords))}
+      caption={dotted(work.flagged && 'Flagged', workWords(work), ...uses.map(usedWords))}
       {...link('Work', { id: work.id })}
     >
       <FigureLines
@@ -54,21 +51,29 @@ export function WorkList({ siteId }) {
   const [search, setSearch] = useState('');
   const [order, setOrder] = useState('worst');
   const works = usePages(workList, { siteId, search, order });
-  const header = (works?.rows.length !== 0 || isFinding) && (
+  const rows = works?.rows ?? [];
+  const isLong = rows.length > FEW_WORKS || isFinding;
+  const header = (rows.length > 0 || isFinding) && (
     <>
-      <Row>
-        <Text variant="caption" fill>
-          {ESTIMATE_NOTE}
+      <Row wrap>
+        <Text variant="caption" fill style={styles.note}>
+          {isFinding || rows.some(({ hasEstimate }) => hasEstimate)
+            ? 'Estimates only, apart from counted loss.'
+            : 'Size a work to see what it should take.'}
         </Text>
-        {!isFinding && (
-          <IconButton icon="magnify" label="Search or sort" onPress={() => setFinding(true)} />
+        {isLong && (
+          <Button
+            icon="swap-vertical"
+            label={ORDERS[order].label}
+            onPress={() => setOrder(ORDERS[order].next)}
+          />
+        )}
+        {isLong && !isFinding && (
+          <IconButton icon="magnify" label="Find a work" onPress={() => setFinding(true)} />
         )}
       </Row>
       {isFinding && (
-        <>
-          <SearchField label="Search works" value={search} onChange={setSearch} />
-          <Segments label="Order" options={ORDERS} value={order} onChange={setOrder} />
-        </>
+        <SearchField autoFocus label="Search works" value={search} onChange={setSearch} />
       )}
     </>
   );

@@ -1,4 +1,3 @@
-import { Badge } from '../../components/Badge.js';
 import { Button, IconButton } from '../../components/Button.js';
 import { FigureLine, FigureLines } from '../../components/Figures.js';
 import { Card, Row } from '../../components/Layout.js';
@@ -13,11 +12,13 @@ import { workFigures } from '../../queries/works.js';
 import {
   ESTIMATE_NOTE,
   excessWords,
-  supplyWords,
+  expectedWords,
+  orderWords,
   verdictOf,
   workWords,
 } from '../../reports/workWording.js';
 import { formatQuantity } from '../../utils/quantity.js';
+import { dotted } from '../../utils/text.js';
 
 const lineKey = ({ material }) => material.id;
 
@@ -34,13 +35,17 @@ function MaterialLine({ workId, line }) {
     >
       <FigureLines
         lines={[
-          expected !== null && ['Should take', quantity(expected)],
+          expected !== null && ['Should take', expectedWords(line)],
           excess > 0 && [
             flagged ? 'Flagged excess' : 'Excess',
             excessWords(line, money),
             flagged ? 'warning' : 'text',
           ],
-          toGo > 0 && ['Stock', supplyWords(line), toOrder > 0 ? 'warning' : 'text'],
+          toGo > 0 && [
+            'On hand',
+            dotted(quantity(line.onHand), orderWords(line)),
+            toOrder > 0 ? 'warning' : 'text',
+          ],
           wasted > 0 && ['Wasted, counted as loss', quantity(wasted)],
         ]}
       />
@@ -48,28 +53,42 @@ function MaterialLine({ workId, line }) {
   );
 }
 
+function noteOf({ hasEstimate, typeId, extent }) {
+  if (hasEstimate) return ESTIMATE_NOTE;
+  return typeId && extent
+    ? 'Its type has no norms yet.'
+    : 'With a type and a size, Sahul shows what it should take.';
+}
+
 function Summary({ work }) {
-  const link = useLink();
   const money = useMoney();
-  const { id, typeId, hasEstimate, extent } = work;
+  const words = workWords(work);
   return (
     <Card>
       <FigureLine strong label={work.name} {...verdictOf(work, money)} />
-      <Row wrap>
-        {Boolean(work.flagged) && <Badge label="Flagged" tone="warning" />}
-        <Text>{workWords(work)}</Text>
-      </Row>
-      {hasEstimate && <Text variant="caption">{ESTIMATE_NOTE}</Text>}
-      {typeId && extent ? (
-        <Button mode="outlined" label="See its norms" {...link('WorkTypeForm', { id: typeId })} />
-      ) : (
-        <Button
-          mode="tonal"
-          label={extent ? 'Choose its type' : 'Size this work'}
-          {...link('WorkForm', { id })}
-        />
-      )}
+      {Boolean(words) && <Text>{words}</Text>}
+      <Text variant="caption">{noteOf(work)}</Text>
     </Card>
+  );
+}
+
+function Actions({ work: { id, typeId, extent } }) {
+  const link = useLink();
+  const next =
+    typeId && extent
+      ? { label: 'See its norms', ...link('WorkTypeForm', { id: typeId }) }
+      : { label: extent ? 'Choose its type' : 'Size this work', ...link('WorkForm', { id }) };
+  return (
+    <Row>
+      <Button grow mode="outlined" {...next} />
+      <Button
+        grow
+        mode="contained"
+        icon="plus"
+        label="Add use"
+        {...link('DayUse', { workId: id })}
+      />
+    </Row>
   );
 }
 
@@ -83,7 +102,7 @@ export function WorkScreen({ route }) {
       title="Work"
       subtitle={site.name}
       actions={<IconButton icon="pencil-outline" label="Edit work" {...link('WorkForm', { id })} />}
-      footer={<Button mode="contained" label="Add use" {...link('DayUse', { workId: id })} />}
+      footer={work && <Actions work={work} />}
     >
       <List
         rows={work?.lines}

@@ -8,9 +8,9 @@ import * as field from '../fields.js';
 import { findEdited, mustFind, readPage } from '../records.js';
 import { levelsBefore } from '../stock/available.js';
 import { listMaterials } from '../stock/materials.js';
-import { expectedOf, extentOf, sizeRules } from './sizes.js';
+import { excessOf, expectedOf, extentOf, sizeRules } from './sizes.js';
 
-const UNUSED = { used: 0, wasted: 0, excess: 0, value: 0, flagged: 0, lastUsed: null };
+const UNUSED = { used: 0, wasted: 0, value: 0, lastUsed: null };
 
 /** Gives each work its `extent`, and a line for each material that it took or should take. */
 export async function withLines(tx, works) {
@@ -33,7 +33,7 @@ export async function withLines(tx, works) {
       const isIts = ({ materialId }) => materialId === material.id;
       const total = ownTotals.find(isIts) ?? UNUSED;
       const expected = expectedOf(work, { ...ownNorms.find(isIts), stockUnit: material.unit });
-      return { ...total, flagged: Boolean(total.flagged), material, expected };
+      return { ...total, ...excessOf(total.used, expected), material, expected };
     });
     return {
       ...work,

@@ -1,13 +1,13 @@
 export async function full(stop, app) {
   await app.tap('Materials');
   await stop('day-use', ['Day’s use'], 'bags on hand');
-  await app.fill({ 'Cement, bags': '2', 'Steel, kg': '90,000' });
+  await app.fill({ 'Cement used': '2', 'Steel used': '90,000' });
   await stop('day-use-short', ['Save'], /^Only /, 'Back', 'Discard');
   await stop('works', ['Works'], /^Flagged · /);
   await stop('work', [/Flagged · /], 'Should take');
-  await stop('work-entries', [/^Cement [\d.,]+ bags? used/], /^Use/, 'Back');
+  await stop('work-entries', [/^Cement [\d.,]+ bags? used/], /^\d+ bags$/, 'Back');
   await stop('work-form', ['Edit work'], 'should take about', 'Back', 'Back');
-  await stop('works-latest', ['Search or sort', 'Latest first'], 'Not sized yet');
+  await stop('works-latest', ['Worst first', 'Find a work'], 'Not sized');
   await stop('norms', ['Norms'], 'Brickwork 1:4');
   await stop('norm-form', [/^Brickwork 1:4/], 'Bricks differ', 'Back', 'Back', 'Deliveries');
 }
