@@ -8,7 +8,7 @@ const useStyles = makeStyles((colors) => ({
   input: { minHeight: size.target, color: colors.text },
 }));
 
-export function SearchField({ label, value, onChange }) {
+export function SearchField({ label, value, onChange, autoFocus }) {
   const styles = useStyles();
   return (
     <Searchbar
@@ -18,6 +18,7 @@ export function SearchField({ label, value, onChange }) {
       placeholder={label}
       placeholderTextColor={useColors().muted}
       autoCorrect={false}
+      autoFocus={autoFocus}
       value={value}
       onChangeText={onChange}
       // Paper's own button for this is too small for a thumb.
