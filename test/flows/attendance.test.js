@@ -72,6 +72,10 @@ flow('a settlement lowers what is due, once, and a clash is named', async (app) 
   await app.control('Save').dblclick();
   await app.figures({ Earned: '₹4,500', Paid: '₹4,000', Balance: '₹500 due' });
   await app.tap('Settle wages');
+  await app.see('Pay a balance');
+  await app.taps('Back', /^March 14/, 'Present, Worker A', 'Back');
+  await app.figures({ Balance: '₹1,400 due' });
+  await app.tap('Settle wages');
   await app.pickDate(/^From:/, '2026-03-12');
   await app.tap('Save');
   await app.see('9 Mar – 13 Mar 2026 is already settled');
@@ -201,7 +205,7 @@ test('fifteen workers with two exceptions take four taps, and outlive a restart'
     await app.taps('Attendance', 'Mark all present', 'Half day, Helper 11', 'Absent, Helper 12');
     await app.see('13 present · 1 half · 1 absent', 'Wages ₹6,750');
     await app.taps('Payday', 'Pay ₹6,750 to 15 workers', 'Pay');
-    await app.see('No wages are left');
+    await app.figures({ 'Paid to 15 workers': '₹6,750' });
   });
   await session(async (app) => {
     await app.figures({ 'Workforce cost': '₹6,750' });
