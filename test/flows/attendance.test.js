@@ -204,8 +204,8 @@ test('fifteen workers with two exceptions take four taps, and outlive a restart'
   await session(async (app) => {
     await app.taps('Attendance', 'Mark all present', 'Half day, Helper 11', 'Absent, Helper 12');
     await app.see('13 present · 1 half · 1 absent', 'Wages ₹6,750');
-    await app.taps('Payday', 'Pay ₹6,750 to 15 workers', 'Pay');
-    await app.figures({ 'Paid to 15 workers': '₹6,750' });
+    await app.taps('Payday', 'Pay ₹6,750 to 14 workers', 'Pay');
+    await app.figures({ 'Paid to 14 workers': '₹6,750' });
   });
   await session(async (app) => {
     await app.figures({ 'Workforce cost': '₹6,750' });

@@ -109,13 +109,29 @@ test('a mark that a wrong clock left ahead is re-dated to a free day, at that da
   await assert.rejects(redate(march(12)), /no longer in the books/);
 });
 
-test('a day before the site began is asked about at its first mark only', async () => {
+test('days before the site began are asked about once, and in one question', async () => {
   const { books, here, rekhaId } = await newBooks();
   const early = { ...here, date: '2025-10-31', status: 'full' };
   await assert.rejects(books.attendance.mark(early), { code: 'beforeSite' });
-  await agreed(books.attendance.mark, early);
-  await books.attendance.mark({ ...early, workerId: rekhaId });
+  await assert.rejects(books.attendance.markAll(early), /31 Oct 2025 is before .+ began/);
+  await books.attendance.markAll({ ...early, confirmed: ['pastDay'] });
   assert.deepEqual(await marksOn(books, early), ['full 90000', 'full 55555']);
+  await books.attendance.mark({ ...early, workerId: rekhaId, date: '2025-10-27' });
+  await assert.rejects(books.attendance.mark({ ...early, date: '2025-03-14' }), {
+    code: 'beforeSite',
+  });
+});
+
+test('a day marked by mistake is cleared at once, here only, and Undo brings it back whole', async () => {
+  const { books, here, lakeId, rekhaId } = await newBooks();
+  const { attendance } = books;
+  await attendance.mark({ ...here, siteId: lakeId, status: 'full' });
+  await attendance.mark({ ...here, workerId: rekhaId, status: 'full', hours: '1' });
+  await assert.rejects(attendance.clearAll(here), /has 1 mark here, with wages of ₹635.55/);
+  const changes = await attendance.clearAll({ ...here, confirmed: ['clearAll'] });
+  assert.deepEqual(await marksOn(books, here), ['at Lakeview Flats', null]);
+  await attendance.undo({ ...here, changes });
+  assert.deepEqual(await marksOn(books, here), ['at Lakeview Flats', 'full 63555']);
 });
 
 test('a day with marks or day labour is not unmarked', async () => {

@@ -68,7 +68,7 @@ test('a raise is re-dated or deleted, and marked days follow only when asked', a
     [march(4), 1000],
     [null, 900],
   ]);
-  await assert.rejects(books.rates.remove({ id }), /1 marked day would earn ₹100 less/);
+  await assert.rejects(books.rates.remove({ id }), /1 marked day will earn ₹100 less/);
   await books.rates.remove({ id, confirmed: ['markedDays=correct'] });
   assert.deepEqual(await wages(), [900, 900, 900, 900]);
   await assert.rejects(raise(4, '1,000', { id }), /no longer in the books/);

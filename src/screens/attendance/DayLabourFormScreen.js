@@ -1,10 +1,9 @@
-import { useState } from 'react';
-import { Button } from '../../components/Button.js';
 import { FigureLine } from '../../components/Figures.js';
 import { FormScreen, withDraft } from '../../components/form/FormScreen.js';
 import { MoreDetails } from '../../components/form/MoreDetails.js';
 import { PaymentDetails } from '../../components/form/PaymentDetails.js';
 import { MoneyField, NumberField } from '../../components/form/TextField.js';
+import { useSaveAnother } from '../../components/form/useSaveAnother.js';
 import { Card, Row } from '../../components/Layout.js';
 import { Segments } from '../../components/Segments.js';
 import { CATEGORIES, optionsOf } from '../../constants/kinds.js';
@@ -20,40 +19,33 @@ function DayLabourForm({ draft }) {
   const { dayLabour } = useBooks();
   const money = useMoney();
   const form = useForm(draft);
-  const [added, setAdded] = useState(0);
   const { values } = form;
   const last = lastAlike(values);
   const rate = values.rate ?? last?.rate;
   const cost = previewCost({ ...values, rate });
-  const save = (typed) => dayLabour.save({ ...typed, rate });
-  const isDone = added > 0 && !form.isChanged;
   const isOwed = Boolean(values.supplierId);
-
-  async function saveAndContinue() {
-    if (!(await form.submit(save)).saved) return;
-    setAdded(added + 1);
-    form.restart({ ...values, heads: '', rate: undefined, total: '', note: '' });
-  }
+  const { added, saving } = useSaveAnother(
+    form,
+    (typed) => dayLabour.save({ ...typed, rate }),
+    () => form.restart({ ...values, heads: '', rate: undefined, total: '', note: '' }),
+  );
 
   return (
     <FormScreen
       title={draft.id ? 'Edit day labour' : 'Day labour'}
-      subtitle={dotted(formatDay(values.date, 'EEE, d MMM yyyy'), added && `${added} saved`)}
+      subtitle={dotted(
+        formatDay(values.date, 'EEE, d MMM yyyy'),
+        added.length && `${added.length} saved`,
+      )}
       form={form}
-      save={isDone ? () => {} : save}
-      saveLabel={isDone ? 'Done' : 'Save'}
-      secondary={
-        !draft.id && (
-          <Button grow mode="outlined" label="Save and add another" onPress={saveAndContinue} />
-        )
-      }
+      {...saving}
       removal={{ what: 'day labour', remove: dayLabour.remove }}
     >
       <Card>
         <Segments label="Category" options={optionsOf(CATEGORIES)} {...form.field('category')} />
         <Row top>
           <NumberField
-            key={added}
+            key={added.length}
             half
             label="How many"
             inputMode="numeric"
@@ -64,7 +56,7 @@ function DayLabourForm({ draft }) {
           <MoneyField
             half
             label="Rate each"
-            hint={isOwed && 'Empty on piece rate'}
+            hint={isOwed && 'Leave empty for piece work'}
             {...form.field('rate', rate)}
           />
         </Row>

@@ -3,7 +3,7 @@ import { useOverlays } from '../../contexts/overlays.js';
 import { useBooks } from '../../contexts/services.js';
 import { useToday } from '../../contexts/today.js';
 import { useLink } from '../../hooks/useLink.js';
-import { allMarked, totalDay } from '../../services/attendance/marks.js';
+import { allCleared, allMarked, totalDay } from '../../services/attendance/marks.js';
 import { CrewOvertimeDialog } from './OvertimeDialog.js';
 
 /** What a day sheet does for everyone at once. `day` is `{ siteId, date }`. */
@@ -29,6 +29,11 @@ export function useCrewActions(day, sheet) {
   async function halveDay() {
     const changes = await sheet.save(attendance.halveDay);
     sheet.offerUndo(`${changes.length} changed to half day`, changes);
+  }
+
+  async function clearAll() {
+    const changes = await sheet.save(attendance.clearAll);
+    sheet.offerUndo(`${changes.length} marks cleared`, changes);
   }
 
   async function overtimeAll() {
@@ -66,8 +71,13 @@ export function useCrewActions(day, sheet) {
       {
         icon: 'account-multiple-plus-outline',
         label: 'Day labour',
-        caption: 'Hired by the head, with no names',
+        caption: 'Hired for the day, with no names',
         ...link('DayLabourForm', day),
+      },
+      allCleared(rows).length > 1 && {
+        icon: 'eraser',
+        label: 'Clear all marks',
+        onPress: clearAll,
       },
     ]);
   }

@@ -63,7 +63,7 @@ function Chooser({ navigation, site, candidates }) {
       footer={
         <Button
           mode="contained"
-          label={`${isReturn ? 'Bring back' : 'Assign'} ${counted(workerIds.length, 'worker')}`}
+          label={`${isReturn ? 'Bring back' : 'Assign'} ${ticked.length ? counted(ticked.length, 'worker') : 'workers'}`}
           disabled={!workerIds.length}
           onPress={assign}
         />

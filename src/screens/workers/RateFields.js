@@ -27,23 +27,22 @@ export function RateFields({ form, rates }) {
   );
 }
 
-function CorrectionPreview({ days, difference }) {
+function CorrectionPreview({ changed, difference }) {
   const money = useMoney();
-  const lines = days
+  if (!changed.length) return <Text variant="caption">No wage so far will change.</Text>;
+  const lines = changed
     .slice(0, DAYS_LISTED)
     .map((day) => [
       dotted(formatDay(day.date, 'd MMM'), day.siteName),
-      day.was === day.amount
-        ? `stays ${money(day.was)}`
-        : `${money(day.was)} to ${money(day.amount)}`,
+      `${money(day.was)} to ${money(day.amount)}`,
     ]);
-  const rest = days.slice(DAYS_LISTED);
+  const rest = changed.slice(DAYS_LISTED);
   const restSites = [...new Set(rest.map(({ siteName }) => siteName))].join(', ');
   return (
     <>
       <FigureLine
         strong
-        label={counted(days.length, 'marked day')}
+        label={counted(changed.length, 'marked day')}
         value={moreOrLess(difference, money)}
       />
       <FigureLines lines={lines} />
@@ -57,11 +56,7 @@ function CorrectionPreview({ days, difference }) {
 /** What a fix will do to the marked days. `change` is the input of its save. */
 export function FixPreview({ change }) {
   const preview = useRead(previewCorrection, change, { keep: true });
-  return preview?.days.length ? (
-    <CorrectionPreview {...preview} />
-  ) : (
-    <Text variant="caption">Every day that had the wrong rates takes these.</Text>
-  );
+  return preview && <CorrectionPreview {...preview} />;
 }
 
 /** The date of a raise, and whether the days already marked take it. An edit that `isFix` leaves no choice. */

@@ -1,10 +1,9 @@
-import { useState } from 'react';
-import { Button } from '../../components/Button.js';
 import { FormScreen, withDraft } from '../../components/form/FormScreen.js';
 import { MoreDetails } from '../../components/form/MoreDetails.js';
 import { PickerField } from '../../components/form/PickerField.js';
 import { NameField, TextField } from '../../components/form/TextField.js';
 import { CheckField, SwitchField, toggled } from '../../components/form/Toggles.js';
+import { useSaveAnother } from '../../components/form/useSaveAnother.js';
 import { Card, Row } from '../../components/Layout.js';
 import { Segments } from '../../components/Segments.js';
 import { Text } from '../../components/Text.js';
@@ -37,30 +36,20 @@ function WorkerForm({ draft }) {
   const { workers } = useBooks();
   const { sites } = useSites();
   const { form, rates, startAnother } = useRatesForm(draft);
-  const [added, setAdded] = useState([]);
   const { values } = form;
-  const save = (typed) => workers.save({ ...typed, ...rates });
-  const isCrewDone = added.length > 0 && !form.isChanged;
-
-  // A crew shares its category, rates and sites, so those stay for the next worker.
-  async function saveAndContinue() {
-    if (!(await form.submit(save)).saved) return;
-    setAdded([...added, tidy(values.name)]);
-    startAnother({ name: '', phone: '', opening: '', isAdvance: false, instalment: '' });
-  }
+  const { added, saving } = useSaveAnother(
+    form,
+    (typed) => workers.save({ ...typed, ...rates }),
+    // A crew shares its category, rates and sites, so those stay for the next worker.
+    () => startAnother({ name: '', phone: '', opening: '', isAdvance: false, instalment: '' }),
+  );
 
   return (
     <FormScreen
       title={draft.id ? 'Edit worker' : 'New worker'}
-      subtitle={added.length > 0 && `${added.length} saved, last ${added.at(-1)}`}
+      subtitle={added.length > 0 && `${added.length} saved, last ${tidy(added.at(-1).name)}`}
       form={form}
-      save={isCrewDone ? () => {} : save}
-      saveLabel={isCrewDone ? 'Done' : 'Save'}
-      secondary={
-        !draft.id && (
-          <Button grow mode="outlined" label="Save and add another" onPress={saveAndContinue} />
-        )
-      }
+      {...saving}
       removal={{
         what: 'worker',
         message: 'A worker with no entries is removed from every site.',

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Directory } from '../../components/Directory.js';
 import { useBalance } from '../../components/Figures.js';
-import { Fill, Row } from '../../components/Layout.js';
+import { Row } from '../../components/Layout.js';
 import { EntryRow } from '../../components/List.js';
 import { Screen } from '../../components/Screen.js';
 import { SearchField } from '../../components/SearchField.js';
@@ -15,10 +15,28 @@ import { searchWorkers } from '../../services/workers/workers.js';
 import { standingElsewhere } from './standing.js';
 import { WorkerBadges } from './WorkerBadges.js';
 
-export function WorkersScreen() {
+function DirectoryRow({ worker }) {
   const link = useLink();
   const money = useMoney();
   const balance = useBalance();
+  const elsewhere = standingElsewhere(worker, money);
+  return (
+    <EntryRow
+      title={worker.name}
+      {...balance(worker.due)}
+      {...link('Worker', { workerId: worker.id })}
+    >
+      <Row wrap between>
+        <WorkerBadges worker={worker} atThisSite={worker.assigned} />
+        <Text variant="caption">{`${money(worker.dailyRate)} a day`}</Text>
+      </Row>
+      {elsewhere && <Text variant="caption">{`Also ${elsewhere}`}</Text>}
+    </EntryRow>
+  );
+}
+
+export function WorkersScreen() {
+  const link = useLink();
   const site = useSite();
   const [search, setSearch] = useState('');
   const workers = useRead(workerList, { siteId: site.id });
@@ -31,21 +49,7 @@ export function WorkersScreen() {
         message="No workers yet."
         adding={{ label: 'Add worker', ...link('WorkerForm') }}
         header={<SearchField label="Search workers" value={search} onChange={setSearch} />}
-        renderRow={(worker) => (
-          <EntryRow
-            title={worker.name}
-            {...balance(worker.due)}
-            caption={standingElsewhere(worker, money)}
-            {...link('Worker', { workerId: worker.id })}
-          >
-            <Row>
-              <Fill>
-                <WorkerBadges worker={worker} atThisSite={worker.assigned} />
-              </Fill>
-              <Text variant="caption">{`${money(worker.dailyRate)} a day`}</Text>
-            </Row>
-          </EntryRow>
-        )}
+        renderRow={(worker) => <DirectoryRow worker={worker} />}
       />
     </Screen>
   );

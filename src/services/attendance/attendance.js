@@ -4,9 +4,10 @@ import { LAST_DAY } from '../../utils/dates.js';
 import { refuse } from '../../utils/refusal.js';
 import * as field from '../fields.js';
 import { saveChanges, undo } from './changes.js';
+import { warnOfEarlyDay } from './earlyDays.js';
 import { alreadyMarked, cleared, marked, parseHalfHours, takesOvertime } from './marks.js';
 import { findRow, sheet, unmarkedDays } from './sheet.js';
-import { halveDay, markAll, overtimeAll } from './wholeCrew.js';
+import { clearAll, halveDay, markAll, overtimeAll } from './wholeCrew.js';
 
 /** The worker's row on a day up to `lastDay`. A mark at another site blocks it, unless it is to move here. */
 async function findOwnRow(tx, input, lastDay) {
@@ -30,6 +31,7 @@ async function mark(tx, input) {
   if (!row.onCrew && (!row.status || row.elsewhere)) {
     refuse(`${row.name} must be active and assigned to this site to be marked here`);
   }
+  if (!row.status) await warnOfEarlyDay(tx, input);
   return saveChanges(tx, input, [
     marked(row, { status, otHalfHours: typed.hours ?? row.otHalfHours }),
   ]);
@@ -48,11 +50,12 @@ async function redate(tx, input) {
   const there = { ...input, date: toDate };
   const target = await findRow(tx, there);
   if (target.status) refuse(alreadyMarked(target, toDate), 'toDate');
+  await warnOfEarlyDay(tx, there);
   await saveChanges(tx, input, [cleared(row)]);
   await saveChanges(tx, there, [marked(target, row)]);
 }
 
 export const attendance = {
   reads: { sheet, unmarkedDays },
-  saves: { mark, clear, redate, markAll, overtimeAll, halveDay, undo },
+  saves: { mark, clear, redate, markAll, overtimeAll, halveDay, clearAll, undo },
 };

@@ -1,18 +1,8 @@
 // Every save of the day sheet is a list of changes: a row `before`, and the same row `after`.
-import { warnIfBeforeSite } from '../slips.js';
 import { warnIfSettled } from '../wages/periods.js';
 import { isSameMark, priced } from './marks.js';
 import { addMarks, removeMarks, updateMarks } from './savedMarks.js';
 import { rowsOf } from './sheet.js';
-
-/** A day before the site began is asked about at its first mark, and not at each of the rest. */
-async function warnOfEarlyDay(tx, input) {
-  const isBegun = await tx.get(
-    "SELECT 1 FROM dayTotals WHERE siteId = :siteId AND date = :date AND item = 'marks'",
-    input,
-  );
-  if (!isBegun) await warnIfBeforeSite(tx, input, input);
-}
 
 /** Saves changes to the sheet of the input's site and date, and returns those that changed something. */
 export async function saveChanges(tx, input, wanted) {
@@ -29,9 +19,7 @@ export async function saveChanges(tx, input, wanted) {
     changes
       .filter(({ before, after }) => after.status && Boolean(before.status) === wasMarked)
       .map(({ after }) => ({ ...dayOf(after), ...priced(after) }));
-  const added = marksWhere(false);
-  if (added.length && date < tx.today) await warnOfEarlyDay(tx, input);
-  await addMarks(tx, added);
+  await addMarks(tx, marksWhere(false));
   await updateMarks(tx, marksWhere(true));
   await removeMarks(
     tx,

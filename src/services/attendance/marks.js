@@ -34,6 +34,8 @@ export const cleared = (row) => ({
 export const allMarked = (rows, status) =>
   rows.filter((row) => !row.status).map((row) => marked(row, { status }));
 
+export const allCleared = (rows) => rows.filter((row) => row.status && !row.elsewhere).map(cleared);
+
 export const presentHere = (rows) => rows.filter((row) => row.status === 'full' && !row.elsewhere);
 
 export const presentChanged = (rows, mark) => presentHere(rows).map((row) => marked(row, mark));

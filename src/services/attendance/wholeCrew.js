@@ -1,10 +1,11 @@
 import { MARKS } from '../../constants/kinds.js';
-import { formatDay, shiftDay } from '../../utils/dates.js';
+import { formatDay, LAST_DAY, shiftDay } from '../../utils/dates.js';
 import { warn } from '../../utils/refusal.js';
 import { counted } from '../../utils/text.js';
 import * as field from '../fields.js';
 import { saveChanges } from './changes.js';
-import { allMarked, parseHalfHours, presentChanged } from './marks.js';
+import { earlyDayWords } from './earlyDays.js';
+import { allCleared, allMarked, parseHalfHours, presentChanged, totalDay } from './marks.js';
 import { sheet } from './sheet.js';
 
 const RECENT_DAYS = 14;
@@ -23,10 +24,13 @@ async function warnOfPastDay(tx, input, status, changes) {
   warn(input, {
     code: 'pastDay',
     title: 'Mark a past day?',
-    message:
-      `${counted(changes.length, 'worker')} will be marked ${word} on ${formatDay(date)}.` +
-      (names &&
-        `\n\nNo mark in the ${RECENT_DAYS} days before, so they may have been away: ${names}.`),
+    message: [
+      `${counted(changes.length, 'worker')} will be marked ${word} on ${formatDay(date)}.`,
+      await earlyDayWords(tx, input),
+      names && `No mark in the ${RECENT_DAYS} days before, so they may have been away: ${names}.`,
+    ]
+      .filter(Boolean)
+      .join('\n\n'),
     action: `Mark ${word}`,
   });
 }
@@ -52,4 +56,21 @@ export async function overtimeAll(tx, input) {
 export async function halveDay(tx, input) {
   field.read(input, { date: field.dayUpTo(tx.today) });
   return saveChanges(tx, input, presentChanged(await sheet(tx, input), { status: 'half' }));
+}
+
+/** For a day that was marked by mistake. */
+export async function clearAll(tx, input) {
+  const { date } = field.read(input, { date: field.dayUpTo(LAST_DAY) });
+  const rows = await sheet(tx, input);
+  const changes = allCleared(rows);
+  if (changes.length) {
+    warn(input, {
+      code: 'clearAll',
+      title: 'Clear all marks?',
+      message: `${formatDay(date)} has ${counted(changes.length, 'mark')} here, with wages of ${tx.money(totalDay(rows).wages)}.`,
+      action: 'Clear',
+      danger: true,
+    });
+  }
+  return saveChanges(tx, input, changes);
 }

@@ -1,6 +1,8 @@
 // Which marks a change of rates reaches, and what they would become.
 import { LAST_DAY } from '../../utils/dates.js';
+import { moreOrLess } from '../../utils/money.js';
 import { sumOf } from '../../utils/numbers.js';
+import { counted } from '../../utils/text.js';
 import { priced } from '../attendance/marks.js';
 import { updateMarks } from '../attendance/savedMarks.js';
 import { warnIfSettled } from '../wages/periods.js';
@@ -19,7 +21,8 @@ const spanOf = (rates, { fromDate }) => [
 
 /**
  * One of the `rates` is `taken` away, another is `given`, or both. Returns the marked `days` that either
- * holds, at every site, as they would be at the rates of their date, and the `difference` to what was earned.
+ * holds, at every site, as they would be at the rates of their date; those of them whose wage is `changed`,
+ * which an absence never is; and the `difference` to what was earned.
  */
 export async function planCorrection(tx, rates, { taken, given }) {
   const after = rates
@@ -40,8 +43,14 @@ export async function planCorrection(tx, rates, { taken, given }) {
     if (mark.rateSnapshot === rateSnapshot && mark.otRateSnapshot === otRateSnapshot) return [];
     return { ...mark, ...priced({ ...mark, rateSnapshot, otRateSnapshot }), was: mark.amount };
   });
-  return { days, difference: sumOf(days, 'amount') - sumOf(days, 'was') };
+  const changed = days.filter(({ amount, was }) => amount !== was);
+  return { days, changed, difference: sumOf(days, 'amount') - sumOf(days, 'was') };
 }
+
+export const effectWords = ({ changed, difference }, money) =>
+  changed.length
+    ? `${counted(changed.length, 'marked day')} will earn ${moreOrLess(difference, money)}`
+    : 'no wage so far will change';
 
 export async function correctMarks(tx, input, { days }) {
   await warnIfSettled(tx, input, days);

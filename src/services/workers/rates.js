@@ -1,11 +1,10 @@
 // A raise holds from a date. A fix corrects rates that were typed wrongly, for all the days they hold.
 import { FIRST_DAY, formatDay, LAST_DAY } from '../../utils/dates.js';
-import { moneyText, moreOrLess } from '../../utils/money.js';
+import { moneyText } from '../../utils/money.js';
 import { choose, refuse, warn } from '../../utils/refusal.js';
-import { counted } from '../../utils/text.js';
 import * as field from '../fields.js';
 import { findEdited, mustFind } from '../records.js';
-import { correctMarks, planCorrection, rateOn, ratesOf } from './corrections.js';
+import { correctMarks, effectWords, planCorrection, rateOn, ratesOf } from './corrections.js';
 
 export const RATE_RULES = { dailyRate: field.money, otHourlyRate: field.moneyOrZero };
 
@@ -72,7 +71,8 @@ const changeRules = ({ today }) => ({ ...RATE_RULES, from: anyDay(today), on: an
 export async function previewCorrection(tx, input) {
   const typed = field.peek(input, changeRules(tx));
   const rates = await ratesOf(tx, input.workerId);
-  if (Object.values(typed).includes(null) || !rates.length) return { days: [], difference: 0 };
+  if (Object.values(typed).includes(null) || !rates.length)
+    return { days: [], changed: [], difference: 0 };
   const change = changeOf(rates, input, typed);
   const next = rates.find((rate) => rate !== change.taken && rate.fromDate > change.given.fromDate);
   return { ...(await planCorrection(tx, rates, change)), nextFrom: next?.fromDate };
@@ -148,13 +148,12 @@ async function remove(tx, input) {
   if (taken.fromDate === FIRST_DAY)
     refuse('A worker’s first rates can be changed, but not removed');
   const plan = await planCorrection(tx, await ratesOf(tx, taken.workerId), { taken });
-  const { days, difference } = plan;
   const answer =
-    days.length > 0 &&
+    plan.days.length > 0 &&
     choose(input, {
       code: 'markedDays',
       title: 'And the days already marked?',
-      message: `At the earlier rates, ${counted(days.length, 'marked day')} would earn ${moreOrLess(difference, tx.money)}.`,
+      message: `At the earlier rates, ${effectWords(plan, tx.money)}.`,
       choices: [
         { value: 'keep', label: 'Leave them as they are' },
         { value: 'correct', label: 'Correct marked days' },

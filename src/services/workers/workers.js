@@ -1,10 +1,10 @@
 import { CATEGORIES } from '../../constants/kinds.js';
-import { moreOrLess } from '../../utils/money.js';
 import { choose, refuse } from '../../utils/refusal.js';
-import { counted, matches, nameKeyOf } from '../../utils/text.js';
+import { matches, nameKeyOf } from '../../utils/text.js';
 import * as field from '../fields.js';
 import { hasAccount, mustFind, warnOfNamesake } from '../records.js';
 import { OPENING_RULES, openingDraft, setOpening } from '../wages/opening.js';
+import { effectWords } from './corrections.js';
 import {
   addFirstRates,
   previewCorrection,
@@ -84,11 +84,10 @@ export const RATE_QUESTION = {
 
 /** For a form that changed the rates and has not said why. */
 async function askReason(tx, change) {
-  const { days, difference } = await previewCorrection(tx, { ...change, reason: 'fix' });
-  const effect = `, and ${counted(days.length, 'marked day')} will earn ${moreOrLess(difference, tx.money)}`;
+  const effect = effectWords(await previewCorrection(tx, { ...change, reason: 'fix' }), tx.money);
   return choose(change, {
     ...RATE_QUESTION,
-    message: `A raise holds from today, and marked days stay as they are.\n\nA mistake is fixed for every day that had the wrong rates${days.length ? effect : ''}.`,
+    message: `A raise holds from today, and marked days stay as they are.\n\nA mistake is fixed for every day that had the wrong rates, and ${effect}.`,
   });
 }
 

@@ -79,6 +79,7 @@ export const INPUTS = {
   'attendance.markAll': [adding({ status: 'half' })],
   'attendance.overtimeAll': [adding({ date: march(2), hours: '4' })],
   'attendance.halveDay': [adding({ date: march(2) })],
+  'attendance.clearAll': [adding({ date: march(3) })],
   'attendance.undo': [undoing('clear', 4), undoing('markAll', 14), undoing('halveDay', 3)],
   'dayLabour.save': [
     adding({ heads: '22', rate: '700', supplierId: null }),
