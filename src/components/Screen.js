@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { use } from 'react';
 import { View } from 'react-native';
 import { Appbar } from 'react-native-paper';
@@ -97,13 +97,11 @@ export function Heading({ title, subtitle, onBack }) {
 /** A screen pushed over the tabs. */
 export function Screen({ title, subtitle, actions, ...frame }) {
   const navigation = useNavigation();
+  // `canGoBack` is also true for the first screen while a form lies over it.
+  const isFirst = useRoute().key === navigation.getState().routes[0].key;
   const header = (
     <>
-      <Heading
-        title={title}
-        subtitle={subtitle}
-        onBack={navigation.canGoBack() && navigation.goBack}
-      />
+      <Heading title={title} subtitle={subtitle} onBack={!isFirst && navigation.goBack} />
       {actions}
     </>
   );

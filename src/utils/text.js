@@ -33,15 +33,21 @@ export const nameKeyOf = (text) =>
 const PHONE = /^[\d+\-–().,/]+$/;
 const localDigits = (key) => key.replace(/^(?:\+91|0091|0)/, '').replace(/\D/g, '');
 
-/** Whether a search is in any of the texts. A phone number is found however it was written. */
+// The points of initials and the like. Between digits they are part of a number.
+const withoutStops = (key) => key.replace(/(?<=\D)[.'-]/g, '');
+
+/** Whether a search is in any of the texts. Initials and phone numbers are found however they were written. */
 export function matches(search, ...texts) {
   const wanted = nameKeyOf(search);
+  const letters = withoutStops(wanted);
   const digits = PHONE.test(wanted) && localDigits(wanted).slice(-10);
   return texts
     .map(nameKeyOf)
     .some(
       (key) =>
-        key.includes(wanted) || (digits && PHONE.test(key) && localDigits(key).includes(digits)),
+        key.includes(wanted) ||
+        withoutStops(key).includes(letters) ||
+        (digits && PHONE.test(key) && localDigits(key).includes(digits)),
     );
 }
 

@@ -105,6 +105,19 @@ flow('thirty quick taps all land, and a save that fails puts its row back', asyn
   await app.see('Wages ₹1,150');
 });
 
+flow('a save that ends after the day is turned offers no Undo over the other day', async (app) => {
+  await firstSite(app);
+  await addCrew(app, A);
+  const controls = ['Mark all present', /^Fri /].map((name) => app.control(name).elementHandle());
+  await app.page.evaluate(
+    (both) => both.forEach((control) => control.click()),
+    await Promise.all(controls),
+  );
+  await app.control('Sat 14 March').waitFor();
+  await app.see('Not today’s sheet', 'Not marked');
+  assert.equal(await app.control('Undo').count(), 0);
+});
+
 flow('“Mark all present” is taken back when its save fails', async (app) => {
   await firstSite(app);
   await addCrew(app, A, B);

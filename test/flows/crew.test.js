@@ -20,6 +20,8 @@ flow(
     await app.see(plainDay);
     await app.taps('Whole crew', /^Stopped early/);
     await app.see('0 present · 22 half');
+    await app.taps('Whole crew', 'Clear all marks', 'Clear');
+    await app.see('22 marks cleared', '0 present · 0 half · 0 absent');
 
     await app.taps('Whole crew', /^Day labour/);
     await app.holds('Rate each', '550');

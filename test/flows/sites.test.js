@@ -25,6 +25,14 @@ function watchForMix() {
   });
 }
 
+flow('the first site’s list has no Back, since nothing lies beneath it', async (app) => {
+  await app.tap('Create your first site');
+  await app.type('Site name', 'Tower B');
+  await app.tap('Save');
+  await app.see('Current site');
+  assert.equal(await app.control('Back').count(), 0);
+});
+
 flow('each site shows only its own figures, at every moment of a switch', async (app) => {
   await firstSite(app);
   await addCrew(app, ['Worker A', 'Mistri', '900']);
@@ -67,8 +75,7 @@ flow(
     await app.see('Manage sites');
     assert.equal(await app.control('Tower B').count(), 0);
     await app.taps('Manage sites', 'Edit Tower B', 'Delete site', 'Delete', 'Restore…');
-    await app.page.getByRole('group', { name: 'Safety backups' }).getByRole('button').click();
-    await app.tap('Replace');
+    await app.taps(/Before deleting Tower B/, 'Replace');
     await app.figures({ 'Material cost': '₹38,000' });
   },
 );

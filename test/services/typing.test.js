@@ -127,6 +127,14 @@ test('a name or a phone number is found however it was written, and an invisible
   for (const search of ['9876543210', '098765-43210', '+91 98765', '919876543210', '९८७६५'])
     for (const phone of ['+91 98765 43210', '98765-43210'])
       assert.ok(matches(search, phone), search);
+  for (const [search, name] of [
+    ['rk tr', 'R. K. Traders'],
+    ['R.K.', 'RK Traders'],
+    ['dsouza', 'D’Souza'],
+    ['bar bender', 'Bar-bender'],
+  ])
+    assert.ok(matches(search, name), search);
+  assert.equal(matches('125', '12.5 mm'), false);
   assert.equal(matches('9876543211', '+91 98765 43210'), false);
   for (const unseen of ['\u3164', '\u2800 \u200d', '\ufe0f', '\ud83e'])
     assert.throws(() => field.name(unseen), /Enter a name/);

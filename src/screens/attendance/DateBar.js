@@ -28,8 +28,7 @@ const useStyles = makeStyles((colors) => ({
   chosen: { backgroundColor: colors.primary },
   dot: {
     position: 'absolute',
-    right: size.outline,
-    bottom: size.bar,
+    bottom: -size.outline,
     width: size.dot,
     height: size.dot,
     borderRadius: radius.round,

@@ -1,5 +1,6 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { notifyManager, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { createStore } from 'zustand';
 import { useOverlays } from '../../contexts/overlays.js';
 import { useBooks, useServices } from '../../contexts/services.js';
@@ -14,6 +15,23 @@ const rowsAfter = (changes) => new Map(changes.map(({ after }) => [after.workerI
 export const asTapped = (row, taps) =>
   taps.findLast((tap) => tap.has(row.workerId))?.get(row.workerId) ?? row;
 
+/** An Undo over another day's sheet would seem to be for that day, and a save can end after the turn. */
+function useUndoWhileShown() {
+  const { withdrawAction } = useOverlays();
+  const showUndo = useUndo();
+  const isShown = useRef(false);
+  useFocusEffect(
+    useCallback(() => {
+      isShown.current = true;
+      return () => {
+        isShown.current = false;
+        withdrawAction();
+      };
+    }, [withdrawAction]),
+  );
+  return (message, work) => isShown.current && showUndo(message, work);
+}
+
 /**
  * A day's `saved` rows, a store of the taps that are `pending`, and the `sheet` that actions work on.
  * Rows and the footer follow that store themselves, so a tap redraws nothing else.
@@ -22,10 +40,8 @@ export function useDayRows(day) {
   const client = useQueryClient();
   const { store } = useServices();
   const { attendance } = useBooks();
-  const { withdrawAction } = useOverlays();
   const attempt = useAttempt();
-  const showUndo = useUndo();
-  useEffect(() => withdrawAction, [withdrawAction]);
+  const showUndo = useUndoWhileShown();
   const saved = useRead(daySheet, day);
   const [pending] = useState(() => createStore(() => ({ taps: [] })));
   const key = () => queryOf(store.getState(), daySheet, day).queryKey;
