@@ -8,8 +8,13 @@ const SCALED = `[data-scaled] {
 /** The limit that a text's own props put on its growth. They reach no attribute in a browser. */
 function limitOf(element) {
   const fiber = element[Object.keys(element).find((key) => key.startsWith('__reactFiber'))];
-  const { allowFontScaling, maxFontSizeMultiplier } = fiber?.return.memoizedProps ?? {};
-  return allowFontScaling === false ? 1 : maxFontSizeMultiplier || Infinity;
+  // Providers lie between the element and its Text.
+  for (let owner = fiber?.return; owner && typeof owner.type !== 'string'; owner = owner.return) {
+    const { allowFontScaling, maxFontSizeMultiplier } = owner.memoizedProps ?? {};
+    if (allowFontScaling === false) return 1;
+    if (maxFontSizeMultiplier) return maxFontSizeMultiplier;
+  }
+  return Infinity;
 }
 
 export function enlargeText(fontScale) {

@@ -6,11 +6,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BehindContext } from '../contexts/shown.js';
 import { useHideSplash } from '../contexts/splash.js';
 import { makeStyles } from '../theme/makeStyles.js';
-import { BAR_TEXT_SCALE, radius, size, space } from '../theme/tokens.js';
+import { radius, size, space } from '../theme/tokens.js';
 import { FieldOrder } from './form/FieldOrder.js';
 import { Fill } from './Layout.js';
 import { LongName } from './LongName.js';
-import { Text } from './Text.js';
+import { BarText, Text } from './Text.js';
 
 const useStyles = makeStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
@@ -53,7 +53,7 @@ export function Frame({ header, footer, overTabs, children }) {
   return (
     <View style={[styles.screen, { paddingBottom: overTabs ? 0 : bottom }]}>
       <Appbar.Header mode="small" style={styles.header}>
-        {header}
+        <BarText>{header}</BarText>
       </Appbar.Header>
       <Body>
         <Fill>{children}</Fill>
@@ -79,12 +79,7 @@ export function Heading({ title, subtitle, onBack }) {
       )}
       <View style={[styles.titles, !onBack && styles.alone]}>
         {Boolean(title) && (
-          <Text
-            variant="title"
-            role="heading"
-            numberOfLines={1}
-            maxFontSizeMultiplier={BAR_TEXT_SCALE}
-          >
+          <Text variant="title" role="heading" numberOfLines={1}>
             {title}
           </Text>
         )}

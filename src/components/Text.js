@@ -1,6 +1,7 @@
+import { createContext, use } from 'react';
 import { Text as NativeText } from 'react-native';
 import { makeStyles } from '../theme/makeStyles.js';
-import { typeScale } from '../theme/tokens.js';
+import { BAR_TEXT_SCALE, typeScale } from '../theme/tokens.js';
 
 const TONES = ['text', 'muted', 'primary', 'success', 'warning', 'error', 'onPrimary', 'onTint'];
 
@@ -12,12 +13,20 @@ const useStyles = makeStyles((colors) => ({
   fill: { flex: 1, minWidth: 0 },
 }));
 
+const MostScaleContext = createContext();
+
+/** Around a bar that never scrolls away: at their largest, its words would leave no room for the page. */
+export const BarText = ({ children }) => (
+  <MostScaleContext value={BAR_TEXT_SCALE}>{children}</MostScaleContext>
+);
+
 /** `fill` takes the rest of a row and wraps there, which leaves its neighbours whole. */
 export function Text({ variant = 'body', tone, align, fill, style, ...props }) {
   const styles = useStyles();
   const colour = styles[tone ?? (variant === 'caption' ? 'muted' : 'text')];
   return (
     <NativeText
+      maxFontSizeMultiplier={use(MostScaleContext)}
       {...props}
       style={[styles[variant], colour, styles[align], fill && styles.fill, style]}
     />

@@ -156,6 +156,19 @@ flow(
   { query: '?sample=usual&photos=0' },
 );
 
+flow(
+  'with the largest text, the bars leave room to mark two workers',
+  async (app) => {
+    await firstSite(app);
+    await addCrew(app, A, B);
+    const [letter, footer] = await Promise.all(
+      [app.control('Absent, Worker B'), app.text(/^0 present/)].map((part) => part.boundingBox()),
+    );
+    assert.ok(letter.y + letter.height <= footer.y, 'The footer covers the second row');
+  },
+  { largeText: true },
+);
+
 flow('a form shows each error, keeps what was typed, and asks before it is left', async (app) => {
   await app.tap('Create your first site');
   await app.type('Budget', '62,50');

@@ -8,7 +8,7 @@ import { useToday } from '../../contexts/today.js';
 import { usePickDay } from '../../hooks/usePickDay.js';
 import { unmarkedDays } from '../../queries/attendance.js';
 import { useRead } from '../../queries/useRead.js';
-import { makeStyles } from '../../theme/makeStyles.js';
+import { isTextLarge, makeStyles } from '../../theme/makeStyles.js';
 import { radius, size, space } from '../../theme/tokens.js';
 import { daysIn, earlierOf, formatDay, shiftDay, weekOf } from '../../utils/dates.js';
 
@@ -28,7 +28,7 @@ const useStyles = makeStyles((colors) => ({
   chosen: { backgroundColor: colors.primary },
   dot: {
     position: 'absolute',
-    bottom: -size.outline,
+    bottom: 0,
     width: size.dot,
     height: size.dot,
     borderRadius: radius.round,
@@ -47,7 +47,7 @@ function DayCell({ day, today, chosen, unmarked, onChange }) {
       onPress={() => onChange(day)}
       style={[styles.day, day === today && styles.today, chosen && styles.chosen]}
     >
-      <Text variant="tag" tone={chosen ? 'onPrimary' : 'muted'} maxFontSizeMultiplier={1.4}>
+      <Text variant="tag" tone={chosen ? 'onPrimary' : 'muted'}>
         {formatDay(day, 'EEE')}
       </Text>
       <Text variant="heading" tone={chosen ? 'onPrimary' : 'text'}>
@@ -80,7 +80,9 @@ export function DateBar({ siteId, date, onChange }) {
           style={styles.date}
         >
           <Row>
-            <Text variant="heading">{formatDay(date, 'EEE, d MMM yyyy')}</Text>
+            <Text variant="heading">
+              {formatDay(date, isTextLarge() ? undefined : 'EEE, d MMM yyyy')}
+            </Text>
             <Icon name="calendar-outline" tone="primary" size={size.smallIcon} />
           </Row>
           <Text variant="tag" tone={isPast ? 'warning' : 'primary'}>

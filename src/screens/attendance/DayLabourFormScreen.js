@@ -56,7 +56,7 @@ function DayLabourForm({ draft }) {
           <MoneyField
             half
             label="Rate each"
-            hint={isOwed && 'Leave empty for piece work'}
+            hint={isOwed && 'Empty for piece work'}
             {...form.field('rate', rate)}
           />
         </Row>

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { Fill } from '../../components/Layout.js';
+import { BarText } from '../../components/Text.js';
 import { dayLabourIn } from '../../queries/attendance.js';
 import { useRead } from '../../queries/useRead.js';
 import { CrewList, OneWorker } from './CrewList.js';
@@ -22,7 +23,9 @@ function Crew({ siteId, date, workerId, onShowAll }) {
     <>
       <CrewList {...rows} day={day} hired={hired} />
       {saved.length + hired.heads > 0 && (
-        <DayFooter saved={saved} pending={pending} hired={hired} actions={crewActions} />
+        <BarText>
+          <DayFooter saved={saved} pending={pending} hired={hired} actions={crewActions} />
+        </BarText>
       )}
     </>
   );
@@ -34,7 +37,9 @@ export function DaySheet({ siteId, startDate, startWorkerId }) {
   const [workerId, setWorkerId] = useState(startWorkerId);
   return (
     <>
-      <DateBar siteId={siteId} date={date} onChange={setDate} />
+      <BarText>
+        <DateBar siteId={siteId} date={date} onChange={setDate} />
+      </BarText>
       <Crew
         key={siteId + date}
         siteId={siteId}

@@ -3,12 +3,12 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { Tap } from '../../components/Tap.js';
-import { Text } from '../../components/Text.js';
+import { BarText, Text } from '../../components/Text.js';
 import { MARKS } from '../../constants/kinds.js';
 import { useMoney } from '../../contexts/services.js';
-import { makeStyles } from '../../theme/makeStyles.js';
-import { radius, size, space } from '../../theme/tokens.js';
-import { formatHalves } from '../../utils/numbers.js';
+import { isTextLarge, makeStyles } from '../../theme/makeStyles.js';
+import { size, space } from '../../theme/tokens.js';
+import { Letters, OvertimeButton } from './MarkControls.js';
 import { asTapped } from './useDayRows.js';
 
 const useStyles = makeStyles((colors) => ({
@@ -20,21 +20,7 @@ const useStyles = makeStyles((colors) => ({
     borderColor: colors.line,
   },
   who: { flex: 1 },
-  overtime: { minWidth: size.target, alignItems: 'center' },
-  letters: { flexDirection: 'row', gap: size.outline },
-  letter: {
-    width: size.target,
-    alignItems: 'center',
-    borderRadius: radius.control,
-    borderWidth: size.hairline,
-    borderColor: colors.outline,
-  },
-  ...Object.fromEntries(
-    Object.entries(MARKS).map(([status, { tone }]) => [
-      status,
-      { backgroundColor: colors[tone], borderColor: colors[tone] },
-    ]),
-  ),
+  underName: { paddingTop: 0, paddingBottom: space.sm },
 }));
 
 function Wage({ status, amount, elsewhere }) {
@@ -42,7 +28,7 @@ function Wage({ status, amount, elsewhere }) {
   if (!status) return <Text variant="caption">Not marked</Text>;
   const { label, tone } = MARKS[status];
   return elsewhere ? (
-    <Text variant="caption" numberOfLines={1}>{`${label} at ${elsewhere}`}</Text>
+    <Text variant="caption" numberOfLines={2}>{`${label} at ${elsewhere}`}</Text>
   ) : (
     <Text variant="label" tone={tone}>
       {money(amount)}
@@ -54,39 +40,6 @@ function Kharchi({ amount }) {
   const money = useMoney();
   return <Text variant="tag" tone="muted">{`Kharchi ${money(amount)}`}</Text>;
 }
-
-function OvertimeButton({ workerId, name, halfHours, actions }) {
-  const hours = halfHours > 0 && formatHalves(halfHours);
-  return (
-    <Tap
-      aria-label={`Overtime for ${name}: ${hours ? `${hours}h` : 'add OT'}`}
-      onPress={() => actions.overtime(workerId)}
-      style={useStyles().overtime}
-    >
-      <Text variant={hours ? 'label' : 'tag'} tone="primary">
-        {hours ? `+${hours}h` : '+ OT'}
-      </Text>
-    </Tap>
-  );
-}
-
-const Letter = memo(function MarkLetter({ workerId, name, status, chosen, actions }) {
-  const styles = useStyles();
-  return (
-    <Tap
-      role="radio"
-      aria-label={`${MARKS[status].label}, ${name}`}
-      aria-checked={chosen}
-      onPress={() => actions.mark(workerId, status)}
-      onLongPress={() => actions.overtime(workerId, status)}
-      style={[styles.letter, chosen && styles[status]]}
-    >
-      <Text variant="title" tone={chosen ? 'onPrimary' : 'muted'}>
-        {MARKS[status].letter}
-      </Text>
-    </Tap>
-  );
-});
 
 const Row = memo(function MarkRow({
   workerId,
@@ -100,28 +53,43 @@ const Row = memo(function MarkRow({
 }) {
   const styles = useStyles();
   const worker = { workerId, name, actions };
+  const press = {
+    onPress: () => actions.more(workerId),
+    onLongPress: () => actions.overtime(workerId),
+  };
+  const title = <Text variant="heading">{name}</Text>;
+  const figures = (
+    <>
+      <Wage status={status} amount={amount} elsewhere={elsewhere} />
+      {kharchi > 0 && <Kharchi amount={kharchi} />}
+    </>
+  );
+  const controls = (
+    <>
+      {!elsewhere && <OvertimeButton {...worker} halfHours={otHalfHours} />}
+      <Letters {...worker} status={!elsewhere && status} />
+    </>
+  );
+  if (isTextLarge()) {
+    return (
+      <>
+        <Tap {...press}>{title}</Tap>
+        <BarText>
+          <View style={[styles.row, styles.underName]}>
+            <View style={styles.who}>{figures}</View>
+            {controls}
+          </View>
+        </BarText>
+      </>
+    );
+  }
   return (
     <View style={styles.row}>
-      <Tap
-        onPress={() => actions.more(workerId)}
-        onLongPress={() => actions.overtime(workerId)}
-        style={styles.who}
-      >
-        <Text variant="heading">{name}</Text>
-        <Wage status={status} amount={amount} elsewhere={elsewhere} />
-        {kharchi > 0 && <Kharchi amount={kharchi} />}
+      <Tap {...press} style={styles.who}>
+        {title}
+        {figures}
       </Tap>
-      {!elsewhere && <OvertimeButton {...worker} halfHours={otHalfHours} />}
-      <View role="radiogroup" aria-label={name} style={styles.letters}>
-        {Object.keys(MARKS).map((letter) => (
-          <Letter
-            key={letter}
-            {...worker}
-            status={letter}
-            chosen={letter === status && !elsewhere}
-          />
-        ))}
-      </View>
+      {controls}
     </View>
   );
 });

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { Button, IconButton } from '../../components/Button.js';
 import { FieldNote } from '../../components/form/FieldNote.js';
 import { Icon } from '../../components/Icon.js';
-import { Fill, Row, Stack } from '../../components/Layout.js';
+import { Row, Stack } from '../../components/Layout.js';
 import { Tap } from '../../components/Tap.js';
 import { Text } from '../../components/Text.js';
 import { useOverlays } from '../../contexts/overlays.js';
@@ -15,6 +15,7 @@ import { radius, size } from '../../theme/tokens.js';
 import { Photo } from './Photo.js';
 
 const useStyles = makeStyles((colors) => ({
+  label: { flexGrow: 1 },
   tile: {
     gap: 0,
     overflow: 'hidden',
@@ -44,6 +45,7 @@ function Thumbnail({ name, number, onRemove }) {
  * again with its values as `params.resumed`, which it hands to `useForm`.
  */
 export function PhotosField({ form, most = 1 }) {
+  const styles = useStyles();
   const { key, name: screen, params } = useRoute();
   const { photos } = useServices();
   const { wait } = useOverlays();
@@ -65,10 +67,10 @@ export function PhotosField({ form, most = 1 }) {
   return (
     <Stack>
       {names.length < most && (
-        <Row>
-          <Fill>
-            <Text tone="muted">{most > 1 ? 'Photos' : 'Photo'}</Text>
-          </Fill>
+        <Row wrap>
+          <Text tone="muted" style={styles.label}>
+            {most > 1 ? 'Photos' : 'Photo'}
+          </Text>
           <Button icon="camera-outline" label="Camera" onPress={() => add('camera')} />
           <Button icon="image-outline" label="Gallery" onPress={() => add('gallery')} />
         </Row>

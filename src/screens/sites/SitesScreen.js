@@ -3,7 +3,7 @@ import icon from '../../../assets/icon.png';
 import { Badge } from '../../components/Badge.js';
 import { BudgetBar } from '../../components/BudgetBar.js';
 import { AddButton, Button, IconButton } from '../../components/Button.js';
-import { Card, Page, Row, Stack } from '../../components/Layout.js';
+import { Card, Page, Row } from '../../components/Layout.js';
 import { List } from '../../components/List.js';
 import { Frame, Screen } from '../../components/Screen.js';
 import { Tap } from '../../components/Tap.js';
@@ -24,7 +24,14 @@ const useStyles = makeStyles((colors) => ({
   opener: { padding: space.md, gap: space.sm },
   name: { paddingRight: space.xl },
   edit: { position: 'absolute', top: space.xs, right: space.xs },
-  welcome: { alignItems: 'center', paddingVertical: space.xl },
+  welcome: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    padding: space.lg,
+    paddingTop: 0,
+  },
   emblem: { width: size.emblem, height: size.emblem, borderRadius: radius.card },
 }));
 
@@ -63,23 +70,25 @@ function SiteCard({ site, isCurrent, onOpen }) {
 function FirstRun() {
   const link = useLink();
   const styles = useStyles();
+  const footer = (
+    <>
+      <Button mode="contained" label="Create your first site" {...link('SiteForm')} />
+      <Button label="Restore…" {...link('Restore')} />
+    </>
+  );
   return (
-    <Frame>
-      <Page>
-        <Stack style={styles.welcome}>
-          <Image source={icon} aria-hidden style={styles.emblem} />
-          <Text variant="figure" role="heading">
-            Sahul
-          </Text>
-          <Text align="center">
-            Attendance, wages, materials and supplier khata for your building sites.
-          </Text>
-          <Text variant="caption" align="center">
-            No account and no internet needed. Your books stay on this phone.
-          </Text>
-        </Stack>
-        <Button mode="contained" label="Create your first site" {...link('SiteForm')} />
-        <Button label="Restore…" {...link('Restore')} />
+    <Frame footer={footer}>
+      <Page contentContainerStyle={styles.welcome}>
+        <Image source={icon} aria-hidden style={styles.emblem} />
+        <Text variant="figure" role="heading">
+          Sahul
+        </Text>
+        <Text align="center">
+          Attendance, wages, materials and supplier khata for your building sites.
+        </Text>
+        <Text variant="caption" align="center">
+          No account and no internet needed. Your books stay on this phone.
+        </Text>
       </Page>
     </Frame>
   );
