@@ -5,7 +5,7 @@ import { Text } from './Text.js';
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexShrink: 1 },
   start: { flexShrink: 1 },
-  end: { maxWidth: '75%' },
+  end: { flexShrink: 0, maxWidth: '75%' },
 });
 
 // The last words that fit in eight characters, or else the last few letters, each with its marks.

@@ -47,11 +47,13 @@ export function useLeave(isChanged) {
 /**
  * One screen for adding and editing. `removal` is `{ what, message, remove }` for a saved record,
  * plus `withItsPage` when the screen beneath shows that record. `secondary` is another way to save.
+ * `onLeft` is given what a save returned, once the form has gone.
  */
 export function FormScreen({
   form,
   save,
   savedMessage,
+  onLeft,
   saveLabel = 'Save',
   secondary,
   removal,
@@ -69,16 +71,18 @@ export function FormScreen({
   async function leaveAfter(work, screens = 1) {
     // Read again after the save, the form's own figures would count its entry twice.
     setResting(true);
-    const { saved } = await work();
+    const { saved, result } = await work();
     // The save has set the screen beneath reading. Waiting for it spares a frame of old figures.
     if (saved && screens === 1) await caughtUp(client);
     if (!saved || !navigation.isFocused()) setResting(false);
     if (saved) leave(screens);
-    return saved;
+    return { saved, result };
   }
 
   async function submit() {
-    if ((await leaveAfter(() => form.submit(save))) && savedMessage) notify(savedMessage);
+    const { saved, result } = await leaveAfter(() => form.submit(save));
+    if (saved && savedMessage) notify(savedMessage);
+    if (saved) onLeft?.(result);
   }
 
   async function remove() {

@@ -3,10 +3,10 @@ import { MoneyField } from '../../components/form/TextField.js';
 import { CheckField } from '../../components/form/Toggles.js';
 import { ONE_UNIT, unitWord } from '../../utils/quantity.js';
 
-export const OpeningRateField = ({ material, label = 'Rate', ...field }) => (
+export const OpeningRateField = ({ material, ...field }) => (
   <MoneyField
-    label={label}
-    hint={`For one ${unitWord(material, ONE_UNIT)}, if known. It is not spend.`}
+    label="Rate"
+    hint={`For one ${unitWord(material, ONE_UNIT)}, if known, to price any loss`}
     {...field}
   />
 );

@@ -38,7 +38,7 @@ function CountLine({ line, form, autoFocus }) {
         />
       )}
       {isOpening && Boolean(quantity.value || rate.value) && (
-        <OpeningRateField label={`${material.name} rate`} material={material} {...rate} />
+        <OpeningRateField aria-label={`${material.name} rate`} material={material} {...rate} />
       )}
     </SheetLine>
   );

@@ -12,14 +12,6 @@ import { MaterialField, useMaterial } from './MaterialField.js';
 
 const HALF_ROW_LETTERS = 11;
 
-function useAvailability({ values: { id, siteId, materialId, date, beforeCount } }) {
-  return useRead(
-    stockAvailable,
-    Boolean(siteId && materialId) && { id, siteId, materialId, date, beforeCount },
-    { keep: true },
-  );
-}
-
 export function MaterialAndDate({ form, materialPath = 'materialId' }) {
   // A tick given for one day's count says nothing about another's.
   const moving = (name) => ({
@@ -55,11 +47,6 @@ export function CountTick({
   );
 }
 
-export function BeforeCountField({ form }) {
-  const availability = useAvailability(form);
-  return <CountTick form={form} availability={availability} />;
-}
-
 /** A quantity, with the stock that it is measured against beside it. */
 export function QuantityField({ form, label = 'Quantity', beside, level }) {
   const material = useMaterial(form.values.materialId);
@@ -88,12 +75,17 @@ export function QuantityField({ form, label = 'Quantity', beside, level }) {
 
 /** What, when and how much, for stock that goes out. */
 export function OutgoingFields({ form }) {
-  const availability = useAvailability(form);
+  const { id, siteId, materialId, date, beforeCount } = form.values;
+  const availability = useRead(
+    stockAvailable,
+    Boolean(siteId && materialId) && { id, siteId, materialId, date, beforeCount },
+    { keep: true },
+  );
   return (
     <>
       <MaterialAndDate form={form} />
       <QuantityField form={form} beside="On hand" level={availability?.available} />
-      <CountTick form={form} availability={availability} />
+      {availability?.couldGoBefore && <CountTick form={form} availability={availability} />}
     </>
   );
 }

@@ -44,7 +44,7 @@ function DayUse({ draft }) {
             {...form.field('date')}
             onChange={(day) => form.set({ date: day, beforeCount: undefined })}
           />
-          <CountTick form={form} availability={sheet.find(({ hasCount }) => hasCount)} />
+          <CountTick form={form} availability={sheet.find(({ couldGoBefore }) => couldGoBefore)} />
           {shown.map(({ material, available }) => (
             <SheetLine
               key={material.id}

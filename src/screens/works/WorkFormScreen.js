@@ -11,7 +11,6 @@ import { Text } from '../../components/Text.js';
 import { optionsOf } from '../../constants/kinds.js';
 import { isArea, WORK_UNITS } from '../../constants/works.js';
 import { navigationRef } from '../../contexts/navigation.js';
-import { useOverlays } from '../../contexts/overlays.js';
 import { useBooks } from '../../contexts/services.js';
 import { useForm } from '../../hooks/useForm.js';
 import { useRead } from '../../queries/useRead.js';
@@ -19,6 +18,9 @@ import { workDraft, workEstimate } from '../../queries/works.js';
 import { expectedWords, extentWords, supplyWords } from '../../reports/workWording.js';
 
 const USUAL_UNIT = 'sqft';
+
+// With the worst first, a new work may be far down the list.
+const openWork = (id) => navigationRef.navigate('Work', { id });
 
 function SizeFields({ form, type }) {
   const { unit, bySides } = form.values;
@@ -79,7 +81,6 @@ function Estimate({ extent, lines }) {
 
 function WorkForm({ draft: { types, ...draft } }) {
   const { works } = useBooks();
-  const { notify } = useOverlays();
   const form = useForm({ ...draft, unit: draft.unit ?? USUAL_UNIT });
   const { id, siteId, typeId, unit, bySides, size, length, breadth, thickness } = form.values;
   const sizing = { id, siteId, typeId, unit, bySides, size, length, breadth, thickness };
@@ -88,16 +89,12 @@ function WorkForm({ draft: { types, ...draft } }) {
     '': { label: 'Not chosen' },
     ...Object.fromEntries(types.map((type) => [type.id, { label: type.name }])),
   };
-  // With the worst first, a new work may be far down the list.
-  async function add(input) {
-    const added = { id: await works.save(input) };
-    notify('Work added', { label: 'Open', onPress: () => navigationRef.navigate('Work', added) });
-  }
   return (
     <FormScreen
       title={id ? 'Edit work' : 'New work'}
       form={form}
-      save={id ? works.save : add}
+      save={works.save}
+      onLeft={id ? null : openWork}
       removal={{
         what: 'work',
         message: 'Its name and size will be forgotten.',

@@ -71,11 +71,14 @@ export async function allAvailable(tx, { id, siteId, materialId, date, beforeCou
     const { material, entries, day } = register;
     const place = placeAmong(entries, { before, entry: day, beforeCount });
     const count = lastCountPlace(entries, day);
+    const hasCount = count !== null;
     return {
       material,
       available: Math.max(0, levelsAt(register, place).lowest),
-      hasCount: count !== null,
-      beforeCount: count !== null && place < count,
+      hasCount,
+      beforeCount: hasCount && place < count,
+      // Before opening stock there is mostly nothing that could have gone out.
+      couldGoBefore: hasCount && (place < count || levelsAt(register, count - 1).here > 0),
     };
   });
 }

@@ -32,9 +32,10 @@ async function removeReplaced(tx, input, counts) {
   );
   if (!replaced.length) return [];
   const materials = await listMaterials(tx);
-  const sentences = replaced.map(({ materialId, quantity }) => {
+  const sentences = replaced.map(({ materialId, quantity, openingRate }) => {
     const material = materials.find(({ id }) => id === materialId);
-    return `${material.name} was counted as ${formatQuantity(quantity, material)}`;
+    const atRate = openingRate ? ` at ${tx.money(openingRate)}` : '';
+    return `${material.name} was counted as ${formatQuantity(quantity, material)}${atRate}`;
   });
   warn(input, {
     code: 'recount',

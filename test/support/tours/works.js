@@ -17,6 +17,6 @@ export async function empty(stop, app) {
   await stop('works-empty', ['Works'], 'Size a slab');
   await stop('work-new', ['Size a work', 'Give length × breadth'], 'Breadth');
   await app.type('Work name', 'Porch');
-  await stop('work-unsized', ['Save', /^Porch/], 'Nothing has been used', 'Back');
+  await stop('work-unsized', ['Save'], 'Nothing has been used', 'Back');
   await stop('type-new', ['Norms', 'Add type'], 'Gravel', 'Back', 'Back', 'Deliveries');
 }
