@@ -1,12 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
-import { useQueryClient } from '@tanstack/react-query';
-import { use, useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { useOverlays } from '../../contexts/overlays.js';
-import { RestContext } from '../../contexts/shown.js';
 import { useSite } from '../../contexts/site.js';
 import { useAction } from '../../hooks/useAction.js';
-import { DISCARD } from '../../hooks/useForm.js';
-import { caughtUp } from '../../queries/client.js';
+import { useLeave } from '../../hooks/useLeave.js';
 import { useReadOnce } from '../../queries/useRead.js';
 import { Button, IconButton } from '../Button.js';
 import { Page, Row } from '../Layout.js';
@@ -21,26 +17,6 @@ export function withDraft(readDraft, Form) {
     const [siteId] = useState(useSite()?.id);
     const draft = useReadOnce(readDraft, { siteId, ...route.params });
     return draft ? <Form draft={draft} params={route.params ?? {}} /> : <Screen />;
-  };
-}
-
-/** Asks before a changed form is left. The function it returns leaves without asking. */
-export function useLeave(isChanged) {
-  const navigation = useNavigation();
-  const { ask } = useOverlays();
-  const finished = useRef(false);
-  useEffect(
-    () =>
-      navigation.addListener('beforeRemove', async (event) => {
-        if (!isChanged || finished.current) return;
-        event.preventDefault();
-        if (await ask(DISCARD)) navigation.dispatch(event.data.action);
-      }),
-    [navigation, ask, isChanged],
-  );
-  return (screens = 1) => {
-    finished.current = true;
-    if (navigation.isFocused()) navigation.pop(screens);
   };
 }
 
@@ -61,23 +37,9 @@ export function FormScreen({
   children,
   ...screen
 }) {
-  const leave = useLeave(form.isChanged);
-  const setResting = use(RestContext);
-  const navigation = useNavigation();
-  const client = useQueryClient();
+  const { leave, leaveAfter } = useLeave(form.isChanged);
   const { notify, ask } = useOverlays();
   const [act] = useAction();
-
-  async function leaveAfter(work, screens = 1) {
-    // Read again after the save, the form's own figures would count its entry twice.
-    setResting(true);
-    const { saved, result } = await work();
-    // The save has set the screen beneath reading. Waiting for it spares a frame of old figures.
-    if (saved && screens === 1) await caughtUp(client);
-    if (!saved || !navigation.isFocused()) setResting(false);
-    if (saved) leave(screens);
-    return { saved, result };
-  }
 
   async function submit() {
     const { saved, result } = await leaveAfter(() => form.submit(save));

@@ -3,7 +3,6 @@ import { Button } from '../../components/Button.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { DateField } from '../../components/form/DateField.js';
 import { FormProblem, MarkedErrors } from '../../components/form/FormProblem.js';
-import { useLeave } from '../../components/form/FormScreen.js';
 import { ModeField } from '../../components/form/PickerField.js';
 import { MoneyField } from '../../components/form/TextField.js';
 import { Fill, Row } from '../../components/Layout.js';
@@ -14,6 +13,7 @@ import { useBooks, useMoney } from '../../contexts/services.js';
 import { useToday } from '../../contexts/today.js';
 import { useUndo } from '../../hooks/useAction.js';
 import { useForm } from '../../hooks/useForm.js';
+import { useLeave } from '../../hooks/useLeave.js';
 import { useLink } from '../../hooks/useLink.js';
 import { useRouteSite } from '../../hooks/useRouteSite.js';
 import { useRead } from '../../queries/useRead.js';
@@ -69,17 +69,15 @@ export function KharchiForManyScreen({ route }) {
     mode: 'cash',
     amounts: {},
   });
-  const leave = useLeave(form.isChanged);
+  const { leaveAfter } = useLeave(form.isChanged);
   const { siteId, date, amounts } = form.values;
   const crew = useRead(kharchiSheet, { siteId, date }, { keep: true });
   const { count, total } = kharchiTotal(amounts);
   const sum = `${money(total)} to ${counted(count, 'worker')}`;
 
   async function give() {
-    const { saved, result: ids } = await form.submit(wages.giveKharchi);
-    if (!saved) return;
-    leave();
-    offerUndo(`Kharchi of ${sum}`, () => wages.undo({ ids }));
+    const { saved, result: ids } = await leaveAfter(() => form.submit(wages.giveKharchi));
+    if (saved) offerUndo(`Kharchi of ${sum}`, () => wages.undo({ ids }));
   }
 
   // The row that is wrong may have been scrolled out of sight.

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { Button } from '../../components/Button.js';
 import { NoMatches } from '../../components/EmptyState.js';
-import { useLeave } from '../../components/form/FormScreen.js';
 import { CheckField, toggled } from '../../components/form/Toggles.js';
 import { GroupHeading, List } from '../../components/List.js';
 import { Screen } from '../../components/Screen.js';
@@ -10,6 +9,7 @@ import { CATEGORIES } from '../../constants/kinds.js';
 import { useBooks, useMoney } from '../../contexts/services.js';
 import { useSite } from '../../contexts/site.js';
 import { useAction } from '../../hooks/useAction.js';
+import { useLeave } from '../../hooks/useLeave.js';
 import { useReadOnce } from '../../queries/useRead.js';
 import { workerList } from '../../queries/workers.js';
 import { searchWorkers } from '../../services/workers/workers.js';
@@ -23,7 +23,7 @@ function Chooser({ navigation, site, candidates }) {
   const money = useMoney();
   const [search, setSearch] = useState('');
   const [workerIds, setWorkerIds] = useState([]);
-  const leave = useLeave(workerIds.length > 0);
+  const { leaveAfter } = useLeave(workerIds.length > 0);
   const [act] = useAction();
   const shown = searchWorkers(candidates, search);
   // "Select all" passes over those who left: each is brought back on purpose.
@@ -34,9 +34,8 @@ function Chooser({ navigation, site, candidates }) {
   const tickShown = (all) =>
     setWorkerIds([...workerIds.filter((id) => !shownIds.includes(id)), ...(all ? shownIds : [])]);
 
-  async function assign() {
-    if ((await act(() => workers.assign({ siteId: site.id, workerIds }))).saved) leave();
-  }
+  const assign = () => leaveAfter(() => act(() => workers.assign({ siteId: site.id, workerIds })));
+
   const header = (
     <>
       <Button
