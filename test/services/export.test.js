@@ -53,6 +53,31 @@ test('for any dates and sites, the columns add up to the figures on screen', asy
     );
 });
 
+test('every file has rows, and agreed amounts and norms are among them', async () => {
+  const start = await fullBooks();
+  const { books, siteId } = start;
+  await books.suppliers.save({ siteId, name: 'Ali’s gang', gang: true, agreed: '1,50,000' });
+  const { names, rows } = await exported(start, {});
+  assert.deepEqual(
+    names.filter((name) => !rows(name).length),
+    [],
+  );
+  assert.deepEqual(Object.values(rows('suppliers.csv')[0]), [
+    'Ali’s gang',
+    null,
+    'Yes',
+    150_000,
+    'Neem Villa',
+  ]);
+  assert.deepEqual(Object.values(rows('norms.csv')[0]), [
+    'Concrete 1:1.5:3',
+    'cum',
+    'Cement',
+    8,
+    'bags',
+  ]);
+});
+
 test('100 bags less a return of 10 cost 34,200', async () => {
   const start = await newBooks();
   const { books, here, materialId } = start;

@@ -18,6 +18,7 @@ export async function exported({ services, books, phone }, scope) {
   });
   const tables = Object.fromEntries(parsed);
   return {
+    names: Object.keys(tables),
     rows: (name) => tables[name].data,
     columns: (name) => tables[name].meta.fields,
     paise: (name, column) =>

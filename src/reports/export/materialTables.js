@@ -70,4 +70,14 @@ export const MATERIAL_TABLES = {
       Site: site,
     },
   },
+  norms: {
+    file: 'norms.csv',
+    columns: {
+      Type: ({ type }) => type.name,
+      'For one': ({ type }) => WORK_UNITS[type.unit].label,
+      Material: text('name'),
+      Quantity: units('quantity'),
+      Unit: (norm) => unitWord(norm),
+    },
+  },
 };

@@ -24,6 +24,16 @@ export const MONEY_TABLES = {
       'Received before Sahul': rupees('received'),
     },
   },
+  suppliers: {
+    file: 'suppliers.csv',
+    columns: {
+      Supplier: text('name'),
+      Phone: text('phone'),
+      Gang: ({ gang }) => (gang ? 'Yes' : ''),
+      'Agreed amount': rupees('agreed'),
+      Site: text('siteName'),
+    },
+  },
   khata: {
     file: 'khata.csv',
     columns: {

@@ -1,9 +1,10 @@
-// The rows of each exported table, for one site and one stretch of days.
+// The rows of each exported table.
 import { FIRST_DAY } from '../../utils/dates.js';
 import { LINES_OF_ENTRY, withLines } from '../challans/lines.js';
 import { nameIn } from '../postings/items.js';
 import { describeEntries } from '../postings/sources.js';
 import { WORK_NAME } from '../stock/workNames.js';
+import { list as workTypes } from '../works/types.js';
 
 const IN_STRETCH = 'siteId = :siteId AND date BETWEEN :from AND :to';
 const WORKER = `${nameIn('workers', 'workerId')} AS name`;
@@ -35,6 +36,7 @@ const describedPostings = (where) => async (tx, stretch) =>
 
 const challans = entries(`*, ${SUPPLIER}, ${LINES_OF_ENTRY}`, 'challans');
 
+/** For one site and one stretch of days. */
 export const FEEDS = {
   attendance: entries(
     `date, workerId, ${WORKER}, status, otHalfHours, rateSnapshot, otRateSnapshot, amount`,
@@ -74,4 +76,36 @@ export const FEEDS = {
   ),
   cash: describedPostings('cash <> 0'),
   spend: entries('date, head, item, cost', 'dayTotals', 'cost <> 0', 'head, item'),
+};
+
+const SITE_NAME = `${nameIn('sites', 'siteId')} AS siteName`;
+
+/** What the sites share: for one `siteId`, or with none for all. */
+export const SHARED_FEEDS = {
+  workers: (tx, scope) =>
+    tx.all(
+      `SELECT id AS workerId, * FROM workers WHERE :siteId IS NULL OR id IN (
+        SELECT workerId FROM accounts WHERE siteId = :siteId
+        UNION SELECT workerId FROM siteWorkers WHERE siteId = :siteId)
+      ORDER BY nameKey`,
+      scope,
+    ),
+  suppliers: (tx, scope) =>
+    tx.all(
+      `SELECT supplier.*, ${SITE_NAME}, agreed.amount AS agreed
+      FROM (SELECT siteId, supplierId FROM accounts UNION SELECT siteId, supplierId FROM agreedAmounts) entry
+      JOIN suppliers supplier ON supplier.id = entry.supplierId
+      LEFT JOIN agreedAmounts agreed USING (siteId, supplierId)
+      WHERE siteId = coalesce(:siteId, siteId) ORDER BY nameKey, siteName`,
+      scope,
+    ),
+  tallies: (tx, scope) =>
+    tx.all(
+      `SELECT *, ${nameIn('suppliers', 'supplierId')} AS name, ${SITE_NAME} FROM tallies entry
+      WHERE coalesce(siteId = :siteId, :siteId IS NULL) AND date BETWEEN :from AND :to
+      ORDER BY date, seq`,
+      scope,
+    ),
+  norms: async (tx) =>
+    (await workTypes(tx)).flatMap((type) => type.norms.map((norm) => ({ ...norm, type }))),
 };

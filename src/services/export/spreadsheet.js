@@ -4,10 +4,9 @@ import { balanceOn, eveOf, supplierBalances } from '../khata/balances.js';
 import { cashTotals } from '../money/cashBook.js';
 import { earlierAt } from '../money/earlier.js';
 import { gangTotals, itemNamer } from '../money/spend.js';
-import { nameIn } from '../postings/items.js';
 import { bounded } from '../records.js';
 import { workRows } from '../works/figures.js';
-import { FEEDS } from './feeds.js';
+import { FEEDS, SHARED_FEEDS } from './feeds.js';
 
 async function stretchesOf(tx, scope) {
   const range = bounded(scope);
@@ -72,24 +71,8 @@ async function read(tx, { siteId = null, from, to, take }) {
     scope,
   );
   for (const site of sites) await readSite(tx, site, { from, to }, take);
-  await take(
-    'workers',
-    await tx.all(
-      `SELECT id AS workerId, * FROM workers worker
-       WHERE :siteId IS NULL OR id IN (SELECT workerId FROM accounts WHERE siteId = :siteId)
-       ORDER BY nameKey`,
-      scope,
-    ),
-  );
-  await take(
-    'tallies',
-    await tx.all(
-      `SELECT *, ${nameIn('suppliers', 'supplierId')} AS name, ${nameIn('sites', 'siteId')} AS siteName
-       FROM tallies entry WHERE coalesce(siteId = :siteId, :siteId IS NULL) AND date BETWEEN :from AND :to
-       ORDER BY date, seq`,
-      scope,
-    ),
-  );
+  for (const [feed, readFeed] of Object.entries(SHARED_FEEDS))
+    await take(feed, await readFeed(tx, scope));
 }
 
 export const spreadsheet = { reads: { read }, saves: {} };
