@@ -72,8 +72,11 @@ export const oneOf = (table, whenEmpty) => (typed) => {
   return Object.keys(table).includes(value) ? value : refuse('Choose one from the list');
 };
 
+const EARLIEST_DAY = '1900-01-01';
+
 export const dayUpTo = (today) => (day) => {
   if (!isDay(day)) refuse('Choose a date');
+  if (day < EARLIEST_DAY) refuse('This date is too long ago. Check its year');
   return day <= today ? day : refuse('The date cannot be later than today');
 };
 

@@ -4,6 +4,7 @@ import { guardRests } from './khata/rests.js';
 import { guardTallies } from './khata/tallyGuard.js';
 import { mergeAccounts, rewritePostings } from './postings/rewrite.js';
 import { SOURCES } from './postings/sources.js';
+import { guardTotals } from './postings/totals.js';
 import { RESTART_STOCK, workOutStock } from './stock/rework.js';
 import { workOutAdvances } from './wages/advances.js';
 import { RESTART_WORKS, workOutWorks } from './works/judge.js';
@@ -15,7 +16,7 @@ import { RESTART_WORKS, workOutWorks } from './works/judge.js';
 const WORKINGS = [workOutAdvances, workOutStock, workOutWorks, splitDiscounts];
 
 /** Each `(tx, input, accounts)` may refuse a save, or ask about it, whichever form it came from. */
-const GUARDS = [guardRests, guardTallies];
+const GUARDS = [guardTotals, guardRests, guardTallies];
 
 /** Brings postings, totals and worked-out figures up to date, and returns the accounts that moved. */
 export async function post(tx, onBatch) {

@@ -4,7 +4,7 @@ import { refuse } from './refusal.js';
 const THOUSAND = 1000_00;
 const LAKH = 100 * THOUSAND;
 const CRORE = 100 * LAKH;
-const MOST_PAISE = 1000 * CRORE;
+export const MOST_PAISE = 1000 * CRORE;
 
 export function withinMoneyLimit(paise, field) {
   if (paise > MOST_PAISE) refuse('One amount can be at most 1,000 crore', field);

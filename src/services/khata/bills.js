@@ -42,7 +42,8 @@ export function billColumns(typed, account, before) {
   const head = typed.head ?? usualHead(account);
   if (!(head in headsFor(account, before)))
     refuse('A gang’s bill always counts as spend. Choose a head', 'head');
-  const amount = withinMoneyLimit(amountBilled(typed), 'amount');
+  if (quantity) withinMoneyLimit(measuredAmount(typed), 'rate');
+  const amount = amountBilled(typed);
   if (amount === 0) refuse('The bill must come to more than zero', 'rate');
   return { quantity, rate, unitName, amount, head: head === 'none' ? null : head };
 }

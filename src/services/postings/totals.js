@@ -1,4 +1,6 @@
 // Sums of postings. They start from the kept totals, so they cost what is recent, not what is old.
+import { MOST_PAISE } from '../../utils/money.js';
+import { refuse } from '../../utils/refusal.js';
 import { bounded } from '../records.js';
 
 /** SQL for the number of the account that a worker or a supplier has at a site. */
@@ -22,4 +24,12 @@ export function siteTotals(tx, { siteId, from, to }, by) {
      FROM ${rows} AND siteId = :siteId GROUP BY ${by}`,
     { siteId, ...bounded({ from, to }) },
   );
+}
+
+/** Keeps every sum well below 2^53, past which a number no longer holds each paisa. */
+export async function guardTotals(tx, input, accounts) {
+  if (!accounts.length) return;
+  const turnover = await tx.value('SELECT total(abs(cost) + moneyIn + moneyOut) FROM siteTotals');
+  if (turnover > 1000 * MOST_PAISE)
+    refuse('The books would add up to more than 10 lakh crore. Check the amounts and rates');
 }

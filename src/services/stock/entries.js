@@ -3,7 +3,7 @@ import { quantityText } from '../../utils/quantity.js';
 import * as field from '../fields.js';
 import { mustFind } from '../records.js';
 import { followLines, receivedLessOn } from './followLines.js';
-import { refuseAboveLine, refuseOverReturn, refuseShortfall } from './guards.js';
+import { refuseAboveLine, refuseOverReturn, refuseShortfall, refuseWorth } from './guards.js';
 import { daysOf, entriesOfDays, gatherDays, IS_COUNT, placeAmong } from './places.js';
 import { reworkStock } from './rework.js';
 import { warnOfValue } from './typedValues.js';
@@ -67,13 +67,14 @@ export async function removeStockEntries(tx, entries) {
 export async function guardStock(tx, input, { saved = [], gone = [] }) {
   const own = { saved, gone: gone.filter(Boolean) };
   const followed = await followLines(tx, own);
-  await reworkStock(tx);
+  const tooDear = await reworkStock(tx);
   await refuseAboveLine(tx, [...saved, ...followed.saved]);
   await refuseShortfall(tx, own);
   await refuseOverReturn(tx, {
     saved: [...saved, ...followed.saved],
     gone: [...own.gone, ...followed.gone],
   });
+  if (tooDear) refuseWorth(tooDear);
   const typed = saved.find(({ valueTyped }) => valueTyped);
   if (typed) await warnOfValue(tx, input, typed);
 }

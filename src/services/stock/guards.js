@@ -57,6 +57,11 @@ export async function refuseShortfall(tx, { saved, gone }) {
   );
 }
 
+export const refuseWorth = ({ kind, date }) =>
+  refuse(
+    `The ${ENTRY_KINDS[kind].label.toLowerCase()} on ${formatDay(date)} would be worth more than 1,000 crore. Check its quantity, and the price that it goes by.`,
+  );
+
 /** Together, a line's "received less" cannot pass it. */
 export async function refuseAboveLine(tx, saved) {
   for (const less of saved.filter(({ deliveryId }) => deliveryId)) {

@@ -1,6 +1,7 @@
 // Works out again, from the first day that changed, all that follows from a register's entries.
 import { STOCK_KINDS } from '../../constants/stock.js';
 import { FIRST_DAY } from '../../utils/dates.js';
+import { MOST_PAISE } from '../../utils/money.js';
 import { sqlCaseOf } from '../records.js';
 import { daysOf, entriesOfDays } from './places.js';
 import { sumsOfEntries } from './totals.js';
@@ -57,6 +58,13 @@ function valueOf(entry, valuer) {
   return entry.kind === 'transferOut' ? valuer.ofTransfer(entry) : entry.amount;
 }
 
+/** A save refuses a worth that `passesLimit`. An upgrade cannot, and keeps it at the limit. */
+const cutToLimit = (loss, amount) => ({
+  loss: Math.min(loss, MOST_PAISE),
+  amount: amount && Math.min(amount, MOST_PAISE),
+  passesLimit: Math.max(loss, amount) > MOST_PAISE,
+});
+
 /** Each entry of a register from `start` on, as it `was` saved and with the figures that it should have. */
 async function walk(tx, start, entries) {
   const firstReceipt = entries.find(isValuedReceipt);
@@ -72,7 +80,7 @@ async function walk(tx, start, entries) {
       const lost = lostBy(was, gap);
       const loss = lost && (await valuer.ofLoss(lost));
       const amount = was.amount === null ? null : await valueOf(was, valuer);
-      worked.push({ was, turn, level, gap, loss, amount });
+      worked.push({ was, turn, level, gap, ...cutToLimit(loss, amount) });
     }
   }
   return worked;
@@ -91,12 +99,15 @@ async function write(tx, worked, columns, key = 'seq') {
   );
 }
 
-/** A revalued transfer changes the register that it goes to, which is then reworked in its turn. */
+/**
+ * A revalued transfer changes the register that it goes to, which is then reworked in its turn.
+ * Returns the first entry, if any, whose worth has passed the limit of one amount.
+ */
 export async function reworkStock(tx) {
   const starts = (await tx.all(TAKE_CHANGED)).map((start) =>
     start.reachesBack ? { ...start, date: FIRST_DAY, level: 0 } : start,
   );
-  if (!starts.length) return;
+  if (!starts.length) return null;
   const entries = await tx.all(ENTRIES_IN_ORDER, daysOf(starts));
   const registers = [];
   for (const [index, start] of starts.entries()) {
@@ -108,7 +119,8 @@ export async function reworkStock(tx) {
   await write(tx, worked, ['turn', 'level']);
   await write(tx, worked, ['gap', 'loss', 'amount']);
   await write(tx, revalued, ['amount'], 'transferId');
-  if (revalued.some(({ was }) => was.transferId)) await reworkStock(tx);
+  const further = revalued.some(({ was }) => was.transferId) ? await reworkStock(tx) : null;
+  return worked.find(({ passesLimit }) => passesLimit)?.was ?? further;
 }
 
 export async function workOutStock(tx, { tables }) {

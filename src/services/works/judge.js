@@ -1,4 +1,5 @@
 // Holds each work's use against its norms again, wherever triggers have noted a change.
+import { MOST_PAISE } from '../../utils/money.js';
 import { COUNTS_FOR_WORK } from '../stock/workNames.js';
 import { lossWorth } from '../stock/worth.js';
 import { DIMENSIONS, excessOf, expectedOf } from './sizes.js';
@@ -30,7 +31,9 @@ export async function judgeWorks(tx) {
   const rows = [];
   for (const use of await tx.all(UNJUDGED)) {
     const { excess, flagged } = excessOf(use.used, expectedOf(use, use));
-    const value = excess && (await lossWorth(tx, { ...use, quantity: excess }));
+    const worth = excess && (await lossWorth(tx, { ...use, quantity: excess }));
+    // An estimate holds up no save, so it stops at the limit of one amount.
+    const value = Math.min(worth, MOST_PAISE);
     rows.push([use.workId, use.materialId, use.date, excess, value, Number(flagged)]);
   }
   if (!rows.length) return;
