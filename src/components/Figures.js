@@ -16,7 +16,7 @@ const useStyles = makeStyles(() => ({
   wide: { minWidth: '100%' },
   opener: { flexGrow: 1, borderRadius: radius.card },
   value: { marginLeft: 'auto' },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, maxWidth: '100%' },
 }));
 
 const HALF_ROW_LETTERS = 10;

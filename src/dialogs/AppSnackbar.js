@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
-import { size, space } from '../theme/tokens.js';
+import { BAR_TEXT_SCALE, size, space } from '../theme/tokens.js';
 
 const styles = StyleSheet.create({
   // Clear of the tab bar and of a footer or a floating button above it.
@@ -11,12 +11,15 @@ const styles = StyleSheet.create({
   action: { minHeight: size.target },
 });
 
+const LIMIT = { maxFontSizeMultiplier: BAR_TEXT_SCALE };
+
 export function AppSnackbar({ message, action, onDismiss }) {
   return (
     <Snackbar
       visible
+      {...LIMIT}
       duration={action ? 7000 : 3000}
-      action={action && { ...action, contentStyle: styles.action }}
+      action={action && { ...action, ...LIMIT, contentStyle: styles.action }}
       onDismiss={onDismiss}
       contentStyle={styles.message}
       wrapperStyle={styles.snackbar}

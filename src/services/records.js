@@ -37,6 +37,11 @@ export async function hasEntries(tx, column, id, tables) {
   return Boolean(await tx.value(`SELECT ${anywhere.join(' OR ')}`, { id }));
 }
 
+/** Joins `rate`: the rates of `worker` that hold on :date. */
+export const RATE_ON_DATE = `
+  JOIN workerRates rate ON rate.workerId = worker.id AND rate.fromDate =
+    (SELECT max(fromDate) FROM workerRates WHERE workerId = worker.id AND fromDate <= :date)`;
+
 /** A range with either end left open, as `BETWEEN :from AND :to` needs it. */
 export const bounded = ({ from, to }) => ({ from: from || FIRST_DAY, to: to || LAST_DAY });
 

@@ -69,6 +69,7 @@ flow('the header shows the end of a long site name', async (app) => {
   const header = await app.control(/switch site$/).boundingBox();
   const ending = await app.text(/^ ?Tower B$/).boundingBox();
   assert.ok(ending.x + ending.width <= header.x + header.width);
+  assert.equal(header.height, 48, 'The name is on one line');
 });
 
 flow('a form opened again at once holds what was just saved', async (app) => {

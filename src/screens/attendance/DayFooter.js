@@ -7,7 +7,7 @@ import { Tap } from '../../components/Tap.js';
 import { Text } from '../../components/Text.js';
 import { useMoney } from '../../contexts/services.js';
 import { totalDay } from '../../services/attendance/marks.js';
-import { makeStyles } from '../../theme/makeStyles.js';
+import { isTextLarge, makeStyles } from '../../theme/makeStyles.js';
 import { size, space } from '../../theme/tokens.js';
 import { dotted } from '../../utils/text.js';
 import { asTapped } from './useDayRows.js';
@@ -50,7 +50,8 @@ function Footer({ present, half, absent, unmarked, wages, hired, actions }) {
         </Fill>
         <Button
           mode="contained"
-          label="Mark all present"
+          label={isTextLarge() ? 'All present' : 'Mark all present'}
+          aria-label="Mark all present"
           disabled={unmarked === 0}
           onPress={actions.markAllPresent}
         />

@@ -22,7 +22,7 @@ export function HoursFields({ form, hint }) {
         value={halfHours}
         onChange={set}
       />
-      <Row top>
+      <Row>
         <IconButton
           icon="minus"
           tone="primary"
@@ -30,7 +30,13 @@ export function HoursFields({ form, hint }) {
           disabled={halfHours === 0}
           onPress={() => set(halfHours - 1)}
         />
-        <NumberField half label="Overtime hours" hint={hint} {...form.field('hours')} />
+        <NumberField
+          half
+          label="Hours"
+          aria-label="Overtime hours"
+          hint={hint}
+          {...form.field('hours')}
+        />
         <IconButton
           icon="plus"
           tone="primary"

@@ -92,7 +92,7 @@ export function BackupScreen() {
   return (
     <Screen title="Backup">
       <Page>
-        <BackupNotices />
+        <BackupNotices ifOverdue={{ action: 'Send a copy now', disabled: busy, onPress: send }} />
         <Card title="On this phone">
           <FigureLine label="Last local backup" value={when(lastLocalBackupAt)} />
           {busy ? (

@@ -77,7 +77,7 @@ function Chooser({ navigation, site, candidates }) {
               <GroupHeading>Left earlier: tick to bring back</GroupHeading>
             )}
             <CheckField
-              label={worker.name}
+              label={worker.label}
               hint={dotted(
                 CATEGORIES[worker.category].label,
                 worker.trade,

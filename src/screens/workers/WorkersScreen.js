@@ -22,7 +22,7 @@ function DirectoryRow({ worker }) {
   const elsewhere = standingElsewhere(worker, money);
   return (
     <EntryRow
-      title={worker.name}
+      title={worker.label}
       {...balance(worker.due)}
       {...link('Worker', { workerId: worker.id })}
     >

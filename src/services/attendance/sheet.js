@@ -1,7 +1,8 @@
 import { daysIn, earlierOf } from '../../utils/dates.js';
 import { refuse } from '../../utils/refusal.js';
+import { RATE_ON_DATE } from '../records.js';
+import { KHARCHI_ON_DATE } from '../wages/kharchi.js';
 import { tellApart, WORKER } from '../wages/namesakes.js';
-import { RATE_ON_DATE } from '../workers/rates.js';
 
 // A worker's row for a day. An unmarked row carries the rates that a mark would copy.
 const ROWS = `
@@ -12,9 +13,7 @@ const ROWS = `
     nullif(mark.siteId, :siteId) AS elsewhereId,
     (SELECT name FROM sites WHERE id = mark.siteId AND id <> :siteId) AS elsewhere,
     active AND worker.id IN (SELECT workerId FROM siteWorkers WHERE siteId = :siteId) AS onCrew,
-    (SELECT coalesce(sum(amount), 0) FROM wageEntries
-     WHERE siteId = :siteId AND workerId = worker.id AND date = :date
-       AND kind = 'advance' AND instalment IS NULL AND moveId IS NULL) AS kharchi
+    ${KHARCHI_ON_DATE} AS kharchi
   FROM workers worker
   LEFT JOIN attendance mark ON mark.workerId = worker.id AND mark.date = :date
   ${RATE_ON_DATE}`;

@@ -8,13 +8,16 @@ import { withElsewhere } from './balances.js';
 import { aboutLargeKharchi, warnOf } from './cautions.js';
 import { tellApart, WORKER } from './namesakes.js';
 
+/** The kharchi that `worker` was given at :siteId on :date. */
+export const KHARCHI_ON_DATE = `(SELECT coalesce(sum(amount), 0) FROM wageEntries
+  WHERE siteId = :siteId AND workerId = worker.id AND date = :date
+    AND kind = 'advance' AND instalment IS NULL AND moveId IS NULL)`;
+
 /** The site's crew, each with what is due to them and the kharchi `given` on the day already. */
 export async function kharchiSheet(tx, { siteId, date = tx.today }) {
   const rows = await tx.all(
     `SELECT ${WORKER}, coalesce(owed, 0) AS due,
-       (SELECT coalesce(sum(amount), 0) FROM wageEntries
-        WHERE siteId = :siteId AND workerId = worker.id AND date = :date
-          AND kind = 'advance' AND instalment IS NULL AND moveId IS NULL) AS given
+       ${KHARCHI_ON_DATE} AS given
      FROM workers worker LEFT JOIN accounts ON accounts.siteId = :siteId AND holderId = worker.id
      WHERE active AND worker.id IN (SELECT workerId FROM siteWorkers WHERE siteId = :siteId)
      ORDER BY nameKey, worker.rowid`,

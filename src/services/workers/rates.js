@@ -8,11 +8,6 @@ import { correctMarks, effectWords, planCorrection, rateOn, ratesOf } from './co
 
 export const RATE_RULES = { dailyRate: field.money, otHourlyRate: field.moneyOrZero };
 
-/** Joins `rate`: the rates of `worker` that hold on :date. */
-export const RATE_ON_DATE = `
-  JOIN workerRates rate ON rate.workerId = worker.id AND rate.fromDate =
-    (SELECT max(fromDate) FROM workerRates WHERE workerId = worker.id AND fromDate <= :date)`;
-
 const anyDay = (today) => field.optional(field.dayUpTo(LAST_DAY), today);
 
 const isSame = (a, b) => a.dailyRate === b.dailyRate && a.otHourlyRate === b.otHourlyRate;

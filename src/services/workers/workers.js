@@ -2,13 +2,13 @@ import { CATEGORIES } from '../../constants/kinds.js';
 import { choose, refuse } from '../../utils/refusal.js';
 import { matches, nameKeyOf } from '../../utils/text.js';
 import * as field from '../fields.js';
-import { hasAccount, mustFind, warnOfNamesake } from '../records.js';
+import { hasAccount, mustFind, RATE_ON_DATE, warnOfNamesake } from '../records.js';
+import { tellApart } from '../wages/namesakes.js';
 import { OPENING_RULES, openingDraft, setOpening } from '../wages/opening.js';
 import { effectWords } from './corrections.js';
 import {
   addFirstRates,
   previewCorrection,
-  RATE_ON_DATE,
   RATE_RULES,
   ratesAsText,
   ratesDiffer,
@@ -17,17 +17,19 @@ import {
 import { askIfReturning, asReturning, bringBack } from './returning.js';
 
 /** Every worker with today's rate, whether they are assigned to the site, and what stands here and elsewhere. */
-export const list = (tx, { siteId }) =>
-  tx.all(
-    `SELECT worker.id, name, phone, category, trade, active, dailyRate,
+export async function list(tx, { siteId }) {
+  const found = await tx.all(
+    `SELECT worker.id, name, nameKey, phone, category, trade, active, dailyRate,
        worker.id IN (SELECT workerId FROM siteWorkers WHERE siteId = :siteId) AS assigned,
        coalesce(sum(owed) FILTER (WHERE siteId = :siteId), 0) AS due,
        coalesce(sum(owed) FILTER (WHERE siteId <> :siteId AND owed > 0), 0) AS dueElsewhere,
        coalesce(sum(owed) FILTER (WHERE siteId <> :siteId AND owed < 0), 0) AS advanceElsewhere
      FROM workers worker ${RATE_ON_DATE} LEFT JOIN accounts ON holderId = worker.id
-     GROUP BY worker.id ORDER BY active DESC, assigned DESC, nameKey`,
+     GROUP BY worker.id ORDER BY active DESC, assigned DESC, nameKey, worker.rowid`,
     { siteId, date: tx.today },
   );
+  return tellApart(found);
+}
 
 export const searchWorkers = (found, search) =>
   found.filter(

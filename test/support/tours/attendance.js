@@ -15,13 +15,15 @@ export async function full(stop, app) {
   await stop('day-labour', ['Whole crew', /^Day labour/], 'Last time');
   await app.type('How many', '12');
   await stop('attendance-hired', ['Save'], /\d+ hired/);
-  await stop('attendance-past', [/^Wed 11 March/], 'Not today’s sheet', 'Today');
+  await stop('attendance-past', [/^Wed 11 March/], 'Not today’s sheet');
+  await stop('clear-day', ['Whole crew', 'Clear all marks'], 'with wages of', 'Cancel', 'Today');
   await stop('assign', ['Add workers to this site'], 'Or assign', 'Back');
   await stop('row-menu', [starting(worker)], 'Clear mark', 'Open passbook');
   await stop('worker-form', ['Edit worker'], 'Works at');
   await app.type('Daily rate', '1,200');
   await stop('worker-rate-fix', ['A mistake'], 'marked days', 'Back', 'Discard');
   await stop('rates', ['More actions', 'Rates'], 'From the start');
+  await stop('fix-rates', ['Fix a mistake'], 'Fix rates', 'Back');
   await stop('raise', ['Give a raise'], 'New raise', 'Back', 'Back');
   await stop('day-at-worker', [/^March 13 /], 'Show the whole crew', 'Back', 'Back');
   await stop('workers', ['More', 'Workers'], 'a day', 'Back');
