@@ -1,14 +1,23 @@
 // Questions about likely slips that several forms ask.
-import { formatDay } from '../utils/dates.js';
+import { formatDay, shiftDay } from '../utils/dates.js';
 import { warn } from '../utils/refusal.js';
 import { mustFind } from './records.js';
 
-/** A sentence about a date before the site's start, and false for any other date. */
+const NEAR_DAYS = 7;
+
+/**
+ * A sentence about a date before the site's start, and false for any other date. A site is often added
+ * some days after work began, so it is also false once a day near that one has been marked.
+ */
 export async function beforeSiteBegan(tx, { siteId, date }) {
   const { name, startDate } = await mustFind(tx, 'sites', siteId);
-  return (
-    date < startDate && `${formatDay(date)} is before ${name} began, on ${formatDay(startDate)}.`
+  if (date >= startDate) return false;
+  const wasWorked = await tx.get(
+    `SELECT 1 FROM dayTotals
+     WHERE siteId = :siteId AND item = 'marks' AND date BETWEEN :from AND :to AND date < :startDate`,
+    { siteId, startDate, from: shiftDay(date, -NEAR_DAYS), to: shiftDay(date, NEAR_DAYS) },
   );
+  return !wasWorked && `${formatDay(date)} is before ${name} began, on ${formatDay(startDate)}.`;
 }
 
 export async function warnIfBeforeSite(tx, input, entry) {

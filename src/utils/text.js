@@ -1,8 +1,8 @@
 // Pasted text brings direction marks and soft hyphens along. Joiners stay: Indian scripts use them.
 const INVISIBLE = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
 const SPACES = /[\s\u0000-\u001f\u007f]+/g;
-// With the u flag, only a surrogate that has lost its other half matches.
-const HALF_CHARACTER = /[\ud800-\udfff]/gu;
+// With the u flag, only a surrogate that has lost its other half matches. Some keyboards send U+FFFD for it.
+const HALF_CHARACTER = /[\ud800-\udfff\ufffd]/gu;
 // Spaces, joiners, variation selectors, and the fillers that are used to type a blank name.
 const UNSEEN =
   /[\s\u0080-\u009f\u061c\u115f\u1160\u180e\u2061-\u2064\u2800\u3164\uffa0]|\u034f|\u200c|\u200d|[\ufe00-\ufe0f]|[\u{e0000}-\u{e01ef}]/gu;

@@ -136,6 +136,6 @@ test('a name or a phone number is found however it was written, and an invisible
     assert.ok(matches(search, name), search);
   assert.equal(matches('125', '12.5 mm'), false);
   assert.equal(matches('9876543211', '+91 98765 43210'), false);
-  for (const unseen of ['\u3164', '\u2800 \u200d', '\ufe0f', '\ud83e'])
+  for (const unseen of ['\u3164', '\u2800 \u200d', '\ufe0f', '\ud83e', '\ufffd'])
     assert.throws(() => field.name(unseen), /Enter a name/);
 });

@@ -131,6 +131,11 @@ test('the directory shows each balance, warns of a namesake, and finds a phone h
       [['Gopal', 270000, 90000]],
     );
   }
+  await agreed(books.workers.save, { name: 'Gopal', category: 'helper', dailyRate: '1' });
+  assert.deepEqual(
+    searchWorkers(await books.workers.list({ siteId }), 'gopal').map(({ label }) => label),
+    ['Gopal (Mistri)', 'Gopal (Helper)'],
+  );
 });
 
 test('someone who left comes back to one site, from the list or from a new worker’s form', async () => {

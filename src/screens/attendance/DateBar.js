@@ -20,6 +20,7 @@ const useStyles = makeStyles((colors) => ({
   day: {
     flex: 1,
     alignItems: 'center',
+    paddingBottom: space.xs,
     borderRadius: radius.control,
     borderWidth: size.outline,
     borderColor: 'transparent',

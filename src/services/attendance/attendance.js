@@ -3,8 +3,8 @@ import { MARKS } from '../../constants/kinds.js';
 import { LAST_DAY } from '../../utils/dates.js';
 import { refuse } from '../../utils/refusal.js';
 import * as field from '../fields.js';
+import { warnIfBeforeSite } from '../slips.js';
 import { saveChanges, undo } from './changes.js';
-import { warnOfEarlyDay } from './earlyDays.js';
 import { alreadyMarked, cleared, marked, parseHalfHours, takesOvertime } from './marks.js';
 import { findRow, sheet, unmarkedDays } from './sheet.js';
 import { clearAll, halveDay, markAll, overtimeAll } from './wholeCrew.js';
@@ -31,7 +31,7 @@ async function mark(tx, input) {
   if (!row.onCrew && (!row.status || row.elsewhere)) {
     refuse(`${row.name} must be active and assigned to this site to be marked here`);
   }
-  if (!row.status) await warnOfEarlyDay(tx, input);
+  if (!row.status && input.date < tx.today) await warnIfBeforeSite(tx, input, input);
   return saveChanges(tx, input, [
     marked(row, { status, otHalfHours: typed.hours ?? row.otHalfHours }),
   ]);
@@ -50,7 +50,7 @@ async function redate(tx, input) {
   const there = { ...input, date: toDate };
   const target = await findRow(tx, there);
   if (target.status) refuse(alreadyMarked(target, toDate), 'toDate');
-  await warnOfEarlyDay(tx, there);
+  await warnIfBeforeSite(tx, input, there);
   await saveChanges(tx, input, [cleared(row)]);
   await saveChanges(tx, there, [marked(target, row)]);
 }

@@ -3,8 +3,8 @@ import { formatDay, LAST_DAY, shiftDay } from '../../utils/dates.js';
 import { warn } from '../../utils/refusal.js';
 import { counted } from '../../utils/text.js';
 import * as field from '../fields.js';
+import { beforeSiteBegan } from '../slips.js';
 import { saveChanges } from './changes.js';
-import { earlyDayWords } from './earlyDays.js';
 import { allCleared, allMarked, parseHalfHours, presentChanged, totalDay } from './marks.js';
 import { sheet } from './sheet.js';
 
@@ -26,7 +26,7 @@ async function warnOfPastDay(tx, input, status, changes) {
     title: 'Mark a past day?',
     message: [
       `${counted(changes.length, 'worker')} will be marked ${word} on ${formatDay(date)}.`,
-      await earlyDayWords(tx, input),
+      await beforeSiteBegan(tx, input),
       names && `No mark in the ${RECENT_DAYS} days before, so they may have been away: ${names}.`,
     ]
       .filter(Boolean)
