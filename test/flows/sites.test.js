@@ -67,7 +67,7 @@ flow(
     await app.see('Manage sites');
     assert.equal(await app.control('Tower B').count(), 0);
     await app.taps('Manage sites', 'Edit Tower B', 'Delete site', 'Delete', 'Restore…');
-    await app.taps(/Before deleting Tower B/, 'Replace');
+    await app.taps(/Before deleting Tower B/, 'Replace', 'OK');
     await app.figures({ 'Material cost': '₹38,000' });
   },
 );
