@@ -31,8 +31,15 @@ const REPORT_STEPS = [
   { label: '= Closing', figure: 'closing', rupees: 'closingWorth' },
 ];
 
-export const REPORT_NOTE =
-  'In is what was received and transferred in. Sent out is what was returned and transferred away. Stock, waste and shortages are valued at what the latest loads cost, and the rest of the cost is what was used.';
+export const reportNote = ({ rateGain, rateDrop }) =>
+  [
+    'In is what was received and transferred in. Sent out is what was returned and transferred away.',
+    'Stock, waste and shortages are valued at what the latest loads cost, and the rest of the cost is what was used.',
+    rateGain + rateDrop > 0 &&
+      'A rate difference comes from a load with no price, or from one that left at another price.',
+  ]
+    .filter(Boolean)
+    .join(' ');
 
 /** The steps that these lines of a report need. */
 export const stepsOf = (lines) =>
@@ -40,12 +47,24 @@ export const stepsOf = (lines) =>
     ({ figure, rupees, optional }) => !optional || lines.some((line) => line[figure ?? rupees] > 0),
   );
 
-export const reportFigures = (report, money) => [
-  ['Came in', money(report.inValue)],
-  ['Used', money(report.usedWorth)],
-  ['Wasted and short', money(report.loss)],
-  ['Closing stock', money(report.closingWorth)],
-];
+export const reportFigures = (report, money) =>
+  [
+    report.openingWorth > 0 && ['Opening stock', money(report.openingWorth)],
+    ['Came in', money(report.inValue)],
+    report.outValue > 0 && ['Sent out', money(report.outValue)],
+    ['Used', money(report.usedWorth)],
+    ['Wasted and short', money(report.loss)],
+    ['Closing stock', money(report.closingWorth)],
+  ].filter(Boolean);
+
+const ONE_LINE_LETTERS = 12;
+
+/** A long heading takes two lines, so that every step fits across the page. */
+function headOf({ label }) {
+  if (label.length <= ONE_LINE_LETTERS) return label;
+  const words = label.split(' ');
+  return markup`${words.slice(0, 2).join(' ')}<small>${words.slice(2).join(' ')}</small>`;
+}
 
 export function materialReportPage({ site, period, report }, money) {
   const steps = stepsOf(report.rows);
@@ -62,7 +81,7 @@ export function materialReportPage({ site, period, report }, money) {
     period,
     figures: reportFigures(report, money),
     body: table({
-      head: [textHeads('Material'), numberHeads(...steps.map(({ label }) => label))],
+      head: [textHeads('Material'), numberHeads(...steps.map(headOf))],
       rows: [
         report.rows.map((line) =>
           row(textCell(line.material.name, unitWord(line.material)), numberCells(...cellsOf(line))),
@@ -70,7 +89,7 @@ export function materialReportPage({ site, period, report }, money) {
         totalRow(textCell('Total'), numberCells(...totals)),
       ],
     }),
-    footnote: REPORT_NOTE,
+    footnote: reportNote(report),
     landscape: true,
   });
 }

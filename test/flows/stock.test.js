@@ -60,7 +60,7 @@ flow('a short load, a return and a transfer follow a corrected rate and supplier
   await app.see('Received 2 bags less');
   await app.taps('Back', 'Stock', CEMENT);
   for (const [way, quantity, value] of [
-    ['Return', '10', '3,800'],
+    ['Return stock', '10', '3,800'],
     ['Transfer to a site', '20', '7,600'],
   ]) {
     await app.tap(way);
@@ -94,7 +94,7 @@ flow(
     await fillDelivery(app);
     await app.type('Quantity', '5');
     await app.taps('Save', 'Stock', CEMENT);
-    await enter(app, 'Return', { Quantity: '30', Value: '800' });
+    await enter(app, 'Return stock', { Quantity: '30', Value: '800' });
     await app.see('Supplier S delivered 5 bags of Cement here, so 30 bags cannot go back');
     await app.type('Quantity', '4');
     await app.tap('Save');

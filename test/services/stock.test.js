@@ -37,6 +37,15 @@ test('opening stock and a count share a day, and an older challan changes neithe
   assert.deepEqual(await figures(found), found);
 });
 
+test('stock can go out before a day’s count only if some was there', async () => {
+  const { books, here, count, deliver } = await stockBooks();
+  const couldGoBefore = async () => (await books.stock.available(here)).couldGoBefore;
+  await count(14, 20);
+  assert.equal(await couldGoBefore(), false);
+  await deliver(2, 90, '385');
+  assert.equal(await couldGoBefore(), true);
+});
+
 test('opening stock stays so when it is re-dated, unless entries were there before it was typed', async () => {
   const { books, count, deliver, kinds } = await stockBooks();
   await deliver(5, 100, '380');
@@ -89,7 +98,14 @@ test('a refusal names the entry that is in the way', async () => {
   const { books, deliver, consume } = await stockBooks();
   const id = await deliver(1, 50, '380');
   const entry = { kind: 'use', id: await consume(10, 40) };
-  await assert.rejects(consume(5, 20), { message: 'Only 10 bags on hand', entry });
+  await assert.rejects(consume(5, 20), {
+    message: 'Only 10 bags on hand',
+    fields: {
+      quantity:
+        'Only 10 bags on hand. More would leave too little for the use of 40 bags dated 10 Mar 2026.',
+    },
+    entry,
+  });
   await assert.rejects(consume(11, 20), { message: 'Only 10 bags on hand', entry: null });
   await assert.rejects(books.challans.remove({ id }), {
     message:
@@ -110,7 +126,10 @@ test('what a wrong clock left in the future freezes nothing, and can be re-dated
   assert.deepEqual(await figures(today), today);
   assert.equal((await books.counts.expected(here)).book, 120_000);
   await assert.rejects(consume(14, 31), {
-    message: /^Only 30 bags on hand. .* the use of 90 bags dated 14 Mar 2027, which is after today/,
+    fields: {
+      quantity:
+        'Only 30 bags on hand. More would leave too little for the use of 90 bags dated 14 Mar 2027, which is after today.',
+    },
     entry: { kind: 'use', id: useId },
   });
   await books.stock.remove({ id: useId });
@@ -191,6 +210,20 @@ test('the material report leads from opening to closing, on paper too', async ()
     cells('OPC &lt;'),
     'OPC &lt;53&gt; | bags | 98 | ₹37,240 | 0 | 15 | ₹5,700 | 40 | ₹15,200 | 3 | ₹1,140 | 6 | ₹2,280 | 34 | ₹12,920',
   );
+});
+
+test('the report values use at what the other steps leave, or with no use shows a rate difference', async () => {
+  const { books, here, deliver, consume, sendBack } = await stockBooks();
+  const costs = async (range) => {
+    const report = await books.stock.report({ ...here, ...range });
+    return ['openingWorth', 'usedWorth', 'rateDrop', 'closingWorth'].map((sum) => report[sum]);
+  };
+  await deliver(1, 100, '380');
+  await sendBack(2, 10, { amount: '3,000' });
+  await deliver(3, 5, '420');
+  await consume(4, 45);
+  assert.deepEqual(await costs({ to: march(2) }), [0, 0, 800_00, 34_200_00]);
+  assert.deepEqual(await costs({ from: march(3) }), [34_200_00, 17_100_00, 0, 19_200_00]);
 });
 
 test('a custom unit can be respelt once it has entries, but not changed', async () => {

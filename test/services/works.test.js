@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { normSource } from '../../src/reports/workWording.js';
+import { againstWords, normSource } from '../../src/reports/workWording.js';
 import { allRows, edit, editLine } from '../support/books.js';
 import { stockBooks } from '../support/stockBooks.js';
 
@@ -60,6 +60,15 @@ test('a size being typed says what to order, beside what is on hand', async () =
       ['Gravel', 254_851, 0, 255_000],
     ],
   );
+});
+
+test('an estimate is shown rounded, unless that would hide or invent an excess', () => {
+  const words = (unit, used, expected) =>
+    againstWords({ material: { unit }, used, expected, excess: Math.max(0, used - expected) });
+  assert.equal(words('bag', 200_000, 181_794), '200 of 181.8 bags · 18.2 over');
+  assert.equal(words('piece', 560_000, 675_356), '560 of 675 pieces');
+  assert.equal(words('bag', 182_000, 181_980), '182 of 181.98 bags · 0.02 over');
+  assert.equal(words('cft', 602_010, 602_040), '602.01 of 602.04 cft');
 });
 
 test('a size of the wrong kind is refused under its own field', async () => {

@@ -22,7 +22,7 @@ function StockActions() {
   return (
     <Row>
       <Button grow mode="outlined" label="Count everything" {...link('CountSheet')} />
-      <Button grow mode="contained" icon="plus" label="Add delivery" {...link('DeliveryForm')} />
+      <Button grow mode="contained" label="Add delivery" {...link('DeliveryForm')} />
     </Row>
   );
 }
@@ -32,7 +32,7 @@ function WorkActions() {
   return (
     <Row>
       <Button grow mode="outlined" label="Norms" {...link('Norms')} />
-      <Button grow mode="contained" icon="plus" label="Add work" {...link('WorkForm')} />
+      <Button grow mode="contained" label="Add work" {...link('WorkForm')} />
     </Row>
   );
 }
@@ -46,10 +46,7 @@ export function MaterialsScreen({ navigation, route }) {
   const setView = (next) => navigation.setParams({ view: next });
   const Shown = LISTS[view];
   return (
-    <TabScreen
-      actions={<Button icon="playlist-edit" label="Day’s use" {...link('DayUse')} />}
-      footer={FOOTERS[view]}
-    >
+    <TabScreen actions={<Button label="Day’s use" {...link('DayUse')} />} footer={FOOTERS[view]}>
       <View style={useLayout().inset}>
         <Segments label="View" options={VIEWS} value={view} onChange={setView} />
       </View>

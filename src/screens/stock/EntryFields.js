@@ -1,5 +1,6 @@
 // The fields that the stock forms share.
 import { View } from 'react-native';
+import { FigureLine } from '../../components/Figures.js';
 import { DateField } from '../../components/form/DateField.js';
 import { NumberField } from '../../components/form/TextField.js';
 import { CheckField } from '../../components/form/Toggles.js';
@@ -7,10 +8,12 @@ import { Fill, Row, useLayout } from '../../components/Layout.js';
 import { Text } from '../../components/Text.js';
 import { stockAvailable } from '../../queries/stock.js';
 import { useRead } from '../../queries/useRead.js';
+import { isTextLarge } from '../../theme/makeStyles.js';
 import { formatQuantity, unitWord } from '../../utils/quantity.js';
 import { MaterialField, useMaterial } from './MaterialField.js';
 
 const HALF_ROW_LETTERS = 11;
+const HALF_ROW_FIGURE = 15;
 
 export function MaterialAndDate({ form, materialPath = 'materialId' }) {
   // A tick given for one day's count says nothing about another's.
@@ -20,7 +23,8 @@ export function MaterialAndDate({ form, materialPath = 'materialId' }) {
       form.set({ [name]: value, beforeCount: undefined, toBeforeCount: undefined }),
   });
   const layout = useLayout();
-  const half = (useMaterial(form.field(materialPath).value)?.name.length ?? 0) <= HALF_ROW_LETTERS;
+  const letters = useMaterial(form.field(materialPath).value)?.name.length ?? 0;
+  const half = letters <= HALF_ROW_LETTERS && !isTextLarge();
   return (
     <View style={half ? [layout.row, layout.top] : layout.stack}>
       <MaterialField half={half} {...moving(materialPath)} />
@@ -50,26 +54,31 @@ export function CountTick({
 /** A quantity, with the stock that it is measured against beside it. */
 export function QuantityField({ form, label = 'Quantity', beside, level }) {
   const material = useMaterial(form.values.materialId);
+  const figure = material && level !== undefined && formatQuantity(level, material);
+  const fitsBeside = figure && figure.length <= HALF_ROW_FIGURE && !isTextLarge();
   return (
-    <Row top>
-      <NumberField
-        half
-        label={label}
-        unit={material && unitWord(material)}
-        autoFocus={!form.values.id}
-        {...form.field('quantity')}
-      />
-      {material && level !== undefined && (
-        <Fill>
-          <Text variant="caption" align="center">
-            {beside}
-          </Text>
-          <Text variant="title" align="center">
-            {formatQuantity(level, material)}
-          </Text>
-        </Fill>
-      )}
-    </Row>
+    <>
+      <Row top>
+        <NumberField
+          half
+          label={label}
+          unit={material && unitWord(material)}
+          autoFocus={!form.values.id}
+          {...form.field('quantity')}
+        />
+        {fitsBeside && (
+          <Fill>
+            <Text variant="caption" align="center">
+              {beside}
+            </Text>
+            <Text variant="title" align="center">
+              {figure}
+            </Text>
+          </Fill>
+        )}
+      </Row>
+      {figure && !fitsBeside && <FigureLine label={beside} value={figure} />}
+    </>
   );
 }
 

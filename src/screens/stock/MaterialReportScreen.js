@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { DocumentButtons } from '../../components/DocumentButtons.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { FigureLines } from '../../components/Figures.js';
@@ -14,32 +15,41 @@ import { materialReport } from '../../queries/stock.js';
 import { useRead } from '../../queries/useRead.js';
 import {
   materialReportPage,
-  REPORT_NOTE,
   reportFigures,
+  reportNote,
   stepsOf,
 } from '../../reports/materialReport.js';
-import { makeStyles } from '../../theme/makeStyles.js';
+import { isTextLarge, makeStyles } from '../../theme/makeStyles.js';
 import { space } from '../../theme/tokens.js';
 import { quantityText, unitWord } from '../../utils/quantity.js';
 
 const useStyles = makeStyles(() => ({
+  step: { justifyContent: 'flex-end', rowGap: 0 },
+  label: { flexGrow: 1 },
   rupees: { minWidth: '36%' },
+  rupeesBelow: { width: '100%' },
   note: { paddingTop: space.sm },
 }));
 
 const rowKey = ({ material }) => material.id;
 
+/** Three columns, whose figures drop to the next line before they are cut. */
 function Step({ label, quantity, paise, variant }) {
+  const styles = useStyles();
   const money = useMoney();
   return (
-    <Row>
-      <Text variant={variant} fill>
+    <Row wrap style={styles.step}>
+      <Text variant={variant} style={styles.label}>
         {label}
       </Text>
       <Text variant="label">{quantity !== undefined && quantityText(quantity)}</Text>
-      <Text variant={variant} align="right" style={useStyles().rupees}>
-        {paise > 0 && money(paise)}
-      </Text>
+      <View style={isTextLarge() ? styles.rupeesBelow : styles.rupees}>
+        {paise > 0 && (
+          <Text variant={variant} align="right">
+            {money(paise)}
+          </Text>
+        )}
+      </View>
     </Row>
   );
 }
@@ -98,7 +108,7 @@ export function MaterialReportScreen() {
         footer={
           hasRows && (
             <Text variant="caption" style={styles.note}>
-              {REPORT_NOTE}
+              {reportNote(report)}
             </Text>
           )
         }

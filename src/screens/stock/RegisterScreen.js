@@ -84,7 +84,7 @@ export function RegisterScreen({ route }) {
   const footer = (register?.canReturn || sites.length > 1) && (
     <Row>
       {register?.canReturn && (
-        <Button grow mode="outlined" label="Return" {...link('ReturnForm', { materialId })} />
+        <Button grow mode="outlined" label="Return stock" {...link('ReturnForm', { materialId })} />
       )}
       {sites.length > 1 && (
         <Button

@@ -58,14 +58,17 @@ function StockRow({ summary }) {
 }
 
 function ReportLink({ loss }) {
+  const styles = useStyles();
   const link = useLink();
   const money = useMoney();
   return (
-    <Tap style={useStyles().report} {...link('MaterialReport')}>
-      <Text variant="label" tone="primary" fill>
-        Material report
-      </Text>
-      {loss > 0 && <Text variant="label" tone="error">{`${money(loss)} wasted or short`}</Text>}
+    <Tap style={styles.report} {...link('MaterialReport')}>
+      <Row wrap between style={styles.figures}>
+        <Text variant="label" tone="primary">
+          Material report
+        </Text>
+        {loss > 0 && <Text variant="label" tone="error">{`${money(loss)} wasted or short`}</Text>}
+      </Row>
       <Icon name="chevron-right" size={size.smallIcon} />
     </Tap>
   );

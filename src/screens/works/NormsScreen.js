@@ -30,7 +30,7 @@ export function NormsScreen() {
     <Screen
       title="Norms"
       subtitle="For every site"
-      footer={<Button mode="contained" icon="plus" label="Add type" {...link('WorkTypeForm')} />}
+      footer={<Button mode="contained" label="Add type" {...link('WorkTypeForm')} />}
     >
       <List
         rows={useRead(workTypeList)}
@@ -45,14 +45,7 @@ export function NormsScreen() {
             {...link('WorkTypeForm', { id: type.id })}
           />
         )}
-        empty={
-          <EmptyState
-            icon="ruler-square"
-            message="There are no types of work."
-            action="Add a type"
-            {...link('WorkTypeForm')}
-          />
-        }
+        empty={<EmptyState icon="ruler-square" message="There are no types of work." />}
       />
     </Screen>
   );

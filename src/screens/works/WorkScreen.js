@@ -84,7 +84,7 @@ function Actions({ work: { id, typeId, extent } }) {
       <Button
         grow
         mode="contained"
-        icon="plus"
+
         label="Add use"
         {...link('DayUse', { workId: id })}
       />

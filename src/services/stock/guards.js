@@ -12,14 +12,13 @@ import { openerOf } from './postings.js';
 const entryWords = (entry, material) =>
   `the ${ENTRY_KINDS[entry.entryKind].label.toLowerCase()} of ${formatQuantity(entry.quantity, material)}`;
 
-const futureWords = (tx, entry, material) =>
-  entry?.date > tx.today
-    ? `. The rest is held for ${entryWords(entry, material)} dated ${formatDay(entry.date)}, which is after today.`
-    : '';
+const heldWords = (tx, entry, material) =>
+  `More would leave too little for ${entryWords(entry, material)} dated ${formatDay(entry.date)}${entry.date > tx.today ? ', which is after today' : ''}.`;
 
 /** Marks each entry that sends out more than can go. `below` are the entries left below zero. */
 async function refuseGoingOut(tx, saved, below) {
   const fields = {};
+  let message = null;
   let inTheWay = null;
   for (const entry of saved.filter(({ kind }) => STOCK_KINDS[kind].sign < 0)) {
     const first = below.find((other) => sameRegister(other, entry));
@@ -27,11 +26,13 @@ async function refuseGoingOut(tx, saved, below) {
     const { material, available } = await stockAvailable(tx, entry);
     if (entry.quantity <= available) continue;
     const other = saved.some(({ id }) => id === first.id) ? null : first;
-    fields[entry.field ?? 'quantity'] ??=
-      `Only ${formatQuantity(available, material)} on hand${futureWords(tx, other, material)}`;
+    const most = `Only ${formatQuantity(available, material)} on hand`;
+    fields[entry.field ?? 'quantity'] ??= other
+      ? `${most}. ${heldWords(tx, other, material)}`
+      : most;
+    message ??= most;
     inTheWay ??= other && openerOf(other);
   }
-  const [message] = Object.values(fields);
   if (message) throw new Refusal(message, fields, inTheWay);
 }
 

@@ -12,7 +12,7 @@ export async function full(stop, app) {
   await stop('count', [], /short · ₹/, 'Back', 'Discard');
   await stop('use-and-loss', ['Use and loss'], 'Percentages are of');
   await stop('low-level', ['Set a low-stock level'], 'Low-stock level', 'Cancel');
-  await stop('return', ['Return'], 'Kaveri Traders', 'Back');
+  await stop('return', ['Return stock'], 'Kaveri Traders', 'Back');
   await stop('transfer', ['Transfer to a site'], 'On hand', 'Back', 'Back', 'Deliveries');
 }
 
