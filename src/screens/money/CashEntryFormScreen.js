@@ -8,21 +8,24 @@ import { CASH_KINDS, ENTRY_KINDS } from '../../constants/entries.js';
 import { optionsOf } from '../../constants/kinds.js';
 import { useBooks } from '../../contexts/services.js';
 import { useForm } from '../../hooks/useForm.js';
+import { useRouteSite } from '../../hooks/useRouteSite.js';
 import { cashEntryDraft } from '../../queries/money.js';
 
 const MEANINGS = {
   receipt: 'What the client paid you for this site.',
-  ownMoney: 'Your own money, put in to keep the site going. It is not a receipt.',
+  ownMoney: 'Money that you put in, or had in hand when you began with Sahul.',
   takenOut: 'Money that you took for yourself or another site. It is not spend.',
 };
 
 function CashEntryForm({ draft }) {
   const { cashEntries } = useBooks();
   const form = useForm(draft);
+  const site = useRouteSite({ params: draft });
   const { kind } = form.values;
   return (
     <FormScreen
       title={ENTRY_KINDS[kind].label}
+      subtitle={site.name}
       form={form}
       save={cashEntries.save}
       removal={{ what: 'entry', remove: cashEntries.remove }}

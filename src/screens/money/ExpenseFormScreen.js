@@ -10,6 +10,7 @@ import { SPEND_HEADS } from '../../constants/entries.js';
 import { PAYMENT_MODES } from '../../constants/kinds.js';
 import { useBooks } from '../../contexts/services.js';
 import { useForm } from '../../hooks/useForm.js';
+import { useRouteSite } from '../../hooks/useRouteSite.js';
 import { expenseDraft } from '../../queries/money.js';
 import { suggestedHead } from '../../services/money/expenses.js';
 import { PhotosField } from '../photos/PhotosField.js';
@@ -21,11 +22,13 @@ const MODES_OR_NONE = { '': { label: 'Not noted' }, ...PAYMENT_MODES };
 function ExpenseForm({ draft, params }) {
   const { expenses } = useBooks();
   const form = useForm({ ...draft, head: undefined }, params.resumed);
+  const site = useRouteSite({ params: draft });
   const { category, photos } = form.values;
   const head = form.values.head ?? suggestedHead(draft, category);
   return (
     <FormScreen
       title={draft.id ? 'Edit expense' : 'New expense'}
+      subtitle={site.name}
       form={form}
       save={(typed) => expenses.save({ ...typed, head })}
       removal={{ what: 'expense', remove: expenses.remove }}

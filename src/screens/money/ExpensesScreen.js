@@ -53,11 +53,11 @@ function Totals({ total, categories }) {
   );
 }
 
-export function ExpensesScreen({ route: { params } }) {
+export function ExpensesScreen() {
   const link = useLink();
   const site = useSite();
-  const filter = useRange(params?.range);
-  const [search, setSearch] = useState(params?.search ?? '');
+  const filter = useRange();
+  const [search, setSearch] = useState('');
   const list = useSearchedPages(expenseList, { siteId: site.id, ...filter.range, search });
   return (
     <Screen title="Expenses" subtitle={site.name}>

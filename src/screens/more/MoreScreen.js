@@ -19,6 +19,7 @@ export function MoreScreen() {
             <MenuRow icon="receipt-text-outline" label="Expenses" {...link('Expenses')} />
             <MenuRow icon="wallet-outline" label="Cash book" {...link('CashBook')} />
             <MenuRow icon="file-sign" label="Client’s statement" {...link('Client')} />
+            <MenuRow icon="notebook-outline" label="Starting figures" {...link('EarlierForm')} />
           </View>
         </Card>
         <Card title="All sites">

@@ -1,16 +1,32 @@
 import { totalBalances } from '../../utils/money.js';
+import { tellApart } from '../wages/namesakes.js';
 
-/** Every account that stands open at any site, largest first, with dues and advances totalled apart. */
-export async function allDues(tx) {
-  const rows = await tx.all(
-    `SELECT number AS id, siteId, site.name AS siteName, site.status AS siteStatus, owed,
-       workerId, supplierId, coalesce(worker.name, supplier.name) AS name,
-       category, trade, active, gang
-     FROM accounts JOIN sites site ON site.id = siteId
-     LEFT JOIN workers worker ON worker.id = workerId
-     LEFT JOIN suppliers supplier ON supplier.id = supplierId
-     WHERE owed <> 0 ORDER BY abs(owed) DESC, number`,
+function labelled(accounts) {
+  const workers = accounts.filter(({ workerId }) => workerId).map((row) => [row.workerId, row]);
+  const labels = new Map(
+    tellApart([...new Map(workers).values()]).map(({ workerId, label }) => [workerId, label]),
   );
+  return accounts.map((row) => ({ ...row, label: labels.get(row.workerId) ?? row.name }));
+}
+
+/**
+ * Every account that stands open at any site, with dues and advances apart. On each side a person's
+ * accounts are together, with their `siteCount` and what is `owedInAll`, and the largest come first.
+ */
+export async function allDues(tx) {
+  const rows = labelled(
+    await tx.all(
+      `SELECT number AS id, siteId, site.name AS siteName, site.status AS siteStatus, owed,
+         holderId, workerId, supplierId, coalesce(worker.name, supplier.name) AS name,
+         worker.nameKey, worker.phone, category, trade, active, gang,
+         sum(owed) OVER person AS owedInAll, count(*) OVER person AS siteCount
+       FROM accounts JOIN sites site ON site.id = siteId
+       LEFT JOIN workers worker ON worker.id = workerId
+       LEFT JOIN suppliers supplier ON supplier.id = supplierId
+       WHERE owed <> 0 WINDOW person AS (PARTITION BY holderId, owed > 0)
+       ORDER BY worker.rowid, supplier.rowid, abs(owed) DESC`,
+    ),
+  ).sort((a, b) => Math.abs(b.owedInAll) - Math.abs(a.owedInAll));
   const totalOf = (accounts) => totalBalances(accounts.map(({ owed }) => owed));
   return {
     toPay: rows.filter(({ owed }) => owed > 0),
