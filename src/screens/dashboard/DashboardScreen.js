@@ -27,9 +27,11 @@ export function DashboardScreen() {
           {spend.firstSteps && <FirstSteps done={spend.firstSteps} />}
           {(!spend.firstSteps || filter.range.from) && <RangeFilter {...filter} />}
           <SpendFigures spend={spend} range={filter.range} />
-          <Card title="Budget against all spend">
-            <BudgetBar spend={spend} />
-          </Card>
+          {spend.budget > 0 && (
+            <Card title="Budget against all spend">
+              <BudgetBar spend={spend} />
+            </Card>
+          )}
           {spend.firstSteps ? (
             <EmptyState
               icon="notebook-outline"
@@ -41,7 +43,7 @@ export function DashboardScreen() {
             </EmptyState>
           ) : (
             <>
-              <SpendDonut spend={spend} />
+              <SpendDonut spend={spend} range={filter.range} />
               <HeadcountChart days={spend.headcount} />
             </>
           )}

@@ -1,5 +1,7 @@
+import { useState } from 'react';
 import { Button } from '../../components/Button.js';
 import { DateField } from '../../components/form/DateField.js';
+import { useLeave } from '../../components/form/FormScreen.js';
 import { TextField } from '../../components/form/TextField.js';
 import { CheckField } from '../../components/form/Toggles.js';
 import { Card, Page } from '../../components/Layout.js';
@@ -23,13 +25,19 @@ export function DayReportScreen() {
   const { date, note, withAmounts } = form.values;
   const report = useRead(dayReport, { siteId: site.id, date });
   const message = report && dayMessage(report, { note, money: withAmounts ? money : null });
+  const [sharedNote, setSharedNote] = useState();
+  useLeave(Boolean(note) && note !== sharedNote);
+
+  async function share() {
+    if ((await act(() => outbox.shareText(message), 'Not shared')).saved) setSharedNote(note);
+  }
   const sharing = (
     <Button
       mode="contained"
       icon="share-variant-outline"
       label="Share"
       disabled={!message}
-      onPress={() => act(() => outbox.shareText(message), 'Not shared')}
+      onPress={share}
     />
   );
   return (

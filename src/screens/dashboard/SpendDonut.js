@@ -2,9 +2,11 @@ import { View } from 'react-native';
 import { PieChart } from 'react-native-gifted-charts';
 import { FigureLine } from '../../components/Figures.js';
 import { Icon } from '../../components/Icon.js';
-import { Card, Fill, Row } from '../../components/Layout.js';
+import { Card, Fill, useLayout } from '../../components/Layout.js';
+import { Tap } from '../../components/Tap.js';
 import { Text } from '../../components/Text.js';
 import { useMoney } from '../../contexts/services.js';
+import { useLink } from '../../hooks/useLink.js';
 import { makeStyles, useColors } from '../../theme/makeStyles.js';
 import { size } from '../../theme/tokens.js';
 import { roundIfLarge } from '../../utils/money.js';
@@ -14,15 +16,17 @@ import { dotted } from '../../utils/text.js';
 const useStyles = makeStyles(() => ({ donut: { alignItems: 'center', pointerEvents: 'none' } }));
 
 /** The legend is also the chart's text for screen readers. */
-export function SpendDonut({ spend }) {
+export function SpendDonut({ spend, range }) {
+  const link = useLink();
+  const layout = useLayout();
   const styles = useStyles();
   const colors = useColors();
   const money = useMoney();
   const parts = [
-    { label: 'Wages', value: spend.workforce, color: colors.primary },
-    { label: 'Materials', value: spend.material, color: colors.warning },
-    { label: 'Other', value: spend.other, color: colors.success },
-  ];
+    { head: 'workforce', label: 'Wages', color: colors.primary },
+    { head: 'material', label: 'Materials', color: colors.warning },
+    { head: 'other', label: 'Other', color: colors.success },
+  ].map((part) => ({ ...part, value: spend[part.head] }));
   // Returns can take a range's material cost below zero, which no slice can show.
   const slices = parts.filter(({ value }) => value > 0);
   return (
@@ -45,17 +49,20 @@ export function SpendDonut({ spend }) {
       ) : (
         <Text variant="caption">Nothing was spent on these dates.</Text>
       )}
-      {parts.map(({ label, value, color }) => (
-        <Row key={label}>
-          <Icon name="circle" color={color} size={size.smallIcon} />
-          <Fill>
-            <FigureLine
-              label={dotted(label, value > 0 && formatPercent(value, sumOf(slices, 'value')))}
-              value={money(roundIfLarge(value))}
-            />
-          </Fill>
-        </Row>
-      ))}
+      <View>
+        {parts.map(({ head, label, value, color }) => (
+          <Tap key={head} style={layout.row} {...link('Spend', { head, range })}>
+            <Icon name="circle" color={color} size={size.smallIcon} />
+            <Fill>
+              <FigureLine
+                label={dotted(label, value > 0 && formatPercent(value, sumOf(slices, 'value')))}
+                value={money(roundIfLarge(value))}
+              />
+            </Fill>
+            <Icon name="chevron-right" />
+          </Tap>
+        ))}
+      </View>
     </Card>
   );
 }

@@ -24,10 +24,11 @@ export async function dayReport(tx, { siteId, date }) {
       heads: totalDay(crew.filter((row) => row.category === category)).heads,
     })),
     delivered: await tx.all(
-      `SELECT material.name, unit, unitName, amount, quantity,
-         (SELECT sum(quantity) FROM stockEntries WHERE deliveryId = entry.id) AS less,
+      `SELECT material.name, unit, unitName, sum(amount) AS amount, sum(quantity) AS quantity,
+         sum((SELECT sum(quantity) FROM stockEntries WHERE deliveryId = entry.id)) AS less,
          (SELECT name FROM suppliers WHERE id = supplierId) AS supplierName
-       FROM ${OF_THE_DAY} AND kind = 'delivery' ORDER BY seq`,
+       FROM ${OF_THE_DAY} AND kind = 'delivery'
+       GROUP BY materialId, supplierId ORDER BY min(seq)`,
       day,
     ),
     consumed: await tx.all(
