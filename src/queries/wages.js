@@ -2,7 +2,11 @@ export { workerAccount } from '../services/wages/balances.js';
 export { kharchiSheet } from '../services/wages/kharchi.js';
 export { draft as movedAdvanceDraft } from '../services/wages/moves.js';
 export { draft as workerOpeningDraft } from '../services/wages/opening.js';
-export { entriesPage as passbookPage, markedDays } from '../services/wages/passbook.js';
+export {
+  entriesPage as passbookPage,
+  markedDays,
+  summary as passbookSummary,
+} from '../services/wages/passbook.js';
 export { sheet as paydaySheet } from '../services/wages/payday.js';
 export {
   draft as settlementDraft,

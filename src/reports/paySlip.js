@@ -45,16 +45,12 @@ export const outcomeWords = ({ paid, mode, odd, carried }, money) =>
     carried !== 0 && `Carried: ${balanceWords(carried, money)}`,
   );
 
-export const modeLines = (byMode, money) =>
-  Object.entries(byMode)
-    .filter(([, paise]) => paise > 0)
-    .map(([mode, paise]) => [PAYMENT_MODES[mode].label, money(paise)]);
-
 /** A short message for the worker's phone. */
 export function paySlip(payment, siteName, money) {
-  const { name, kind, earned, odd, paid, mode, paidOn, carried, peshgi, peshgiLeft } = payment;
+  const { name, kind, marks, earned, odd, paid, mode, paidOn, carried, peshgi, peshgiLeft } =
+    payment;
   const lines = [
-    [payment.marks ? `Earned (${shortWork(payment)})` : 'Earned', money(earned)],
+    (marks || earned) && [marks ? `Earned (${shortWork(payment)})` : 'Earned', money(earned)],
     ...adjustmentLines(payment, money),
     odd && [`${odd > 0 ? 'Less' : 'Plus'} rounding`, money(Math.abs(odd))],
     [`Paid on ${formatDay(paidOn)}`, dotted(money(paid), paid > 0 && PAYMENT_MODES[mode].label)],

@@ -58,7 +58,7 @@ export function CrewList({ day, saved, hired, pending, actions }) {
           icon="account-hard-hat-outline"
           message="Nobody works at this site yet."
           action="Add or assign workers"
-          {...link('AssignWorkers')}
+          {...link('AssignWorkers', { siteId: day.siteId })}
         >
           {hiring}
         </EmptyState>

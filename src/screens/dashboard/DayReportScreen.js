@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { Button } from '../../components/Button.js';
 import { DateField } from '../../components/form/DateField.js';
-import { useLeave } from '../../components/form/FormScreen.js';
 import { TextField } from '../../components/form/TextField.js';
 import { CheckField } from '../../components/form/Toggles.js';
 import { Card, Page } from '../../components/Layout.js';
@@ -12,6 +11,7 @@ import { useSite } from '../../contexts/site.js';
 import { useToday } from '../../contexts/today.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useForm } from '../../hooks/useForm.js';
+import { useLeave } from '../../hooks/useLeave.js';
 import { dayReport } from '../../queries/dashboard.js';
 import { useRead } from '../../queries/useRead.js';
 import { dayMessage } from '../../reports/dayMessage.js';

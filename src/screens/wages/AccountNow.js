@@ -20,6 +20,7 @@ export function AccountNow({ account }) {
   const lines = [
     ['Balance now', balance(account.due).value],
     account.peshgi > 0 && ['Peshgi left', money(account.peshgi)],
+    account.peshgi > 0 && ['Apart from the peshgi', balance(account.wagesDue).value],
   ];
   return (
     <>

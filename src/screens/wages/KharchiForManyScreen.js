@@ -42,7 +42,12 @@ function KharchiRow({ worker, ...amount }) {
     <Row style={styles.row}>
       <Fill>
         <Text variant="heading">{worker.label}</Text>
-        <Text variant="caption">{balanceWords(worker.due, money)}</Text>
+        <Text variant="caption">
+          {dotted(
+            balanceWords(worker.wagesDue, money),
+            worker.peshgi > 0 && `peshgi\u00a0${money(worker.peshgi)}`,
+          )}
+        </Text>
         {Boolean(remark) && (
           <Text variant="tag" tone="warning">
             {remark}
@@ -109,7 +114,7 @@ export function KharchiForManyScreen({ route }) {
               icon="account-group-outline"
               message="Nobody works at this site yet."
               action="Add or assign workers"
-              {...link('AssignWorkers')}
+              {...link('AssignWorkers', { siteId })}
             />
           }
         />

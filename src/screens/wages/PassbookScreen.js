@@ -1,5 +1,5 @@
 import { Button, IconButton } from '../../components/Button.js';
-import { FigureCard, FigureGrid, useBalance } from '../../components/Figures.js';
+import { FigureCard, FigureGrid, FigureLine, useBalance } from '../../components/Figures.js';
 import { Row } from '../../components/Layout.js';
 import { EntryRow, GroupHeading, List } from '../../components/List.js';
 import { Screen } from '../../components/Screen.js';
@@ -10,7 +10,7 @@ import { useSites } from '../../contexts/site.js';
 import { useLink } from '../../hooks/useLink.js';
 import { useRouteSite } from '../../hooks/useRouteSite.js';
 import { usePages, useRead } from '../../queries/useRead.js';
-import { passbookPage, workerAccount } from '../../queries/wages.js';
+import { passbookPage, passbookSummary } from '../../queries/wages.js';
 import { workerDetails } from '../../queries/workers.js';
 import { instalmentWords } from '../../reports/wageWording.js';
 import { ratesWords } from '../../reports/wording.js';
@@ -34,38 +34,43 @@ function Summary({ worker, account, entry }) {
         <FigureCard label="Earned" value={money(account.earned)} />
         <FigureCard label="Paid" value={money(account.paid)} tone="success" />
       </FigureGrid>
+      {account.opening !== 0 && (
+        <FigureLine label="Opening balance" {...balance(account.opening)} />
+      )}
+      {account.writtenOff > 0 && (
+        <FigureLine label="Written off" value={money(account.writtenOff)} />
+      )}
       {account.peshgi > 0 && (
         <EntryRow
           title="Peshgi left"
           value={money(account.peshgi)}
           caption={`In the balance · ${instalmentWords(account.instalment, money)}`}
           {...entry('instalment')}
-        />
+        >
+          <FigureLine label="Apart from the peshgi" {...balance(account.wagesDue)} />
+        </EntryRow>
       )}
       <BalanceElsewhere {...account} />
     </>
   );
 }
 
-/** An advance can be written off or moved only while there is one. */
-function menuOf({ due, peshgi }, hasOtherSites, open, entry) {
+/** What acts on an advance is offered only while there is one. */
+function menuOf({ due, peshgi, holdsAdvance }, hasOtherSites, open, entry) {
   const item = (icon, label, press) => ({ icon, label, ...press });
+  const instalment = peshgi ? 'Change the instalment' : 'Recover in instalments';
   return [
     item('file-document-outline', 'Wage statement', open('WageStatement')),
+    item('cash-edit', 'Rates', open('Rates')),
     item('cash-plus', 'Extra pay', entry('extraPay')),
     item('cash-minus', 'Cut from wages', entry('cut')),
     item('hand-coin-outline', 'Give peshgi', entry('peshgi')),
-    item(
-      'calendar-sync-outline',
-      `${peshgi ? 'Change the' : 'Set an'} instalment`,
-      entry('instalment'),
-    ),
+    (peshgi > 0 || holdsAdvance) && item('calendar-sync-outline', instalment, entry('instalment')),
     item('cash-refund', 'Take a repayment', entry('repayment')),
-    item('cash-check', 'Pay a balance left over', open('SettlementForm', { kind: 'balance' })),
     due < 0 && item('cash-remove', 'Write off the advance', entry('writeOff')),
     due < 0 && hasOtherSites && item('swap-horizontal', 'Move the advance', open('MoveAdvance')),
+    item('cash-check', 'Pay an old balance', open('SettlementForm', { kind: 'balance' })),
     item('book-open-outline', 'Opening balance', open('WorkerOpeningForm')),
-    item('cash-edit', 'Rates', open('Rates')),
   ].filter(Boolean);
 }
 
@@ -78,7 +83,7 @@ export function PassbookScreen({ route }) {
   const { workerId } = route.params;
   const scope = { siteId: site.id, workerId };
   const worker = useRead(workerDetails, { id: workerId });
-  const account = useRead(workerAccount, scope);
+  const account = useRead(passbookSummary, scope);
   const entries = usePages(passbookPage, scope);
   const calendar = useMonth(scope);
   if (!worker || !account) return <Screen title="Passbook" subtitle={site.name} />;

@@ -25,7 +25,7 @@ const KINDS = {
     what: 'settlement',
     message: 'Its days become unsettled, and what was paid is due again.',
   },
-  balance: { titles: ['Pay a balance', 'Balance paid'], what: 'payment' },
+  balance: { titles: ['Pay an old balance', 'Balance paid'], what: 'payment' },
 };
 
 function Working({ form, figures }) {
@@ -39,7 +39,9 @@ function Working({ form, figures }) {
       {hasPeriod ? (
         <PeriodFields form={form} />
       ) : (
-        <Text variant="caption">This pays what was left from days that are already settled.</Text>
+        <Text variant="caption">
+          This pays an opening balance, or what was left over from an earlier payday.
+        </Text>
       )}
       <FigureLines
         lines={[

@@ -44,7 +44,8 @@ export function WageStatementScreen({ route }) {
   const money = useMoney();
   const filter = useRange(route.params.range ?? 'month');
   const [part, setPart] = useState('marks');
-  const account = { siteId: useRouteSite(route).id, workerId: route.params.workerId };
+  const site = useRouteSite(route);
+  const account = { siteId: site.id, workerId: route.params.workerId };
   const statement = useRead(statementOfWorker, { ...account, ...filter.range }, { keep: true });
   const header = (
     <>
@@ -62,7 +63,7 @@ export function WageStatementScreen({ route }) {
   return (
     <Screen
       title="Wage statement"
-      subtitle={statement?.worker.name}
+      subtitle={dotted(statement?.worker.name, site.name)}
       footer={
         <DocumentButtons disabled={!statement} make={() => wageStatement(statement, money)} />
       }

@@ -7,9 +7,9 @@ import { Screen } from '../../components/Screen.js';
 import { SearchField } from '../../components/SearchField.js';
 import { CATEGORIES } from '../../constants/kinds.js';
 import { useBooks, useMoney } from '../../contexts/services.js';
-import { useSite } from '../../contexts/site.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useLeave } from '../../hooks/useLeave.js';
+import { useRouteSite } from '../../hooks/useRouteSite.js';
 import { useReadOnce } from '../../queries/useRead.js';
 import { workerList } from '../../queries/workers.js';
 import { searchWorkers } from '../../services/workers/workers.js';
@@ -42,7 +42,7 @@ function Chooser({ navigation, site, candidates }) {
         mode="outlined"
         icon="plus"
         label="New worker"
-        onPress={() => navigation.replace('WorkerForm')}
+        onPress={() => navigation.replace('WorkerForm', { siteId: site.id })}
       />
       <GroupHeading>Or assign workers you already have</GroupHeading>
       <SearchField label="Search workers" value={search} onChange={setSearch} />
@@ -97,7 +97,7 @@ function Chooser({ navigation, site, candidates }) {
 
 /** With nobody to assign or bring back, it goes straight to the form for a new worker. */
 export function AssignWorkersScreen({ navigation, route }) {
-  const site = useSite();
+  const site = useRouteSite(route);
   const workers = useReadOnce(workerList, { siteId: site.id });
   if (!workers) return <Screen title="Add workers" subtitle={site.name} />;
   const candidates = workers.filter(({ active, assigned }) => !active || !assigned);

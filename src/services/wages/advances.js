@@ -9,7 +9,7 @@ const differ = (a, b) => PARTS.some((part) => a[part] !== b[part]);
 export const EARLIER = `${ACCOUNT} AND (date, seq) < (:date, :seq)`;
 
 /** The advance that stands at an entry, leaving out wages that have not yet been set against it. */
-async function standingAdvance(tx, entry) {
+export async function standingAdvance(tx, entry) {
   const reckonedTo = await tx.value(
     `SELECT max(settledTo, coalesce((SELECT max(date) FROM wageEntries
        WHERE ${EARLIER} AND date > settledTo

@@ -71,6 +71,9 @@ export const ADVANCE_STATE = ['peshgi', 'instalment', 'kharchi'].map(
   (column) => `coalesce(state.${column}, 0) AS ${column}`,
 );
 
+/** A peshgi comes off slowly, so what is due apart from it is what a kharchi is judged by. */
+export const withWagesDue = (account) => ({ ...account, wagesDue: account.due + account.peshgi });
+
 /** A worker's account at one site, with their peshgi and what stands at other sites. */
 export async function workerAccount(tx, { siteId, workerId }) {
   const [here] = await workerBalances(tx, { siteId, workerId });
@@ -79,5 +82,5 @@ export async function workerAccount(tx, { siteId, workerId }) {
     `SELECT ${ADVANCE_STATE} FROM (SELECT 1) ${joinAdvanceState(ACCOUNT)}`,
     here,
   );
-  return (await withElsewhere(tx, siteId, [{ ...here, ...state }]))[0];
+  return (await withElsewhere(tx, siteId, [withWagesDue({ ...here, ...state })]))[0];
 }

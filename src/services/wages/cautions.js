@@ -23,15 +23,25 @@ function namesOf(workers) {
 export const beforePeriodEnded = ({ paidOn, to }) =>
   paidOn < to && `It is paid on ${formatDay(paidOn)}, before the period ends on ${formatDay(to)}.`;
 
-export const farAbovePayable = (money, { name, free, payable }, paid) =>
+export const abovePeshgi = (money, { peshgi }, { recovered }) =>
+  recovered > peshgi &&
+  `Only ${money(peshgi)} of peshgi is outstanding, and no more can be recovered.`;
+
+const farAbovePayable = (money, { name, free, payable }, paid) =>
   paid - free >= FAR_MORE &&
   2 * paid > 3 * free &&
   `${money(paid)} is far more than the ${money(payable)} payable to ${name}. The rest becomes an advance.`;
 
-export const typedBeforeChange = (money, { name, payable }, { paid, typedAgainst = payable }) =>
+const typedBeforeChange = (money, { name, payable }, { paid, typedAgainst = payable }) =>
   typedAgainst !== payable &&
   paid !== payable &&
   `You typed ${money(paid)} for ${name} when ${money(typedAgainst)} was payable. That has changed to ${money(payable)}.`;
+
+/** About the two amounts of a payment of wages. */
+export const aboutPayment = (money, standing, payment) => [
+  typedBeforeChange(money, standing, payment) || farAbovePayable(money, standing, payment.paid),
+  abovePeshgi(money, standing, payment),
+];
 
 /** About the days that are being settled: today left unmarked, and days worked at a rate of 0. */
 export async function aboutMarks(tx, { siteId, to }, rows) {

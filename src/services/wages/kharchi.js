@@ -4,7 +4,7 @@ import { sumOf } from '../../utils/numbers.js';
 import { refuse } from '../../utils/refusal.js';
 import * as field from '../fields.js';
 import { beforeSiteBegan } from '../slips.js';
-import { withElsewhere } from './balances.js';
+import { ADVANCE_STATE, joinAdvanceState, withElsewhere, withWagesDue } from './balances.js';
 import { aboutLargeKharchi, warnOf } from './cautions.js';
 import { tellApart, WORKER } from './namesakes.js';
 
@@ -16,14 +16,14 @@ export const KHARCHI_ON_DATE = `(SELECT coalesce(sum(amount), 0) FROM wageEntrie
 /** The site's crew, each with what is due to them and the kharchi `given` on the day already. */
 export async function kharchiSheet(tx, { siteId, date = tx.today }) {
   const rows = await tx.all(
-    `SELECT ${WORKER}, coalesce(owed, 0) AS due,
-       ${KHARCHI_ON_DATE} AS given
+    `SELECT ${WORKER}, coalesce(owed, 0) AS due, ${ADVANCE_STATE}, ${KHARCHI_ON_DATE} AS given
      FROM workers worker LEFT JOIN accounts ON accounts.siteId = :siteId AND holderId = worker.id
+     ${joinAdvanceState('siteId = :siteId AND workerId = worker.id')}
      WHERE active AND worker.id IN (SELECT workerId FROM siteWorkers WHERE siteId = :siteId)
      ORDER BY nameKey, worker.rowid`,
     { siteId, date },
   );
-  return withElsewhere(tx, siteId, tellApart(rows));
+  return withElsewhere(tx, siteId, tellApart(rows).map(withWagesDue));
 }
 
 /** `amounts` holds what was typed for each worker's id. Those left empty or at zero get nothing. */

@@ -1,7 +1,28 @@
 import { MARKS } from '../../constants/kinds.js';
+import { FIRST_DAY } from '../../utils/dates.js';
 import { sumOf } from '../../utils/numbers.js';
+import { totalUpTo } from '../postings/totals.js';
 import { bounded, readPage } from '../records.js';
-import { ACCOUNT, earnedBetween, THE_ACCOUNT } from './balances.js';
+import { standingAdvance } from './advances.js';
+import { ACCOUNT, earnedBetween, THE_ACCOUNT, workerAccount } from './balances.js';
+import { LAST_SEQ } from './standing.js';
+
+/** An account with all that its balance is made of: opening + earned + writtenOff − paid = due. */
+export async function summary(tx, scope) {
+  const account = await workerAccount(tx, scope);
+  const { due, earned, paid } = account;
+  const opening = await tx.value(
+    `SELECT ${totalUpTo('owed', `'${FIRST_DAY}'`)} FROM ${THE_ACCOUNT}`,
+    account,
+  );
+  const advance = await standingAdvance(tx, { ...account, date: tx.today, seq: LAST_SEQ });
+  return {
+    ...account,
+    opening,
+    writtenOff: due - opening - earned + paid,
+    holdsAdvance: advance > 0,
+  };
+}
 
 export const totalMarks = (marks) => ({
   halfDays: marks.reduce((total, { status }) => total + MARKS[status].halfDays, 0),
@@ -56,4 +77,4 @@ export async function entriesPage(tx, { siteId, workerId, from, to, ...page }) {
   return { rows: rows.map((row) => ({ ...row, balance: balances.get(row.seq) })), next };
 }
 
-export const passbook = { reads: { markedDays, entries: entriesPage }, saves: {} };
+export const passbook = { reads: { summary, markedDays, entries: entriesPage }, saves: {} };

@@ -7,7 +7,7 @@ import { counted, dotted } from '../../utils/text.js';
 import * as field from '../fields.js';
 import { beforeSiteBegan } from '../slips.js';
 import { withElsewhere } from './balances.js';
-import { aboutMarks, farAbovePayable, typedBeforeChange } from './cautions.js';
+import { abovePeshgi, aboutMarks, aboutPayment } from './cautions.js';
 import { tellApart } from './namesakes.js';
 import {
   chosenPayment,
@@ -33,6 +33,8 @@ export async function sheet(tx, input) {
 export function changePayment(money, row, input) {
   const payment = field.read({ ...input, ...proposeAmounts(row, input) }, PAYMENT_RULES);
   const { paid, recovered, mode } = payment;
+  const tooMuch = abovePeshgi(money, row, payment);
+  if (tooMuch) refuse(tooMuch, 'recovered');
   if (paid === row.payable && recovered === row.recovered) return { mode };
   return {
     ...settleDifference(money, input, row, payment),
@@ -92,11 +94,7 @@ async function confirm(tx, input, { to, paidOn }, payments) {
   const cautions = [
     ...(await aboutMarks(tx, { siteId, to }, payments)),
     await beforeSiteBegan(tx, { siteId, date: paidOn }),
-    ...payments.map(
-      (payment) =>
-        typedBeforeChange(tx.money, payment, payment) ||
-        farAbovePayable(tx.money, payment, payment.paid),
-    ),
+    ...payments.flatMap((payment) => aboutPayment(tx.money, payment, payment)),
   ];
   warn(input, {
     code: 'pay',

@@ -39,11 +39,8 @@ async function dropRounding(tx, { id, earned }) {
   await tx.post();
 }
 
-const aboutAmounts = async (tx, input, standing, { paid, recovered }) => [
-  caution.typedBeforeChange(tx.money, standing, { paid, typedAgainst: input.typedAgainst }) ||
-    caution.farAbovePayable(tx.money, standing, paid),
-  recovered > standing.peshgi &&
-    `Only ${tx.money(standing.peshgi)} of peshgi is outstanding, and no more can be recovered.`,
+const aboutAmounts = async (tx, input, standing, typed) => [
+  ...caution.aboutPayment(tx.money, standing, { ...typed, typedAgainst: input.typedAgainst }),
   ...(input.id ? [] : await caution.aboutMarks(tx, input, [standing])),
 ];
 

@@ -20,11 +20,12 @@ export async function full(stop, app) {
   await stop('passbook-menu', ['More actions'], 'Give peshgi');
   await stop('peshgi', ['Give peshgi'], 'comes off each payday', 'Back');
   const fromMenu = (name, item, words) => stop(name, ['More actions', item], words, 'Back');
-  await fromMenu('instalment', /instalment$/, 'comes off each payday');
   await fromMenu('extra-pay', 'Extra pay', 'Piece work');
   await fromMenu('worker-opening', 'Opening balance', 'before the first entry');
   await fromMenu('wage-statement', 'Wage statement', 'Closing balance');
-  await app.tap('Back');
+  await app.taps('Back', 'More', 'Dues', 'Advances', /^Harpreet Oraon/);
+  await stop('passbook-peshgi', [], 'Apart from the peshgi');
+  await stop('instalment', [/^Peshgi left/], 'Type 0 to pause', 'Back', 'Back', 'Back');
 }
 
 export async function empty(stop) {
