@@ -56,6 +56,7 @@ export function moneyWentPaper({ site, period, heads, total, received }, money) 
   const tableOf = ({ head, items, total: headTotal }) =>
     table({
       title: SPEND_HEADS[head].label,
+      className: 'amounts',
       head: [textHeads('Spent on'), numberHeads('Amount')],
       rows: [
         items.map(({ type, label, cost }) =>

@@ -133,6 +133,6 @@ export function musterSheet(muster, money) {
       dayLabour.rows.length > 0 && dayLabourTable(dayLabour, money),
     ],
     footnote:
-      'P is present, H half day and A absent. A number under a letter is hours of overtime. Earned includes the extra pay and cuts shown under it. Paid is the wages and the advances (adv.) given on these dates, less repayments. “Due” is owed to the worker. “Advance” is held by the worker.',
+      'P is present, H half day and A absent. A number under a letter is hours of overtime. Earned includes the extra pay and cuts shown under it. Paid is the wages and the advances (adv.) given on these dates, less what was repaid or moved to another site. “Due” is owed to the worker. “Advance” is held by the worker.',
   });
 }

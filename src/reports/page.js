@@ -33,8 +33,8 @@ const STYLE = markup`
   h1, p, .text { overflow-wrap: anywhere; }
   p { margin: 0; }
   small { display: block; color: #444; font-size: 85%; }
-  .figures { display: flex; gap: 6pt; margin: 10pt 0; }
-  .figures div { flex: 1; border: 0.5pt solid #999; border-radius: 4pt; padding: 5pt 7pt; }
+  .figures { display: flex; flex-wrap: wrap; gap: 6pt; margin: 10pt 0; }
+  .figures div { flex: auto; border: 0.5pt solid #999; border-radius: 4pt; padding: 5pt 7pt; }
   .table { margin-top: 10pt; }
   table { width: calc(100% - 1pt); border-collapse: collapse; }
   thead { display: table-header-group; }
@@ -44,7 +44,8 @@ const STYLE = markup`
   .number { text-align: right; white-space: nowrap; }
   .date { white-space: nowrap; }
   .item { display: flex; justify-content: space-between; gap: 8pt; font-size: inherit; }
-  .muster { font-size: 9pt; }
+  .amounts .number { width: 30%; }
+  .muster { font-size: 8.5pt; }
   .landscape .muster { font-size: 7.5pt; }
   .muster th, .muster td { padding: 2pt 2.5pt; vertical-align: middle; }
   .muster tbody td { height: 28pt; }

@@ -36,6 +36,7 @@ const daysTable = ({ marks, halfDays, otHalfHours, dayWages }, money) =>
   });
 
 function entriesTable({ entries, paid }, money) {
+  const ifAdded = (cell) => (entries.some(({ cost }) => cost) ? [cell] : []);
   const entryRow = (entry) =>
     row(
       dateCell(entry.date),
@@ -44,17 +45,20 @@ function entriesTable({ entries, paid }, money) {
         dotted(wageEntryDetail(entry, money), settlementChange(entry, money)),
       ),
       numberCells(
-        entry.cost !== 0 && money(entry.cost),
-        entry.paid !== 0 && money(entry.paid),
+        ...ifAdded(entry.cost !== 0 && money(entry.cost)),
+        (entry.paid !== 0 || entry.kind === 'settlement') && money(entry.paid),
         balanceWords(entry.balance, money),
       ),
     );
   return table({
     title: 'Payments and other entries',
-    head: [textHeads('Date', 'Entry'), numberHeads('Added', 'Paid', 'Balance after it')],
+    head: [
+      textHeads('Date', 'Entry'),
+      numberHeads(...ifAdded('Added to due'), 'Paid', 'Balance after it'),
+    ],
     rows: [
       entries.map(entryRow),
-      totalRow(wideCell('Total paid', 3), numberCells(money(paid), '')),
+      totalRow(wideCell('Total paid', 2), numberCells(...ifAdded(''), money(paid), '')),
     ],
   });
 }

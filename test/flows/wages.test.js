@@ -130,9 +130,11 @@ flow('a peshgi comes off by instalments, and odd rupees are settled', async (app
   await job.taps('Payday', 'Pay ₹4,437 to 1 worker', 'Pay');
   await app.see('Peshgi left ₹24,000');
   assert.equal(job.count, 3);
-  await app.taps('Undo this payday', 'Undo');
+  await app.taps('Back', 'Payday', 'Last payday', 'Undo this payday', 'Undo');
   await app.see('Work up to');
-  await app.tap(/^Gopal/);
+  await app.taps(/^Gopal/, 'Open passbook');
+  await app.figures({ Earned: '₹5,437' });
+  await app.taps('Back', /^Gopal/);
   await app.type('Amount paid', '3,000');
   await app.taps('Done', 'Against the peshgi', 'Pay ₹3,000 to 1 worker', 'Pay');
   const slip = await app.receive('Share slip, Gopal');

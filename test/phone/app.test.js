@@ -20,6 +20,7 @@ const SIGNS = {
   WorkerOpeningForm: 'What stood before',
   KharchiForMany: 'Give kharchi',
   Payday: /^Pay ₹/,
+  LastPayday: 'Paid to',
   Muster: 'Days worked',
   WageStatement: 'Closing balance',
   DeliveryForm: 'New delivery',

@@ -100,6 +100,7 @@ test('there is no balance until money is put in, and a receipt past the contract
   await receipt('100');
   const { isFunded, balance } = await books.cashBook.page({ siteId });
   assert.deepEqual([isFunded, balance], [true, -100_00]);
+  assert.equal((await books.cashBook.page({ siteId, mode: 'bank' })).isFunded, false);
 });
 
 test('dues include a completed site and a worker who has left', async () => {
@@ -111,6 +112,26 @@ test('dues include a completed site and a worker who has left', async () => {
   assert.deepEqual(
     [toPay.map(({ name }) => name), total],
     [['Gopal'], { toPay: 900_00, advances: 0 }],
+  );
+});
+
+test('dues keep a person’s sites together, and never set an advance against a due', async () => {
+  const { books, here, lakeId, workerId, rekhaId } = await newBooks();
+  await edit(books.workers, rekhaId, { name: 'Gopal' });
+  const open = (more) => books.workerOpenings.save({ ...here, ...more });
+  await open({ opening: '400' });
+  await open({ opening: '700', workerId: rekhaId });
+  await open({ opening: '500', workerId, siteId: lakeId });
+  await open({ opening: '50', workerId: rekhaId, siteId: lakeId, isAdvance: true });
+  const { toPay, advances } = await books.dues.all();
+  assert.deepEqual(
+    [...toPay, ...advances].map(({ label, owed, owedInAll }) => [label, owed, owedInAll]),
+    [
+      ['Gopal (Mistri)', 500_00, 900_00],
+      ['Gopal (Mistri)', 400_00, 900_00],
+      ['Gopal (Helper)', 700_00, 700_00],
+      ['Gopal (Helper)', -50_00, -50_00],
+    ],
   );
 });
 

@@ -58,6 +58,49 @@ test('the instalment is eased for one payday by typing either amount', async () 
   assert.deepEqual([due, peshgi, instalment], [-2480000, 2480000, 100000]);
 });
 
+test('no more than is outstanding can go against a peshgi', async () => {
+  const { books, week } = await withPeshgi();
+  const [row] = await rowsOf(books, week);
+  await assert.rejects(changed(row, { recovered: '25,001' }), /Only ₹25,000 of peshgi/);
+});
+
+test('the last payday opens again as it was paid, whatever came after, and can be undone', async () => {
+  const { books, here, week, rekhaId, enter } = await withPeshgi();
+  const slips = ({ paid }) => paid.map((payment) => paySlip(payment, 'Neem Villa', rupees));
+  assert.deepEqual((await books.payday.last(here)).paid, []);
+  const first = await agreed(
+    books.payday.payAll,
+    await planned(books, week, { [rekhaId]: { paid: 3000_00 } }),
+  );
+  await books.attendance.mark({ ...here, date: march(9), status: 'full' });
+  const terms = { ...here, to: march(10), paidOn: march(11) };
+  const second = await agreed(books.payday.payAll, await planned(books, terms));
+  await enter('advance', 11, '200');
+  await books.attendance.markAll(here);
+
+  for (const outcome of [second, first]) {
+    const last = await books.payday.last(here);
+    assert.deepEqual({ ...last, paid: slips(last) }, { ...outcome, paid: slips(outcome) });
+    await books.wages.undo(last);
+  }
+});
+
+test('a passbook’s figures lead to its balance, and show wages apart from the peshgi', async () => {
+  const { books, here, rekhaId, enter } = await withPeshgi();
+  await enter('writeOff', 8, '4,000');
+  const { opening, earned, writtenOff, paid, due, wagesDue } = await books.passbook.summary(here);
+  assert.deepEqual(
+    [opening, earned, writtenOff, paid, due, wagesDue],
+    [350_00, 5400_00, 4000_00, 25_300_00, -15_550_00, 5450_00],
+  );
+  assert.equal((await books.wages.kharchiSheet(here))[0].wagesDue, wagesDue);
+
+  const rekha = { ...here, workerId: rekhaId };
+  assert.equal((await books.passbook.summary(rekha)).holdsAdvance, false);
+  await enter('advance', 3, '500', { workerId: rekhaId });
+  assert.equal((await books.passbook.summary(rekha)).holdsAdvance, true);
+});
+
 test('a double tap pays once, with the amounts, modes and omissions that were chosen', async () => {
   const { books, here, week, workerId, rekhaId } = await workedWeek();
   for (const due of [510000, 480000]) {

@@ -25,14 +25,7 @@ export function DashboardScreen() {
         <Page>
           <NeedsAttention {...spend.attention} />
           {spend.firstSteps && <FirstSteps done={spend.firstSteps} />}
-          {(!spend.firstSteps || filter.range.from) && <RangeFilter {...filter} />}
-          <SpendFigures spend={spend} range={filter.range} />
-          {spend.budget > 0 && (
-            <Card title="Budget against all spend">
-              <BudgetBar spend={spend} />
-            </Card>
-          )}
-          {spend.firstSteps ? (
+          {spend.firstSteps && !spend.firstSteps.figures && (
             <EmptyState
               icon="notebook-outline"
               message="No records yet"
@@ -41,7 +34,15 @@ export function DashboardScreen() {
             >
               <Button label="Add materials" {...link('Materials')} />
             </EmptyState>
-          ) : (
+          )}
+          {(!spend.firstSteps || filter.range.from) && <RangeFilter {...filter} />}
+          <SpendFigures spend={spend} range={filter.range} />
+          {spend.budget > 0 && (
+            <Card title="Budget against all spend">
+              <BudgetBar spend={spend} />
+            </Card>
+          )}
+          {!spend.firstSteps && (
             <>
               <SpendDonut spend={spend} range={filter.range} />
               <HeadcountChart days={spend.headcount} />

@@ -62,7 +62,12 @@ function Totals({ book: { broughtForward, moneyIn, moneyOut, balance, isFunded }
         <FigureCard label="Money out" value={money(moneyOut)} />
       </FigureGrid>
       {isFunded ? (
-        <FigureLine strong label="Balance" value={leftWords(balance, money)} tone="primary" />
+        <FigureLine
+          strong
+          label="Balance"
+          value={leftWords(balance, money)}
+          tone={balance < 0 ? 'warning' : 'primary'}
+        />
       ) : (
         <Text variant="caption">
           Add what the client paid, or your own money, to see a balance.

@@ -14,7 +14,8 @@ import { cashEntryDraft } from '../../queries/money.js';
 const MEANINGS = {
   receipt: 'What the client paid you for this site.',
   ownMoney: 'Money that you put in, or had in hand when you began with Sahul.',
-  takenOut: 'Money that you took for yourself or another site. It is not spend.',
+  takenOut:
+    'Money that you took for yourself or another site. What you spent on this site goes in Expenses instead.',
 };
 
 function CashEntryForm({ draft }) {

@@ -22,15 +22,18 @@ const FEWEST_TO_SEARCH = 12;
 
 function Totals({ dues, side }) {
   const money = useMoney();
+  const [workers, suppliers] = [dues.workers[side], dues.suppliers[side]];
   return (
     <>
       <FigureCard tinted tone="onTint" label={SIDES[side].total} value={money(dues.total[side])} />
-      <FigureLines
-        lines={[
-          ['Workers', money(dues.workers[side])],
-          ['Suppliers and gangs', money(dues.suppliers[side])],
-        ]}
-      />
+      {workers > 0 && suppliers > 0 && (
+        <FigureLines
+          lines={[
+            ['Workers', money(workers)],
+            ['Suppliers and gangs', money(suppliers)],
+          ]}
+        />
+      )}
     </>
   );
 }

@@ -1,4 +1,5 @@
 import { Button, IconButton } from '../../components/Button.js';
+import { EmptyState } from '../../components/EmptyState.js';
 import { FigureCard } from '../../components/Figures.js';
 import { Row } from '../../components/Layout.js';
 import { List } from '../../components/List.js';
@@ -8,15 +9,19 @@ import { useOverlays } from '../../contexts/overlays.js';
 import { useBooks, useMoney } from '../../contexts/services.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useLink } from '../../hooks/useLink.js';
+import { useRouteSite } from '../../hooks/useRouteSite.js';
+import { useReadOnce } from '../../queries/useRead.js';
+import { lastPayday } from '../../queries/wages.js';
 import { outcomeWords, workingWords } from '../../reports/paySlip.js';
 import { modeWords } from '../../services/wages/payday.js';
+import { formatDay } from '../../utils/dates.js';
 import { counted, dotted } from '../../utils/text.js';
 import { useShareSlip } from './useShareSlip.js';
 import { WageRow } from './WageRow.js';
 
 const UNDO = {
   title: 'Undo this payday?',
-  message: 'Its payments are deleted, and those wages are due again.',
+  message: 'Every payment listed here is deleted, and those wages are due again.',
   action: 'Undo',
   danger: true,
 };
@@ -43,7 +48,7 @@ function PaidRow({ payment, onShare }) {
   );
 }
 
-/** Who got what on the payday that was just saved. */
+/** Who got what on a payday. */
 export function PaydayPaid({ site, outcome, onUndone }) {
   const link = useLink();
   const money = useMoney();
@@ -82,12 +87,30 @@ export function PaydayPaid({ site, outcome, onUndone }) {
     </Row>
   );
   return (
-    <Screen title="Wages paid" subtitle={site.name} footer={footer}>
+    <Screen title="Wages paid" subtitle={dotted(formatDay(period.to), site.name)} footer={footer}>
       <List
         rows={paid}
         header={header}
         renderRow={(payment) => <PaidRow payment={payment} onShare={shareSlip} />}
       />
+    </Screen>
+  );
+}
+
+/** Read once, so that undoing it never brings the payday before under the same thumb. */
+export function LastPaydayScreen({ navigation, route }) {
+  const site = useRouteSite(route);
+  const outcome = useReadOnce(lastPayday, { siteId: site.id });
+  if (outcome?.paid.length)
+    return <PaydayPaid site={site} outcome={outcome} onUndone={navigation.goBack} />;
+  return (
+    <Screen title="Wages paid" subtitle={site.name}>
+      {outcome && (
+        <EmptyState
+          icon="history"
+          message="After your first payday, its slips and its wage sheet will be here."
+        />
+      )}
     </Screen>
   );
 }

@@ -1,10 +1,11 @@
-import { IconButton } from '../../components/Button.js';
+import { Button, IconButton } from '../../components/Button.js';
 import { FigureLine } from '../../components/Figures.js';
 import { ModeField } from '../../components/form/PickerField.js';
 import { useOverlays } from '../../contexts/overlays.js';
 import { useMoney } from '../../contexts/services.js';
 import { FormDialog } from '../../dialogs/FormDialog.js';
 import { useForm } from '../../hooks/useForm.js';
+import { useLink } from '../../hooks/useLink.js';
 import { elsewhereWords, outcomeWords, workingWords } from '../../reports/paySlip.js';
 import { changePayment } from '../../services/wages/payday.js';
 import { chosenPayment } from '../../services/wages/payments.js';
@@ -13,7 +14,7 @@ import { BalanceElsewhere } from './BalanceElsewhere.js';
 import { PaymentAmounts } from './PaymentAmounts.js';
 import { WageRow } from './WageRow.js';
 
-function PaymentDialog({ siteId, row, payment, close }) {
+function PaymentDialog({ siteId, row, payment, onPassbook, close }) {
   const money = useMoney();
   const form = useForm({ ...payment.typed, mode: payment.mode });
   return (
@@ -28,6 +29,13 @@ function PaymentDialog({ siteId, row, payment, close }) {
       <PaymentAmounts form={form} standing={row} autoFocus />
       <ModeField {...form.field('mode')} />
       <BalanceElsewhere {...row} siteId={siteId} />
+      <Button
+        label="Open passbook"
+        onPress={() => {
+          close();
+          onPassbook();
+        }}
+      />
     </FormDialog>
   );
 }
@@ -37,10 +45,17 @@ export function PaydayRow({ siteId, row, change, onChange }) {
   const money = useMoney();
   const payment = chosenPayment(row, change);
   const { leftOut, paid } = payment;
+  const passbook = useLink()('Worker', { siteId, workerId: row.workerId });
 
   async function edit() {
     const changed = await present((close) => (
-      <PaymentDialog siteId={siteId} row={row} payment={payment} close={close} />
+      <PaymentDialog
+        siteId={siteId}
+        row={row}
+        payment={payment}
+        onPassbook={passbook.onPress}
+        close={close}
+      />
     ));
     if (changed) onChange(row.workerId, changed);
   }

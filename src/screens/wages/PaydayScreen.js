@@ -55,6 +55,12 @@ function PaydaySheet({ site, days, onPaid }) {
     if (saved) onPaid(result);
   }
 
+  const actions = (
+    <>
+      <Button label="Last payday" {...link('LastPayday', { siteId: site.id })} />
+      <IconButton icon="printer-outline" label="Muster and wage sheet" {...muster} />
+    </>
+  );
   const footer = sheet?.rows.length > 0 && (
     <>
       {plan.total > plan.byMode.cash && (
@@ -71,12 +77,7 @@ function PaydaySheet({ site, days, onPaid }) {
     </>
   );
   return (
-    <Screen
-      title="Payday"
-      subtitle={site.name}
-      actions={<IconButton icon="printer-outline" label="Muster and wage sheet" {...muster} />}
-      footer={footer}
-    >
+    <Screen title="Payday" subtitle={site.name} actions={actions} footer={footer}>
       <List
         rows={sheet?.rows}
         rowKey={rowKey}

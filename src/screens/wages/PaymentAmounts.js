@@ -17,7 +17,7 @@ export function PaymentAmounts({ form, standing, autoFocus }) {
       {(standing.peshgi > 0 || recovered !== '0') && (
         <MoneyField
           label="Against the peshgi"
-          hint={`${money(standing.peshgi)} is outstanding`}
+          hint={`This time only, out of ${money(standing.peshgi)}`}
           {...form.field('recovered', recovered)}
         />
       )}

@@ -33,6 +33,7 @@ function Working({ form, figures }) {
   const { id, kind } = form.values;
   const hasPeriod = kind === 'settlement';
   const { earnedThen = null, earned } = figures;
+  const hasWorking = !id && (hasPeriod || figures.broughtForward !== figures.payable);
   const change = settlementChange({ earned: earnedThen, earnedNow: earned }, money);
   return (
     <Card>
@@ -46,7 +47,7 @@ function Working({ form, figures }) {
       <FigureLines
         lines={[
           hasPeriod && ['Earned in this period', money(earnedThen)],
-          ...(id ? [] : adjustmentLines(figures, money)),
+          ...(hasWorking ? adjustmentLines(figures, money) : []),
         ]}
       />
       {change && <Notice message={change} />}

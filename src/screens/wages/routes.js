@@ -3,6 +3,7 @@ import { MoveAdvanceScreen } from './MoveAdvanceScreen.js';
 import { MusterScreen } from './MusterScreen.js';
 import { OpeningFormScreen } from './OpeningFormScreen.js';
 import { PassbookScreen } from './PassbookScreen.js';
+import { LastPaydayScreen } from './PaydayPaid.js';
 import { PaydayScreen } from './PaydayScreen.js';
 import { SettlementFormScreen } from './SettlementFormScreen.js';
 import { WagePaymentFormScreen } from './WagePaymentFormScreen.js';
@@ -16,6 +17,7 @@ export const wagesRoutes = {
   KharchiForMany: () => KharchiForManyScreen,
   MoveAdvance: () => MoveAdvanceScreen,
   Payday: () => PaydayScreen,
+  LastPayday: () => LastPaydayScreen,
   Muster: () => MusterScreen,
   WageStatement: () => WageStatementScreen,
 };

@@ -27,9 +27,10 @@ export async function cashBookPage(tx, input) {
   const { firstDay, lastDay, isFunded, hasAny } = await tx.get(
     `SELECT (SELECT min(date) FROM dayTotals WHERE siteId = :siteId AND date >= :from) AS firstDay,
        (SELECT max(date) FROM dayTotals WHERE siteId = :siteId) AS lastDay,
-       EXISTS (SELECT 1 FROM cashEntries WHERE siteId = :siteId AND kind <> 'takenOut') AS isFunded,
+       EXISTS (SELECT 1 FROM cashEntries WHERE siteId = :siteId AND kind <> 'takenOut'
+                 AND mode = coalesce(:mode, mode)) AS isFunded,
        EXISTS (SELECT 1 FROM siteTotals WHERE siteId = :siteId AND moneyIn + moneyOut > 0) AS hasAny`,
-    { siteId, ...range },
+    { siteId, mode, ...range },
   );
   const totals = !offset && (await cashTotals(tx, input));
 

@@ -1,20 +1,12 @@
 import { totalBalances } from '../../utils/money.js';
 import { tellApart } from '../wages/namesakes.js';
 
-function labelled(accounts) {
-  const workers = accounts.filter(({ workerId }) => workerId).map((row) => [row.workerId, row]);
-  const labels = new Map(
-    tellApart([...new Map(workers).values()]).map(({ workerId, label }) => [workerId, label]),
-  );
-  return accounts.map((row) => ({ ...row, label: labels.get(row.workerId) ?? row.name }));
-}
-
 /**
  * Every account that stands open at any site, with dues and advances apart. On each side a person's
  * accounts are together, with their `siteCount` and what is `owedInAll`, and the largest come first.
  */
 export async function allDues(tx) {
-  const rows = labelled(
+  const rows = tellApart(
     await tx.all(
       `SELECT number AS id, siteId, site.name AS siteName, site.status AS siteStatus, owed,
          holderId, workerId, supplierId, coalesce(worker.name, supplier.name) AS name,

@@ -63,10 +63,11 @@ export async function itemNamer(tx) {
     'SELECT id, name FROM materials UNION ALL SELECT id, name FROM suppliers',
   );
   const names = new Map(records.map(({ id, name }) => [id, name]));
-  return (item) => {
+  return (item, cost) => {
     const { type, key } = readCostItem(item);
     const name = COST_ITEMS[item]?.label ?? names.get(key) ?? key;
-    return { type, key, label: type === 'gangAdvance' ? `${name}, paid ahead of bills` : name };
+    const advance = cost < 0 ? 'earlier advance worked off' : 'paid ahead of bills';
+    return { type, key, label: type === 'gangAdvance' ? `${name}, ${advance}` : name };
   };
 }
 
@@ -77,7 +78,8 @@ export async function spendBreakdown(tx, { siteId, from, to }) {
   // A category is typed, so two spellings of it are one item.
   for (const { head, item, cost } of await totalsBy(tx, { siteId, from, to }, 'head, item')) {
     const id = head + nameKeyOf(item);
-    if (!items.has(id)) items.set(id, { id, head, cost: 0, spellings: [], ...describeItem(item) });
+    if (!items.has(id))
+      items.set(id, { id, head, cost: 0, spellings: [], ...describeItem(item, cost) });
     items.get(id).cost += cost;
     items.get(id).spellings.push(item);
   }

@@ -6,7 +6,7 @@ const NOTHING = { peshgi: 0, instalment: 0, kharchi: 0 };
 const PARTS = Object.keys(NOTHING);
 const differ = (a, b) => PARTS.some((part) => a[part] !== b[part]);
 
-export const EARLIER = `${ACCOUNT} AND (date, seq) < (:date, :seq)`;
+const EARLIER = `${ACCOUNT} AND (date, seq) < (:date, :seq)`;
 
 /** The advance that stands at an entry, leaving out wages that have not yet been set against it. */
 export async function standingAdvance(tx, entry) {

@@ -9,15 +9,16 @@ const TELLS = [
   (_, index) => `no. ${index + 1}`,
 ];
 
-/** Gives each worker a `label`: their name, and for namesakes the first thing that differs. */
-export function tellApart(workers) {
+/** Gives each row of a worker a `label`: their name, and for namesakes the first thing that differs. */
+export function tellApart(rows) {
   const byName = new Map();
-  for (const worker of workers)
-    byName.set(worker.nameKey, [...(byName.get(worker.nameKey) ?? []), worker]);
-  return workers.map((worker) => {
-    const alike = byName.get(worker.nameKey);
-    if (alike.length === 1) return { ...worker, label: worker.name };
+  for (const row of rows)
+    byName.set(row.nameKey, (byName.get(row.nameKey) ?? new Map()).set(row.workerId, row));
+  return rows.map((row) => {
+    const alike = [...byName.get(row.nameKey).values()];
+    if (alike.length === 1) return { ...row, label: row.name };
     const tell = TELLS.find((of) => new Set(alike.map(of)).size === alike.length);
-    return { ...worker, label: `${worker.name} (${tell(worker, alike.indexOf(worker))})` };
+    const place = alike.findIndex(({ workerId }) => workerId === row.workerId);
+    return { ...row, label: `${row.name} (${tell(row, place)})` };
   });
 }

@@ -1,5 +1,5 @@
 import { PAYMENT_MODES } from '../../constants/kinds.js';
-import { earlierOf, formatDay } from '../../utils/dates.js';
+import { formatDay } from '../../utils/dates.js';
 import { moneyText } from '../../utils/money.js';
 import { sumOf } from '../../utils/numbers.js';
 import { refuse, warn } from '../../utils/refusal.js';
@@ -9,6 +9,7 @@ import { beforeSiteBegan } from '../slips.js';
 import { withElsewhere } from './balances.js';
 import { abovePeshgi, aboutMarks, aboutPayment } from './cautions.js';
 import { tellApart } from './namesakes.js';
+import { lastPayday, outcomeOf, totalsOf } from './paid.js';
 import {
   chosenPayment,
   PAYMENT_RULES,
@@ -40,18 +41,6 @@ export function changePayment(money, row, input) {
     ...settleDifference(money, input, row, payment),
     typed: { paid: input.paid, recovered: input.recovered },
     typedAgainst: row.payable,
-  };
-}
-
-/** Only those who get money are counted. */
-function totalsOf(payments) {
-  const paidIn = (mode) => payments.filter((payment) => payment.mode === mode);
-  return {
-    count: payments.filter(({ paid }) => paid > 0).length,
-    total: sumOf(payments, 'paid'),
-    byMode: Object.fromEntries(
-      Object.keys(PAYMENT_MODES).map((mode) => [mode, sumOf(paidIn(mode), 'paid')]),
-    ),
   };
 }
 
@@ -140,13 +129,11 @@ async function payAll(tx, input) {
     ...payment,
     id: ids[index],
     siteId,
-    to,
     paidOn,
   }));
   const rounded = paid.filter(({ odd }) => odd);
   if (rounded.length) await tx.insertEntries('wageEntries', rounded.map(roundingEntry));
-  const from = paid.reduce((first, { firstMark }) => earlierOf(first, firstMark ?? to), to);
-  return { ids, paid, period: { from, to: paidOn }, ...totalsOf(paid) };
+  return outcomeOf(paid, paidOn);
 }
 
-export const payday = { reads: { sheet }, saves: { payAll } };
+export const payday = { reads: { sheet, last: lastPayday }, saves: { payAll } };

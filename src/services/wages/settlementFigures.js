@@ -2,7 +2,6 @@
 import { shiftDay } from '../../utils/dates.js';
 import { moneyText } from '../../utils/money.js';
 import { findEdited } from '../records.js';
-import { EARLIER } from './advances.js';
 import { ACCOUNT, workerAccount } from './balances.js';
 import { chosenPayment } from './payments.js';
 import { countedTo, firstUnsettledDay, LAST_SEQ, standingOn } from './standing.js';
@@ -18,18 +17,25 @@ async function placeOf(tx, { siteId, workerId, paidOn }, saved) {
   return { ...account, date, seq: LAST_SEQ };
 }
 
-/** With no `from`, the period starts after the last settled day. */
-async function standingIn(tx, place, { from = null, to }) {
+/** The standing before each place, for its period. With no `from`, that starts after the last settled day. */
+function standingsBefore(tx, siteId, places) {
+  const earlier = `siteId = :siteId AND workerId = value ->> 0
+    AND (date, seq) < (value ->> 3, value ->> 4)`;
   // What was paid for later periods is set against those periods, so their earnings count too.
-  const [standing] = await standingOn(
+  return standingOn(
     tx,
-    `SELECT :workerId, coalesce(:from, unsettled), :to, max(:to, date(unsettled, '-1 day')),
-       :date, :seq - 1
-     FROM (SELECT ${firstUnsettledDay(EARLIER)} AS unsettled)`,
-    { ...place, from, to },
+    `SELECT value ->> 0, coalesce(value ->> 1, unsettled), value ->> 2,
+       max(value ->> 2, date(unsettled, '-1 day')), value ->> 3, (value ->> 4) - 1
+     FROM (SELECT value, ${firstUnsettledDay(earlier)} AS unsettled FROM json_each(:places))`,
+    {
+      siteId,
+      places: places.map(({ workerId, from, to, date, seq }) => [workerId, from, to, date, seq]),
+    },
   );
-  return { ...standing, to };
 }
+
+const standingIn = async (tx, place, period) =>
+  (await standingsBefore(tx, place.siteId, [{ ...place, ...period }]))[0];
 
 /** A balance is what was left before the days that are still to be settled. */
 async function balanceLeft(tx, place, paidOn) {
@@ -85,13 +91,29 @@ const fieldsOf = ({ periodStart, periodEnd, date, amount, recovered, ...saved })
   recovered: moneyText(recovered),
 });
 
-const paymentOf = ({ kind, amount, recovered, mode, date }) => ({
+const paymentOf = ({ id, kind, amount, recovered, mode, date }) => ({
+  id,
   kind,
   paid: amount,
   recovered,
   mode,
   paidOn: date,
 });
+
+/** A site's saved payments of wages, each with its working. The settlements come first, by name. */
+export async function savedPayments(tx, siteId, entries) {
+  const settlements = entries.filter(({ kind }) => kind === 'settlement');
+  const places = settlements.map((saved) => ({ ...saved, ...fieldsOf(saved) }));
+  const payments = (await standingsBefore(tx, siteId, places)).map((standing) =>
+    chosenPayment(
+      standing,
+      paymentOf(settlements.find(({ seq }) => seq === standing.paidToSeq + 1)),
+    ),
+  );
+  for (const saved of entries.filter(({ kind }) => kind === 'balance'))
+    payments.push(chosenPayment(await balanceLeft(tx, saved, saved.date), paymentOf(saved)));
+  return payments;
+}
 
 /** A form's fields, with the `figures` of its period and, once saved, the `payment` for its slip. */
 export async function draft(tx, { id, siteId, workerId, kind }) {

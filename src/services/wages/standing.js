@@ -23,7 +23,7 @@ const IN_PERIOD = 'BETWEEN terms.start AND terms.end';
 
 const figuresOn = (terms) => `
   WITH terms (workerId, start, "end", earnedTo, paidTo, paidToSeq) AS MATERIALIZED (${terms})
-  SELECT ${WORKER}, active, terms.start, ${ADVANCE_STATE},
+  SELECT ${WORKER}, active, terms.start, terms.end AS "to", paidToSeq, ${ADVANCE_STATE},
     coalesce(account.earned, 0) AS earnedEver,
     ${earnedBetween('terms.start', 'terms.end')} AS earned,
     ${dueUpTo('earnedTo', 'paidTo', 'paidToSeq')} AS due,
@@ -39,7 +39,7 @@ const figuresOn = (terms) => `
   ${joinAdvanceState(`${ofWorker('terms.workerId')} AND (date, seq) <= (paidTo, paidToSeq)`)}
   LEFT JOIN attendance mark
     ON mark.workerId = worker.id AND mark.siteId = :siteId AND mark.date ${IN_PERIOD}
-  GROUP BY worker.rowid ORDER BY nameKey, worker.rowid`;
+  GROUP BY worker.rowid, paidToSeq ORDER BY nameKey, worker.rowid`;
 
 /** earned − kharchi + broughtForward − recovered = payable, unless that is below zero. */
 function withPayable({ start, instalment, daysAtZero, hasExtraPay, ...row }) {
@@ -63,7 +63,7 @@ function withPayable({ start, instalment, daysAtZero, hasExtraPay, ...row }) {
 }
 
 /**
- * `terms` is SQL for a row a worker: their id, the period's two ends, the day up to which earnings
+ * `terms` is SQL for a row a payment: the worker's id, the period's two ends, the day up to which earnings
  * count, and the date and `seq` up to which all else does.
  */
 export const standingOn = async (tx, terms, values) =>

@@ -6,6 +6,7 @@ export async function full(stop, app) {
   await app.tap(`Present, ${worker}`);
   await stop('kharchi-to-several', ['Whole crew', 'Kharchi to several'], / due$/, 'Back');
   await stop('payday', ['Payday'], /^Pay ₹/);
+  await stop('last-payday', ['Last payday'], /^Paid to \d+ workers/, 'Back');
   await stop('payday-change', [starting(worker)], 'Payable', 'Cancel');
   await stop('payday-question', [/^Pay ₹/], 'Today is not marked yet');
   await stop('payday-paid', ['Pay'], 'Tap a name');
@@ -30,5 +31,6 @@ export async function full(stop, app) {
 
 export async function empty(stop) {
   await stop('payday-empty', ['Attendance', 'Payday'], 'No wages are left');
+  await stop('last-payday-empty', ['Last payday'], 'After your first payday', 'Back');
   await stop('muster-empty', ['Print the wage sheet'], 'Nobody was marked', 'Back', 'Back');
 }
