@@ -35,17 +35,18 @@ export const SheetDate = ({ hint, ...field }) => (
 
 /** A material with its quantity `field`. A `finding` is what that quantity comes to. */
 export function SheetLine({ material, caption, finding, label, field, children }) {
+  const found = finding && (
+    <Text variant="label" tone={finding.tone}>
+      {finding.words}
+    </Text>
+  );
   return (
     <View role="group" aria-label={material.name} style={useStyles().line}>
       <Row top>
         <Words>
           <Text variant="heading">{material.name}</Text>
           <Text variant="caption">{caption}</Text>
-          {finding && (
-            <Text variant="label" tone={finding.tone}>
-              {finding.words}
-            </Text>
-          )}
+          {!isTextLarge() && found}
         </Words>
         <NumberField
           half
@@ -55,6 +56,7 @@ export function SheetLine({ material, caption, finding, label, field, children }
           {...field}
         />
       </Row>
+      {isTextLarge() && found}
       {children}
     </View>
   );

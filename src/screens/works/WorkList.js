@@ -12,6 +12,7 @@ import { useLink } from '../../hooks/useLink.js';
 import { usePages } from '../../queries/useRead.js';
 import { workList } from '../../queries/works.js';
 import { againstWords, usedWords, verdictOf, workWords } from '../../reports/workWording.js';
+import { isTextLarge } from '../../theme/makeStyles.js';
 import { dotted } from '../../utils/text.js';
 
 const ORDERS = {
@@ -20,7 +21,7 @@ const ORDERS = {
 };
 const FEW_WORKS = 3;
 
-const styles = StyleSheet.create({ note: { minWidth: '40%' } });
+const styles = StyleSheet.create({ wholeRow: { minWidth: '100%' } });
 
 function WorkRow({ work }) {
   const link = useLink();
@@ -56,7 +57,7 @@ export function WorkList({ siteId }) {
   const header = (rows.length > 0 || isFinding) && (
     <>
       <Row wrap>
-        <Text variant="caption" fill style={styles.note}>
+        <Text variant="caption" fill style={isTextLarge() && styles.wholeRow}>
           {isFinding || rows.some(({ hasEstimate }) => hasEstimate)
             ? 'Estimates only, apart from counted loss.'
             : 'Size a work to see what it should take.'}
