@@ -43,7 +43,8 @@ export const usedWords = ({ material, used }) =>
 function rounded({ material, used, expected, excess }) {
   const fourDigits = 10 ** Math.max(0, String(expected).length - 4);
   const step = material.unit === 'piece' ? ONE_UNIT : Math.min(fourDigits, ONE_UNIT);
-  const near = Math.round(expected / step) * step;
+  // Whole units go up, as an order does.
+  const near = (step === ONE_UNIT ? Math.ceil : Math.round)(expected / step) * step;
   const hidesExcess = used > near !== excess > 0;
   return hidesExcess || !near
     ? { expected, excess }

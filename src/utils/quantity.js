@@ -4,7 +4,7 @@ import { refuse } from './refusal.js';
 
 /** Quantities are integer thousandths. */
 export const ONE_UNIT = 1000;
-const MOST_THOUSANDTHS = 1_00_00_000 * ONE_UNIT;
+export const MOST_THOUSANDTHS = 1_00_00_000 * ONE_UNIT;
 
 export function withinQuantityLimit(quantity, field) {
   if (quantity > MOST_THOUSANDTHS) refuse('One quantity can be at most 1 crore', field);

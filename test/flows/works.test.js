@@ -14,7 +14,9 @@ flow(
     await app.type('Thickness', '4');
     await app.see('67.96 bags', '100 bags on hand · enough', '0 cft on hand · order 130 more');
 
-    await app.taps('Save', 'Add use');
+    await app.tap('Save');
+    await app.see('needs 67.96 bags');
+    await app.tap('Add use');
     await app.type('Cement used', '180');
     await app.tap('Save');
     await app.see('Only 100 bags on hand');

@@ -26,16 +26,17 @@ function MaterialLine({ workId, line }) {
   const link = useLink();
   const money = useMoney();
   const { material, used, expected, excess, wasted, toGo, toOrder, flagged } = line;
+  const isAhead = used === 0 && expected !== null;
   const quantity = (figure) => formatQuantity(figure, material);
   return (
     <EntryRow
       title={material.name}
-      value={`${quantity(used)} used`}
+      value={isAhead ? `needs ${expectedWords(line)}` : `${quantity(used)} used`}
       {...link('WorkEntries', { id: workId, materialId: material.id })}
     >
       <FigureLines
         lines={[
-          expected !== null && ['Should take', expectedWords(line)],
+          expected !== null && !isAhead && ['Should take', expectedWords(line)],
           excess > 0 && [
             flagged ? 'Flagged excess' : 'Excess',
             excessWords(line, money),

@@ -2,7 +2,7 @@
 import { SMALL_UNITS } from '../../constants/units.js';
 import { ATTENTION_DAYS } from '../../constants/works.js';
 import { shiftDay } from '../../utils/dates.js';
-import { ONE_UNIT } from '../../utils/quantity.js';
+import { MOST_THOUSANDTHS, ONE_UNIT } from '../../utils/quantity.js';
 import { nameKeyOf } from '../../utils/text.js';
 import * as field from '../fields.js';
 import { findEdited, mustFind, readPage } from '../records.js';
@@ -77,6 +77,7 @@ export async function workEstimate(tx, input) {
     siteId,
     typeId: type?.id ?? null,
   });
+  if (extent?.quantity > MOST_THOUSANDTHS) return { extent: null, lines: [] };
   return { extent, lines: lines.filter(({ expected }) => expected !== null) };
 }
 

@@ -1,7 +1,7 @@
 // A work's size, and what a norm expects of it. A size stays an exact fraction until then.
 import { FLAGGED_ABOVE_PERCENT, isArea, WORK_UNITS } from '../../constants/works.js';
 import { multiplyDivide } from '../../utils/numbers.js';
-import { ONE_UNIT, withinQuantityLimit } from '../../utils/quantity.js';
+import { MOST_THOUSANDTHS, ONE_UNIT } from '../../utils/quantity.js';
 import { refuse } from '../../utils/refusal.js';
 import * as field from '../fields.js';
 import { knownRatio } from '../stock/materials.js';
@@ -66,7 +66,10 @@ export function refuseWrongSize(work, type) {
   if (work.breadth && !work.length) refuse('Enter the length too', 'length');
   const extent = extentOf(work);
   if (!extent) return;
-  withinQuantityLimit(extent.quantity, work.size ? 'size' : 'length');
+  if (extent.quantity > MOST_THOUSANDTHS) {
+    const { label } = WORK_UNITS[extent.unit];
+    refuse(`This comes to more than 1 crore ${label}`, work.size ? 'size' : 'length');
+  }
   if (!type || isArea(extent.unit) === isArea(type.unit)) return;
   if (!isArea(type.unit))
     refuse(`${type.name} goes by volume. Give a thickness, or a size in cum or cft`, 'thickness');

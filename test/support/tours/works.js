@@ -5,7 +5,7 @@ export async function full(stop, app) {
   await stop('day-use-short', ['Save'], /^Only /, 'Back', 'Discard');
   await stop('works', ['Works'], /^Flagged · /);
   await stop('work', [/Flagged · /], 'Should take');
-  await stop('work-entries', [/^Cement [\d.,]+ bags? used/], /^\d+ bags$/, 'Back');
+  await stop('work-entries', [/ used Should take/], /^\d+ bags$/, 'Back');
   await stop('work-form', ['Edit work'], 'should take about', 'Back', 'Back');
   await stop('works-latest', ['Worst first', 'Find a work'], 'Not sized');
   await stop('norms', ['Norms'], 'Brickwork 1:4');
