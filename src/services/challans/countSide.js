@@ -1,7 +1,7 @@
 // Which side of a day's counts a challan lies on. One tick serves all its lines.
 import { findEdited } from '../records.js';
 import { countsOnDaysOf } from '../stock/entries.js';
-import { lastCountPlace, sameDay } from '../stock/places.js';
+import { lastCountPlace, predatesCount, sameDay } from '../stock/places.js';
 import { stockEntriesOf } from './lines.js';
 
 /**
@@ -13,12 +13,8 @@ export async function keptSides(tx, days, challan, formerLines) {
   return days.map((day) => {
     const place = lastCountPlace(counts, day);
     const line = formerLines.find((former) => sameDay(former, day));
-    const wasBefore = line
-      ? line.place < place
-      : counts.some(
-          (count) => count.kind === 'count' && sameDay(count, day) && count.seq > challan?.seq,
-        );
-    return { hasCount: place !== null, beforeCount: challan?.date === day.date && wasBefore };
+    const beforeCount = line ? line.place < place : predatesCount(counts, challan, day);
+    return { hasCount: place !== null, beforeCount };
   });
 }
 

@@ -23,13 +23,18 @@ export function lastCountPlace(entries, day) {
   return PLACE[['count', 'opening'].find(has)] ?? null;
 }
 
-/** An entry keeps its place in its day, unless its tick changes. */
+/** Whether a saved record stood on that date already when the day's count was saved. */
+export const predatesCount = (entries, record, day) =>
+  record?.date === day.date &&
+  entries.some((entry) => entry.kind === 'count' && sameDay(entry, day) && entry.seq > record.seq);
+
+/** An entry keeps its place in its day unless its tick changes, also under a corrected material. */
 export function placeAmong(entries, { before, entry, beforeCount }) {
   const count = lastCountPlace(entries, entry);
   if (count === null) return PLACE.beforeCount;
   const wasBefore = before?.place < count;
   if (sameDay(before, entry) && (beforeCount ?? wasBefore) === wasBefore) return before.place;
-  return beforeCount ? count - 1 : count + 1;
+  return (beforeCount ?? predatesCount(entries, before, entry)) ? count - 1 : count + 1;
 }
 
 const SET_APART_BY = { opening: PLACE.beforeOpening, count: PLACE.afterCount };
