@@ -37,7 +37,7 @@ const SIGNS = {
   MaterialList: 'Gravel',
   MaterialForm: 'New material',
   Photo: 'no longer on the phone',
-  SupplierForm: 'Supplier name',
+  SupplierForm: 'New supplier',
   Khata: 'Debit (paid)',
   KhataEntryForm: 'Is the bill for these challans',
   AllSites: 'All sites together',
