@@ -38,24 +38,28 @@ function pendingNote({ rows }) {
   return count > 0 && pendingWords(count);
 }
 
-function entryRow(entry, money) {
+// A row of its own has the width for a long name, and lets a page end inside a long challan.
+const lineRow = ({ label, amount }, money) =>
+  markup`<tr class="working"><td></td><td colspan="3" class="text"><small><span>${label}</span><span class="number">${money(amount)}</span></small></td><td></td></tr>`;
+
+function entryRows(entry, money) {
   const { lines, detail } = itemsOf(entry);
   const amount = money(entry.amount);
-  return row(
-    dateCell(entry.date),
-    textCell(dotted(khataLabel(entry), entry.siteName), [
-      dotted(detail, PAYMENT_MODES[entry.mode]?.label, entry.note),
-      lines.map(
-        (line) =>
-          markup`<small class="item"><span>${line.label}</span><span class="number">${money(line.amount)}</span></small>`,
+  return [
+    row(
+      dateCell(entry.date),
+      textCell(
+        khataLabel(entry),
+        dotted(entry.siteName, detail, PAYMENT_MODES[entry.mode]?.label, entry.note),
       ),
-    ]),
-    numberCells(
-      !entry.isCredit && amount,
-      entry.isCredit && amount,
-      balanceWords(entry.balance, money),
+      numberCells(
+        !entry.isCredit && amount,
+        entry.isCredit && amount,
+        balanceWords(entry.balance, money),
+      ),
     ),
-  );
+    lines.map((line) => lineRow(line, money)),
+  ];
 }
 
 const tallyRow = (tally, money) =>
@@ -74,7 +78,7 @@ const entriesTable = ({ period, khata }, money) =>
       ),
       withTallies(khata)
         .reverse()
-        .map((entry) => (entry.kind === 'tally' ? tallyRow : entryRow)(entry, money)),
+        .map((entry) => (entry.kind === 'tally' ? tallyRow : entryRows)(entry, money)),
       totalRow(
         wideCell('Total and closing balance', 2),
         numberCells(money(khata.debits), money(khata.credits), balanceWords(khata.closing, money)),
@@ -98,7 +102,7 @@ const materialsTable = ({ materials }) =>
   });
 
 const sitesTable = ({ sites }, money) =>
-  sites.length > 0 &&
+  sites.length > 1 &&
   table({
     title: 'By site',
     head: [textHeads('Site'), numberHeads('Closing balance')],
@@ -117,12 +121,12 @@ export function khataStatement(statement, money) {
     site,
     period,
     figures: figuresOf(statement, money),
-    body: [entriesTable, materialsTable, sitesTable].map((part) => part(statement, money)),
-    signatures: ['For the site', 'For the supplier'],
-    footnote: [
-      pendingNote(khata),
-      ' “Due” is owed to the supplier. “Advance” is held by the supplier.',
+    body: [
+      markup`<p><b>${pendingNote(khata)}</b></p>`,
+      [entriesTable, materialsTable, sitesTable].map((part) => part(statement, money)),
     ],
+    signatures: ['For the site', 'For the supplier'],
+    footnote: '“Due” is owed to the supplier. “Advance” is held by the supplier.',
   });
 }
 

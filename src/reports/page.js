@@ -43,8 +43,10 @@ const STYLE = markup`
   th, .total td { background: #e3f2fd; font-weight: 700; print-color-adjust: exact; }
   .number { text-align: right; white-space: nowrap; }
   .date { white-space: nowrap; }
-  .item { display: flex; justify-content: space-between; gap: 8pt; font-size: inherit; }
   .amounts .number { width: 30%; }
+  .working td { border-top-style: hidden; padding-top: 0; padding-bottom: 1.5pt; }
+  .working small { display: flex; justify-content: space-between; gap: 8pt; }
+  tr:not(.working) + .working { break-before: avoid; }
   .muster { font-size: 8.5pt; }
   .landscape .muster { font-size: 7.5pt; }
   .muster th, .muster td { padding: 2pt 2.5pt; vertical-align: middle; }

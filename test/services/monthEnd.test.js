@@ -197,7 +197,7 @@ test('the statement for all sites runs one balance, totals each material, and it
   const text = khataStatement(statement, rupees).html.replace(/(<[^>]*>|\s)+/g, ' ');
   assert.match(
     text,
-    /Bill · Neem Villa Cement, 10 bags × ₹100 ₹1,000 GST 28% ₹280 Freight and loading ₹20 ₹1,300/,
+    /Bill Neem Villa ₹1,300 ₹2,100 due Cement, 10 bags × ₹100 ₹1,000 GST 28% ₹280 Freight and loading ₹20 /,
   );
   assert.match(text, /Cement 15 bags 2 bags 13 bags/);
 });
