@@ -27,8 +27,8 @@ export function ChooserDialog({ what, records, add, close }) {
       <View>
         {records
           .filter(({ name }) => matches(search, name))
-          .map(({ id, name }) => (
-            <MenuRow key={id} label={name} onPress={() => close(id)} />
+          .map(({ id, name, icon }) => (
+            <MenuRow key={id} icon={icon} label={name} onPress={() => close(id)} />
           ))}
       </View>
     </Dialog>

@@ -58,7 +58,7 @@ flow(
     await app.see('Sites in the backup: Tower B', /^Attendance1$/, /^Photos1$/);
     await app.tap('Replace');
     await app.figures({ 'Total spend': '₹38,900' });
-    await app.taps('Materials', /· photo$/);
+    await app.taps('Materials', /· Photo$/);
     await app.page.locator('img[src^="blob:"]').waitFor();
   },
   BESIDE_THE_PANEL,

@@ -88,6 +88,7 @@ flow('goods come with no rate, for cash and from the client', async (app) => {
   await app.taps('Save', 'Fill in rates for 2 challans');
   await app.see('110 bags');
   await app.type('Rate of Cement', '400');
+  await app.see(/^Comes to₹44,000$/);
   await app.tap('Save');
   await app.gone('Rate pending');
   await app.tap('Dashboard');

@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { shortBillRows } from '../../src/services/challans/breakdown.js';
 import { rateJump, withSuggestions } from '../../src/services/challans/lastTerms.js';
 import { receivedLessByLine } from '../../src/services/challans/lines.js';
+import { groupPrice } from '../../src/services/challans/pending.js';
 import { format1Phone } from '../support/backups.js';
 import { agreed, allRows, edit, fullBooks, march, newBooks, oneLine } from '../support/books.js';
 
@@ -219,15 +221,17 @@ test('pending rates are filled in by material, with a load’s own rate where it
       ['Sand', 100_000, ''],
     ],
   );
-  const fill = (rate, ownRates = {}) =>
-    books.challans.fillRates({ ...form, groups: [{ ...groups[0], rate }, groups[1]], ownRates });
+  const fill = (rate, more) =>
+    books.challans.fillRates({ ...form, groups: [{ ...groups[0], rate }, groups[1]], ...more });
   await assert.rejects(fill(''), /Enter at least one rate/);
   await assert.rejects(fill('1.234'), {
     fields: { 'groups.0.rate': 'Money takes at most two decimals' },
   });
-  await fill('300', { [groups[0].lineIds[2]]: '310' });
+  const ownRates = { [groups[0].lineIds[2]]: '310' };
+  assert.equal(groupPrice(pending[0], { ...groups[0], rate: '300' }, ownRates), 23_424_00);
+  await fill('300', { ownRates });
   assert.equal(await books.challans.pendingCount(here), 1);
-  const rows = await listed({ supplierId: here.supplierId });
+  const rows = await listed({ search: 'Kaveri' });
   assert.deepEqual(
     rows.map(({ amount }) => amount),
     [500_00, 11_904_00, 7_680_00, 3_840_00, 384_00],
@@ -283,7 +287,8 @@ test('the list gathers a long challan’s last items, and still adds up', async 
   const { books, here, materialId, listed } = await challanBooks();
   const lines = Array(8).fill({ materialId, quantity: '1', rate: '100' });
   await books.challans.save({ ...here, lines, charges: '50' });
-  assert.deepEqual(rowsOf((await listed({ materialId }))[0]).slice(3), [
+  const [challan] = await listed({ materialId });
+  assert.deepEqual(rowsOf({ lines: shortBillRows(challan) }).slice(3), [
     ['Cement, 1 bag × ₹100', 100_00],
     ['4 more items', 400_00],
     ['Freight and loading', 50_00],

@@ -42,6 +42,21 @@ test('one amount is split oldest bill first, and the other shares follow one tha
   assert.deepEqual(await pay({ amount: '70,000' }), ['Far more than is due?']);
 });
 
+test('what is paid beyond the bills goes to a site that has a khata', async () => {
+  const { books, here, siteId } = await owingAtTwoSites();
+  await books.sites.save({ name: 'Amber Court', startDate: march(1) });
+  const dues = await books.khata.duesAcrossSites(here);
+  const { sites } = splitOutcome(dues, { amount: '7,500', [siteId]: '2,000' });
+  assert.deepEqual(
+    sites.map(({ siteName, share }) => [siteName, share]),
+    [
+      ['Neem Villa', 2_000_00],
+      ['Lakeview Flats', 5_500_00],
+      ['Amber Court', 0],
+    ],
+  );
+});
+
 test('the shares of a payment name each other, and are corrected or deleted together or alone', async () => {
   const { books, here, lakeId, rows } = await owingAtTwoSites();
   const pay = async () => (await books.khata.payAcrossSites({ ...here, amount: '2,500' }))[0];

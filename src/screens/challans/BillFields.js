@@ -11,17 +11,17 @@ export function BillFields({ delivery: { form, figures, typeTotal } }) {
   const money = useMoney();
   const workedOut = workedOutBill(figures);
   const rows = summaryRows(figures);
+  const advice =
+    workedOut === null
+      ? 'Leave it empty while a rate is pending'
+      : 'Type over it if the paper says otherwise';
   return (
     <>
       <MoneyField label="Freight and loading" {...form.field('charges')} />
       {rows.length > 1 && <FigureLines lines={rows.map((row) => [row.label, money(row.amount)])} />}
       <MoneyField
         label="Total as billed"
-        hint={
-          workedOut === null
-            ? 'Leave it empty while a rate is pending'
-            : 'Type over it if the paper says otherwise'
-        }
+        hint={figures.typedTotal === null && advice}
         placeholder={moneyOrEmpty(workedOut)}
         {...form.field('total', moneyOrEmpty(workedOut))}
         onChange={typeTotal}

@@ -6,6 +6,7 @@ import { MoneyField, TextField } from '../../components/form/TextField.js';
 import { Card, Row } from '../../components/Layout.js';
 import { CHALLAN_SOURCES } from '../../constants/challans.js';
 import { useBooks } from '../../contexts/services.js';
+import { useSites } from '../../contexts/site.js';
 import { challanCountTick, challanDraft } from '../../queries/challans.js';
 import { useRead } from '../../queries/useRead.js';
 import { lineField } from '../../services/challans/typed.js';
@@ -20,7 +21,7 @@ import { useDeliveryForm } from './useDeliveryForm.js';
 const REMOVAL =
   'Its goods leave the stock and its bill leaves the books, along with its photos and anything received less.';
 
-const NO_SUPPLIER = ['cash', 'client'].map((id) => ({ id, name: CHALLAN_SOURCES[id].name }));
+const NO_SUPPLIER = ['cash', 'client'].map((id) => ({ id, ...CHALLAN_SOURCES[id] }));
 
 function SourceField({ delivery: { form, shown } }) {
   const choose = (id) =>
@@ -67,9 +68,11 @@ function DeliveryForm({ draft, params }) {
   const { challans } = useBooks();
   const delivery = useDeliveryForm(draft, params.resumed);
   const { form, shown, figures } = delivery;
+  const { site, sites } = useSites();
   return (
     <FormScreen
       title={draft.id ? 'Edit delivery' : 'New delivery'}
+      subtitle={draft.siteId !== site.id && sites.find(({ id }) => id === draft.siteId).name}
       form={form}
       save={({ confirmed }) => challans.save({ ...shown, confirmed })}
       savedMessage={figures.pending && 'Saved. Its rate can be filled in later.'}

@@ -1,8 +1,6 @@
 import { useState } from 'react';
-import { Badge } from '../../components/Badge.js';
 import { Button, IconButton } from '../../components/Button.js';
 import { EmptyState } from '../../components/EmptyState.js';
-import { FigureLines } from '../../components/Figures.js';
 import { Fill, Row } from '../../components/Layout.js';
 import { EntryRow, GroupHeading, List } from '../../components/List.js';
 import { SearchField } from '../../components/SearchField.js';
@@ -15,6 +13,7 @@ import { usePages, useRead } from '../../queries/useRead.js';
 import { challanWords } from '../../reports/wording.js';
 import { formatDay } from '../../utils/dates.js';
 import { counted, dotted } from '../../utils/text.js';
+import { BillLines } from './BillLines.js';
 
 function DeliveryRow({ delivery, startsDay }) {
   const link = useLink();
@@ -25,23 +24,10 @@ function DeliveryRow({ delivery, startsDay }) {
       <EntryRow
         title={delivery.goods}
         value={delivery.amount === null ? '' : money(delivery.amount)}
-        caption={dotted(delivery.name, challanWords(delivery), delivery.hasPhoto && 'photo')}
+        caption={dotted(delivery.name, challanWords(delivery), delivery.hasPhoto && 'Photo')}
         {...link('DeliveryForm', { id: delivery.id })}
       >
-        {delivery.lines.length > 1 && (
-          <FigureLines
-            lines={delivery.lines.map(({ label, amount }) => [
-              label,
-              amount !== 0 && money(amount),
-              'muted',
-            ])}
-          />
-        )}
-        {delivery.pending && (
-          <Row>
-            <Badge label="Rate pending" tone="warning" />
-          </Row>
-        )}
+        <BillLines bill={delivery} />
       </EntryRow>
     </>
   );

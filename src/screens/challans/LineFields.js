@@ -21,7 +21,7 @@ const NO_MATERIAL = { unit: 'bag' };
 export function WorkOutAgain({ typed, workedOut, onPress }) {
   const money = useMoney();
   if (typed === null || workedOut === null || typed === workedOut) return null;
-  return <Button mode="tonal" label={`Work it out again: ${money(workedOut)}`} onPress={onPress} />;
+  return <Button label={`Work it out again: ${money(workedOut)}`} onPress={onPress} />;
 }
 
 function QuantityFields({ delivery: { form, shown, figures }, at, autoFocus }) {

@@ -7,10 +7,11 @@ import { MoneyField } from '../../components/form/TextField.js';
 import { Card, Fill, Row } from '../../components/Layout.js';
 import { Screen } from '../../components/Screen.js';
 import { Text } from '../../components/Text.js';
-import { useBooks } from '../../contexts/services.js';
+import { useBooks, useMoney } from '../../contexts/services.js';
 import { useForm } from '../../hooks/useForm.js';
 import { pendingRates } from '../../queries/challans.js';
 import { challanWords } from '../../reports/wording.js';
+import { groupPrice } from '../../services/challans/pending.js';
 import { formatDay } from '../../utils/dates.js';
 import { formatQuantity } from '../../utils/quantity.js';
 import { counted, dotted } from '../../utils/text.js';
@@ -37,8 +38,11 @@ function LoadRate({ form, line, group, sharedRate }) {
 }
 
 function MaterialRate({ form, group, at }) {
+  const money = useMoney();
   const { lines, materialName } = group;
   const rate = form.field(`groups.${at}.rate`);
+  const gst = form.field(`groups.${at}.gst`);
+  const price = groupPrice(group, form.values.groups[at], form.values.ownRates);
   return (
     <Card role="group" aria-label={`${materialName} from ${group.supplierName}`}>
       <FigureLine strong label={materialName} value={formatQuantity(group.quantity, group)} />
@@ -56,7 +60,9 @@ function MaterialRate({ form, group, at }) {
           hint={`For ${oneUnit(group)}`}
           {...rate}
         />
-        <GstField aria-label={`GST on ${materialName}`} {...form.field(`groups.${at}.gst`)} />
+        <MoreDetails label="GST" open={gst.value}>
+          <GstField aria-label={`GST on ${materialName}`} {...gst} />
+        </MoreDetails>
       </Row>
       <RateJump rate={rate.value} line={lines[0]} earlier={group.earlier} />
       {lines.length > 1 && (
@@ -66,6 +72,7 @@ function MaterialRate({ form, group, at }) {
           ))}
         </MoreDetails>
       )}
+      {price > 0 && <FigureLine strong label="Comes to" value={money(price)} />}
     </Card>
   );
 }

@@ -32,7 +32,7 @@ export function BillDetails({ form, heads }) {
         <MoneyField half label="Paid now" {...form.field('paidNow')} />
         <ModeField half {...form.field('mode')} />
       </Row>
-      <PickerField label="Counts in spend as" table={heads} {...form.field('head')} />
+      <PickerField label="Counts as" table={heads} {...form.field('head')} />
     </>
   );
 }

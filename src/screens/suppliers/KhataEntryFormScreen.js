@@ -1,7 +1,5 @@
 import { useState } from 'react';
-import { Button } from '../../components/Button.js';
 import { FigureLine, FigureLines, useBalance } from '../../components/Figures.js';
-import { DateField } from '../../components/form/DateField.js';
 import { FormScreen, withDraft } from '../../components/form/FormScreen.js';
 import { MoreDetails } from '../../components/form/MoreDetails.js';
 import { PaymentDetails } from '../../components/form/PaymentDetails.js';
@@ -12,14 +10,14 @@ import { useBooks, useMoney } from '../../contexts/services.js';
 import { useForm } from '../../hooks/useForm.js';
 import { khataEntryDraft, khataStanding } from '../../queries/khata.js';
 import { useRead } from '../../queries/useRead.js';
-import { inFullLabel } from '../../reports/khataWording.js';
 import { outcomeOf } from '../../services/khata/outcome.js';
-import { moneyText } from '../../utils/money.js';
+import { formatDay } from '../../utils/dates.js';
+import { moneyTextOrNone } from '../../utils/money.js';
 import { dotted } from '../../utils/text.js';
 import { PhotosField } from '../photos/PhotosField.js';
 import { BillDetails, MeasureFields } from './BillFields.js';
 import { OpenChallans } from './OpenChallans.js';
-import { RestFields } from './RestFields.js';
+import { RestFields, SettlesFields } from './PaymentFields.js';
 import { SupplierField } from './SupplierField.js';
 
 /** The draft's standing, read again once the form changes what it depends on. */
@@ -27,26 +25,6 @@ function useStanding(draft, { id, type, siteId, supplierId, date, upTo }) {
   const isMoved = supplierId !== draft.supplierId || date !== draft.date || upTo !== draft.upTo;
   const input = isMoved && { id, type, siteId, supplierId, date, upTo };
   return useRead(khataStanding, input, { keep: true }) ?? draft.standing;
-}
-
-function Settles({ form, standing, inFull }) {
-  const money = useMoney();
-  const { date, upTo } = form.values;
-  const label = standing.hasOwnBill ? 'Its whole bill' : inFullLabel(upTo < date && upTo);
-  return (
-    <>
-      {inFull > 0 && (
-        <Button
-          mode="tonal"
-          label={`${label}: ${money(inFull)}`}
-          onPress={() => form.set({ amount: moneyText(inFull) })}
-        />
-      )}
-      {!standing.hasOwnBill && (standing.balanceBefore > 0 || upTo !== null) && (
-        <DateField label="Settles bills up to" {...form.field('upTo', date)} />
-      )}
-    </>
-  );
 }
 
 function KhataEntryForm({ draft, params }) {
@@ -57,7 +35,7 @@ function KhataEntryForm({ draft, params }) {
   const standing = useStanding(draft, form.values);
   const outcome = outcomeOf(standing, form.values);
   const { id, type, shares, isPieceWork, hasUnusualHead } = draft;
-  const { quantity, rate, paidNow, photos } = form.values;
+  const { date, quantity, rate, paidNow, photos } = form.values;
   const [isBill, isPayment] = [type === 'bill', type === 'payment'];
   return (
     <FormScreen
@@ -65,6 +43,7 @@ function KhataEntryForm({ draft, params }) {
       subtitle={dotted(standing.name, standing.siteName)}
       form={form}
       save={khata.save}
+      savedMessage={date > params.upTo && `Saved on ${formatDay(date)}, after the dates shown.`}
       removal={{
         what: type,
         message: draft.discountRest ? 'Its discount goes with it.' : undefined,
@@ -76,9 +55,9 @@ function KhataEntryForm({ draft, params }) {
         <MoneyField
           label="Amount"
           autoFocus={!id && !isPieceWork}
-          {...form.field('amount', outcome.amount ? moneyText(outcome.amount) : '')}
+          {...form.field('amount', moneyTextOrNone(outcome.amount))}
         />
-        {isPayment && <Settles form={form} standing={standing} inFull={outcome.inFull} />}
+        {isPayment && <SettlesFields form={form} standing={standing} inFull={outcome.inFull} />}
         <FigureLine strong label="Balance after" {...balance(outcome.balance)} />
         {isPayment && (
           <RestFields
@@ -96,6 +75,7 @@ function KhataEntryForm({ draft, params }) {
       <Card>
         <PaymentDetails form={form} withMode={HAND_ENTRIES[type].movesMoney} />
         <MoreDetails
+          label={isBill || id ? undefined : 'Add a photo'}
           open={
             photos.length > 0 || paidNow || hasUnusualHead || (!isPieceWork && (quantity || rate))
           }

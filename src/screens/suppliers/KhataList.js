@@ -1,10 +1,13 @@
+import { View } from 'react-native';
 import { FigureLine, FigureLines, useBalance } from '../../components/Figures.js';
-import { List } from '../../components/List.js';
+import { MoreDetails } from '../../components/form/MoreDetails.js';
+import { GroupHeading, List } from '../../components/List.js';
 import { RangeFilter } from '../../components/RangeFilter.js';
+import { Tap } from '../../components/Tap.js';
 import { Text } from '../../components/Text.js';
+import { useLink } from '../../hooks/useLink.js';
 import { khataPage, suppliedQuantities } from '../../queries/khata.js';
 import { usePages, useRead } from '../../queries/useRead.js';
-import { openingLabel } from '../../reports/khataWording.js';
 import { withTallies } from '../../services/khata/pages.js';
 import { formatQuantity } from '../../utils/quantity.js';
 import { KhataHead, KhataRow, TallyRow } from './KhataRow.js';
@@ -14,12 +17,34 @@ const quantityLine = (material) => [
   formatQuantity(material.net, material),
 ];
 
+function RangeFigures({ khata: { broughtForward, closing }, quantities = [] }) {
+  const balance = useBalance();
+  return (
+    <View>
+      <FigureLine label="Brought forward" {...balance(broughtForward)} />
+      <FigureLine label="Closing balance" {...balance(closing)} />
+      {quantities.length > 0 && (
+        <MoreDetails label="Quantities">
+          <GroupHeading>Quantities</GroupHeading>
+          <FigureLines lines={quantities.map(quantityLine)} />
+        </MoreDetails>
+      )}
+    </View>
+  );
+}
+
+/** At one site it opens the form where it was typed. */
+function OpeningBalance({ scope: { siteId, supplierId }, amount }) {
+  const link = useLink();
+  const line = <FigureLine label="Opening balance" {...useBalance()(amount)} />;
+  return siteId ? <Tap {...link('SupplierForm', { id: supplierId, siteId })}>{line}</Tap> : line;
+}
+
 const renderRow = (row) =>
   row.kind === 'tally' ? <TallyRow tally={row} /> : <KhataRow entry={row} />;
 
 /** A khata's entries under its `summary` and the date filter. */
 export function KhataList({ scope, filter, summary, whenNew }) {
-  const balance = useBalance();
   const { range } = filter;
   const khata = usePages(khataPage, { ...scope, ...range });
   const quantities = useRead(suppliedQuantities, Boolean(range.from) && { ...scope, ...range });
@@ -28,11 +53,11 @@ export function KhataList({ scope, filter, summary, whenNew }) {
     <>
       {summary}
       <RangeFilter {...filter} />
-      {(Boolean(range.from) || khata.broughtForward !== 0) && (
-        <FigureLine label={openingLabel(range)} {...balance(khata.broughtForward)} />
+      {range.from ? (
+        <RangeFigures khata={khata} quantities={quantities} />
+      ) : (
+        khata.broughtForward !== 0 && <OpeningBalance scope={scope} amount={khata.broughtForward} />
       )}
-      {range.from && <FigureLine label="Closing balance" {...balance(khata.closing)} />}
-      {quantities?.length > 0 && <FigureLines lines={quantities.map(quantityLine)} />}
       <KhataHead />
     </>
   );

@@ -1,7 +1,6 @@
-import { Badge } from '../../components/Badge.js';
-import { FigureLine, FigureLines, useBalance } from '../../components/Figures.js';
+import { FigureLine, useBalance } from '../../components/Figures.js';
 import { Icon } from '../../components/Icon.js';
-import { Card, Row } from '../../components/Layout.js';
+import { Row } from '../../components/Layout.js';
 import { ListRow } from '../../components/List.js';
 import { Text } from '../../components/Text.js';
 import { PAYMENT_MODES } from '../../constants/kinds.js';
@@ -12,12 +11,12 @@ import { makeStyles } from '../../theme/makeStyles.js';
 import { size, space } from '../../theme/tokens.js';
 import { formatDay } from '../../utils/dates.js';
 import { dotted } from '../../utils/text.js';
+import { BillLines } from '../challans/BillLines.js';
 
 const useStyles = makeStyles((colors) => ({
   // A row fills only one of the two columns, so a long amount has room to grow.
   column: { minWidth: size.emblem + space.md },
   head: { paddingBottom: space.xs, borderBottomWidth: size.outline, borderColor: colors.primary },
-  lines: { marginVertical: space.xs, padding: space.sm },
 }));
 
 function Columns({ title, debit, credit, variant, debitTone, style }) {
@@ -50,11 +49,10 @@ export function KhataHead() {
 }
 
 export function KhataRow({ entry }) {
-  const styles = useStyles();
   const link = useEntryLink();
   const money = useMoney();
   const balance = useBalance();
-  const { lines, detail } = itemsOf(entry);
+  const { detail } = itemsOf(entry);
   const caption = dotted(entry.siteName, detail, entry.note, entry.hasPhoto && 'Photo');
   return (
     <ListRow {...link(entry)}>
@@ -71,16 +69,7 @@ export function KhataRow({ entry }) {
         tone="muted"
       />
       {caption !== '' && <Text variant="caption">{caption}</Text>}
-      {lines.length > 0 && (
-        <Card style={styles.lines}>
-          <FigureLines lines={lines.map(({ label, amount }) => [label, money(amount)])} />
-        </Card>
-      )}
-      {entry.pending && (
-        <Row>
-          <Badge label="Rate pending" tone="warning" />
-        </Row>
-      )}
+      {entry.lines && <BillLines bill={entry} />}
     </ListRow>
   );
 }

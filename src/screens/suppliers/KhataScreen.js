@@ -15,6 +15,9 @@ import { KhataList } from './KhataList.js';
 import { PendingNotice, TalliedLine, TallyNotice } from './KhataNotices.js';
 import { useStatementMenu } from './useStatementMenu.js';
 
+const SHOP_ADVICE = 'A delivery’s bill comes here by itself.';
+const GANG_ADVICE = 'Add what you pay as you go, and a bill when the work is measured.';
+
 const agreementLines = ({ agreed, paid, left }, money) => [
   ['Agreed for the job', money(agreed)],
   ['Paid so far', money(paid)],
@@ -112,7 +115,7 @@ export function KhataScreen({ route }) {
             <Summary account={account} range={filter.range} hasOtherSites={sites.length > 1} />
           )
         }
-        whenNew="No entries at this site yet. A delivery’s bill comes here by itself."
+        whenNew={`No entries at this site yet. ${account?.gang ? GANG_ADVICE : SHOP_ADVICE}`}
       />
     </Screen>
   );

@@ -12,15 +12,27 @@ import { useForm } from '../../hooks/useForm.js';
 import { duesAcrossSites } from '../../queries/khata.js';
 import { inFullLabel } from '../../reports/khataWording.js';
 import { splitOutcome } from '../../services/khata/acrossSites.js';
-import { moneyText } from '../../utils/money.js';
+import { moneyText, moneyTextOrNone } from '../../utils/money.js';
 import { PhotosField } from '../photos/PhotosField.js';
 
-const suggested = (paise) => (paise ? moneyText(paise) : '');
+function Share({ form, site }) {
+  const balance = useBalance();
+  return (
+    <Stack>
+      <FigureLine strong label={site.siteName} {...balance(site.balance)} />
+      <MoneyField
+        label="Share"
+        aria-label={`Share of ${site.siteName}`}
+        hint={site.share > 0 && `Balance after: ${balance(site.after).value}`}
+        {...form.field(site.siteId, moneyTextOrNone(site.share))}
+      />
+    </Stack>
+  );
+}
 
 function PayAcrossSites({ draft: dues, params }) {
   const { khata } = useBooks();
   const money = useMoney();
-  const balance = useBalance();
   const { accounts, upTo, inFull } = dues;
   const [{ siteId, supplierId, name }] = accounts;
   const form = useForm(
@@ -28,6 +40,8 @@ function PayAcrossSites({ draft: dues, params }) {
     params.resumed,
   );
   const { paid, sites } = splitOutcome(dues, form.values);
+  const unused = sites.slice(1).filter(({ account }) => !account);
+  const shareOf = (site) => <Share key={site.siteId} form={form} site={site} />;
   const untouched = Object.fromEntries(accounts.map((account) => [account.siteId, null]));
   return (
     <FormScreen
@@ -39,7 +53,7 @@ function PayAcrossSites({ draft: dues, params }) {
       savedMessage={`Paid ${money(paid)}`}
     >
       <Card>
-        <MoneyField label="Amount" autoFocus {...form.field('amount', suggested(paid))} />
+        <MoneyField label="Amount" autoFocus {...form.field('amount', moneyTextOrNone(paid))} />
         {inFull > 0 && (
           <Button
             mode="tonal"
@@ -52,17 +66,12 @@ function PayAcrossSites({ draft: dues, params }) {
         <Text variant="caption">
           The oldest bills are paid first. Change a share, and the others follow.
         </Text>
-        {sites.map((site) => (
-          <Stack key={site.siteId}>
-            <FigureLine strong label={site.siteName} {...balance(site.balance)} />
-            <MoneyField
-              label="Share"
-              aria-label={`Share of ${site.siteName}`}
-              hint={site.share > 0 && `Balance after: ${balance(site.after).value}`}
-              {...form.field(site.siteId, suggested(site.share))}
-            />
-          </Stack>
-        ))}
+        {sites.filter((site) => !unused.includes(site)).map(shareOf)}
+        {unused.length > 0 && (
+          <MoreDetails label="Other sites" open={unused.some(({ share }) => share > 0)}>
+            {unused.map(shareOf)}
+          </MoreDetails>
+        )}
       </Card>
       <Card>
         <PaymentDetails form={form} />

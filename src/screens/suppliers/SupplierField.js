@@ -24,11 +24,9 @@ export function SupplierField({ value, onChange, others = [], ...outline }) {
   const suppliers = [...others, ...(names ?? [])];
   const add = (name) => present((close) => <NewSupplierDialog name={name} close={close} />);
   const choose = () =>
-    suppliers.length
-      ? present((close) => (
-          <ChooserDialog what="supplier" records={suppliers} add={add} close={close} />
-        ))
-      : add('');
+    present((close) => (
+      <ChooserDialog what="supplier" records={suppliers} add={add} close={close} />
+    ));
   const text =
     suppliers.find(({ id }) => id === value)?.name ?? (value && !names ? '…' : 'Choose or add');
   return (

@@ -6,6 +6,7 @@ import { gstText } from './typed.js';
 
 const MOST_ROUND_OFF = 10_00;
 const MOST_NAMED = 3;
+const MOST_LISTED = 5;
 
 export const lineWords = (line) =>
   `${line.material.name}, ${formatQuantity(line.typedQuantity, line)}`;
@@ -52,7 +53,7 @@ function extraRows({ source, lines, charges, bill }) {
 }
 
 /** `{ label, amount }` for each item, and then for all else that the bill holds. */
-export function billRows(challan, money, mostItems = Infinity) {
+export function billRows(challan, money) {
   const items = challan.lines.map((line) => {
     const note = challan.pending && line.price === null ? ', rate pending' : '';
     return {
@@ -60,14 +61,21 @@ export function billRows(challan, money, mostItems = Infinity) {
       amount: itemAmount(line) ?? 0,
     };
   });
-  if (items.length > mostItems) {
-    const rest = items.splice(mostItems - 1);
-    items.push({ label: `${rest.length} more items`, amount: sumOf(rest, 'amount') });
-  }
   return [...items, ...extraRows(challan)];
 }
 
-/** The same, with the items as one row. */
+/** Those `lines` for a list, where the last items of a long challan are one row. */
+export function shortBillRows({ lines, itemCount = 0 }) {
+  if (itemCount <= MOST_LISTED) return lines;
+  const rest = lines.slice(MOST_LISTED - 1, itemCount);
+  return [
+    ...lines.slice(0, MOST_LISTED - 1),
+    { label: `${rest.length} more items`, amount: sumOf(rest, 'amount') },
+    ...lines.slice(itemCount),
+  ];
+}
+
+/** The rows of a bill for its form, with all the items as one. */
 export const summaryRows = (challan) => [
   { label: 'Items', amount: challan.lines.reduce((sum, line) => sum + (itemAmount(line) ?? 0), 0) },
   ...extraRows(challan),

@@ -1,13 +1,12 @@
 import { CHALLAN_SOURCES } from '../../constants/challans.js';
 import { matches, nameKeyOf } from '../../utils/text.js';
+import { pendingCount } from '../khata/openChallans.js';
 import { readPage } from '../records.js';
 import { lastLines, lastSupplier } from './lastTerms.js';
 import { findChallan } from './lines.js';
-import { fillRates, pendingCount, pendingRates } from './pending.js';
+import { fillRates, pendingRates } from './pending.js';
 import { challanSource } from './postings.js';
 import { draft, remove, save } from './save.js';
-
-const MOST_ITEMS_LISTED = 5;
 
 const ALL_CHALLANS = { from: 'challans entry WHERE siteId = :siteId', date: 'entry.date' };
 
@@ -21,7 +20,7 @@ const WITH_MATERIAL = {
 };
 
 /** A site's challans, newest first. `search` looks in suppliers' names and challan numbers. */
-export async function list(tx, { siteId, materialId, supplierId, search = '', ...page }) {
+export async function list(tx, { siteId, materialId, search = '', ...page }) {
   const sources = Object.keys(CHALLAN_SOURCES).filter((source) =>
     matches(search, CHALLAN_SOURCES[source].name),
   );
@@ -29,17 +28,10 @@ export async function list(tx, { siteId, materialId, supplierId, search = '', ..
   const { rows, next } = await readPage(
     tx,
     `SELECT entry.*, ${challanSource.describedWith} FROM ${from}
-       AND (:supplierId IS NULL OR entry.supplierId = :supplierId)
        AND (source IN (SELECT value FROM json_each(:sources)) OR instr(challanKey, :key)
          OR +entry.supplierId IN (SELECT id FROM suppliers WHERE instr(nameKey, :key)))
      ORDER BY ${date} DESC, entry.seq DESC`,
-    {
-      siteId,
-      sources,
-      materialId,
-      supplierId: supplierId || null,
-      key: nameKeyOf(search),
-    },
+    { siteId, sources, materialId, key: nameKeyOf(search) },
     page,
   );
   return {
@@ -48,7 +40,7 @@ export async function list(tx, { siteId, materialId, supplierId, search = '', ..
       id: row.id,
       date: row.date,
       amount: row.source === 'client' ? null : row.bill,
-      ...challanSource.describe(row, tx.money, MOST_ITEMS_LISTED),
+      ...challanSource.describe(row, tx.money),
     })),
   };
 }

@@ -3,17 +3,13 @@ import { sumOf } from '../../utils/numbers.js';
 import { refuse } from '../../utils/refusal.js';
 import { nameKeyOf } from '../../utils/text.js';
 import * as field from '../fields.js';
+import { PENDING } from '../khata/openChallans.js';
 import { nameIn } from '../postings/items.js';
 import { lastGst, lastLines } from './lastTerms.js';
 import { LINES_OF_ENTRY, withLines } from './lines.js';
+import { priceOf } from './pricing.js';
 import { draft, save } from './save.js';
 import { gstPercent, optionalMoney } from './typed.js';
-
-const PENDING = `challans entry INDEXED BY pendingChallans
-  WHERE pending = 1 AND siteId = :siteId AND supplierId = coalesce(:supplierId, supplierId)`;
-
-export const pendingCount = (tx, { siteId, supplierId = null }) =>
-  tx.value(`SELECT count(*) FROM ${PENDING}`, { siteId, supplierId });
 
 async function unpricedLines(tx, { siteId, supplierId = null }) {
   const challans = await tx.all(
@@ -60,6 +56,13 @@ export async function pendingRates(tx, { siteId, supplierId }) {
   }));
   return { pending, siteId, supplierId, groups, ownRates: {} };
 }
+
+/** What a group's loads come to, with GST, at the rates typed so far. */
+export const groupPrice = ({ lines }, { rate, gst }, ownRates) =>
+  lines.reduce((sum, line) => {
+    const unitRate = field.peekOne(ownRates[line.id] ?? rate, optionalMoney);
+    return sum + (priceOf({ ...line, unitRate, gst: field.peekOne(gst, gstPercent) ?? 0 }) ?? 0);
+  }, 0);
 
 function refuseBadRates({ groups, ownRates }) {
   const fields = [

@@ -16,7 +16,7 @@ export const challanSource = {
   ],
   describedWith: `${nameIn('suppliers', 'supplierId')} AS name, ${LINES_OF_ENTRY},
     EXISTS (SELECT 1 FROM photos WHERE challanId = entry.id) AS hasPhoto`,
-  describe(record, money, mostItems) {
+  describe(record, money) {
     const challan = withLines(record);
     const { name, source, challanNo } = challan;
     const goods = goodsWords(challan.lines);
@@ -28,7 +28,8 @@ export const challanSource = {
       challanNo,
       pending: Boolean(challan.pending),
       hasPhoto: Boolean(challan.hasPhoto),
-      lines: billRows(challan, money, mostItems),
+      lines: billRows(challan, money),
+      itemCount: challan.lines.length,
     };
   },
 };

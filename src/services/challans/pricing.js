@@ -13,7 +13,7 @@ export const amountAtRate = ({ typedQuantity, unitRate }) =>
 /** A line's amount before GST, or null if it has neither a rate nor an amount. */
 export const amountOf = (line) => line.typedAmount ?? amountAtRate(line);
 
-function priceOf(line) {
+export function priceOf(line) {
   const amount = amountOf(line);
   return amount === null ? null : amount + multiplyDivide(amount, line.gst, FULL_GST);
 }

@@ -1,5 +1,5 @@
 // What at a site wants the contractor's eye today.
-import { pendingCount } from '../challans/pending.js';
+import { pendingCount } from '../khata/openChallans.js';
 import { lowStock } from '../stock/summaries.js';
 import { flaggedLately } from '../works/figures.js';
 import { HAS_ENTRIES_AHEAD } from './entriesAhead.js';

@@ -9,10 +9,10 @@ import { unpaidCredits } from './ageing.js';
 import { supplierAccounts } from './balances.js';
 import { warnOfOverpayment } from './slips.js';
 
-/** A supplier's account at every site. The one at `siteId` comes first. */
+/** A supplier's account at every site. The one at `siteId` comes first, and those with no khata last. */
 export async function allSites(tx, { siteId, supplierId }) {
   const accounts = await supplierAccounts(tx, { supplierId });
-  accounts.sort((a, b) => (b.siteId === siteId) - (a.siteId === siteId));
+  accounts.sort((a, b) => (b.siteId === siteId) - (a.siteId === siteId) || !a.account - !b.account);
   return { accounts, total: sumOf(accounts, 'balance') };
 }
 

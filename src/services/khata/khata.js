@@ -3,7 +3,7 @@ import { ageing, bucketsOf } from './ageing.js';
 import { supplierAccount } from './balances.js';
 import { draft, remove, save } from './entries.js';
 import { agreementOf } from './gangs.js';
-import { openChallans, pendingBills } from './openChallans.js';
+import { openChallans, pendingCount } from './openChallans.js';
 import { khataPage } from './pages.js';
 import { quantityTotals, statement } from './statement.js';
 import { latestTally } from './tallies.js';
@@ -15,7 +15,7 @@ export async function summary(tx, scope) {
     ...account,
     buckets: await bucketsOf(tx, account),
     agreement: await agreementOf(tx, account),
-    pending: await pendingBills(tx, scope),
+    pending: await pendingCount(tx, scope),
     tally: await latestTally(tx, scope),
   };
 }
@@ -25,7 +25,7 @@ export async function allSitesSummary(tx, { siteId, supplierId }) {
   const { accounts, total } = await allSites(tx, { siteId, supplierId });
   const sites = [];
   for (const site of accounts.filter(({ account }) => account))
-    sites.push({ ...site, pending: await pendingBills(tx, site) });
+    sites.push({ ...site, pending: await pendingCount(tx, site) });
   return { name: accounts[0].name, total, sites, tally: await latestTally(tx, { supplierId }) };
 }
 

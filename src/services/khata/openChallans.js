@@ -5,19 +5,18 @@ import { readPage } from '../records.js';
 import { unpaidCredits } from './ageing.js';
 import { KHATA, supplierAccount } from './balances.js';
 
-/** How many of a supplier's bills lack a rate, at one site or with no `siteId` at all of them. */
-export const pendingBills = (tx, { siteId = null, supplierId }) =>
-  tx.value(
-    `SELECT count(*) FROM challans
-     WHERE pending = 1 AND supplierId = :supplierId AND siteId = coalesce(:siteId, siteId)`,
-    { siteId, supplierId },
-  );
+/** SQL for the challans `entry` that lack a rate at a site: one supplier's, or with null everyone's. */
+export const PENDING = `challans entry INDEXED BY pendingChallans
+  WHERE pending = 1 AND siteId = :siteId AND supplierId = coalesce(:supplierId, supplierId)`;
+
+export const pendingCount = (tx, { siteId, supplierId = null }) =>
+  tx.value(`SELECT count(*) FROM ${PENDING}`, { siteId, supplierId });
 
 const unpaidChallans = async (tx, account) =>
   (await unpaidCredits(tx, account)).filter(({ source }) => source === 'challans');
 
 export const hasOpenChallans = async (tx, account) =>
-  (await pendingBills(tx, account)) > 0 || (await unpaidChallans(tx, account)).length > 0;
+  (await pendingCount(tx, account)) > 0 || (await unpaidChallans(tx, account)).length > 0;
 
 /** A page of them, newest first, with what is `unpaid` of all and how many are `pending`. */
 export async function openChallans(tx, { siteId, supplierId, ...page }) {
@@ -35,6 +34,6 @@ export async function openChallans(tx, { siteId, supplierId, ...page }) {
     rows: await describeEntries(tx, rows),
     next,
     unpaid: sumOf(unpaid, 'unpaid'),
-    pending: await pendingBills(tx, account),
+    pending: await pendingCount(tx, account),
   };
 }

@@ -12,7 +12,7 @@ export async function full(stop, app) {
   await app.taps('Last month', 'Add payment');
   await app.type('Amount', '500');
   await stop('payment', [], 'Settles bills up to', 'Back', 'Discard');
-  await stop('all-sites', ['All sites'], 'Closing balance');
+  await stop('all-sites', ['All sites', 'Quantities'], /^[\d,]+ bags$/);
   await stop('tally', ['Mark as tallied'], 'A tally changes no figure', 'Back');
   await app.tap('Pay across sites');
   await app.type('Amount', '90,000');
