@@ -22,13 +22,25 @@ async function takePhoto() {
   await settled(returnFromCamera);
 }
 
+async function killedBehindCamera() {
+  await press('button', 'Camera');
+  shoot();
+  await restart(forgetPicker);
+}
+
+async function fill(fields) {
+  for (const [label, text] of Object.entries(fields)) await type(label, text);
+}
+
 let params;
+let supplierId;
 beforeEach(async () => {
   reloadAppAsync.mockClear();
   phoneCamera.decodes = 0;
   await device.files.removeFolder(folder);
-  const { materialId } = await openWithSample();
-  params = { materialId };
+  const sample = await openWithSample();
+  params = { materialId: sample.materialId };
+  supplierId = sample.supplierId;
   await settled(() => navigationRef.navigate('DeliveryForm', params));
   await type('Quantity', '40');
 });
@@ -54,9 +66,7 @@ test('a photo is decoded once, zooms at full size, and goes with its discarded f
 });
 
 test('killed behind the camera, the form comes back once, with the photo', async () => {
-  await press('button', 'Camera');
-  shoot();
-  await restart(forgetPicker);
+  await killedBehindCamera();
   expectFormBack();
   see('not saved yet. Check its photo.');
   await settled(() => jest.advanceTimersByTime(5000));
@@ -67,17 +77,48 @@ test('killed behind the camera, the form comes back once, with the photo', async
 });
 
 test('a challan of many lines comes back whole', async () => {
+  await type('Rate', '380');
   await press('button', 'Add another item');
   await press('button', 'Gravel');
-  await type('Quantity', '70');
-  await type('Rate', '50');
-  await press('button', 'Camera');
-  shoot();
-  await restart(forgetPicker);
-  see('70 cft × ₹50');
+  await fill({ Quantity: '70', Rate: '50', GST: '5' });
+  await fill({ 'Freight and loading': '300', 'Total as billed': '19,170' });
+  await takePhoto();
+  await killedBehindCamera();
+  see('70 cft × ₹50 · GST 5%');
+  expect(photosShown()).toBe(2);
   await press('button', 'Save');
   await settled(() => navigationRef.navigate('Tabs', { screen: 'Materials' }));
   see('Cement, Gravel (2 items)');
+  see('₹19,170');
+});
+
+test('a hand bill, a payment and an expense come back too, and save with their photos', async () => {
+  async function saveAfterKill() {
+    await killedBehindCamera();
+    expect(photosShown()).toBe(1);
+    await press('button', 'Save');
+  }
+  const open = (...route) => settled(() => navigationRef.navigate(...route));
+  await open('KhataEntryForm', { supplierId, type: 'bill' });
+  await press('button', 'More details');
+  await fill({ Quantity: '6', Unit: 'hours', Rate: '1,200' });
+  await saveAfterKill();
+
+  await open('KhataEntryForm', { supplierId, type: 'payment' });
+  await fill({ Amount: '7,123', Note: 'Cheque 41' });
+  await press('button', 'Add a photo');
+  await saveAfterKill();
+
+  await open('ExpenseForm');
+  await fill({ Amount: '457', Category: 'Tarpaulin' });
+  await press('button', 'More details');
+  await saveAfterKill();
+
+  await open('Khata', { supplierId });
+  ['6 hours at ₹1,200 · Photo', '₹7,200', 'Cheque 41 · Photo', '₹7,123'].forEach(see);
+  await open('Expenses');
+  await press('button', /^Tarpaulin.*₹457/);
+  expect(photosShown()).toBe(1);
 });
 
 test('killed before a picture was taken, what was typed still comes back', async () => {
