@@ -45,7 +45,13 @@ function entryRows(entry, money) {
       dateCell(entry.date),
       textCell(
         khataLabel(entry),
-        dotted(entry.siteName, detail, PAYMENT_MODES[entry.mode]?.label, entry.note),
+        dotted(
+          entry.siteName,
+          detail,
+          entry.pending && 'Rate pending',
+          PAYMENT_MODES[entry.mode]?.label,
+          entry.note,
+        ),
       ),
       numberCells(
         !entry.isCredit && amount,

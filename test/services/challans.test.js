@@ -237,7 +237,7 @@ test('pending rates are filled in by material, with a load’s own rate where it
     [500_00, 11_904_00, 7_680_00, 3_840_00, 384_00],
   );
   assert.deepEqual(rowsOf(rows[0]), [
-    ['Sand, 100 cft, rate pending', 0],
+    ['Sand, 100 cft', 0],
     ['Freight and loading', 500_00],
   ]);
 });

@@ -45,7 +45,7 @@ export function AllSitesScreen({ route }) {
   const offerStatement = useStatementMenu(scope, filter.range);
   const onScreen = { ...origin, upTo: filter.range.to };
   const footer = (
-    <Row>
+    <Row wrap>
       <Button
         grow
         mode="outlined"

@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { FigureLine, useBalance } from '../../components/Figures.js';
 import { Icon } from '../../components/Icon.js';
 import { Row } from '../../components/Layout.js';
@@ -7,7 +8,7 @@ import { PAYMENT_MODES } from '../../constants/kinds.js';
 import { useMoney } from '../../contexts/services.js';
 import { useEntryLink } from '../../hooks/useLink.js';
 import { differenceWords, itemsOf, khataLabel, tallyTitle } from '../../reports/khataWording.js';
-import { makeStyles } from '../../theme/makeStyles.js';
+import { isTextLarge, makeStyles } from '../../theme/makeStyles.js';
 import { size, space } from '../../theme/tokens.js';
 import { formatDay } from '../../utils/dates.js';
 import { dotted } from '../../utils/text.js';
@@ -19,10 +20,16 @@ const useStyles = makeStyles((colors) => ({
   head: { paddingBottom: space.xs, borderBottomWidth: size.outline, borderColor: colors.primary },
 }));
 
-function Columns({ title, debit, credit, variant, debitTone, style }) {
+/** Large text leaves no room for columns, so there a row is its title and its one amount. */
+function Columns({ title, debit, credit, variant, debitTone }) {
   const styles = useStyles();
+  if (isTextLarge()) {
+    return (
+      <FigureLine strong label={title} value={debit || credit} tone={debit ? debitTone : 'text'} />
+    );
+  }
   return (
-    <Row style={style}>
+    <Row>
       <Text variant={variant} fill>
         {title}
       </Text>
@@ -37,14 +44,11 @@ function Columns({ title, debit, credit, variant, debitTone, style }) {
 }
 
 export function KhataHead() {
+  const headings = !isTextLarge() && { debit: 'Debit (paid)', credit: 'Credit (bill)' };
   return (
-    <Columns
-      variant="label"
-      title="Latest first"
-      debit="Debit (paid)"
-      credit="Credit (bill)"
-      style={useStyles().head}
-    />
+    <View style={useStyles().head}>
+      <Columns variant="label" title="Latest first" {...headings} />
+    </View>
   );
 }
 

@@ -99,7 +99,7 @@ export function KhataScreen({ route }) {
     </>
   );
   const footer = (
-    <Row>
+    <Row wrap>
       <Button grow mode="outlined" label="Add bill" {...add('bill')} />
       <Button grow mode="outlined" label="Add advance" {...add('advance')} />
       <Button grow mode="contained" label="Add payment" {...add('payment')} />

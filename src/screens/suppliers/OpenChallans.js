@@ -34,7 +34,7 @@ export function OpenChallans({ account: { siteId, supplierId, name }, onSeparate
       }
     : { label: 'Yes, add nothing', onPress: navigation.goBack };
   const footer = (
-    <Row>
+    <Row wrap>
       <Button grow mode="outlined" label="No, another bill" onPress={onSeparate} />
       <Button grow mode="contained" {...yes} />
     </Row>

@@ -55,7 +55,8 @@ function extraRows({ source, lines, charges, bill }) {
 /** `{ label, amount }` for each item, and then for all else that the bill holds. */
 export function billRows(challan, money) {
   const items = challan.lines.map((line) => {
-    const note = challan.pending && line.price === null ? ', rate pending' : '';
+    const isSingledOut = challan.pending && line.price === null && challan.lines.length > 1;
+    const note = isSingledOut ? ', no rate' : '';
     return {
       label: `${line.material.name}, ${termsWords(line, money)}${note}`,
       amount: itemAmount(line) ?? 0,

@@ -39,7 +39,7 @@ export async function list(tx, { siteId, materialId, search = '', ...page }) {
     rows: rows.map((row) => ({
       id: row.id,
       date: row.date,
-      amount: row.source === 'client' ? null : row.bill,
+      amount: row.source === 'client' || (row.pending && !row.bill) ? null : row.bill,
       ...challanSource.describe(row, tx.money),
     })),
   };

@@ -3,7 +3,7 @@ import { starting } from './names.js';
 export async function full(stop, app) {
   await stop('suppliers', ['Suppliers'], 'Total to pay');
   await stop('supplier-form', ['Add supplier'], 'Opening balance', 'Back');
-  await stop('khata', [starting('Kaveri Traders')], 'Debit (paid)');
+  await stop('khata', [starting('Kaveri Traders')], 'Latest first');
   await stop('khata-menu', ['More actions'], 'Add refund', 'Cancel');
   await stop('statement-menu', ['Statement'], 'Share PDF', 'Cancel');
   await stop('open-challans', ['Add bill'], 'Unpaid on them');
