@@ -57,6 +57,23 @@ test('what is paid beyond the bills goes to a site that has a khata', async () =
   );
 });
 
+test('a round figure across sites leaves its rest as a discount, on the share that falls short', async () => {
+  const { books, here, siteId, rows } = await owingAtTwoSites();
+  const typed = { ...here, upTo: march(2), discountRest: true };
+  const dues = await books.khata.duesAcrossSites(typed);
+  const canLeave = (amount) => splitOutcome(dues, { amount }).canLeave;
+  assert.deepEqual(['', '900', '2,950', '3,000'].map(canLeave), [0, 0, 50_00, 0]);
+
+  const [id] = await books.khata.payAcrossSites({ ...typed, amount: '2,950' });
+  const [discount] = await rows({ siteId });
+  assert.deepEqual([discount.kind, discount.amount, discount.balance], ['discount', 50_00, 0]);
+  const total = async () => (await books.khata.allSites(here)).total;
+  assert.equal(await total(), 4_000_00);
+  await books.khata.remove({ id, confirmed: ['shares=all'] });
+  await books.khata.payAcrossSites({ ...typed, amount: '900' });
+  assert.equal(await total(), 6_100_00);
+});
+
 test('the shares of a payment name each other, and are corrected or deleted together or alone', async () => {
   const { books, here, lakeId, rows } = await owingAtTwoSites();
   const pay = async () => (await books.khata.payAcrossSites({ ...here, amount: '2,500' }))[0];

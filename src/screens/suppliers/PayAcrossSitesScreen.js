@@ -7,13 +7,14 @@ import { MoneyField } from '../../components/form/TextField.js';
 import { Card, Stack } from '../../components/Layout.js';
 import { Text } from '../../components/Text.js';
 import { useBooks, useMoney } from '../../contexts/services.js';
-import { useToday } from '../../contexts/today.js';
 import { useForm } from '../../hooks/useForm.js';
 import { duesAcrossSites } from '../../queries/khata.js';
+import { useRead } from '../../queries/useRead.js';
 import { inFullLabel } from '../../reports/khataWording.js';
 import { splitOutcome } from '../../services/khata/acrossSites.js';
 import { moneyText, moneyTextOrNone } from '../../utils/money.js';
 import { PhotosField } from '../photos/PhotosField.js';
+import { RestFields } from './PaymentFields.js';
 
 function Share({ form, site }) {
   const balance = useBalance();
@@ -30,16 +31,19 @@ function Share({ form, site }) {
   );
 }
 
-function PayAcrossSites({ draft: dues, params }) {
+function PayAcrossSites({ draft, params }) {
   const { khata } = useBooks();
   const money = useMoney();
-  const { accounts, upTo, inFull } = dues;
+  const { accounts, upTo, inFull } = draft;
   const [{ siteId, supplierId, name }] = accounts;
   const form = useForm(
-    { siteId, supplierId, upTo, date: useToday(), mode: 'cash' },
+    { siteId, supplierId, upTo, date: draft.date, mode: 'cash' },
     params.resumed,
   );
-  const { paid, sites } = splitOutcome(dues, form.values);
+  const { date } = form.values;
+  const redated = date !== draft.date && { siteId, supplierId, upTo, date };
+  const dues = useRead(duesAcrossSites, redated, { keep: true }) ?? draft;
+  const { paid, canLeave, sites } = splitOutcome(dues, form.values);
   const unused = sites.slice(1).filter(({ account }) => !account);
   const shareOf = (site) => <Share key={site.siteId} form={form} site={site} />;
   const untouched = Object.fromEntries(accounts.map((account) => [account.siteId, null]));
@@ -61,6 +65,7 @@ function PayAcrossSites({ draft: dues, params }) {
             onPress={() => form.set({ ...untouched, amount: moneyText(inFull) })}
           />
         )}
+        <RestFields form={form} savedDiscount={0} canLeave={canLeave} />
       </Card>
       <Card>
         <Text variant="caption">

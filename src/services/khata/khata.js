@@ -1,3 +1,4 @@
+import { sumOf } from '../../utils/numbers.js';
 import { allSites, duesAcrossSites, payAcrossSites } from './acrossSites.js';
 import { ageing, bucketsOf } from './ageing.js';
 import { supplierAccount } from './balances.js';
@@ -22,11 +23,16 @@ export async function summary(tx, scope) {
 
 /** The same for all sites together. It lists those that have a khata, the one at `siteId` first. */
 export async function allSitesSummary(tx, { siteId, supplierId }) {
-  const { accounts, total } = await allSites(tx, { siteId, supplierId });
+  const accounts = await allSites(tx, { siteId, supplierId });
   const sites = [];
   for (const site of accounts.filter(({ account }) => account))
     sites.push({ ...site, pending: await pendingCount(tx, site) });
-  return { name: accounts[0].name, total, sites, tally: await latestTally(tx, { supplierId }) };
+  return {
+    name: accounts[0].name,
+    total: sumOf(accounts, 'balance'),
+    sites,
+    tally: await latestTally(tx, { supplierId }),
+  };
 }
 
 export const khata = {

@@ -4,7 +4,7 @@ import * as field from '../fields.js';
 import { findEdited } from '../records.js';
 import { supplierAccount } from './balances.js';
 import { amountBilled, billRules } from './bills.js';
-import { toSettleOf } from './rests.js';
+import { restOf, toSettleOf } from './rests.js';
 
 const ATTACHED =
   'SELECT coalesce(sum(amount), 0) FROM khataEntries WHERE restOfId = :id OR billId = :id';
@@ -40,8 +40,7 @@ export function outcomeOf({ balanceBefore, savedDiscount, toSettle }, typed) {
   const figures = field.peek(typed, type === 'bill' ? billRules(typed) : { amount: field.money });
   const amount = amountBilled(figures) ?? 0;
   const owed = balanceBefore + HAND_ENTRIES[type].sign * amount - (figures.paidNow ?? 0);
-  const rest = toSettle - amount;
-  const canLeave = amount && Math.max(0, Math.min(rest, owed));
+  const { rest, canLeave } = restOf(amount && toSettle, amount, owed);
   const discount = { true: canLeave, false: 0 }[discountRest] ?? savedDiscount;
   return {
     amount,

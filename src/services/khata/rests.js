@@ -15,7 +15,7 @@ export const following = (entry, { siteId, supplierId, date, formerDate }) => ({
   date: !entry || entry.date === formerDate ? date : entry.date,
 });
 
-export const restDiscountOf = (tx, { id }) =>
+const restDiscountOf = (tx, { id }) =>
   tx.get('SELECT * FROM khataEntries WHERE restOfId = :id', { id });
 
 /** Takes the discount that a corrected payment left along with it. */
@@ -52,6 +52,12 @@ export async function toSettleOf(tx, { id = null, challanId = null, billId = nul
   const { seq = Number.MAX_SAFE_INTEGER, date, upTo } = payment;
   const values = { ...payment, id, challanId, billId, seq, upTo: upTo ?? date };
   return (await tx.value(challanId || billId ? OWN_BILL : UNPAID_UP_TO, values)) ?? 0;
+}
+
+/** A payment's `rest`, and how much of it the user `canLeave`: no more than is still `owed`. */
+export function restOf(toSettle, paid, owed) {
+  const rest = toSettle - paid;
+  return { rest, canLeave: Math.max(0, Math.min(rest, owed)) };
 }
 
 /** Makes a saved payment's discount `amount`. It keeps its note and its date. */

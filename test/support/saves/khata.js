@@ -40,7 +40,7 @@ export const INPUTS = {
     async (start) => ({ ...(await settled(start)), amount: '150', date: march(13) }),
     async (start) => ({ ...(await share(start)), date: march(12) }),
   ],
-  'khata.payAcrossSites': [acrossSites],
+  'khata.payAcrossSites': [(start) => ({ ...acrossSites(start), discountRest: true })],
   'khata.remove': [...removing('bill'), share],
   'tallies.save': [adding({ date: march(2) }), editing('tallies', 'tally', { amount: '5' })],
   'tallies.remove': removing('tally'),
