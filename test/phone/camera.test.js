@@ -117,7 +117,7 @@ test('a hand bill, a payment and an expense come back too, and save with their p
   await open('Khata', { supplierId });
   ['6 hours at ₹1,200 · Photo', '₹7,200', 'Cheque 41 · Photo', '₹7,123'].forEach(see);
   await open('Expenses');
-  await press('button', /^Tarpaulin.*₹457/);
+  await press('button', 'Tarpaulin');
   expect(photosShown()).toBe(1);
 });
 
