@@ -4,11 +4,14 @@ import { NoteField } from '../../components/form/PaymentDetails.js';
 import { ModeField } from '../../components/form/PickerField.js';
 import { MoneyField, TextField } from '../../components/form/TextField.js';
 import { Card, Row } from '../../components/Layout.js';
+import { Screen } from '../../components/Screen.js';
 import { CHALLAN_SOURCES } from '../../constants/challans.js';
 import { useBooks } from '../../contexts/services.js';
 import { useSites } from '../../contexts/site.js';
 import { challanCountTick, challanDraft } from '../../queries/challans.js';
-import { useRead } from '../../queries/useRead.js';
+import { supplierNames } from '../../queries/khata.js';
+import { materialList } from '../../queries/stock.js';
+import { useRead, useReadOnce } from '../../queries/useRead.js';
 import { lineField } from '../../services/challans/typed.js';
 import { MOST_PHOTOS } from '../../services/entryPhotos.js';
 import { PhotosField } from '../photos/PhotosField.js';
@@ -107,4 +110,11 @@ function DeliveryForm({ draft, params }) {
   );
 }
 
-export const DeliveryFormScreen = withDraft(challanDraft, DeliveryForm);
+/** A line has no unit until the materials are read, and a sum typed before that would look outdated. */
+function Delivery(props) {
+  const materials = useReadOnce(materialList);
+  const suppliers = useReadOnce(supplierNames);
+  return materials && suppliers ? <DeliveryForm {...props} /> : <Screen />;
+}
+
+export const DeliveryFormScreen = withDraft(challanDraft, Delivery);

@@ -1,4 +1,4 @@
-import { moneyText } from '../../utils/money.js';
+import { moneyTextOrNone } from '../../utils/money.js';
 import { nameKeyOf } from '../../utils/text.js';
 import { photosOf, setPhotos } from '../entryPhotos.js';
 import { askAboutPaidNow, paidNowOf, putPaidNow } from '../khata/paidNow.js';
@@ -8,7 +8,7 @@ import { listMaterials } from '../stock/materials.js';
 import { keptSides } from './countSide.js';
 import { findChallan, receivedLessByLine, stockEntriesOf } from './lines.js';
 import { warnOfLostPayment, warnOfLostReturns, warnOfSlips } from './slips.js';
-import { lineAsTyped, lineField, moneyOrEmpty, readChallan, typedSum } from './typed.js';
+import { lineAsTyped, lineField, readChallan, typedSum } from './typed.js';
 import { amountStamp, totalStamp, withSumsConfirmed } from './typedSums.js';
 
 const TERMS = [
@@ -41,10 +41,10 @@ export async function draft(tx, { id, siteId, supplierId, materialId }) {
     challanNo: saved.challanNo,
     note: saved.note,
     lines: saved.lines.map((line) => ({ ...lineAsTyped(line), amountFor: amountStamp(line) })),
-    charges: moneyOrEmpty(saved.charges || null),
+    charges: moneyTextOrNone(saved.charges),
     total: typedSum(saved.typedTotal),
     totalFor: totalStamp(saved),
-    paidNow: payment ? moneyText(payment.amount) : '',
+    paidNow: moneyTextOrNone(payment?.amount),
     mode: payment?.mode ?? saved.mode ?? 'cash',
     photos: await photosOf(tx, { challanId: id }),
   };
