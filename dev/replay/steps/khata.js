@@ -55,6 +55,6 @@ export const khata = {
         balance: closing,
       };
     },
-    ageing: (books, input) => books.khata.ageing(input),
+    ageing: async (books, input) => ({ buckets: (await books.khata.summary(input)).buckets }),
   },
 };

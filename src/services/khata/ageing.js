@@ -3,7 +3,6 @@
 import { AGE_BUCKETS, OLDEST_AGE } from '../../constants/khata.js';
 import { daysBetween, FIRST_DAY, shiftDay } from '../../utils/dates.js';
 import { sumOf } from '../../utils/numbers.js';
-import { supplierAccount } from './balances.js';
 
 /** SQL for the sum, zero or less, of the postings `debit` that go against the posting `credit`. */
 export const setAgainst = (where = 'TRUE') => `(
@@ -58,10 +57,6 @@ export async function bucketsOf(tx, account) {
   const isIn = (bucket) => (day) => eves.filter((eve) => day.date <= eve).length === bucket;
   return AGE_BUCKETS.map((_, bucket) => sumOf(unpaid.filter(isIn(bucket)), 'unpaid'));
 }
-
-export const ageing = async (tx, scope) => ({
-  buckets: await bucketsOf(tx, await supplierAccount(tx, scope)),
-});
 
 /** Adds to each account the age in days of its oldest unpaid bill: null with none, Infinity past OLDEST_AGE. */
 export async function withOldestUnpaid(tx, accounts) {

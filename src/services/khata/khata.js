@@ -1,6 +1,6 @@
 import { sumOf } from '../../utils/numbers.js';
 import { allSites, duesAcrossSites, payAcrossSites } from './acrossSites.js';
-import { ageing, bucketsOf } from './ageing.js';
+import { bucketsOf } from './ageing.js';
 import { supplierAccount } from './balances.js';
 import { draft, remove, save } from './entries.js';
 import { agreementOf } from './gangs.js';
@@ -42,7 +42,6 @@ export const khata = {
     page: khataPage,
     statement,
     quantityTotals,
-    ageing,
     draft,
     openChallans,
     duesAcrossSites,
