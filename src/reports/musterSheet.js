@@ -16,6 +16,7 @@ import {
   totalRow,
   wideCell,
 } from './page.js';
+import { BALANCE_KEY, movementLines } from './wageWording.js';
 
 // Past this, a column for each day does not fit the paper.
 const MOST_DAYS = 31;
@@ -110,9 +111,7 @@ export function musterFigures({ totals, dayLabour }, money) {
   return [
     ['Days worked', formatHalves(totals.halfDays)],
     ['Brought forward', balances(totals.broughtForward)],
-    ['Earned', money(totals.earned)],
-    totals.writtenOff && ['Written off', money(totals.writtenOff)],
-    ['Paid', money(totals.paid)],
+    ...movementLines(totals, money),
     ['Closing balance', balances(totals.closing)],
     dayLabour.heads && ['Day labour', `${dayLabour.heads} hired, ${money(dayLabour.amount)}`],
   ].filter(Boolean);
@@ -132,7 +131,6 @@ export function musterSheet(muster, money) {
       rows.length > 0 && crewTable(muster, days, money),
       dayLabour.rows.length > 0 && dayLabourTable(dayLabour, money),
     ],
-    footnote:
-      'P is present, H half day and A absent. A number under a letter is hours of overtime. Earned includes the extra pay and cuts shown under it. Paid is the wages and the advances (adv.) given on these dates, less what was repaid or moved to another site. “Due” is owed to the worker. “Advance” is held by the worker.',
+    footnote: `P is present, H half day and A absent. A number under a letter is hours of overtime. Earned includes the extra pay and cuts shown under it. Paid is the wages and the advances (adv.) given on these dates, less what was repaid or moved to another site. ${BALANCE_KEY}`,
   });
 }

@@ -14,7 +14,14 @@ import {
   totalRow,
   wideCell,
 } from './page.js';
-import { overtimeWords, settlementChange, wageEntryDetail, wageEntryName } from './wageWording.js';
+import {
+  BALANCE_KEY,
+  movementLines,
+  overtimeWords,
+  settlementChange,
+  wageEntryDetail,
+  wageEntryName,
+} from './wageWording.js';
 
 const daysTable = ({ marks, halfDays, otHalfHours, dayWages }, money) =>
   table({
@@ -63,18 +70,15 @@ function entriesTable({ entries, paid }, money) {
   });
 }
 
-/** From brought forward to the closing balance. A line with nothing to say is left out. */
-export const statementFigures = (statement, money) =>
+/** From brought forward to the closing balance. */
+export const statementFigures = (statement, money) => [
   [
-    [
-      statement.period.from ? 'Brought forward' : 'Opening balance',
-      balanceWords(statement.broughtForward, money),
-    ],
-    ['Earned', money(statement.earned)],
-    statement.writtenOff && ['Written off', money(statement.writtenOff)],
-    ['Paid', money(statement.paid)],
-    ['Closing balance', balanceWords(statement.closing, money)],
-  ].filter(Boolean);
+    statement.period.from ? 'Brought forward' : 'Opening balance',
+    balanceWords(statement.broughtForward, money),
+  ],
+  ...movementLines(statement, money),
+  ['Closing balance', balanceWords(statement.closing, money)],
+];
 
 export function wageStatement(statement, money) {
   const { worker, site, period, entries, peshgi } = statement;
@@ -90,6 +94,6 @@ export function wageStatement(statement, money) {
       entries.length > 0 && entriesTable(statement, money),
     ],
     signatures: ['For the site', 'Worker’s signature or thumbprint'],
-    footnote: `${peshgi ? `The closing balance includes ${money(peshgi)} of peshgi. ` : ''}Earned is the days and any extra pay, less cuts. “Due” is owed to the worker. “Advance” is held by the worker.`,
+    footnote: `${peshgi ? `The closing balance includes ${money(peshgi)} of peshgi. ` : ''}Earned is the days and any extra pay, less cuts. ${BALANCE_KEY}`,
   });
 }

@@ -32,3 +32,13 @@ export const settlementChange = ({ earned, earnedNow }, money) =>
 
 export const overtimeWords = ({ otHalfHours, otRateSnapshot }, money) =>
   otHalfHours > 0 && `${formatHalves(otHalfHours)} h × ${money(otRateSnapshot)}`;
+
+/** What leads from brought forward to a closing balance. */
+export const movementLines = ({ earned, writtenOff, paid }, money) =>
+  [
+    ['Earned', money(earned)],
+    writtenOff && ['Written off', money(writtenOff)],
+    ['Paid', money(paid)],
+  ].filter(Boolean);
+
+export const BALANCE_KEY = '“Due” is owed to the worker. “Advance” is held by the worker.';

@@ -38,7 +38,7 @@ flow('a running site is brought in, and its cash book follows a corrected receip
   await app.tap('Save');
   await app.see('₹2,96,000 left');
   await app.tap('Search and filter');
-  await app.type('Search a name, note or amount', '840');
+  await app.type('Search entries', '840');
   await app.gone('₹3,160 out');
   await app.see('₹840 out');
 

@@ -65,7 +65,8 @@ test('the day’s report leaves amounts out unless asked', async () => {
   await books.attendance.mark({ ...here, workerId: rekhaId, status: 'half' });
   await books.attendance.markAll(here);
   await agreed(books.dayLabour.save, { siteId, date, category: 'helper', heads: '4', rate: '500' });
-  await books.challans.save({ ...here, lines: [{ materialId, quantity: '100', rate: '380' }] });
+  const lines = ['60', '40'].map((quantity) => ({ materialId, quantity, rate: '380' }));
+  await books.challans.save({ ...here, lines });
   await books.consumption.save({ ...here, quantity: '30', workName: 'Slab' });
   const report = await books.dashboard.dayReport(here);
   assert.deepEqual(dayMessage(report, { note: 'Rain after 4 ' }).split('\n').filter(Boolean), [

@@ -1,8 +1,10 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
-import { Card } from '../../components/Layout.js';
+import { Button } from '../../components/Button.js';
+import { Card, Row } from '../../components/Layout.js';
 import { Text } from '../../components/Text.js';
+import { useLink } from '../../hooks/useLink.js';
 import { makeStyles, useColors } from '../../theme/makeStyles.js';
 import { FONT, size, space, typeScale } from '../../theme/tokens.js';
 import { formatDay, formatPeriod } from '../../utils/dates.js';
@@ -17,6 +19,8 @@ const useStyles = makeStyles((colors) => ({
 export function HeadcountChart({ days }) {
   const styles = useStyles();
   const colors = useColors();
+  const link = useLink();
+  const period = { from: days[0].date, to: days.at(-1).date };
   const [width, setWidth] = useState(0);
   const bars = days.map(({ date, present }) => ({
     value: present,
@@ -33,7 +37,10 @@ export function HeadcountChart({ days }) {
     .join(', ');
   return (
     <Card title="Workers present">
-      <Text variant="caption">{formatPeriod({ from: days[0].date, to: days.at(-1).date })}</Text>
+      <Row between wrap>
+        <Text variant="caption">{formatPeriod(period)}</Text>
+        <Button label="Muster" {...link('Muster', { period })} />
+      </Row>
       <View
         accessible
         role="figure"

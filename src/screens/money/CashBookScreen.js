@@ -19,7 +19,7 @@ import { dotted } from '../../utils/text.js';
 import { NothingFound } from './NothingFound.js';
 import { useSearchedPages } from './useSearchedPages.js';
 
-const MODES = [{ value: null, label: 'Any mode' }, ...optionsOf(PAYMENT_MODES)];
+const MODES = [{ value: null, label: 'Any' }, ...optionsOf(PAYMENT_MODES)];
 const UNFILTERED = { search: '', mode: null };
 
 const leftWords = (paise, money) => `${money(Math.abs(paise))} ${paise < 0 ? 'short' : 'left'}`;
@@ -96,7 +96,7 @@ export function CashBookScreen() {
             onChange={(next) => setFilter({ search, mode: next })}
           />
           <SearchField
-            label="Search a name, note or amount"
+            label="Search entries"
             value={search}
             onChange={(next) => setFilter({ search: next, mode })}
           />

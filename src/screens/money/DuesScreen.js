@@ -51,7 +51,7 @@ export function DuesScreen() {
         onChange={setSide}
       />
       {(search !== '' || dues[side].length >= FEWEST_TO_SEARCH) && (
-        <SearchField label="Search a name or site" value={search} onChange={setSearch} />
+        <SearchField label="Search dues" value={search} onChange={setSearch} />
       )}
       {!search && dues[side].length > 0 && <Totals dues={dues} side={side} />}
     </>

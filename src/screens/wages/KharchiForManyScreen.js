@@ -20,6 +20,7 @@ import { useRead } from '../../queries/useRead.js';
 import { kharchiSheet } from '../../queries/wages.js';
 import { elsewhereWords } from '../../reports/paySlip.js';
 import { kharchiTotal } from '../../services/wages/kharchi.js';
+import { isTextLarge } from '../../theme/makeStyles.js';
 import { size, space } from '../../theme/tokens.js';
 import { balanceWords } from '../../utils/money.js';
 import { counted, dotted } from '../../utils/text.js';
@@ -27,6 +28,7 @@ import { counted, dotted } from '../../utils/text.js';
 const styles = StyleSheet.create({
   row: { paddingBottom: space.xs },
   amount: { width: 2 * size.row },
+  ownLine: { width: '100%' },
 });
 
 const rowKey = ({ workerId }) => workerId;
@@ -39,7 +41,7 @@ function KharchiRow({ worker, ...amount }) {
     ...worker.elsewhere.map((other) => elsewhereWords(other, money)),
   );
   return (
-    <Row style={styles.row}>
+    <Row wrap style={styles.row}>
       <Fill>
         <Text variant="heading">{worker.label}</Text>
         <Text variant="caption">
@@ -54,7 +56,7 @@ function KharchiRow({ worker, ...amount }) {
           </Text>
         )}
       </Fill>
-      <View style={styles.amount}>
+      <View style={isTextLarge() ? styles.ownLine : styles.amount}>
         <MoneyField label="Kharchi" aria-label={`Kharchi, ${worker.label}`} {...amount} />
       </View>
     </Row>

@@ -39,16 +39,16 @@ function MusterRow({ worker, siteId, period }) {
       caption={dotted(
         workedWords(worker),
         broughtForward !== 0 && `${balance(broughtForward).value} before`,
-        `earned\u00a0${money(earned)}`,
+        earned !== 0 && `earned\u00a0${money(earned)}`,
         writtenOff > 0 && `written off\u00a0${money(writtenOff)}`,
-        `paid\u00a0${money(paid)}`,
+        paid !== 0 && `paid\u00a0${money(paid)}`,
       )}
       {...link('WageStatement', { siteId, workerId, range: period })}
     />
   );
 }
 
-/** The route's `period` is that of a payday. Without one it opens on this week. */
+/** The route's `period` is a payday's, or the headcount chart's. Without one it opens on this week. */
 export function MusterScreen({ route }) {
   const site = useRouteSite(route);
   const money = useMoney();

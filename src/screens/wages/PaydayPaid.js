@@ -1,7 +1,7 @@
 import { Button, IconButton } from '../../components/Button.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { FigureCard } from '../../components/Figures.js';
-import { Row } from '../../components/Layout.js';
+import { Page, Row } from '../../components/Layout.js';
 import { List } from '../../components/List.js';
 import { Screen } from '../../components/Screen.js';
 import { Text } from '../../components/Text.js';
@@ -106,10 +106,12 @@ export function LastPaydayScreen({ navigation, route }) {
   return (
     <Screen title="Wages paid" subtitle={site.name}>
       {outcome && (
-        <EmptyState
-          icon="history"
-          message="After your first payday, its slips and its wage sheet will be here."
-        />
+        <Page>
+          <EmptyState
+            icon="history"
+            message="After your first payday, its slips and its wage sheet will be here."
+          />
+        </Page>
       )}
     </Screen>
   );

@@ -15,6 +15,9 @@ const useStyles = makeStyles((colors) => ({
   // The control's icon lines up with the margin, and its target reaches into it.
   control: { marginLeft: (size.icon - size.target) / 2 },
   body: { flex: 1, paddingVertical: space.xs },
+  // A long amount drops to a line of its own before it squeezes the name.
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: '50%', minWidth: 0 },
+  amount: { marginLeft: 'auto' },
 }));
 
 /** A `control`, then a name and one large amount over its `working` and any `remark`. */
@@ -24,11 +27,11 @@ export function WageRow({ control, name, amount, tone, working, remark, ...press
     <View role="group" aria-label={name} style={styles.row}>
       <View style={styles.control}>{control}</View>
       <Tap {...press} style={styles.body}>
-        <Row>
-          <Text variant="heading" fill>
+        <Row wrap>
+          <Text variant="heading" style={styles.name}>
             {name}
           </Text>
-          <Text variant="title" tone={tone}>
+          <Text variant="title" tone={tone} style={styles.amount}>
             {amount}
           </Text>
         </Row>

@@ -28,7 +28,7 @@ export function proposeAmounts({ free, recovered, payable }, typed) {
 }
 
 /** What a round payment leaves owed, or pays over when below zero. Zero for any other payment. */
-export function oddRupees({ free, earnedEver }, { paid, recovered }) {
+function oddRupees({ free, earnedEver }, { paid, recovered }) {
   const odd = free - recovered - paid;
   const isSmall = Math.abs(odd) <= Math.min(MOST_ODD, paid / 2);
   return paid % ROUND === 0 && isSmall && odd <= earnedEver ? odd : 0;
