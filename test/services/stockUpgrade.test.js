@@ -66,6 +66,19 @@ test('format-1 stock keeps its opening stock and its values, and stays editable'
   await assert.rejects(edit(books.returns, 'back', { quantity: '30' }), /cannot go back/);
 });
 
+test('an older challan that format 1 set against opening stock shows a loss no more', async () => {
+  const { books } = await createPlayer(
+    await format1Stock([
+      ['first', 2, 1, 'count', 4, null],
+      ['load', 1, 0, 'delivery', 10, 3800, { supplierId }],
+      ['morning', 2, 0, 'use', 5, null],
+      ['evening', 2, 2, 'use', 1, null],
+    ]),
+  );
+  const { short, loss, onHand } = await books.stock.summary(REGISTER);
+  assert.deepEqual([short, loss, onHand], [0, 0, 3000]);
+});
+
 test('format-1 purposes become works, and the purpose of a waste alone its cause', async () => {
   const consumed = [
     ['use', 4, 'Floor 1 slab'],

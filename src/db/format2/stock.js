@@ -15,13 +15,16 @@ import { stockWorkings } from './stockWorkings.js';
 
 const POSTED = 'siteId, materialId, date, kind, amount, supplierId, deliveryId, refundMode';
 
-// In format 1 a register's first entry, if a count, was its opening stock, and its day's entries lay after it.
+const noEntry = (where) => `NOT EXISTS (
+  SELECT 1 FROM stockEntries WHERE siteId = entry.siteId AND materialId = entry.materialId AND ${where})`;
+
+// Opening stock is a count that leads its register, as in format 1, or that did when it was saved.
+// Its day's entries stay on their side of it.
 const OPENINGS = `
   UPDATE stockEntries AS entry SET kind = 'opening', place = -1, amount = 0
-  WHERE kind = 'count' AND NOT EXISTS (
-    SELECT 1 FROM stockEntries WHERE siteId = entry.siteId AND materialId = entry.materialId
-      AND (date, place) < (entry.date, 1));
-  UPDATE stockEntries SET place = 0 WHERE place = 2 AND (siteId, materialId, date) IN (
+  WHERE kind = 'count' AND (${noEntry('(date, place) < (entry.date, 1)')}
+    OR ${noEntry('date <= entry.date AND seq < entry.seq')});
+  UPDATE stockEntries SET place = place - 2 WHERE place IN (0, 2) AND (siteId, materialId, date) IN (
     SELECT siteId, materialId, date FROM stockEntries WHERE kind = 'opening');`;
 
 /** Format 1's values stay as if typed, but for a "received less" that was at its delivery's rate. */
