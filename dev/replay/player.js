@@ -3,6 +3,7 @@ import { createBooks, openBooksDatabase } from '../../src/services/books.js';
 import { openSettings } from '../../src/services/settings.js';
 import { Refusal, saveWithConsent } from '../../src/utils/refusal.js';
 import { createMemoryStorage } from '../node/storage.js';
+import { throughEitherHalf } from './halves.js';
 import { createLabels } from './labels.js';
 import { ACTIONS, QUESTIONS, RECORDS } from './steps/index.js';
 
@@ -17,13 +18,15 @@ const LABELLED = {
 };
 
 /** How a kind of record is added, edited and deleted: through its form, unless it says otherwise. */
-const waysOf = ({ subject, madeBy = 'save', removedBy = subject, fixed, ...own }) => ({
+const formWays = ({ subject, madeBy = 'save', removedBy = subject, fixed, ...own }) => ({
   add: (books, input) => books[subject][madeBy]({ ...input, ...fixed }),
   edit: async (books, input) =>
     books[subject].save({ ...(await books[subject].draft({ id: input.id })), ...input }),
   remove: (books, input) => books[removedBy].remove(input),
   ...own,
 });
+
+const waysOf = (record) => (record.halves ? throughEitherHalf(formWays(record)) : formWays(record));
 
 /** Plays the steps of a case through the services, on the database behind `driver`. */
 export async function createPlayer(driver) {

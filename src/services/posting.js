@@ -1,10 +1,12 @@
 // What happens to the books after any save, before it commits.
+import { isForUser } from '../utils/refusal.js';
 import { splitDiscounts } from './khata/discounts.js';
 import { guardRests } from './khata/rests.js';
 import { guardTallies } from './khata/tallyGuard.js';
 import { mergeAccounts, rewritePostings } from './postings/rewrite.js';
 import { SOURCES } from './postings/sources.js';
 import { guardTotals } from './postings/totals.js';
+import { refuseDeletedChoice } from './records.js';
 import { RESTART_STOCK, workOutStock } from './stock/rework.js';
 import { workOutAdvances } from './wages/advances.js';
 import { RESTART_WORKS, workOutWorks } from './works/judge.js';
@@ -26,11 +28,21 @@ export async function post(tx, onBatch) {
   return [...changes.accounts, ...(await post(tx))];
 }
 
+/** The cause is looked for only after a failure, so that no sound save pays for the search. */
+async function runSave(tx, save, input) {
+  try {
+    return await save(tx, input);
+  } catch (error) {
+    if (!isForUser(error)) await refuseDeletedChoice(tx, input);
+    throw error;
+  }
+}
+
 /** Runs a save. One that reads a balance after it writes calls `tx.post()` in between. */
 export async function saveAndPost(statements, save, input) {
   const moved = [];
   const tx = { ...statements, post: async () => void moved.push(...(await post(tx))) };
-  const result = await save(tx, input);
+  const result = await runSave(tx, save, input);
   await tx.post();
   for (const guard of GUARDS) await guard(tx, input, mergeAccounts(moved));
   return result;

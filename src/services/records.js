@@ -8,6 +8,22 @@ export async function mustFind(tx, table, id) {
   return record ?? refuse('This is no longer in the books');
 }
 
+const CHOSEN_FROM = {
+  siteId: 'sites',
+  toSiteId: 'sites',
+  workerId: 'workers',
+  supplierId: 'suppliers',
+  materialId: 'materials',
+};
+
+/** A form can stay open while something that it has chosen is deleted. */
+export async function refuseDeletedChoice(tx, input) {
+  for (const [name, table] of Object.entries(CHOSEN_FROM)) {
+    if (input[name] && !(await tx.get(`SELECT 1 FROM ${table} WHERE id = :${name}`, input)))
+      refuse(`This ${table.slice(0, -1)} is no longer in the books`);
+  }
+}
+
 /** The record that a form edits, or null when the form adds one. */
 export const findEdited = (tx, table, id) => (id ? mustFind(tx, table, id) : null);
 

@@ -22,6 +22,8 @@ class Warning extends Error {
   }
 }
 
+export const isForUser = (error) => error instanceof Refusal || error instanceof Warning;
+
 /** Asks `{ code, title, message, action }`. The save goes on, or is dropped. */
 export function warn({ confirmed = [] }, question) {
   if (!confirmed.includes(question.code)) throw new Warning(question);

@@ -33,10 +33,10 @@ export const stock = {
     material: { subject: 'materials' },
     return: stockEntry('returns'),
     receivedLess: { ...stockEntry('returns'), add: addReceivedLess },
-    transfer: stockEntry('transfers', (input) => ({
-      toBeforeCount: input.beforeCount,
-      ...input,
-    })),
+    transfer: {
+      ...stockEntry('transfers', (input) => ({ toBeforeCount: input.beforeCount, ...input })),
+      halves: { table: 'stockEntries', column: 'transferId' },
+    },
     count: stockEntry('counts'),
   },
   questions: {

@@ -28,7 +28,11 @@ export const wages = {
     extraPay: entry('extraPay'),
     cut: entry('cut'),
     writeOff: entry('writeOff'),
-    moveAdvance: { subject: 'movedAdvances', removedBy: 'wages' },
+    moveAdvance: {
+      subject: 'movedAdvances',
+      removedBy: 'wages',
+      halves: { table: 'wageEntries', column: 'moveId' },
+    },
   },
   actions: {
     async payAll(books, input) {
