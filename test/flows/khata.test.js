@@ -66,7 +66,9 @@ flow(
     await app.taps('Last month', 'Add payment', 'Unpaid up to 28 Feb: ₹50,400');
     await row(app, 'Settles bills up to: 28 Feb 2026');
     await app.type('Amount', '50,000');
-    await app.taps('Leave the other ₹400 as a discount', 'Save', 'All time');
+    await app.taps('Leave the other ₹400 as a discount', 'Save');
+    await app.see('Saved on 14 Mar 2026, after the dates shown.');
+    await app.tap('All time');
     await row(app, /^Discount ₹400.*₹20,000 due/);
 
     await app.tap(/^Payment ₹50,000/);

@@ -71,11 +71,11 @@ function DeliveryForm({ draft, params }) {
   const { challans } = useBooks();
   const delivery = useDeliveryForm(draft, params.resumed);
   const { form, shown, figures } = delivery;
-  const { site, sites } = useSites();
+  const { sites } = useSites();
   return (
     <FormScreen
       title={draft.id ? 'Edit delivery' : 'New delivery'}
-      subtitle={draft.siteId !== site.id && sites.find(({ id }) => id === draft.siteId).name}
+      subtitle={sites.length > 1 && sites.find(({ id }) => id === draft.siteId).name}
       form={form}
       save={({ confirmed }) => challans.save({ ...shown, confirmed })}
       savedMessage={figures.pending && 'Saved. Its rate can be filled in later.'}

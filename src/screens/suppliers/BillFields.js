@@ -3,7 +3,7 @@ import { MoneyField, NumberField, TextField } from '../../components/form/TextFi
 import { Row } from '../../components/Layout.js';
 
 /** Piece work. A changed quantity or rate works the amount out again. */
-export function MeasureFields({ form }) {
+export function MeasureFields({ form, hint }) {
   const measure = (name) => ({
     ...form.field(name),
     onChange: (typed) => form.set({ [name]: typed, amount: null }),
@@ -20,7 +20,7 @@ export function MeasureFields({ form }) {
           {...form.field('unitName')}
         />
       </Row>
-      <MoneyField label="Rate" {...measure('rate')} />
+      <MoneyField label="Rate" hint={hint} {...measure('rate')} />
     </>
   );
 }

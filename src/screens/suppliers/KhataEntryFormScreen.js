@@ -80,7 +80,12 @@ function KhataEntryForm({ draft, params }) {
             photos.length > 0 || paidNow || hasUnusualHead || (!isPieceWork && (quantity || rate))
           }
         >
-          {isBill && !isPieceWork && <MeasureFields form={form} />}
+          {isBill && !isPieceWork && (
+            <MeasureFields
+              form={form}
+              hint={rate && outcome.amount > 0 && `The bill is ${money(outcome.amount)}`}
+            />
+          )}
           {isBill && <BillDetails form={form} heads={draft.heads} />}
           {id && <SupplierField {...form.field('supplierId')} />}
           <PhotosField form={form} />
