@@ -57,6 +57,13 @@ test('what is paid beyond the bills goes to a site that has a khata', async () =
   );
 });
 
+test('an advance at one site is told apart from what the others owe', async () => {
+  const { books, here, add } = await owingAtTwoSites();
+  await add('advance', '2,500');
+  const { inFull, advances } = await books.khata.duesAcrossSites(here);
+  assert.deepEqual([inFull, advances], [5_000_00, 500_00]);
+});
+
 test('a round figure across sites leaves its rest as a discount, on the share that falls short', async () => {
   const { books, here, siteId, rows } = await owingAtTwoSites();
   const typed = { ...here, upTo: march(2), discountRest: true };

@@ -5,6 +5,7 @@ import { MoreDetails } from '../../components/form/MoreDetails.js';
 import { PaymentDetails } from '../../components/form/PaymentDetails.js';
 import { MoneyField } from '../../components/form/TextField.js';
 import { Card, Stack } from '../../components/Layout.js';
+import { Notice } from '../../components/Notice.js';
 import { Text } from '../../components/Text.js';
 import { useBooks, useMoney } from '../../contexts/services.js';
 import { useForm } from '../../hooks/useForm.js';
@@ -34,7 +35,7 @@ function Share({ form, site }) {
 function PayAcrossSites({ draft, params }) {
   const { khata } = useBooks();
   const money = useMoney();
-  const { accounts, upTo, inFull } = draft;
+  const { accounts, upTo, inFull, advances } = draft;
   const [{ siteId, supplierId, name }] = accounts;
   const form = useForm(
     { siteId, supplierId, upTo, date: draft.date, mode: 'cash' },
@@ -63,6 +64,11 @@ function PayAcrossSites({ draft, params }) {
             mode="tonal"
             label={`${inFullLabel(upTo)}: ${money(inFull)}`}
             onPress={() => form.set({ ...untouched, amount: moneyText(inFull) })}
+          />
+        )}
+        {inFull > 0 && advances > 0 && (
+          <Notice
+            message={`The supplier also holds ${money(advances)} as an advance, which is not taken off that sum.`}
           />
         )}
         <RestFields form={form} savedDiscount={0} canLeave={canLeave} />

@@ -1,5 +1,6 @@
 // One amount paid to a supplier for several sites. Each site's id names the field of its share.
 import { PAYMENT_MODES } from '../../constants/kinds.js';
+import { totalBalances } from '../../utils/money.js';
 import { sumOf } from '../../utils/numbers.js';
 import { refuse } from '../../utils/refusal.js';
 import { setPhotos } from '../entryPhotos.js';
@@ -34,7 +35,8 @@ export async function duesAcrossSites(tx, { date = tx.today, ...scope }) {
   }
   unpaid.sort((a, b) => (a.date > b.date) - (a.date < b.date));
   const settled = unpaid.filter((credit) => !upTo || !credit.source || credit.date <= upTo);
-  return { accounts, unpaid, date, upTo, inFull: sumOf(settled, 'unpaid') };
+  const { advances } = totalBalances(accounts.map(({ balance }) => balance));
+  return { accounts, unpaid, advances, date, upTo, inFull: sumOf(settled, 'unpaid') };
 }
 
 // A share that was never touched follows the amount. One that was emptied is zero.
