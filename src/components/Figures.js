@@ -1,7 +1,7 @@
 import { Children, createContext, use } from 'react';
 import { View } from 'react-native';
 import { useMoney } from '../contexts/services.js';
-import { makeStyles } from '../theme/makeStyles.js';
+import { isTextLarge, makeStyles } from '../theme/makeStyles.js';
 import { radius, space } from '../theme/tokens.js';
 import { balanceWords } from '../utils/money.js';
 import { Card, Row } from './Layout.js';
@@ -20,7 +20,7 @@ const useStyles = makeStyles(() => ({
 }));
 
 const HALF_ROW_LETTERS = 10;
-const WHOLE_ROW_LETTERS = 18;
+const wholeRowLetters = () => (isTextLarge() ? 12 : 18);
 
 /** Whether any figure of a grid is long, so that all of them are set smaller together. */
 const CrowdedContext = createContext(false);
@@ -63,7 +63,7 @@ function Figure({ label, value, tone, tinted }) {
       style={useStyles().figure}
     >
       <Text
-        variant={use(CrowdedContext) || value.length > WHOLE_ROW_LETTERS ? 'title' : 'figure'}
+        variant={use(CrowdedContext) || value.length > wholeRowLetters() ? 'title' : 'figure'}
         tone={tone}
         align="center"
       >

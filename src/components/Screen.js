@@ -8,7 +8,6 @@ import { useHideSplash } from '../contexts/splash.js';
 import { makeStyles } from '../theme/makeStyles.js';
 import { radius, size, space } from '../theme/tokens.js';
 import { FieldOrder } from './form/FieldOrder.js';
-import { Fill } from './Layout.js';
 import { LongName } from './LongName.js';
 import { BarText, Text } from './Text.js';
 
@@ -18,6 +17,7 @@ const useStyles = makeStyles((colors) => ({
   header: { height: 'auto', minHeight: size.field },
   back: { width: size.target, height: size.target, margin: 0, borderRadius: radius.round },
   body: { flex: 1 },
+  card: { backgroundColor: colors.card },
   outdated: { opacity: 0, pointerEvents: 'none' },
   titles: { flex: 1, paddingTop: space.xs, paddingHorizontal: space.xs },
   alone: { paddingLeft: space.md - space.xs },
@@ -45,8 +45,8 @@ function Body({ children }) {
   );
 }
 
-/** A header, a body and a footer. The tab bar has its own inset. */
-export function Frame({ header, footer, overTabs, children }) {
+/** A header, a body and a footer. The tab bar has its own inset. Fields outside a card need `onCard`. */
+export function Frame({ header, footer, overTabs, onCard, children }) {
   const styles = useStyles();
   useHideSplash();
   const { bottom } = useSafeAreaInsets();
@@ -56,7 +56,7 @@ export function Frame({ header, footer, overTabs, children }) {
         <BarText>{header}</BarText>
       </Appbar.Header>
       <Body>
-        <Fill>{children}</Fill>
+        <View style={[styles.body, onCard && styles.card]}>{children}</View>
         {footer && <View style={styles.footer}>{footer}</View>}
       </Body>
     </View>

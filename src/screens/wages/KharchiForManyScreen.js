@@ -100,7 +100,7 @@ export function KharchiForManyScreen({ route }) {
   );
   return (
     <MarkedErrors>
-      <Screen title="Kharchi to several" subtitle={site.name} footer={footer}>
+      <Screen onCard title="Kharchi to several" subtitle={site.name} footer={footer}>
         <List
           rows={crew}
           rowKey={rowKey}

@@ -77,7 +77,7 @@ function PaydaySheet({ site, days, onPaid }) {
     </>
   );
   return (
-    <Screen title="Payday" subtitle={site.name} actions={actions} footer={footer}>
+    <Screen onCard title="Payday" subtitle={site.name} actions={actions} footer={footer}>
       <List
         rows={sheet?.rows}
         rowKey={rowKey}
