@@ -3,7 +3,14 @@ import { withTallies } from '../services/khata/pages.js';
 import { balanceWords } from '../utils/money.js';
 import { formatQuantity } from '../utils/quantity.js';
 import { dotted } from '../utils/text.js';
-import { differenceWords, itemsOf, khataLabel, pendingWords, tallyTitle } from './khataWording.js';
+import {
+  differenceWords,
+  itemsOf,
+  khataLabel,
+  openingLabel,
+  pendingWords,
+  tallyTitle,
+} from './khataWording.js';
 import {
   dateCell,
   markup,
@@ -18,8 +25,6 @@ import {
   totalRow,
   wideCell,
 } from './page.js';
-
-const openingLabel = ({ from }) => (from ? 'Brought forward' : 'Opening balance');
 
 const figuresOf = ({ period, khata }, money) => [
   [openingLabel(period), balanceWords(khata.broughtForward, money)],

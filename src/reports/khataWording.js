@@ -5,6 +5,8 @@ import { moreOrLess } from '../utils/money.js';
 import { dotted } from '../utils/text.js';
 import { challanWords } from './wording.js';
 
+export const openingLabel = ({ from }) => (from ? 'Brought forward' : 'Opening balance');
+
 /** In a khata, a delivery is its bill. */
 export const khataLabel = ({ kind }) => ENTRY_KINDS[kind === 'challan' ? 'bill' : kind].label;
 
