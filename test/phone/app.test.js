@@ -38,7 +38,7 @@ const SIGNS = {
   MaterialForm: 'New material',
   Photo: 'no longer on the phone',
   SupplierForm: 'New supplier',
-  Khata: 'Debit (paid)',
+  Khata: 'Latest first',
   KhataEntryForm: 'Is the bill for these challans',
   AllSites: 'All sites together',
   PayAcrossSites: 'The oldest bills',
