@@ -40,11 +40,20 @@ const SIGNS = {
   SupplierForm: 'New supplier',
   Khata: 'Latest first',
   KhataEntryForm: 'Is the bill for these challans',
-  AllSites: 'All sites together',
+  AllSites: 'Neem Villa',
   PayAcrossSites: 'The oldest bills',
   TallyForm: 'A tally changes',
   Expenses: 'Total expenses',
   ExpenseForm: 'Transport',
+  CashBook: 'Money out',
+  CashEntryForm: 'What the client paid',
+  EarlierForm: 'Spent before Sahul',
+  Client: 'Add receipt',
+  Dues: 'Total due',
+  Spend: 'Daily wages',
+  SpendEntries: 'Attendance ·',
+  DayReport: 'Nobody is marked',
+  EntriesAhead: 'Nothing is dated after today',
   Settings: 'Sahul 2.',
   Backup: 'Last local backup',
   KeptBackups: 'On this phone',
@@ -52,6 +61,8 @@ const SIGNS = {
   SiteForm: 'New site',
   Restore: 'Restore from a file',
 };
+
+const OWN_PARAMS = { CashEntryForm: { kind: 'receipt' } };
 
 test('every tab and every screen renders', async () => {
   const names = Object.keys({ ...SITE_SCREENS, ...GENERAL_SCREENS });
@@ -62,6 +73,8 @@ test('every tab and every screen renders', async () => {
     type: 'bill',
     name: 'challan.jpg',
     advance: 100,
+    head: 'workforce',
+    spellings: ['marks'],
   };
   see('Workers present');
   for (const [tab, sign] of Object.entries({
@@ -74,7 +87,7 @@ test('every tab and every screen renders', async () => {
     see(sign);
   }
   for (const name of names.filter((other) => other !== 'Tabs')) {
-    await settled(() => navigationRef.navigate(name, params));
+    await settled(() => navigationRef.navigate(name, { ...params, ...OWN_PARAMS[name] }));
     const crashed = screen.queryAllByText('Something went wrong').length > 0;
     expect([navigationRef.getCurrentRoute().name, crashed]).toEqual([name, false]);
     if (name in SIGNS) see(SIGNS[name]);

@@ -58,7 +58,7 @@ export async function openWithSample() {
   await keepBooks();
   const { books } = services.store.getState();
   const [{ id: siteId }, { id: fromSiteId }] = await books.sites.list();
-  const [[worker], [material], [supplier]] = await Promise.all([
+  const [[worker], [material], suppliers] = await Promise.all([
     books.workers.list({ siteId }),
     books.materials.list(),
     books.suppliers.names(),
@@ -69,7 +69,7 @@ export async function openWithSample() {
     fromSiteId,
     workerId: worker.id,
     materialId: material.id,
-    supplierId: supplier.id,
+    supplierId: suppliers.find(({ name }) => name === 'Kaveri Traders').id,
     date: dayOf(new Date()),
   };
 }
