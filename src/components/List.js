@@ -19,32 +19,35 @@ const Gap = () => <View style={useStyles().group} />;
 
 const idOf = ({ id }) => id;
 
-// As many rows as fit between a header and a footer.
-const screenful = () => Math.ceil(Dimensions.get('window').height / size.row) - 2;
-
-const isSame = (a, b) => replaceEqualDeep(a, b) === a;
+const SMALL_PHONE_HEIGHT = 640;
+const extraRows = () =>
+  Math.max(0, Math.ceil((Dimensions.get('window').height - SMALL_PHONE_HEIGHT) / size.row));
 
 // A new entry moves every row down one place. Those that read the same are not drawn again.
 const Drawn = memo(
-  function DrawnRow({ row, above, renderRow }) {
-    return renderRow(row, above);
+  function DrawnRow({ row, renderRow }) {
+    return renderRow(row);
   },
   (before, now) =>
-    before.renderRow === now.renderRow &&
-    isSame(before.row, now.row) &&
-    isSame(before.above, now.above),
+    before.renderRow === now.renderRow && replaceEqualDeep(before.row, now.row) === before.row,
 );
 
-/** A virtualised list, drawn by `renderRow(row, above)`. `empty` shows once `rows` is known to be. */
-export function List({ rows, renderRow, rowKey = idOf, header, footer, empty, onEnd, spaced }) {
+const grouped = (rows, key) =>
+  rows.map((row, index) => ({ ...row, startsGroup: row[key] !== rows[index - 1]?.[key] }));
+
+/**
+ * A virtualised list, drawn by `renderRow(row)`. `empty` shows once `rows` is known to be. `fits` is
+ * the most rows that a small phone shows under the header. With `groupBy`, a key, each row says
+ * whether it `startsGroup`.
+ */
+export function List({ rows, renderRow, rowKey = idOf, groupBy, fits = 8, ...rest }) {
+  const { header, footer, empty, onEnd, spaced } = rest;
   const styles = useStyles();
   return (
     <FlatList
-      data={rows}
+      data={rows && groupBy ? grouped(rows, groupBy) : rows}
       keyExtractor={rowKey}
-      renderItem={({ item, index }) => (
-        <Drawn row={item} above={rows?.[index - 1]} renderRow={renderRow} />
-      )}
+      renderItem={({ item }) => <Drawn row={item} renderRow={renderRow} />}
       strictMode
       ListHeaderComponent={
         <View style={(header || rows?.length === 0 || spaced) && styles.header}>{header}</View>
@@ -57,9 +60,9 @@ export function List({ rows, renderRow, rowKey = idOf, header, footer, empty, on
       onEndReachedThreshold={2}
       contentContainerStyle={styles.content}
       keyboardShouldPersistTaps="handled"
-      initialNumToRender={screenful()}
-      // Five screens each way stay ahead of a fast scroll. More would only slow a change to every row.
-      windowSize={11}
+      initialNumToRender={fits + extraRows()}
+      // Three screens each way stay ahead of a fast scroll. More would only slow a change to every row.
+      windowSize={7}
     />
   );
 }

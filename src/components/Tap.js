@@ -11,12 +11,13 @@ const styles = StyleSheet.create({
     // A ripple keeps to rounded corners only where they clip.
     ...(RIPPLES && { overflow: 'hidden' }),
   },
-  pressed: RIPPLES ? {} : { opacity: 0.6 },
+  pressed: { opacity: 0.6 },
   disabled: { opacity: 0.4 },
 });
 
 /** Anything that can be tapped: large enough for a thumb. It ripples on Android, and dims elsewhere. */
 export function Tap({ style, disabled, ...props }) {
+  const look = [styles.target, style, disabled && styles.disabled];
   return (
     <Pressable
       role="button"
@@ -24,12 +25,8 @@ export function Tap({ style, disabled, ...props }) {
       delayPressIn={0}
       android_ripple={RIPPLE}
       {...props}
-      style={({ pressed }) => [
-        styles.target,
-        style,
-        pressed && styles.pressed,
-        disabled && styles.disabled,
-      ]}
+      // Given a function, a Pressable draws itself again at every press and release.
+      style={RIPPLES ? look : ({ pressed }) => [look, pressed && styles.pressed]}
     />
   );
 }

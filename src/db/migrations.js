@@ -1,8 +1,8 @@
 import { schema1 } from './format1.js';
 import { format2 } from './format2/index.js';
 
-// Step n takes a database from format n − 1 to format n.
-const STEPS = [{ sameCounts: {}, run: (tx) => tx.exec(schema1) }, format2];
+// Step n takes a database from format n − 1 to format n. Its code loads only if it is needed.
+const STEPS = [() => ({ sameCounts: {}, run: (tx) => tx.exec(schema1) }), () => format2];
 
 export const SCHEMA_VERSION = STEPS.length;
 
@@ -43,7 +43,7 @@ async function runSteps(database, version, { rebuild, onProgress }) {
   await database.withDriver((driver) => driver.exec('PRAGMA foreign_keys = OFF'));
   await database.writeQuietly(async (tx) => {
     for (const step of STEPS.slice(version))
-      await runStep(tx, step, (done) => onProgress?.(done * COPYING_SHARE));
+      await runStep(tx, step(), (done) => onProgress?.(done * COPYING_SHARE));
     await rebuild(tx, (done) => onProgress?.(COPYING_SHARE + done * (1 - COPYING_SHARE)));
     const orphan = await tx.get('PRAGMA foreign_key_check');
     if (orphan) throw new Error(`A row of ${orphan.table} would lose its ${orphan.parent}`);

@@ -49,12 +49,13 @@ export function useForm(draft, resumed = draft) {
 
   function show(error) {
     const fields = error.fields ?? {};
-    const [first] = Object.keys(fields);
+    const [first, second] = Object.keys(fields);
     setProblem({
       fields,
       entry: error.entry,
       focus: { path: first },
-      message: first ? 'Check what is marked in red.' : explain(error),
+      // The note under a field can lie behind the keyboard, so a lone one is said beside Save too.
+      message: second ? 'Check what is marked in red.' : (fields[first] ?? explain(error)),
     });
     return { saved: false };
   }

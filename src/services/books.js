@@ -36,45 +36,50 @@ import { consumption } from './works/consumption.js';
 import { workTypes } from './works/types.js';
 import { works } from './works/works.js';
 
+/** Each sits behind a function, so that its code first runs when it is used, and not at start-up. */
 export const SUBJECTS = {
-  sites,
-  earlier,
-  dashboard,
-  spend,
-  cashBook,
-  cashEntries,
-  clientPapers,
-  dues,
-  expenses,
-  workers,
-  rates: workerRates,
-  attendance,
-  dayLabour,
-  wages,
-  workerOpenings,
-  movedAdvances,
-  settlements,
-  payday,
-  passbook,
-  wageSheets,
-  materials,
-  stock,
-  challans,
-  consumption,
-  works,
-  workTypes,
-  counts,
-  returns,
-  transfers,
-  suppliers,
-  khata,
-  tallies,
-  spreadsheet,
+  sites: () => sites,
+  earlier: () => earlier,
+  dashboard: () => dashboard,
+  spend: () => spend,
+  cashBook: () => cashBook,
+  cashEntries: () => cashEntries,
+  clientPapers: () => clientPapers,
+  dues: () => dues,
+  expenses: () => expenses,
+  workers: () => workers,
+  rates: () => workerRates,
+  attendance: () => attendance,
+  dayLabour: () => dayLabour,
+  wages: () => wages,
+  workerOpenings: () => workerOpenings,
+  movedAdvances: () => movedAdvances,
+  settlements: () => settlements,
+  payday: () => payday,
+  passbook: () => passbook,
+  wageSheets: () => wageSheets,
+  materials: () => materials,
+  stock: () => stock,
+  challans: () => challans,
+  consumption: () => consumption,
+  works: () => works,
+  workTypes: () => workTypes,
+  counts: () => counts,
+  returns: () => returns,
+  transfers: () => transfers,
+  suppliers: () => suppliers,
+  khata: () => khata,
+  tallies: () => tallies,
+  spreadsheet: () => spreadsheet,
 };
 
 /** Opens a database of books, in today's format. `watchers` are `migrate`'s hooks. */
 export const openBooksDatabase = (driver, clock, watchers) =>
-  openDatabase(driver, clock, { ...watchers, rebuild });
+  // Named only when called, so that a start with no upgrade loads none of the posting code.
+  openDatabase(driver, clock, {
+    ...watchers,
+    rebuild: (tx, onProgress) => rebuild(tx, onProgress),
+  });
 
 /**
  * Binds every subject's `(tx, input)` functions to a database, as `books.subject.name(input)`.
@@ -88,9 +93,12 @@ export function createBooks(database, settings, { now, newId }) {
     database.write((statements) => saveAndPost(txOf(statements), work, input));
   const bindAll = (functions, run) =>
     Object.entries(functions).map(([name, work]) => [name, (input) => run(work, input)]);
-  const subjects = Object.entries(SUBJECTS).map(([subject, { reads, saves }]) => [
-    subject,
-    Object.fromEntries([...bindAll(reads, read), ...bindAll(saves, save)]),
-  ]);
-  return { ...Object.fromEntries(subjects), read, save };
+  const books = { read, save };
+  for (const [name, load] of Object.entries(SUBJECTS)) {
+    let bound;
+    const bind = ({ reads, saves }) =>
+      Object.fromEntries([...bindAll(reads, read), ...bindAll(saves, save)]);
+    Object.defineProperty(books, name, { get: () => (bound ??= bind(load())) });
+  }
+  return books;
 }

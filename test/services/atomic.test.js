@@ -7,8 +7,8 @@ import { createPhone } from '../support/phone.js';
 import { INPUTS } from '../support/saves/index.js';
 
 test('every save of the books is tried below', () => {
-  const saves = Object.entries(SUBJECTS).flatMap(([subject, { saves: own }]) =>
-    Object.keys(own).map((name) => `${subject}.${name}`),
+  const saves = Object.entries(SUBJECTS).flatMap(([subject, load]) =>
+    Object.keys(load().saves).map((name) => `${subject}.${name}`),
   );
   assert.deepEqual(Object.keys(INPUTS).sort(), saves.sort());
 });

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useOverlays } from '../../contexts/overlays.js';
 import { useSite } from '../../contexts/site.js';
 import { useAction } from '../../hooks/useAction.js';
@@ -9,14 +9,17 @@ import { Page, Row } from '../Layout.js';
 import { Screen } from '../Screen.js';
 import { FormProblem, MarkedErrors } from './FormProblem.js';
 
+const NO_PARAMS = {};
+
 /** Makes a screen of a form. Its `draft` is read once, for the site and the route's params. */
-export function withDraft(readDraft, Form) {
+export function withDraft(readDraft, DraftForm) {
+  const Form = memo(DraftForm);
   return function DraftLoader({ route }) {
     'use no memo';
     // The form keeps the site that it opened at, even if saving it changes the current one.
     const [siteId] = useState(useSite()?.id);
     const draft = useReadOnce(readDraft, { siteId, ...route.params });
-    return draft ? <Form draft={draft} params={route.params ?? {}} /> : <Screen />;
+    return draft ? <Form draft={draft} params={route.params ?? NO_PARAMS} /> : <Screen />;
   };
 }
 

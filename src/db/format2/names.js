@@ -20,7 +20,8 @@ export const names = {
     CREATE TABLE suppliers (
       ${ID}, ${NAME}, phone TEXT, materialsSupplied TEXT, ${flag('gang')}, ${STAMPS}
     ) STRICT;
-    CREATE TABLE materials (${ID}, ${NAME}, ${UNIT}, ${flag('isPreset')}, ${STAMPS}) STRICT;`,
+    CREATE TABLE materials (${ID}, ${NAME}, ${UNIT}, ${flag('isPreset')}, ${STAMPS}) STRICT;
+    CREATE INDEX workersByName ON workers (nameKey);`,
   async fill(tx) {
     await tx.exec(`
       ${copy('old_suppliers', 'suppliers', 'id, name, nameKey, phone, materialsSupplied')}

@@ -49,6 +49,7 @@ export function CrewList({ day, saved, hired, pending, actions }) {
   }
   return (
     <List
+      fits={7}
       rows={lines}
       rowKey={rowKey}
       renderRow={renderLine}

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { BillLines } from '../../components/BillLines.js';
 import { Button, IconButton } from '../../components/Button.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { Fill, Row } from '../../components/Layout.js';
@@ -13,14 +14,15 @@ import { usePages, useRead } from '../../queries/useRead.js';
 import { challanWords } from '../../reports/wording.js';
 import { formatDay } from '../../utils/dates.js';
 import { counted, dotted } from '../../utils/text.js';
-import { BillLines } from './BillLines.js';
 
-function DeliveryRow({ delivery, startsDay }) {
+function DeliveryRow({ delivery }) {
   const link = useLink();
   const money = useMoney();
   return (
     <>
-      {startsDay && <GroupHeading>{formatDay(delivery.date, 'EEE, d MMM yyyy')}</GroupHeading>}
+      {delivery.startsGroup && (
+        <GroupHeading>{formatDay(delivery.date, 'EEE, d MMM yyyy')}</GroupHeading>
+      )}
       <EntryRow
         title={delivery.goods}
         value={delivery.amount === null ? '' : money(delivery.amount)}
@@ -81,12 +83,12 @@ export function DeliveryList({ siteId }) {
   );
   return (
     <List
+      fits={6}
       rows={list?.rows}
       onEnd={list?.more}
       header={header}
-      renderRow={(delivery, above) => (
-        <DeliveryRow delivery={delivery} startsDay={delivery.date !== above?.date} />
-      )}
+      groupBy="date"
+      renderRow={(delivery) => <DeliveryRow delivery={delivery} />}
       empty={
         isNarrowed ? (
           <EmptyState icon="magnify" message="No delivery matches." />

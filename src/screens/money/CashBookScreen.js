@@ -24,7 +24,7 @@ const UNFILTERED = { search: '', mode: null };
 
 const leftWords = (paise, money) => `${money(Math.abs(paise))} ${paise < 0 ? 'short' : 'left'}`;
 
-function CashRow({ entry, startsDay, withBalance }) {
+function CashRow({ entry, withBalance }) {
   const entryLink = useEntryLink();
   const money = useMoney();
   const { name, date, cash, amount, mode, balance } = entry;
@@ -32,7 +32,7 @@ function CashRow({ entry, startsDay, withBalance }) {
   const about = dotted(entry.detail, entry.note);
   return (
     <>
-      {startsDay && <GroupHeading>{formatDay(date, 'EEE, d MMM yyyy')}</GroupHeading>}
+      {entry.startsGroup && <GroupHeading>{formatDay(date, 'EEE, d MMM yyyy')}</GroupHeading>}
       <EntryRow
         title={name ?? label}
         value={`${money(amount)} ${cash > 0 ? 'in' : 'out'}`}
@@ -84,6 +84,8 @@ export function CashBookScreen() {
   const [filter, setFilter] = useState(null);
   const { search, mode } = filter ?? UNFILTERED;
   const book = useSearchedPages(cashBookPage, { siteId: site.id, ...dates.range, search, mode });
+  const isFunded = book?.isFunded;
+
   const header = (
     <>
       <RangeFilter {...dates} />
@@ -116,6 +118,7 @@ export function CashBookScreen() {
   return (
     <Screen title="Cash book" subtitle={site.name} actions={!book?.hasNone && filtering}>
       <Directory
+        fits={6}
         rows={book?.rows}
         rowKey={({ seq }) => String(seq)}
         onEnd={book?.more}
@@ -125,13 +128,8 @@ export function CashBookScreen() {
         adding={{ label: 'Add money in or out', ...link('CashEntryForm') }}
         header={header}
         unmatched={<NothingFound isSearching={book?.isSearching} search={search} />}
-        renderRow={(entry, above) => (
-          <CashRow
-            entry={entry}
-            startsDay={entry.date !== above?.date}
-            withBalance={book?.isFunded}
-          />
-        )}
+        groupBy="date"
+        renderRow={(entry) => <CashRow entry={entry} withBalance={isFunded} />}
       />
     </Screen>
   );

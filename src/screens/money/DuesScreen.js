@@ -60,13 +60,13 @@ export function DuesScreen() {
   return (
     <Screen title="Dues" subtitle="All sites">
       <List
+        fits={7}
         rows={dues?.[side].filter(({ label, siteName }) => matches(search, label, siteName))}
         rowKey={({ id }) => String(id)}
         header={header}
         empty={search ? <NoMatches /> : nobody}
-        renderRow={(account, above) => (
-          <DueRow account={account} isFirst={account.holderId !== above?.holderId} />
-        )}
+        groupBy="holderId"
+        renderRow={(account) => <DueRow account={account} isFirst={account.startsGroup} />}
       />
     </Screen>
   );

@@ -62,6 +62,7 @@ export function ExpensesScreen() {
   return (
     <Screen title="Expenses" subtitle={site.name}>
       <Directory
+        fits={5}
         rows={list?.rows}
         onEnd={list?.more}
         isEmpty={list?.hasNone}

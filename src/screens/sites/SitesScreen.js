@@ -108,6 +108,7 @@ export function SitesScreen({ navigation }) {
   return (
     <Screen title="Sites">
       <List
+        fits={3}
         rows={cards}
         spaced
         renderRow={(site) => (

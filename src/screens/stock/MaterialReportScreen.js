@@ -100,6 +100,7 @@ export function MaterialReportScreen() {
       footer={<DocumentButtons make={make} disabled={!hasRows} />}
     >
       <List
+        fits={3}
         rows={report?.rows}
         rowKey={rowKey}
         header={header}

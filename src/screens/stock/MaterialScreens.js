@@ -19,6 +19,7 @@ export function MaterialListScreen() {
   return (
     <Screen title="Materials and units">
       <List
+        fits={12}
         rows={materials}
         renderRow={(material) => (
           <EntryRow

@@ -110,6 +110,7 @@ export function RegisterScreen({ route }) {
       footer={footer}
     >
       <List
+        fits={4}
         rows={view === 'entries' ? register?.rows : []}
         onEnd={view === 'entries' ? register?.more : null}
         header={header}

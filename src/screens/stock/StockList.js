@@ -79,6 +79,7 @@ export function StockList({ siteId }) {
   const overview = useRead(stockOverview, { siteId });
   return (
     <List
+      fits={7}
       rows={overview?.rows}
       rowKey={rowKey}
       header={overview?.rows.length > 0 && <ReportLink loss={overview.loss} />}

@@ -63,6 +63,7 @@ export function KhataList({ scope, filter, summary, whenNew }) {
   );
   return (
     <List
+      fits={5}
       rows={isRead ? withTallies(khata) : undefined}
       onEnd={khata?.more}
       header={header}

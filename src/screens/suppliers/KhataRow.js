@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { BillLines } from '../../components/BillLines.js';
 import { FigureLine, useBalance } from '../../components/Figures.js';
 import { Icon } from '../../components/Icon.js';
 import { Row } from '../../components/Layout.js';
@@ -12,7 +13,6 @@ import { isTextLarge, makeStyles } from '../../theme/makeStyles.js';
 import { size, space } from '../../theme/tokens.js';
 import { formatDay } from '../../utils/dates.js';
 import { dotted } from '../../utils/text.js';
-import { BillLines } from '../challans/BillLines.js';
 
 const useStyles = makeStyles((colors) => ({
   // A row fills only one of the two columns, so a long amount has room to grow.

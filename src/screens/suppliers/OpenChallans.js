@@ -42,6 +42,7 @@ export function OpenChallans({ account: { siteId, supplierId, name }, onSeparate
   return (
     <Screen title="Add bill" subtitle={name} footer={footer}>
       <List
+        fits={6}
         rows={open?.rows}
         onEnd={open?.more}
         header={header}

@@ -42,6 +42,7 @@ export function SuppliersScreen() {
   return (
     <TabScreen>
       <Directory
+        fits={7}
         rows={list?.rows.filter(({ name, materialsSupplied, phone }) =>
           matches(search, name, materialsSupplied, phone),
         )}

@@ -102,6 +102,7 @@ export function KharchiForManyScreen({ route }) {
     <MarkedErrors>
       <Screen onCard title="Kharchi to several" subtitle={site.name} footer={footer}>
         <List
+          fits={7}
           rows={crew}
           rowKey={rowKey}
           header={

@@ -96,6 +96,7 @@ export function MusterScreen({ route }) {
       footer={<DocumentButtons disabled={!hasFigures} make={() => musterSheet(muster, money)} />}
     >
       <List
+        fits={5}
         rows={muster?.rows}
         rowKey={rowKey}
         header={header}

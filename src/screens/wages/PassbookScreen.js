@@ -110,6 +110,7 @@ export function PassbookScreen({ route }) {
   return (
     <Screen title={worker.name} subtitle={site.name} actions={actions} footer={footer}>
       <List
+        fits={1}
         rows={entries?.rows}
         onEnd={entries?.more}
         header={

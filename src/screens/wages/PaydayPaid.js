@@ -89,6 +89,7 @@ export function PaydayPaid({ site, outcome, onUndone }) {
   return (
     <Screen title="Wages paid" subtitle={dotted(formatDay(period.to), site.name)} footer={footer}>
       <List
+        fits={7}
         rows={paid}
         header={header}
         renderRow={(payment) => <PaidRow payment={payment} onShare={shareSlip} />}

@@ -69,6 +69,7 @@ export function WageStatementScreen({ route }) {
       }
     >
       <List
+        fits={4}
         rows={statement?.[part]}
         rowKey={rowKey}
         header={header}

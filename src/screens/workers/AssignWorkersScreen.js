@@ -69,6 +69,7 @@ function Chooser({ navigation, site, candidates }) {
       }
     >
       <List
+        fits={6}
         rows={shown}
         header={header}
         renderRow={(worker) => (

@@ -22,6 +22,7 @@ export function WorkEntriesScreen({ route }) {
   return (
     <Screen title={material?.name} subtitle={work?.name}>
       <List
+        fits={12}
         rows={material && entries?.rows}
         onEnd={entries?.more}
         renderRow={(entry) => (

@@ -80,6 +80,7 @@ export function WorkList({ siteId }) {
   );
   return (
     <List
+      fits={4}
       rows={works?.rows}
       onEnd={works?.more}
       header={header}

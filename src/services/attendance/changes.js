@@ -1,7 +1,7 @@
 // Every save of the day sheet is a list of changes: a row `before`, and the same row `after`.
-import { warnIfSettled } from '../wages/periods.js';
 import { isSameMark, priced } from './marks.js';
 import { addMarks, removeMarks, updateMarks } from './savedMarks.js';
+import { warnIfSettled } from './settledDays.js';
 import { rowsOf } from './sheet.js';
 
 /** Saves changes to the sheet of the input's site and date, and returns those that changed something. */

@@ -1,8 +1,12 @@
 import { daysIn, earlierOf } from '../../utils/dates.js';
 import { refuse } from '../../utils/refusal.js';
+import { tellApart, WORKER } from '../namesakes.js';
 import { RATE_ON_DATE } from '../records.js';
-import { KHARCHI_ON_DATE } from '../wages/kharchi.js';
-import { tellApart, WORKER } from '../wages/namesakes.js';
+
+/** The kharchi that `worker` was given at :siteId on :date. */
+export const KHARCHI_ON_DATE = `(SELECT coalesce(sum(amount), 0) FROM wageEntries
+  WHERE siteId = :siteId AND workerId = worker.id AND date = :date
+    AND kind = 'advance' AND instalment IS NULL AND moveId IS NULL)`;
 
 // A worker's row for a day. An unmarked row carries the rates that a mark would copy.
 const ROWS = `

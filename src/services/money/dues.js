@@ -1,5 +1,5 @@
 import { totalBalances } from '../../utils/money.js';
-import { tellApart } from '../wages/namesakes.js';
+import { ORDINAL, tellApart } from '../namesakes.js';
 
 /**
  * Every account that stands open at any site, with dues and advances apart. On each side a person's
@@ -10,7 +10,7 @@ export async function allDues(tx) {
     await tx.all(
       `SELECT number AS id, siteId, site.name AS siteName, site.status AS siteStatus, owed,
          holderId, workerId, supplierId, coalesce(worker.name, supplier.name) AS name,
-         worker.nameKey, worker.phone, category, trade, active, gang,
+         worker.nameKey, worker.phone, category, trade, active, gang, ${ORDINAL},
          sum(owed) OVER person AS owedInAll, count(*) OVER person AS siteCount
        FROM accounts JOIN sites site ON site.id = siteId
        LEFT JOIN workers worker ON worker.id = workerId

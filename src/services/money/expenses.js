@@ -7,7 +7,7 @@ import { photosOf, setPhotos } from '../entryPhotos.js';
 import * as field from '../fields.js';
 import { costItem } from '../postings/items.js';
 import { bounded, findEdited, mustFind } from '../records.js';
-import { OLDER_ROWS, pageOf } from './search.js';
+import { IS_OLDER, OLDER_ROWS, pageOf } from './search.js';
 import { spendBreakdown } from './spend.js';
 
 const USUAL_CATEGORIES = ['Transport', 'Tools', 'Tea and food', 'Fuel'];
@@ -32,14 +32,12 @@ export async function expenseList(tx, input) {
   const range = bounded(input);
   const readRows = (after) =>
     tx.all(
-      `SELECT * FROM (
-         SELECT id, 'expense' AS kind, date, seq, category AS name, amount, head, mode, note
-         FROM expenses WHERE siteId = :siteId
-         UNION ALL
-         SELECT id, 'bill', date, seq, (SELECT name FROM suppliers WHERE id = supplierId),
-           amount, head, NULL, note
-         FROM ${OTHER_BILLS})
-       WHERE ${OLDER_ROWS}`,
+      `SELECT id, 'expense' AS kind, date, seq, category AS name, amount, head, mode, note
+       FROM expenses WHERE siteId = :siteId AND ${IS_OLDER}
+       UNION ALL
+       SELECT id, 'bill', date, seq, (SELECT name FROM suppliers WHERE id = supplierId),
+         amount, head, NULL, note
+       FROM ${OTHER_BILLS} AND ${OLDER_ROWS}`,
       { ...after, siteId: input.siteId, from: range.from },
     );
   return {

@@ -6,9 +6,9 @@ const SHOWN_AT_ONCE = 30;
 // A search reads the books a stretch at a time, so that typing and saving can come in between.
 const SEARCHED_AT_ONCE = 400;
 
-/** The end of a query for `pageOf`: the rows before the entry at :date and :seq, newest first. */
-export const OLDER_ROWS = `date >= :from AND (date, seq) < (:date, :seq)
-  ORDER BY date DESC, seq DESC LIMIT :limit`;
+/** For `pageOf`: the rows before the entry at :date and :seq, and the end of their query. */
+export const IS_OLDER = 'date >= :from AND (date, seq) < (:date, :seq)';
+export const OLDER_ROWS = `${IS_OLDER} ORDER BY date DESC, seq DESC LIMIT :limit`;
 
 /**
  * The next stretch of a list, with only the rows that a `search` finds in their words or as their

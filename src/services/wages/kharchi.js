@@ -2,16 +2,12 @@
 import { PAYMENT_MODES } from '../../constants/kinds.js';
 import { sumOf } from '../../utils/numbers.js';
 import { refuse } from '../../utils/refusal.js';
+import { KHARCHI_ON_DATE } from '../attendance/sheet.js';
 import * as field from '../fields.js';
+import { tellApart, WORKER } from '../namesakes.js';
 import { beforeSiteBegan } from '../slips.js';
 import { ADVANCE_STATE, joinAdvanceState, withElsewhere, withWagesDue } from './balances.js';
 import { aboutLargeKharchi, warnOf } from './cautions.js';
-import { tellApart, WORKER } from './namesakes.js';
-
-/** The kharchi that `worker` was given at :siteId on :date. */
-export const KHARCHI_ON_DATE = `(SELECT coalesce(sum(amount), 0) FROM wageEntries
-  WHERE siteId = :siteId AND workerId = worker.id AND date = :date
-    AND kind = 'advance' AND instalment IS NULL AND moveId IS NULL)`;
 
 /** The site's crew, each with what is due to them and the kharchi `given` on the day already. */
 export async function kharchiSheet(tx, { siteId, date = tx.today }) {

@@ -2,7 +2,7 @@
 import { PAYMENT_MODES } from '../../constants/kinds.js';
 import { earlierOf } from '../../utils/dates.js';
 import { sumOf } from '../../utils/numbers.js';
-import { tellApart } from './namesakes.js';
+import { tellApart } from '../namesakes.js';
 import { savedPayments } from './settlementFigures.js';
 
 /** Only those who get money are counted. */

@@ -5,10 +5,10 @@ import { sumOf } from '../../utils/numbers.js';
 import { refuse, warn } from '../../utils/refusal.js';
 import { counted, dotted } from '../../utils/text.js';
 import * as field from '../fields.js';
+import { tellApart } from '../namesakes.js';
 import { beforeSiteBegan } from '../slips.js';
 import { withElsewhere } from './balances.js';
 import { abovePeshgi, aboutMarks, aboutPayment } from './cautions.js';
-import { tellApart } from './namesakes.js';
 import { lastPayday, outcomeOf, totalsOf } from './paid.js';
 import {
   chosenPayment,

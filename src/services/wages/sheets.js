@@ -4,10 +4,10 @@ import { FIRST_DAY, shiftDay } from '../../utils/dates.js';
 import { totalBalances } from '../../utils/money.js';
 import { sumOf } from '../../utils/numbers.js';
 import { dayLabourIn } from '../attendance/dayLabour.js';
+import { tellApart, WORKER } from '../namesakes.js';
 import { mustFind } from '../records.js';
 import { advanceBefore } from './advances.js';
 import { RANGE_FIGURES, THE_ACCOUNT } from './balances.js';
-import { tellApart, WORKER } from './namesakes.js';
 import { entriesPage, markedDays, totalMarks } from './passbook.js';
 import { LAST_SEQ } from './standing.js';
 

@@ -1,9 +1,9 @@
 // What is payable to a worker, and how it is reached. Payday and the settlement form both use it.
 import { MARKS } from '../../constants/kinds.js';
 import { FIRST_DAY } from '../../utils/dates.js';
+import { WORKER } from '../namesakes.js';
 import { sqlCaseOf } from '../records.js';
 import { ADVANCE_STATE, dueUpTo, earnedBetween, joinAdvanceState } from './balances.js';
-import { WORKER } from './namesakes.js';
 
 export const LAST_SEQ = Number.MAX_SAFE_INTEGER;
 

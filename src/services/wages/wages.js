@@ -2,6 +2,7 @@
 import { PAYMENT_MODES } from '../../constants/kinds.js';
 import { moneyText } from '../../utils/money.js';
 import { refuse } from '../../utils/refusal.js';
+import { warnIfSettled } from '../attendance/settledDays.js';
 import * as field from '../fields.js';
 import { findEdited, mustFind } from '../records.js';
 import { beforeSiteBegan } from '../slips.js';
@@ -11,7 +12,6 @@ import { aboutLargeKharchi, warnOf } from './cautions.js';
 import { putGuarded, removeGuarded } from './guards.js';
 import { giveKharchi, kharchiSheet } from './kharchi.js';
 import { halvesOf } from './moves.js';
-import { warnIfSettled } from './periods.js';
 import { INSTALMENT, typedAmounts } from './typed.js';
 
 const amount = field.positiveMoney;

@@ -5,7 +5,7 @@ import { sumOf } from '../../utils/numbers.js';
 import { counted } from '../../utils/text.js';
 import { priced } from '../attendance/marks.js';
 import { updateMarks } from '../attendance/savedMarks.js';
-import { warnIfSettled } from '../wages/periods.js';
+import { warnIfSettled } from '../attendance/settledDays.js';
 
 /** A worker's rates, oldest first. The oldest is dated before every day. */
 export const ratesOf = (tx, workerId) =>

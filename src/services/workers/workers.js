@@ -2,8 +2,8 @@ import { CATEGORIES } from '../../constants/kinds.js';
 import { choose, refuse } from '../../utils/refusal.js';
 import { matches, nameKeyOf } from '../../utils/text.js';
 import * as field from '../fields.js';
+import { tellApart } from '../namesakes.js';
 import { hasAccount, mustFind, RATE_ON_DATE, warnOfNamesake } from '../records.js';
-import { tellApart } from '../wages/namesakes.js';
 import { OPENING_RULES, openingDraft, setOpening } from '../wages/opening.js';
 import { effectWords } from './corrections.js';
 import {

@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
-import { Badge } from '../../components/Badge.js';
-import { FigureLines } from '../../components/Figures.js';
-import { Card, Row } from '../../components/Layout.js';
-import { useMoney } from '../../contexts/services.js';
-import { shortBillRows } from '../../services/challans/breakdown.js';
-import { space } from '../../theme/tokens.js';
+import { useMoney } from '../contexts/services.js';
+import { shortBillRows } from '../services/challans/breakdown.js';
+import { space } from '../theme/tokens.js';
+import { Badge } from './Badge.js';
+import { FigureLines } from './Figures.js';
+import { Card, Row } from './Layout.js';
 
 const styles = StyleSheet.create({ lines: { marginVertical: space.xs, padding: space.sm } });
 

@@ -1,12 +1,16 @@
-import { CATEGORIES } from '../../constants/kinds.js';
+import { CATEGORIES } from '../constants/kinds.js';
+
+/** SQL for the number of the row `worker` among all of that name, which is the same in every list. */
+export const ORDINAL = `(SELECT count(*) FROM workers
+  WHERE nameKey = worker.nameKey AND rowid <= worker.rowid) AS ordinal`;
 
 /** The columns of the row `worker` that `tellApart` needs. */
-export const WORKER = 'worker.id AS workerId, worker.name, nameKey, category, trade, phone';
+export const WORKER = `worker.id AS workerId, worker.name, nameKey, category, trade, phone, ${ORDINAL}`;
 
 const TELLS = [
   ({ trade, category }) => trade ?? CATEGORIES[category].label,
   ({ phone }) => phone ?? 'no phone',
-  (_, index) => `no. ${index + 1}`,
+  ({ ordinal }) => `no. ${ordinal}`,
 ];
 
 /** Gives each row of a worker a `label`: their name, and for namesakes the first thing that differs. */
@@ -18,7 +22,6 @@ export function tellApart(rows) {
     const alike = [...byName.get(row.nameKey).values()];
     if (alike.length === 1) return { ...row, label: row.name };
     const tell = TELLS.find((of) => new Set(alike.map(of)).size === alike.length);
-    const place = alike.findIndex(({ workerId }) => workerId === row.workerId);
-    return { ...row, label: `${row.name} (${tell(row, place)})` };
+    return { ...row, label: `${row.name} (${tell(row)})` };
   });
 }
