@@ -73,7 +73,7 @@ function PriceFields({ delivery, at, isItemised }) {
   const { form, shown, figures, earlier, typeAmount } = delivery;
   const line = shown.lines[at];
   const terms = figures.lines[at];
-  const fieldOf = (name, suggestion = line[name]) => form.field(lineField(at, name), suggestion);
+  const fieldOf = (name, suggestion) => form.field(lineField(at, name), suggestion ?? line[name]);
   const workedOut = amountAtRate(terms);
   const isPending =
     shown.source === 'supplier' && figures.pending && terms.quantity > 0 && terms.price === null;

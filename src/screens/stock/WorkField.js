@@ -5,12 +5,12 @@ import { offeredWorks } from '../../queries/works.js';
 
 /** Names a work, new or old, with the latest ones a tap away. `path` leads to a line of a sheet. */
 export function WorkField({ form, path = '', ...input }) {
-  const name = form.field(`${path}workName`);
-  const picked = form.field(`${path}workId`).value;
+  const [idPath, namePath] = [`${path}workId`, `${path}workName`];
+  const name = form.field(namePath);
+  const picked = form.field(idPath).value;
   const search = picked ? '' : (name.value ?? '');
   const works = useRead(offeredWorks, { siteId: form.values.siteId, search }, { keep: true });
-  const set = (workId, workName) =>
-    form.set({ [`${path}workId`]: workId, [`${path}workName`]: workName });
+  const set = (workId, workName) => form.set({ [idPath]: workId, [namePath]: workName });
   const toggle = (id) =>
     id === picked ? set(null, '') : set(id, works.find((work) => work.id === id).name);
   return (

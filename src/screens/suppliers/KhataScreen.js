@@ -9,6 +9,7 @@ import { useOverlays } from '../../contexts/overlays.js';
 import { useMoney } from '../../contexts/services.js';
 import { useSites } from '../../contexts/site.js';
 import { useLink } from '../../hooks/useLink.js';
+import { useRouteSite } from '../../hooks/useRouteSite.js';
 import { khataSummary } from '../../queries/khata.js';
 import { useRead } from '../../queries/useRead.js';
 import { KhataList } from './KhataList.js';
@@ -60,9 +61,10 @@ function Summary({ account, range, hasOtherSites }) {
 /** A supplier's khata at the current site, or at the route's `siteId`. */
 export function KhataScreen({ route }) {
   const link = useLink();
-  const { site, sites } = useSites();
+  const { sites } = useSites();
+  const siteId = useRouteSite(route).id;
   const { menu } = useOverlays();
-  const { supplierId, siteId = site.id, range } = route.params;
+  const { supplierId, range } = route.params;
   const filter = useRange(range);
   const scope = { siteId, supplierId };
   const account = useRead(khataSummary, scope);
