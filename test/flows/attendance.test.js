@@ -72,7 +72,7 @@ flow('a settlement lowers what is due, once, and a clash is named', async (app) 
   await app.control('Save').dblclick();
   await app.figures({ Earned: '₹4,500', Paid: '₹4,000', Balance: '₹500 due' });
   await app.tap('Settle wages');
-  await app.see('Pay a balance');
+  await app.see('Pay an old balance');
   await app.taps('Back', /^March 14/, 'Present, Worker A', 'Back');
   await app.figures({ Balance: '₹1,400 due' });
   await app.tap('Settle wages');

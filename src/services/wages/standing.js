@@ -21,6 +21,7 @@ export const countedTo = (workerId) => `coalesce(
 
 const IN_PERIOD = 'BETWEEN terms.start AND terms.end';
 
+// Marks are reached through the account, so those of someone who moved to another site cost nothing.
 const figuresOn = (terms) => `
   WITH terms (workerId, start, "end", earnedTo, paidTo, paidToSeq) AS MATERIALIZED (${terms})
   SELECT ${WORKER}, active, terms.start, terms.end AS "to", paidToSeq, ${ADVANCE_STATE},
@@ -37,8 +38,8 @@ const figuresOn = (terms) => `
   FROM terms CROSS JOIN workers worker ON worker.id = terms.workerId
   LEFT JOIN accounts account ON account.siteId = :siteId AND holderId = worker.id
   ${joinAdvanceState(`${ofWorker('terms.workerId')} AND (date, seq) <= (paidTo, paidToSeq)`)}
-  LEFT JOIN attendance mark
-    ON mark.workerId = worker.id AND mark.siteId = :siteId AND mark.date ${IN_PERIOD}
+  LEFT JOIN postings day ON day.account = account.number AND day.date ${IN_PERIOD}
+  LEFT JOIN attendance mark ON mark.seq = day.seq
   GROUP BY worker.rowid, paidToSeq ORDER BY nameKey, worker.rowid`;
 
 /** earned − kharchi + broughtForward − recovered = payable, unless that is below zero. */
