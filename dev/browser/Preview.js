@@ -7,7 +7,8 @@ if (behaviourOf('text') === 'large') enlargeText(2);
 
 // A phone detaches a hidden screen and keeps its layout. This is the same for a browser.
 const DETACHED_SCREENS = `
-  div[style*='z-index: -1'], div[style*='visibility: hidden'] { content-visibility: hidden }`;
+  div[style*='z-index: -1'], div[style*='visibility: hidden'] { content-visibility: hidden }
+  div[style*='display: none']:has(> [style*='visibility: hidden']) { display: flex !important }`;
 
 /** The page around the app: the app alone in a narrow window, and with the panel in a wide one. */
 export function Preview({ children }) {

@@ -1,5 +1,4 @@
-import { FAB } from 'react-native-paper';
-import { makeStyles, useColors } from '../theme/makeStyles.js';
+import { makeStyles } from '../theme/makeStyles.js';
 import { radius, size, space } from '../theme/tokens.js';
 import { Icon } from './Icon.js';
 import { Tap } from './Tap.js';
@@ -21,12 +20,6 @@ const useStyles = makeStyles((colors) => ({
   grow: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.sm },
   label: { flexShrink: 1 },
   round: { width: size.target, alignItems: 'center' },
-  floating: {
-    position: 'absolute',
-    right: space.md,
-    bottom: space.md,
-    backgroundColor: colors.primary,
-  },
 }));
 
 /** Material's four buttons. Paper's own is 40 dp high and cuts its label short, amounts included. */
@@ -59,22 +52,5 @@ export function IconButton({ icon, label, tone, ...props }) {
     <Tap aria-label={label} {...props} style={useStyles().round}>
       <Icon name={icon} tone={tone} />
     </Tap>
-  );
-}
-
-// Paper would otherwise run a fade, from whole to whole, as each list opens.
-const STILL = { animation: { scale: 0 } };
-
-export function AddButton({ label, ...props }) {
-  return (
-    <FAB
-      icon="plus"
-      animated={false}
-      theme={STILL}
-      accessibilityLabel={label}
-      color={useColors().onPrimary}
-      {...props}
-      style={useStyles().floating}
-    />
   );
 }

@@ -1,4 +1,4 @@
-import { AddButton } from './Button.js';
+import { AddButton } from './AddButton.js';
 import { EmptyState, NoMatches } from './EmptyState.js';
 import { List } from './List.js';
 

@@ -46,7 +46,6 @@ export async function connect(driver, { now, newId }, prepare) {
     writeQuietly: (work) => inTurn(() => transact(BEGIN, work)),
     /** The bare connection, in its turn: for work on the database as a whole. */
     withDriver: (work) => inTurn(() => work(driver)),
-    whenIdle: () => queue.waitForUnlock(),
     close: () =>
       queue.runExclusive(async () => {
         if (!isOpen) return;

@@ -1,4 +1,4 @@
-import { notifyManager, QueryClientProvider } from '@tanstack/react-query';
+import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { ServicesContext } from '../contexts/services.js';
@@ -7,11 +7,8 @@ import { createReadClient } from './client.js';
 export function ServicesProvider({ services, children }) {
   const [client] = useState(createReadClient);
   const database = useStore(services.store, (state) => state.database);
-  useEffect(() => {
-    // Reads that were asked for together are drawn together, in one frame.
-    notifyManager.setScheduler((draw) => Promise.resolve(database?.whenIdle()).then(draw));
-    return database?.onChange(() => client.invalidateQueries());
-  }, [database, client]);
+  useEffect(() => database?.onChange(() => client.invalidateQueries()), [database, client]);
+
   // Some answers hold amounts as words.
   useEffect(
     () =>

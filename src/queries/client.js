@@ -1,22 +1,33 @@
 // How the books' reads are keyed and run in react-query.
 
-import { QueryClient } from '@tanstack/react-query';
+import { notifyManager, QueryClient } from '@tanstack/react-query';
 
 // An answer holds until the books change, however long that is.
 const DEFAULTS = { networkMode: 'always', retry: false, staleTime: Infinity, gcTime: 0 };
 // A hidden screen is not subscribed, so this is all that keeps its answers for its return.
 const KEEP_MS = 10 * 60_000;
 
-export const createReadClient = () => new QueryClient({ defaultOptions: { queries: DEFAULTS } });
+const OF_BOOKS = { ofBooks: true };
+const BOOK_READS = { predicate: ({ meta }) => Boolean(meta?.ofBooks) };
+
+export function createReadClient() {
+  const client = new QueryClient({ defaultOptions: { queries: DEFAULTS } });
+  // Reads that were asked for together are drawn together, in one frame.
+  const held = [];
+  function release() {
+    if (held.length && !client.isFetching(BOOK_READS)) for (const draw of held.splice(0)) draw();
+  }
+  client.getQueryCache().subscribe(() => held.length && queueMicrotask(release));
+  notifyManager.setScheduler((draw) => {
+    held.push(draw);
+    queueMicrotask(release);
+  });
+  return client;
+}
 
 /** Resolves once every screen that is shown has read what the last save changed. */
 export const caughtUp = (client) =>
-  client.refetchQueries(
-    { type: 'active', stale: true, predicate: ({ meta }) => Boolean(meta?.ofBooks) },
-    { cancelRefetch: false },
-  );
-
-const OF_BOOKS = { ofBooks: true };
+  client.refetchQueries({ type: 'active', stale: true, ...BOOK_READS }, { cancelRefetch: false });
 
 // A key must be plain data, and minifying does not keep a function's name apart from the others'.
 const numbers = new Map();

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
-import { AddButton, Button } from '../../components/Button.js';
+import { AddButton } from '../../components/AddButton.js';
+import { Button } from '../../components/Button.js';
 import { Row, useLayout } from '../../components/Layout.js';
 import { Segments } from '../../components/Segments.js';
 import { TabScreen } from '../../components/TabScreen.js';

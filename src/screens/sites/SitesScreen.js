@@ -1,8 +1,9 @@
 import { Image } from 'react-native';
 import icon from '../../../assets/icon.png';
+import { AddButton } from '../../components/AddButton.js';
 import { Badge } from '../../components/Badge.js';
 import { BudgetBar } from '../../components/BudgetBar.js';
-import { AddButton, Button, IconButton } from '../../components/Button.js';
+import { Button, IconButton } from '../../components/Button.js';
 import { Card, Page, Row } from '../../components/Layout.js';
 import { List } from '../../components/List.js';
 import { Frame, Screen } from '../../components/Screen.js';
