@@ -61,8 +61,8 @@ export function List({ rows, renderRow, rowKey = idOf, groupBy, fits = 8, ...res
       contentContainerStyle={styles.content}
       keyboardShouldPersistTaps="handled"
       initialNumToRender={fits + extraRows()}
-      // Three screens each way stay ahead of a fast scroll. More would only slow a change to every row.
-      windowSize={7}
+      // Four screens each way stay ahead of a fast scroll. More would only slow a change to every row.
+      windowSize={9}
     />
   );
 }
