@@ -1,6 +1,6 @@
 // The list of materials and their units, which every site shares.
 import { useNavigation } from '@react-navigation/native';
-import { AddButton } from '../../components/Button.js';
+import { AddButton } from '../../components/AddButton.js';
 import { FormScreen, withDraft } from '../../components/form/FormScreen.js';
 import { Card } from '../../components/Layout.js';
 import { EntryRow, List } from '../../components/List.js';
