@@ -21,7 +21,7 @@ const WORKINGS = [workOutAdvances, workOutStock, workOutWorks, splitDiscounts];
 const GUARDS = [guardTotals, guardRests, guardTallies];
 
 /** Brings postings, totals and worked-out figures up to date, and returns the accounts that moved. */
-export async function post(tx, onBatch) {
+async function post(tx, onBatch) {
   const changes = await rewritePostings(tx, onBatch);
   if (!changes.tables.size) return [];
   for (const workOut of WORKINGS) await workOut(tx, changes);

@@ -34,7 +34,7 @@ export async function start() {
 }
 
 /** The next start finds the books of the last one, which are in memory and so must stay open. */
-export async function keepBooks() {
+async function keepBooks() {
   const { calls, results } = openDatabaseAsync.mock;
   const opening = results[calls.findLastIndex(([, , folder]) => !folder)].value;
   openDatabaseAsync.mockReturnValueOnce(opening);

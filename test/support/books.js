@@ -3,22 +3,12 @@ import { bytesOf } from '../../dev/standIns/files.js';
 import { portableSettings } from '../../src/services/backup/format.js';
 import { foldersOf } from '../../src/services/folders.js';
 import { formatMoney } from '../../src/utils/money.js';
-import { saveWithConsent } from '../../src/utils/refusal.js';
 import { createPhone } from './phone.js';
 import { AREAS } from './saves/index.js';
-import { march, oneLine } from './saves/inputs.js';
+import { agreed, march, oneLine } from './saves/inputs.js';
 
 export const rupees = (paise) => formatMoney(paise, '₹');
-export { march, oneLine };
-
-/** Saves, saying yes to every warning. */
-export const agreed = async (save, input) =>
-  (
-    await saveWithConsent(
-      (confirmed) => save({ ...input, confirmed }),
-      () => true,
-    )
-  ).result;
+export { agreed, march, oneLine };
 
 /** Two sites, two workers and two suppliers, with no entries. Today is 14 March 2026. */
 export async function newBooks(phone = createPhone(), device = phone.device) {

@@ -13,7 +13,7 @@ import { excessOf, expectedOf, extentOf, sizeRules } from './sizes.js';
 const UNUSED = { used: 0, wasted: 0, value: 0, lastUsed: null };
 
 /** Gives each work its `extent`, and a line for each material that it took or should take. */
-export async function withLines(tx, works) {
+async function withLines(tx, works) {
   if (!works.length) return [];
   const materials = await listMaterials(tx);
   const totals = await tx.all(

@@ -1,4 +1,14 @@
 // Each makes a save's input from books that hold one of every kind of record.
+import { saveWithConsent } from '../../../src/utils/refusal.js';
+
+/** Saves, saying yes to every warning. */
+export const agreed = async (save, input) =>
+  (
+    await saveWithConsent(
+      (confirmed) => save({ ...input, confirmed }),
+      () => true,
+    )
+  ).result;
 
 export const march = (day) => `2026-03-${String(day).padStart(2, '0')}`;
 

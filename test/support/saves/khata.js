@@ -1,5 +1,4 @@
-import { agreed } from '../books.js';
-import { adding, editing, march, removing } from './inputs.js';
+import { adding, agreed, editing, march, removing } from './inputs.js';
 
 export async function addRecords({ books, on, ids }) {
   ids.bill = await on(8, books.khata.save, { type: 'bill', amount: '9,000', note: 'JCB hire' });
