@@ -3,7 +3,7 @@ import { use } from 'react';
 import { View } from 'react-native';
 import { Appbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { BehindContext } from '../contexts/shown.js';
+import { BehindContext, RestingContext } from '../contexts/shown.js';
 import { useHideSplash } from '../contexts/splash.js';
 import { makeStyles } from '../theme/makeStyles.js';
 import { radius, size, space } from '../theme/tokens.js';
@@ -19,6 +19,7 @@ const useStyles = makeStyles((colors) => ({
   body: { flex: 1 },
   card: { backgroundColor: colors.card },
   outdated: { opacity: 0, pointerEvents: 'none' },
+  resting: { pointerEvents: 'none' },
   titles: { flex: 1, paddingTop: space.xs, paddingHorizontal: space.xs },
   alone: { paddingLeft: space.md - space.xs },
   footer: {
@@ -34,11 +35,12 @@ const useStyles = makeStyles((colors) => ({
 function Body({ children }) {
   const styles = useStyles();
   const isBehind = use(BehindContext);
+  const isResting = use(RestingContext);
   return (
     <View
       collapsable={false}
       aria-hidden={isBehind}
-      style={[styles.body, isBehind && styles.outdated]}
+      style={[styles.body, isBehind && styles.outdated, isResting && styles.resting]}
     >
       <FieldOrder>{children}</FieldOrder>
     </View>

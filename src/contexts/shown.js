@@ -8,5 +8,8 @@ export const useWhileShown = () => use(ShownContext);
 /** Holds `setResting(true)`, which stops a screen reading while it does work that will close it. */
 export const RestContext = createContext(null);
 
+/** Whether it is resting. It then takes no tap, which could open a screen over it and keep it alive. */
+export const RestingContext = createContext(false);
+
 /** Whether a screen that has come back into view still holds figures from before a save. */
 export const BehindContext = createContext(false);

@@ -30,7 +30,10 @@ export function useLeave(isChanged) {
 
   function leave(screens = 1) {
     stage.current = 'saved';
-    if (navigation.isFocused()) navigation.pop(screens);
+    if (!navigation.isFocused()) return;
+    if (navigation.canGoBack()) navigation.pop(screens);
+    // The screens beneath went with the last site.
+    else navigation.replace(navigation.getState().routeNames[0]);
   }
 
   async function saveAndLeave(work, screens) {

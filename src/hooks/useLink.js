@@ -13,7 +13,5 @@ export const openEntry = ({ kind, id, params = { id } }) =>
 
 export const openEntryLabel = ({ kind }) => `Open ${ENTRY_KINDS[kind].label.toLowerCase()}`;
 
-const entryLink = (entry) => ({ onPress: () => openEntry(entry) });
-
-/** Like `useLink`, for the form of any entry that a service has described. */
-export const useEntryLink = () => entryLink;
+/** The props of a control that opens the form of any entry that a service has described. */
+export const entryLink = (entry) => ({ onPress: () => openEntry(entry) });

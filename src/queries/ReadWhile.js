@@ -1,6 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { BehindContext, RestContext, ShownContext } from '../contexts/shown.js';
+import { BehindContext, RestContext, RestingContext, ShownContext } from '../contexts/shown.js';
 import { caughtUp } from './client.js';
 
 /** Around a screen: it reads only while it is `inView`, and is behind until it has read what it missed. */
@@ -29,7 +29,9 @@ export function ReadWhile({ inView, children }) {
   return (
     <ShownContext value={shown}>
       <BehindContext value={shown && isBehind}>
-        <RestContext value={setResting}>{children}</RestContext>
+        <RestContext value={setResting}>
+          <RestingContext value={isResting}>{children}</RestingContext>
+        </RestContext>
       </BehindContext>
     </ShownContext>
   );

@@ -7,7 +7,7 @@ export {
   markedDays,
   summary as passbookSummary,
 } from '../services/wages/passbook.js';
-export { lastPayday } from '../services/wages/paid.js';
+export { lastPayday, paydayOf } from '../services/wages/paid.js';
 export { sheet as paydaySheet } from '../services/wages/payday.js';
 export {
   draft as settlementDraft,

@@ -2,6 +2,7 @@ import { CATEGORIES, MARKS } from '../constants/kinds.js';
 import { balanceWords } from '../utils/money.js';
 import { formatHalves } from '../utils/numbers.js';
 import { counted, dotted } from '../utils/text.js';
+import { openingLabel } from './khataWording.js';
 import {
   dateCell,
   numberCells,
@@ -72,10 +73,7 @@ function entriesTable({ entries, paid }, money) {
 
 /** From brought forward to the closing balance. */
 export const statementFigures = (statement, money) => [
-  [
-    statement.period.from ? 'Brought forward' : 'Opening balance',
-    balanceWords(statement.broughtForward, money),
-  ],
+  [openingLabel(statement.period), balanceWords(statement.broughtForward, money)],
   ...movementLines(statement, money),
   ['Closing balance', balanceWords(statement.closing, money)],
 ];

@@ -27,3 +27,5 @@ export function unitWord({ unit, unitName }, quantity) {
 
 export const formatQuantity = (quantity, measure) =>
   `${quantityText(quantity)} ${unitWord(measure, quantity)}`;
+
+export const oneUnit = (measure) => `one ${unitWord(measure, ONE_UNIT)}`;

@@ -139,6 +139,14 @@ flow('a peshgi comes off by instalments, and odd rupees are settled', async (app
   await app.taps('Done', 'Against the peshgi', 'Pay ₹3,000 to 1 worker', 'Pay');
   const slip = await app.receive('Share slip, Gopal');
   assert.match(String(slip.buffer), /Less peshgi: ₹2,437\n.*₹3,000 · Cash\nPeshgi left: ₹22,563/);
+
+  await app.taps('Wage sheet', /^Gopal/, 'Payments', /^Wages paid ₹3,000/);
+  await app.fill({ 'Against the peshgi': '1,937', 'Amount paid': '3,500' });
+  await app.tap('Save');
+  await app.see('Closing balance');
+  await app.taps('Back', 'Back');
+  await app.figures({ 'Paid to 1 worker': '₹3,500' });
+  assert.match(String((await app.receive('Share slip, Gopal')).buffer), /₹3,500 · Cash/);
 });
 
 flow(

@@ -11,9 +11,9 @@ import { amountAtRate } from '../../services/challans/pricing.js';
 import { lineField, lineFields, moneyOrEmpty } from '../../services/challans/typed.js';
 import { isInverted, unitQuestion } from '../../services/challans/units.js';
 import { sameUnit } from '../../services/stock/materials.js';
-import { formatQuantity } from '../../utils/quantity.js';
+import { formatQuantity, oneUnit } from '../../utils/quantity.js';
 import { UnitNameField } from '../stock/MaterialField.js';
-import { GstField, oneUnit, RateJump } from './RateFields.js';
+import { GstField, RateJump } from './RateFields.js';
 
 const NO_MATERIAL = { unit: 'bag' };
 

@@ -13,9 +13,9 @@ import { pendingRates } from '../../queries/challans.js';
 import { challanWords } from '../../reports/wording.js';
 import { groupPrice } from '../../services/challans/pending.js';
 import { formatDay } from '../../utils/dates.js';
-import { formatQuantity } from '../../utils/quantity.js';
+import { formatQuantity, oneUnit } from '../../utils/quantity.js';
 import { counted, dotted } from '../../utils/text.js';
-import { GstField, oneUnit, RateJump } from './RateFields.js';
+import { GstField, RateJump } from './RateFields.js';
 
 const paperOf = (line) => dotted(formatDay(line.date, 'd MMM'), challanWords(line));
 

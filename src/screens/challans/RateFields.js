@@ -4,9 +4,7 @@ import { Notice } from '../../components/Notice.js';
 import { useMoney } from '../../contexts/services.js';
 import { rateJump } from '../../services/challans/lastTerms.js';
 import { formatDay } from '../../utils/dates.js';
-import { ONE_UNIT, unitWord } from '../../utils/quantity.js';
-
-export const oneUnit = (measure) => `one ${unitWord(measure, ONE_UNIT)}`;
+import { oneUnit } from '../../utils/quantity.js';
 
 export const GstField = (props) => <NumberField half label="GST" unit="%" {...props} />;
 

@@ -7,7 +7,7 @@ import { useOverlays } from '../../contexts/overlays.js';
 import { useBooks } from '../../contexts/services.js';
 import { useToday } from '../../contexts/today.js';
 import { useAttempt } from '../../hooks/useAction.js';
-import { useEntryLink } from '../../hooks/useLink.js';
+import { entryLink } from '../../hooks/useLink.js';
 import { usePickDay } from '../../hooks/usePickDay.js';
 import { entriesAhead } from '../../queries/dashboard.js';
 import { useRead } from '../../queries/useRead.js';
@@ -41,7 +41,6 @@ function useMarkMenu() {
 }
 
 export function EntriesAheadScreen() {
-  const entryLink = useEntryLink();
   const markMenu = useMarkMenu();
   const today = useToday();
   const entries = useRead(entriesAhead);

@@ -12,7 +12,7 @@ import { ENTRY_KINDS } from '../../constants/entries.js';
 import { optionsOf, PAYMENT_MODES } from '../../constants/kinds.js';
 import { useMoney } from '../../contexts/services.js';
 import { useSite } from '../../contexts/site.js';
-import { useEntryLink, useLink } from '../../hooks/useLink.js';
+import { entryLink, useLink } from '../../hooks/useLink.js';
 import { cashBookPage } from '../../queries/money.js';
 import { formatDay } from '../../utils/dates.js';
 import { dotted } from '../../utils/text.js';
@@ -25,7 +25,6 @@ const UNFILTERED = { search: '', mode: null };
 const leftWords = (paise, money) => `${money(Math.abs(paise))} ${paise < 0 ? 'short' : 'left'}`;
 
 function CashRow({ entry, withBalance }) {
-  const entryLink = useEntryLink();
   const money = useMoney();
   const { name, date, cash, amount, mode, balance } = entry;
   const { label } = ENTRY_KINDS[entry.kind];

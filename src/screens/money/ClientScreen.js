@@ -8,7 +8,7 @@ import { Screen } from '../../components/Screen.js';
 import { PAYMENT_MODES } from '../../constants/kinds.js';
 import { useMoney } from '../../contexts/services.js';
 import { useSite } from '../../contexts/site.js';
-import { useEntryLink, useLink } from '../../hooks/useLink.js';
+import { entryLink, useLink } from '../../hooks/useLink.js';
 import { clientAccount } from '../../queries/money.js';
 import { useRead } from '../../queries/useRead.js';
 import { clientStatement } from '../../reports/clientPapers.js';
@@ -37,7 +37,6 @@ function Standing({ contract, received, toCollect }) {
 
 export function ClientScreen() {
   const link = useLink();
-  const entryLink = useEntryLink();
   const site = useSite();
   const money = useMoney();
   const account = useRead(clientAccount, { siteId: site.id });

@@ -10,7 +10,7 @@ import { SPEND_HEADS } from '../../constants/entries.js';
 import { PAYMENT_MODES } from '../../constants/kinds.js';
 import { useMoney } from '../../contexts/services.js';
 import { useSite } from '../../contexts/site.js';
-import { useEntryLink, useLink } from '../../hooks/useLink.js';
+import { entryLink, useLink } from '../../hooks/useLink.js';
 import { expenseList } from '../../queries/money.js';
 import { formatDay } from '../../utils/dates.js';
 import { dotted } from '../../utils/text.js';
@@ -20,7 +20,6 @@ import { useSearchedPages } from './useSearchedPages.js';
 const headWords = (head) => head !== 'other' && `in ${SPEND_HEADS[head].label}`;
 
 function ExpenseRow({ expense }) {
-  const entryLink = useEntryLink();
   const money = useMoney();
   const { kind, name, amount, date, mode, head, note } = expense;
   const paidBy = kind === 'bill' ? 'Bill in the khata' : PAYMENT_MODES[mode]?.label;

@@ -5,7 +5,7 @@ import { Screen } from '../../components/Screen.js';
 import { ENTRY_KINDS } from '../../constants/entries.js';
 import { useMoney } from '../../contexts/services.js';
 import { useSite } from '../../contexts/site.js';
-import { useEntryLink } from '../../hooks/useLink.js';
+import { entryLink } from '../../hooks/useLink.js';
 import { spendEntries } from '../../queries/money.js';
 import { usePages } from '../../queries/useRead.js';
 import { formatDay } from '../../utils/dates.js';
@@ -15,7 +15,6 @@ import { NothingFound } from './NothingFound.js';
 /** The entries behind one item of spend. */
 export function SpendEntriesScreen({ route: { params } }) {
   const { head, label, spellings } = params;
-  const entryLink = useEntryLink();
   const site = useSite();
   const money = useMoney();
   const filter = useRange(params.range);

@@ -89,7 +89,7 @@ export function SettingsScreen() {
               icon="clock-outline"
               label="Hours per day"
               inputMode="decimal"
-              hint="Used only to suggest a worker’s overtime rate"
+              hint="Sets the suggested overtime rate, and the hours in a hajri"
             />
             <SwitchField
               icon="lock-outline"

@@ -22,7 +22,7 @@ function SiteForm({ draft }) {
   async function offerDeletion(leave) {
     const choice = await present((close) => <DeleteSiteDialog site={draft} close={close} />);
     const work = {
-      complete: () => sites.save({ ...draft, status: 'completed' }),
+      complete: (confirmed) => sites.save({ ...form.values, status: 'completed', confirmed }),
       delete: () => wait('Taking a safety backup', () => deleteSite(draft.id)),
     }[choice];
     if (work && (await act(work, 'The site is unchanged')).saved) leave();

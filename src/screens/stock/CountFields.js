@@ -1,12 +1,12 @@
 // What the count of one material and the count of everything share.
 import { MoneyField } from '../../components/form/TextField.js';
 import { CheckField } from '../../components/form/Toggles.js';
-import { ONE_UNIT, unitWord } from '../../utils/quantity.js';
+import { oneUnit } from '../../utils/quantity.js';
 
 export const OpeningRateField = ({ material, ...field }) => (
   <MoneyField
     label="Rate"
-    hint={`For one ${unitWord(material, ONE_UNIT)}, if known, to price any loss`}
+    hint={`For ${oneUnit(material)}, if known, to price any loss`}
     {...field}
   />
 );

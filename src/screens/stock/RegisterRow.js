@@ -1,24 +1,23 @@
 import { FigureLine } from '../../components/Figures.js';
 import { EntryRow } from '../../components/List.js';
 import { Text } from '../../components/Text.js';
+import { CHALLAN_SOURCES } from '../../constants/challans.js';
 import { STOCK_KINDS } from '../../constants/stock.js';
 import { useMoney } from '../../contexts/services.js';
-import { useEntryLink } from '../../hooks/useLink.js';
+import { entryLink } from '../../hooks/useLink.js';
 import { gapFinding } from '../../reports/stockWording.js';
 import { challanWords, otherSite } from '../../reports/wording.js';
 import { formatDay } from '../../utils/dates.js';
 import { formatQuantity } from '../../utils/quantity.js';
 import { dotted } from '../../utils/text.js';
 
-const SOURCE_WORDS = { cash: 'Bought for cash', client: 'From the client' };
-
-function CountResult({ entry: { quantity, gap, used, loss }, material }) {
+function CountResult({ entry: { book, gap, used, loss }, material }) {
   const money = useMoney();
   const { words, tone } = gapFinding(gap, used > 0, material);
   return (
     <Text variant="label" tone={tone}>
       {dotted(
-        gap !== 0 && `Book said ${formatQuantity(quantity + gap, material)}`,
+        gap !== 0 && `Book said ${formatQuantity(book, material)}`,
         words,
         loss > 0 && money(loss),
       )}
@@ -27,12 +26,11 @@ function CountResult({ entry: { quantity, gap, used, loss }, material }) {
 }
 
 export function RegisterRow({ entry, material }) {
-  const entryLink = useEntryLink();
   const money = useMoney();
   const { kind } = entry;
   const value = kind === 'waste' ? entry.loss : entry.amount;
   const caption = dotted(
-    entry.supplierName ?? SOURCE_WORDS[entry.source],
+    entry.supplierName ?? CHALLAN_SOURCES[entry.source]?.name,
     challanWords(entry),
     kind === 'transferIn' && `From ${otherSite(entry)}`,
     kind === 'transferOut' && `To ${otherSite(entry)}`,

@@ -13,7 +13,7 @@ import { useSites } from '../../contexts/site.js';
 import { useToday } from '../../contexts/today.js';
 import { FormDialog } from '../../dialogs/FormDialog.js';
 import { useForm } from '../../hooks/useForm.js';
-import { openEntryLabel, useEntryLink, useLink } from '../../hooks/useLink.js';
+import { entryLink, openEntryLabel, useLink } from '../../hooks/useLink.js';
 import { stockRegister } from '../../queries/stock.js';
 import { usePages } from '../../queries/useRead.js';
 import { formatDay } from '../../utils/dates.js';
@@ -49,7 +49,6 @@ function LowLevelDialog({ scope, summary: { material, lowLevel }, close }) {
 
 /** Says why the newest entry is not in the figures, if a wrong clock left it in the future. */
 function AheadNotice({ entry }) {
-  const entryLink = useEntryLink();
   const today = useToday();
   return (
     entry?.date > today && (

@@ -7,7 +7,7 @@ import { ListRow } from '../../components/List.js';
 import { Text } from '../../components/Text.js';
 import { PAYMENT_MODES } from '../../constants/kinds.js';
 import { useMoney } from '../../contexts/services.js';
-import { useEntryLink } from '../../hooks/useLink.js';
+import { entryLink } from '../../hooks/useLink.js';
 import { differenceWords, itemsOf, khataLabel, tallyTitle } from '../../reports/khataWording.js';
 import { isTextLarge, makeStyles } from '../../theme/makeStyles.js';
 import { size, space } from '../../theme/tokens.js';
@@ -53,13 +53,12 @@ export function KhataHead() {
 }
 
 export function KhataRow({ entry }) {
-  const link = useEntryLink();
   const money = useMoney();
   const balance = useBalance();
   const { detail } = itemsOf(entry);
   const caption = dotted(entry.siteName, detail, entry.note, entry.hasPhoto && 'Photo');
   return (
-    <ListRow {...link(entry)}>
+    <ListRow {...entryLink(entry)}>
       <Columns
         variant="heading"
         title={khataLabel(entry)}
@@ -80,12 +79,11 @@ export function KhataRow({ entry }) {
 
 /** The line drawn across a khata where both sides agreed. */
 export function TallyRow({ tally }) {
-  const link = useEntryLink();
   const money = useMoney();
   const { value } = useBalance()(tally.agreed);
   const tone = tally.difference ? 'warning' : 'success';
   return (
-    <ListRow {...link(tally)}>
+    <ListRow {...entryLink(tally)}>
       <Row>
         <Icon
           name={tally.difference ? 'alert-outline' : 'check-all'}

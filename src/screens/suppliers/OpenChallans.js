@@ -6,7 +6,7 @@ import { EntryRow, List } from '../../components/List.js';
 import { Screen } from '../../components/Screen.js';
 import { Text } from '../../components/Text.js';
 import { useMoney } from '../../contexts/services.js';
-import { useEntryLink } from '../../hooks/useLink.js';
+import { entryLink } from '../../hooks/useLink.js';
 import { openChallans } from '../../queries/khata.js';
 import { usePages } from '../../queries/useRead.js';
 import { formatDay } from '../../utils/dates.js';
@@ -15,7 +15,6 @@ import { dotted } from '../../utils/text.js';
 /** Asks whether a new bill is for challans that are in the khata already, and leads to them. */
 export function OpenChallans({ account: { siteId, supplierId, name }, onSeparate }) {
   const navigation = useNavigation();
-  const link = useEntryLink();
   const money = useMoney();
   const open = usePages(openChallans, { siteId, supplierId });
   const header = (
@@ -51,7 +50,7 @@ export function OpenChallans({ account: { siteId, supplierId, name }, onSeparate
             title={formatDay(challan.date)}
             value={money(challan.amount)}
             caption={dotted(challan.pending && 'Rate pending', challan.detail)}
-            {...link(challan)}
+            {...entryLink(challan)}
           />
         )}
       />

@@ -10,8 +10,8 @@ import { useBooks, useMoney } from '../../contexts/services.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useLink } from '../../hooks/useLink.js';
 import { useRouteSite } from '../../hooks/useRouteSite.js';
-import { useReadOnce } from '../../queries/useRead.js';
-import { lastPayday } from '../../queries/wages.js';
+import { useRead, useReadOnce } from '../../queries/useRead.js';
+import { lastPayday, paydayOf } from '../../queries/wages.js';
 import { outcomeWords, workingWords } from '../../reports/paySlip.js';
 import { modeWords } from '../../services/wages/payday.js';
 import { formatDay } from '../../utils/dates.js';
@@ -48,7 +48,7 @@ function PaidRow({ payment, onShare }) {
   );
 }
 
-/** Who got what on a payday. */
+/** Who got what on a payday. It starts from the `outcome`, and follows any later correction. */
 export function PaydayPaid({ site, outcome, onUndone }) {
   const link = useLink();
   const money = useMoney();
@@ -56,7 +56,9 @@ export function PaydayPaid({ site, outcome, onUndone }) {
   const { ask } = useOverlays();
   const [act] = useAction();
   const shareSlip = useShareSlip(site.name);
-  const { ids, paid, count, total, byMode, period } = outcome;
+  const scope = { siteId: site.id, ids: outcome.ids, paidOn: outcome.period.to };
+  const payday = useRead(paydayOf, scope) ?? outcome;
+  const { ids, paid, count, total, byMode, period } = payday;
 
   async function undo() {
     if ((await ask(UNDO)) && (await act(() => wages.undo({ ids }), 'Not undone')).saved) onUndone();
@@ -70,7 +72,7 @@ export function PaydayPaid({ site, outcome, onUndone }) {
         tone="onTint"
       />
       <Text variant="caption" align="center">
-        {total > byMode.cash ? modeWords(outcome, money) : 'Tap a name to share that slip.'}
+        {total > byMode.cash ? modeWords(payday, money) : 'Tap a name to share that slip.'}
       </Text>
     </>
   );

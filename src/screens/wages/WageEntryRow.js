@@ -3,14 +3,13 @@ import { EntryRow } from '../../components/List.js';
 import { Notice } from '../../components/Notice.js';
 import { wageKindOf } from '../../constants/wages.js';
 import { useMoney } from '../../contexts/services.js';
-import { useEntryLink } from '../../hooks/useLink.js';
+import { entryLink } from '../../hooks/useLink.js';
 import { settlementChange, wageEntryDetail, wageEntryName } from '../../reports/wageWording.js';
 import { formatDay } from '../../utils/dates.js';
 
 export function WageEntryRow({ entry }) {
   const money = useMoney();
   const balance = useBalance();
-  const entryLink = useEntryLink();
   const change = settlementChange(entry, money);
   const when =
     entry.kind === 'opening' ? 'Before the first entry' : `After this, on ${formatDay(entry.date)}`;

@@ -9,7 +9,7 @@ import { Segments } from '../../components/Segments.js';
 import { Text } from '../../components/Text.js';
 import { MARKS } from '../../constants/kinds.js';
 import { useMoney } from '../../contexts/services.js';
-import { useEntryLink } from '../../hooks/useLink.js';
+import { entryLink } from '../../hooks/useLink.js';
 import { useRouteSite } from '../../hooks/useRouteSite.js';
 import { useRead } from '../../queries/useRead.js';
 import { statementOfWorker } from '../../queries/wages.js';
@@ -29,7 +29,6 @@ const rowKey = ({ id, date }) => id ?? date;
 
 function DayRow({ mark, account }) {
   const money = useMoney();
-  const entryLink = useEntryLink();
   return (
     <EntryRow
       title={formatDay(mark.date, 'EEE, d MMM yyyy')}

@@ -1,7 +1,7 @@
 import { EmptyState } from '../../components/EmptyState.js';
 import { EntryRow, List } from '../../components/List.js';
 import { Screen } from '../../components/Screen.js';
-import { useEntryLink, useLink } from '../../hooks/useLink.js';
+import { entryLink, useLink } from '../../hooks/useLink.js';
 import { usePages, useRead } from '../../queries/useRead.js';
 import { workEntries, workFigures } from '../../queries/works.js';
 import { formatDay } from '../../utils/dates.js';
@@ -14,7 +14,6 @@ const KIND_WORDS = { count: 'The gap at a count', waste: 'Wasted' };
 /** The entries behind what a work took of one material. */
 export function WorkEntriesScreen({ route }) {
   const link = useLink();
-  const entryLink = useEntryLink();
   const { id = null, materialId } = route.params;
   const material = useMaterial(materialId);
   const work = useRead(workFigures, { id });

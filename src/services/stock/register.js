@@ -10,7 +10,7 @@ export async function register(tx, { siteId, materialId, ...page }) {
   const scope = { siteId, materialId };
   const { rows, next } = await readPage(
     tx,
-    `SELECT entry.id, entry.date, entryKind, quantity, entry.amount, level, gap, used, loss, cause,
+    `SELECT entry.id, entry.date, entryKind, quantity, entry.amount, level, gap, quantity + gap AS book, used, loss, cause,
        ${WORK_NAME}, entry.note, challanId, challanNo, source,
        (SELECT name FROM suppliers WHERE id = entry.supplierId) AS supplierName,
        (SELECT name FROM sites WHERE id = otherSiteId) AS otherSiteName

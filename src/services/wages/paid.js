@@ -23,6 +23,18 @@ export function outcomeOf(paid, paidOn) {
   return { ids: paid.map(({ id }) => id), paid, period: { from, to: paidOn }, ...totalsOf(paid) };
 }
 
+const describe = async (tx, siteId, entries, paidOn) =>
+  outcomeOf(tellApart(await savedPayments(tx, siteId, entries)), paidOn);
+
+/** A payday's payments as they now stand. */
+export async function paydayOf(tx, { siteId, ids, paidOn }) {
+  const entries = await tx.all(
+    'SELECT * FROM wageEntries WHERE id IN (SELECT value FROM json_each(:ids)) ORDER BY date DESC',
+    { ids },
+  );
+  return describe(tx, siteId, entries, entries[0]?.date ?? paidOn);
+}
+
 /** Every payment of wages on the last day that a site settled any. */
 export async function lastPayday(tx, { siteId }) {
   const entries = await tx.all(
@@ -34,5 +46,5 @@ export async function lastPayday(tx, { siteId }) {
        FROM accounts WHERE siteId = :siteId)`,
     { siteId },
   );
-  return outcomeOf(tellApart(await savedPayments(tx, siteId, entries)), entries[0]?.date);
+  return describe(tx, siteId, entries, entries[0]?.date);
 }
