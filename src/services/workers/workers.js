@@ -2,7 +2,7 @@ import { CATEGORIES } from '../../constants/kinds.js';
 import { choose, refuse } from '../../utils/refusal.js';
 import { matches, nameKeyOf } from '../../utils/text.js';
 import * as field from '../fields.js';
-import { tellApart } from '../namesakes.js';
+import { tellApart, WORKER } from '../namesakes.js';
 import { hasAccount, mustFind, RATE_ON_DATE, warnOfNamesake } from '../records.js';
 import { OPENING_RULES, openingDraft, setOpening } from '../wages/opening.js';
 import { effectWords } from './corrections.js';
@@ -19,7 +19,7 @@ import { askIfReturning, asReturning, bringBack } from './returning.js';
 /** Every worker with today's rate, whether they are assigned to the site, and what stands here and elsewhere. */
 export async function list(tx, { siteId }) {
   const found = await tx.all(
-    `SELECT worker.id, name, nameKey, phone, category, trade, active, dailyRate,
+    `SELECT worker.id, ${WORKER}, active, dailyRate,
        worker.id IN (SELECT workerId FROM siteWorkers WHERE siteId = :siteId) AS assigned,
        coalesce(sum(owed) FILTER (WHERE siteId = :siteId), 0) AS due,
        coalesce(sum(owed) FILTER (WHERE siteId <> :siteId AND owed > 0), 0) AS dueElsewhere,
