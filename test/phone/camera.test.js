@@ -100,6 +100,7 @@ test('a hand bill, a payment and an expense come back too, and save with their p
   }
   const open = (...route) => settled(() => navigationRef.navigate(...route));
   await open('KhataEntryForm', { supplierId, type: 'bill' });
+  await press('button', 'No, another bill');
   await press('button', 'More details');
   await fill({ Quantity: '6', Unit: 'hours', Rate: '1,200' });
   await saveAfterKill();
