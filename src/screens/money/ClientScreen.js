@@ -54,7 +54,7 @@ export function ClientScreen() {
       footer={<DocumentButtons disabled={!account} make={() => clientStatement(account, money)} />}
     >
       <List
-        fits={5}
+        fits={7}
         rows={account?.receipts}
         header={account && <Standing {...account} />}
         footer={earlier}

@@ -22,7 +22,6 @@ export function SpendEntriesScreen({ route: { params } }) {
   return (
     <Screen title={label} subtitle={site.name}>
       <List
-        fits={7}
         rows={list?.rows}
         rowKey={({ date, seq }) => `${date} ${seq}`}
         onEnd={list?.more}

@@ -19,7 +19,7 @@ export function MaterialListScreen() {
   return (
     <Screen title="Materials and units">
       <List
-        fits={12}
+        fits={13}
         rows={materials}
         renderRow={(material) => (
           <EntryRow

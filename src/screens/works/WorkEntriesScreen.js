@@ -21,7 +21,7 @@ export function WorkEntriesScreen({ route }) {
   return (
     <Screen title={material?.name} subtitle={work?.name}>
       <List
-        fits={12}
+        fits={13}
         rows={material && entries?.rows}
         onEnd={entries?.more}
         renderRow={(entry) => (
