@@ -1,7 +1,7 @@
 import { MARKS } from '../../constants/kinds.js';
 import { FIRST_DAY } from '../../utils/dates.js';
 import { sumOf } from '../../utils/numbers.js';
-import { totalUpTo } from '../postings/totals.js';
+import { sumPosted } from '../postings/totals.js';
 import { bounded, readPage } from '../records.js';
 import { standingAdvance } from './advances.js';
 import { ACCOUNT, earnedBetween, THE_ACCOUNT, workerAccount } from './balances.js';
@@ -12,7 +12,7 @@ export async function summary(tx, scope) {
   const account = await workerAccount(tx, scope);
   const { due, earned, paid } = account;
   const opening = await tx.value(
-    `SELECT ${totalUpTo('owed', `'${FIRST_DAY}'`)} FROM ${THE_ACCOUNT}`,
+    `SELECT ${sumPosted('owed', 'account.number', `date = '${FIRST_DAY}'`)} FROM ${THE_ACCOUNT}`,
     account,
   );
   const advance = await standingAdvance(tx, { ...account, date: tx.today, seq: LAST_SEQ });
