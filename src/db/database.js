@@ -1,26 +1,28 @@
-import { Mutex } from 'async-mutex';
+import { Semaphore } from 'async-mutex';
 import { refuse } from '../utils/refusal.js';
 import { migrate } from './migrations.js';
 import { createStatements } from './statements.js';
 
 const PRAGMAS = 'PRAGMA synchronous = FULL; PRAGMA cache_size = -32000';
+const READS_AT_ONCE = 8;
 const BEGIN = 'BEGIN IMMEDIATE';
 // Without a WHERE, SQLite rewrites the table's page even when it is empty.
 const BEGIN_CHANGE = `${BEGIN}; DELETE FROM revision WHERE true`;
 
 /**
- * One connection behind one queue: work runs in the order it was asked for, and a read never
- * sees half a save. `prepare(database)` runs before anything else can.
+ * One connection behind one queue: work starts in the order it was asked for. Reads run side by side,
+ * and all else alone, so a read never sees half a save. `prepare(database)` runs before anything else can.
  */
 export async function connect(driver, { now, newId }, prepare) {
-  const queue = new Mutex();
+  const queue = new Semaphore(READS_AT_ONCE);
   const listeners = new Set();
   const statements = createStatements(driver, { now, newId });
   let isOpen = true;
 
   // Screens still read while a restore swaps the books under them. They take a refusal calmly.
-  const inTurn = (work) =>
-    queue.runExclusive(() => (isOpen ? work() : refuse('These books have been closed.')));
+  const whileOpen = (work) => () => (isOpen ? work() : refuse('These books have been closed.'));
+  const alone = (work) => queue.runExclusive(work, READS_AT_ONCE);
+  const inTurn = (work) => alone(whileOpen(work));
 
   async function transact(begin, work) {
     try {
@@ -36,7 +38,7 @@ export async function connect(driver, { now, newId }, prepare) {
   }
 
   const database = {
-    read: (work) => inTurn(() => work(statements)),
+    read: (work) => queue.runExclusive(whileOpen(() => work(statements))),
     async write(work) {
       const result = await inTurn(() => transact(BEGIN_CHANGE, work));
       listeners.forEach((listener) => listener());
@@ -47,7 +49,7 @@ export async function connect(driver, { now, newId }, prepare) {
     /** The bare connection, in its turn: for work on the database as a whole. */
     withDriver: (work) => inTurn(() => work(driver)),
     close: () =>
-      queue.runExclusive(async () => {
+      alone(async () => {
         if (!isOpen) return;
         isOpen = false;
         await driver.close();

@@ -18,15 +18,19 @@ export function createStatements(driver, { now, newId }) {
   const get = async (sql, values) => (await all(sql, values))[0] ?? null;
   const value = async (sql, values) => Object.values((await get(sql, values)) ?? {})[0] ?? null;
 
-  /** Rows of one shape go in as one statement, however many there are. */
-  async function insertMany(table, rows) {
+  /** Rows of one shape go in as one statement, however many there are. `worked` is SQL for more columns. */
+  async function insertMany(table, rows, worked = {}) {
     if (!rows.length) return [];
     const ids = rows.map((row) => row.id ?? newId());
-    const columns = Object.keys(rows[0]).filter((column) => column !== 'id');
+    const columns = Object.keys(rows[0]).filter((column) => column !== 'id' && !(column in worked));
+    const sources = {
+      ...Object.fromEntries(['id', ...columns].map((column, at) => [column, `value ->> ${at}`])),
+      createdAt: ':at',
+      updatedAt: ':at',
+      ...worked,
+    };
     await run(
-      `INSERT INTO ${table} (createdAt, updatedAt, id, ${columns})
-       SELECT :at, :at, value ->> 0, ${columns.map((_, index) => `value ->> ${index + 1}`)}
-       FROM json_each(:rows)`,
+      `INSERT INTO ${table} (${Object.keys(sources)}) SELECT ${Object.values(sources)} FROM json_each(:rows)`,
       {
         at: now().toISOString(),
         rows: rows.map((row, index) => [ids[index], ...columns.map((column) => row[column])]),
@@ -57,14 +61,9 @@ export function createStatements(driver, { now, newId }) {
 
   /** Entries take the next sequence numbers, which keep their order within a day. */
   async function insertEntries(table, rows) {
-    const first = await value(
-      'UPDATE sequence SET value = value + :count RETURNING value - :count + 1',
-      { count: rows.length },
-    );
-    return insertMany(
-      table,
-      rows.map((row, index) => ({ ...row, seq: first + index })),
-    );
+    const ids = await insertMany(table, rows, { seq: '(SELECT value FROM sequence) + key + 1' });
+    await run('UPDATE sequence SET value = value + :count', { count: rows.length });
+    return ids;
   }
 
   return {

@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import { backupDatabaseAsync } from 'expo-sqlite';
 
 export const DATABASE_NAME = 'sahul.db';
@@ -6,17 +7,21 @@ export function driverOver(connection) {
   // Each call crosses to another thread, so a statement is prepared once. Closing frees them all.
   const prepared = new Map();
 
-  async function execute(sql, values, finish) {
-    if (!prepared.has(sql)) prepared.set(sql, await connection.prepareAsync(sql));
-    const statement = prepared.get(sql);
-    try {
-      return await finish(await statement.executeAsync(values));
-    } catch (error) {
-      // A statement that has failed repeats its error when it is reset or freed.
-      prepared.delete(sql);
-      await statement.finalizeAsync().catch(() => {});
-      throw error;
-    }
+  /** A statement has one cursor, so reads that share it take turns. */
+  function execute(sql, values, finish) {
+    if (!prepared.has(sql)) prepared.set(sql, { turns: new Mutex(), statement: null });
+    const kept = prepared.get(sql);
+    return kept.turns.runExclusive(async () => {
+      const statement = (kept.statement ??= await connection.prepareAsync(sql));
+      try {
+        return await finish(await statement.executeAsync(values));
+      } catch (error) {
+        // A statement that has failed repeats its error when it is reset or freed.
+        kept.statement = null;
+        await statement.finalizeAsync().catch(() => {});
+        throw error;
+      }
+    });
   }
 
   return {

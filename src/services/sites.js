@@ -1,6 +1,7 @@
 import { SITE_STATUSES } from '../constants/kinds.js';
 import { moneyTextOrNone, totalBalances } from '../utils/money.js';
 import { nameKeyOf } from '../utils/text.js';
+import { together } from '../utils/together.js';
 import * as field from './fields.js';
 import { supplierBalances } from './khata/balances.js';
 import { readContract } from './money/earlier.js';
@@ -13,9 +14,8 @@ export const list = (tx) =>
   tx.all("SELECT * FROM sites ORDER BY status <> 'active', status DESC, nameKey");
 
 export async function cards(tx) {
-  const found = [];
-  for (const site of await list(tx)) found.push({ ...site, spend: await siteSpend(tx, site) });
-  return found;
+  const withSpend = async (site) => ({ ...site, spend: await siteSpend(tx, site) });
+  return together((await list(tx)).map(withSpend));
 }
 
 export async function draft(tx, { id }) {

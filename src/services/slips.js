@@ -1,7 +1,6 @@
 // Questions about likely slips that several forms ask.
 import { formatDay, shiftDay } from '../utils/dates.js';
 import { warn } from '../utils/refusal.js';
-import { mustFind } from './records.js';
 
 const NEAR_DAYS = 7;
 
@@ -10,8 +9,12 @@ const NEAR_DAYS = 7;
  * some days after work began, so it is also false once a day near that one has been marked.
  */
 export async function beforeSiteBegan(tx, { siteId, date }) {
-  const { name, startDate } = await mustFind(tx, 'sites', siteId);
-  if (date >= startDate) return false;
+  const site = await tx.get(
+    'SELECT name, startDate FROM sites WHERE id = :siteId AND startDate > :date',
+    { siteId, date },
+  );
+  if (!site) return false;
+  const { name, startDate } = site;
   const wasWorked = await tx.get(
     `SELECT 1 FROM dayTotals
      WHERE siteId = :siteId AND item = 'marks' AND date BETWEEN :from AND :to AND date < :startDate`,

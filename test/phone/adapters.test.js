@@ -120,6 +120,15 @@ test('zip and SQLite are given plain, decoded paths', async () => {
   await expect(live.all('SELECT * FROM nowhere', [])).rejects.toThrow('no such table');
 });
 
+test('sqlite: reads that share a statement each get their own rows', async () => {
+  const live = await sqlite.open();
+  const echo = (word) => live.all('SELECT ? AS word', [word]);
+  expect(await Promise.all([echo('sand'), echo('steel')])).toEqual([
+    [{ word: 'sand' }],
+    [{ word: 'steel' }],
+  ]);
+});
+
 test('files: writes, moves and lists, and what is missing is not an error to list or remove', async () => {
   const folder = `${files.documents}/a/b`;
   expect(await files.list(folder)).toEqual([]);

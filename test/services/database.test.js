@@ -2,7 +2,9 @@ import assert from 'node:assert/strict';
 import { execFileSync, spawnSync } from 'node:child_process';
 import { readFileSync, writeFileSync } from 'node:fs';
 import { test } from 'node:test';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { fillWithSample, SAMPLES } from '../../dev/samples/index.js';
+import { together } from '../../src/utils/together.js';
 import { allRows, fullBooks, newBooks } from '../support/books.js';
 import { createPhone } from '../support/phone.js';
 
@@ -23,6 +25,35 @@ test('every table is strict, and the schema refuses what the services would', as
       database.write((tx) => tx.run(sql)),
       error,
     );
+});
+
+test('reads run side by side, and a save waits for those before it and holds back those after', async () => {
+  const { database } = await newBooks();
+  const steps = [];
+  const noted = (name) => async () => {
+    steps.push(`${name} starts`);
+    await nextTurn();
+    steps.push(`${name} ends`);
+  };
+  await Promise.all([
+    database.read(noted('A')),
+    database.read(noted('B')),
+    database.write(noted('save')),
+    database.read(noted('C')),
+  ]);
+  assert.equal(
+    steps.join(', '),
+    'A starts, B starts, A ends, B ends, save starts, save ends, C starts, C ends',
+  );
+});
+
+test('reads asked together keep their places, and a failure waits for the rest', async () => {
+  assert.deepEqual(await together([nextTurn(1), 2]), [1, 2]);
+  assert.deepEqual(await together({ late: nextTurn(1), known: null }), { late: 1, known: null });
+  let hasEnded = false;
+  const slow = nextTurn().then(() => (hasEnded = true));
+  await assert.rejects(together([Promise.reject(new Error('Gone')), slow]), /Gone/);
+  assert.ok(hasEnded);
 });
 
 test('a newer or an unreadable database is reported and left byte for byte', async () => {

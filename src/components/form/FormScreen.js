@@ -11,15 +11,19 @@ import { FormProblem, MarkedErrors } from './FormProblem.js';
 
 const NO_PARAMS = {};
 
-/** Makes a screen of a form. Its `draft` is read once, for the site and the route's params. */
-export function withDraft(readDraft, DraftForm) {
+/**
+ * Makes a screen of a form. Its `draft` is read once, for the site and the route's params. The hook
+ * `useOtherReads(siteId)` says whether anything else that it cannot open without is in.
+ */
+export function withDraft(readDraft, DraftForm, useOtherReads = () => true) {
   const Form = memo(DraftForm);
   return function DraftLoader({ route }) {
     'use no memo';
     // The form keeps the site that it opened at, even if saving it changes the current one.
     const [siteId] = useState(useSite()?.id);
     const draft = useReadOnce(readDraft, { siteId, ...route.params });
-    return draft ? <Form draft={draft} params={route.params ?? NO_PARAMS} /> : <Screen />;
+    const isRead = useOtherReads(siteId) && draft;
+    return isRead ? <Form draft={draft} params={route.params ?? NO_PARAMS} /> : <Screen />;
   };
 }
 

@@ -4,7 +4,6 @@ import { NoteField } from '../../components/form/PaymentDetails.js';
 import { ModeField } from '../../components/form/PickerField.js';
 import { MoneyField, TextField } from '../../components/form/TextField.js';
 import { Card, Row } from '../../components/Layout.js';
-import { Screen } from '../../components/Screen.js';
 import { CHALLAN_SOURCES } from '../../constants/challans.js';
 import { useBooks } from '../../contexts/services.js';
 import { useSites } from '../../contexts/site.js';
@@ -111,10 +110,10 @@ function DeliveryForm({ draft, params }) {
 }
 
 /** A line has no unit until the materials are read, and a sum typed before that would look outdated. */
-function Delivery(props) {
+function useLists() {
   const materials = useReadOnce(materialList);
   const suppliers = useReadOnce(supplierNames);
-  return materials && suppliers ? <DeliveryForm {...props} /> : <Screen />;
+  return Boolean(materials && suppliers);
 }
 
-export const DeliveryFormScreen = withDraft(challanDraft, Delivery);
+export const DeliveryFormScreen = withDraft(challanDraft, DeliveryForm, useLists);

@@ -1,5 +1,6 @@
 // A challan's lines. Only one has its fields open, so a long challan stays light and reads as a bill.
-import { useState } from 'react';
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { memo, useState } from 'react';
 import { View } from 'react-native';
 import { Button, IconButton } from '../../components/Button.js';
 import { FigureLine } from '../../components/Figures.js';
@@ -26,14 +27,13 @@ const useStyles = makeStyles((colors) => ({
 
 const isOfLine = (path, at) => isWithin(path ?? '', `lines.${at}`);
 
-function FoldedLine({ delivery: { form, figures }, at, onPress }) {
+function Folded({ line, at, isPriced, error, openLine }) {
   const money = useMoney();
-  const line = figures.lines[at];
-  const isPriced = figures.source !== 'client';
+
   const amount = itemAmount(line);
-  const [, error] = Object.entries(form.problem.fields).find(([path]) => isOfLine(path, at)) ?? [];
+
   return (
-    <ListRow aria-expanded={false} onPress={onPress}>
+    <ListRow aria-expanded={false} onPress={() => openLine(at)}>
       <FigureLine
         strong
         label={`${at + 1}. ${line.material?.name ?? 'Item'}`}
@@ -53,6 +53,12 @@ function FoldedLine({ delivery: { form, figures }, at, onPress }) {
     </ListRow>
   );
 }
+
+// Every line is worked out anew at each key. Those that come to the same are not drawn again.
+const FoldedLine = memo(Folded, (before, now) => replaceEqualDeep(before, now) === before);
+
+const errorOfLine = ({ fields }, at) =>
+  Object.entries(fields).find(([path]) => isOfLine(path, at))?.[1];
 
 function OpenLine({ delivery, at, isNew, openLine }) {
   const { form, shown } = delivery;
@@ -102,7 +108,7 @@ function useOpenLine({ problem: { focus }, values: { lines } }) {
 }
 
 export function Items({ delivery }) {
-  const { form, shown } = delivery;
+  const { form, shown, figures } = delivery;
   const { lines, charges, total, source } = form.values;
   const { notify } = useOverlays();
   const chooseMaterial = useChooseMaterial();
@@ -134,7 +140,14 @@ export function Items({ delivery }) {
                 openLine={openLine}
               />
             ) : (
-              <FoldedLine key={at} delivery={delivery} at={at} onPress={() => openLine(at)} />
+              <FoldedLine
+                key={at}
+                line={figures.lines[at]}
+                at={at}
+                isPriced={source !== 'client'}
+                error={errorOfLine(form.problem, at)}
+                openLine={openLine}
+              />
             ),
           )}
         </View>

@@ -1,6 +1,6 @@
 import { TextField } from '../../components/form/TextField.js';
 import { Segments } from '../../components/Segments.js';
-import { useRead } from '../../queries/useRead.js';
+import { useRead, useReadOnce } from '../../queries/useRead.js';
 import { offeredWorks } from '../../queries/works.js';
 
 /** Names a work, new or old, with the latest ones a tap away. `path` leads to a line of a sheet. */
@@ -34,3 +34,6 @@ export function WorkField({ form, path = '', ...input }) {
     </>
   );
 }
+
+/** For `withDraft`. Read any later, the works on offer would push down what is under the thumb. */
+export const useWorksOnOffer = (siteId) => useReadOnce(offeredWorks, { siteId, search: '' });

@@ -14,7 +14,8 @@ import { useLink } from '../../hooks/useLink.js';
 import { useRouteSite } from '../../hooks/useRouteSite.js';
 import { useRead } from '../../queries/useRead.js';
 import { paydaySheet } from '../../queries/wages.js';
-import { modeWords, payWords, planPayday } from '../../services/wages/payday.js';
+import { totalsOf } from '../../services/wages/paid.js';
+import { chosenPayments, modeWords, payWords, planPayday } from '../../services/wages/payday.js';
 import { earlierOf, formatDay } from '../../utils/dates.js';
 import { PaydayPaid } from './PaydayPaid.js';
 import { PaydayRow } from './PaydayRow.js';
@@ -45,12 +46,15 @@ function PaydaySheet({ site, days, onPaid }) {
   const [changes, setChanges] = useState({});
   useLeave(Object.keys(changes).length > 0);
   const sheet = useRead(paydaySheet, terms);
-  const plan = planPayday(sheet?.rows ?? [], changes);
+  const rows = sheet?.rows ?? [];
+  const chosen = chosenPayments(rows, changes);
+  const totals = totalsOf(chosen);
   const change = (workerId, next) => setChanges((all) => ({ ...all, [workerId]: next }));
   const muster = link('Muster', { siteId: site.id });
 
   async function payAll() {
-    const pay = (confirmed) => payday.payAll({ ...terms, payments: plan.payments, confirmed });
+    const { payments } = planPayday(rows, changes);
+    const pay = (confirmed) => payday.payAll({ ...terms, payments, confirmed });
     const { saved, result } = await attempt(pay, 'Nobody was paid');
     if (saved) onPaid(result);
   }
@@ -61,17 +65,17 @@ function PaydaySheet({ site, days, onPaid }) {
       <IconButton icon="printer-outline" label="Muster and wage sheet" {...muster} />
     </>
   );
-  const footer = sheet?.rows.length > 0 && (
+  const footer = rows.length > 0 && (
     <>
-      {plan.total > plan.byMode.cash && (
+      {totals.total > totals.byMode.cash && (
         <Text variant="label" align="center">
-          {modeWords(plan, money)}
+          {modeWords(totals, money)}
         </Text>
       )}
       <Button
         mode="contained"
-        label={payWords(plan, money)}
-        disabled={!plan.payments.length}
+        label={payWords(totals, money)}
+        disabled={!chosen.length}
         onPress={() => once(payAll)}
       />
     </>

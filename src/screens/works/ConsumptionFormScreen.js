@@ -4,7 +4,7 @@ import { useBooks } from '../../contexts/services.js';
 import { useForm } from '../../hooks/useForm.js';
 import { consumptionDraft } from '../../queries/works.js';
 import { OutgoingFields } from '../stock/EntryFields.js';
-import { WorkField } from '../stock/WorkField.js';
+import { useWorksOnOffer, WorkField } from '../stock/WorkField.js';
 import { FateFields } from './FateFields.js';
 
 function ConsumptionForm({ draft }) {
@@ -26,4 +26,4 @@ function ConsumptionForm({ draft }) {
   );
 }
 
-export const ConsumptionFormScreen = withDraft(consumptionDraft, ConsumptionForm);
+export const ConsumptionFormScreen = withDraft(consumptionDraft, ConsumptionForm, useWorksOnOffer);

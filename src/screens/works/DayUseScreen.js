@@ -4,14 +4,15 @@ import { MoreDetails } from '../../components/form/MoreDetails.js';
 import { Card } from '../../components/Layout.js';
 import { useBooks } from '../../contexts/services.js';
 import { useSite } from '../../contexts/site.js';
+import { useToday } from '../../contexts/today.js';
 import { useForm } from '../../hooks/useForm.js';
 import { useLink } from '../../hooks/useLink.js';
-import { useRead } from '../../queries/useRead.js';
+import { useRead, useReadOnce } from '../../queries/useRead.js';
 import { dayUseDraft, dayUseSheet } from '../../queries/works.js';
 import { formatQuantity } from '../../utils/quantity.js';
 import { CountTick } from '../stock/EntryFields.js';
 import { SheetDate, SheetLine } from '../stock/SheetFields.js';
-import { WorkField } from '../stock/WorkField.js';
+import { useWorksOnOffer, WorkField } from '../stock/WorkField.js';
 import { FateFields } from './FateFields.js';
 
 function DayUse({ draft }) {
@@ -20,7 +21,7 @@ function DayUse({ draft }) {
   const site = useSite();
   const form = useForm(draft);
   const { siteId, date, beforeCount, wasted, lines } = form.values;
-  const sheet = useRead(dayUseSheet, { siteId, date, beforeCount }, { keep: true }) ?? draft.sheet;
+  const sheet = useRead(dayUseSheet, { siteId, date, beforeCount }, { keep: true }) ?? [];
   // A quantity stays in sight even if another date leaves none of its material on hand.
   const shown = sheet.filter(({ material, available }) => available > 0 || lines[material.id]);
   return (
@@ -71,4 +72,9 @@ function DayUse({ draft }) {
   );
 }
 
-export const DayUseScreen = withDraft(dayUseDraft, DayUse);
+function useSheetAndWorks(siteId) {
+  const sheet = useReadOnce(dayUseSheet, { siteId, date: useToday() });
+  return useWorksOnOffer(siteId) && sheet;
+}
+
+export const DayUseScreen = withDraft(dayUseDraft, DayUse, useSheetAndWorks);

@@ -1,6 +1,7 @@
 // What earlier challans suggest for a new line.
 import { moneyText } from '../../utils/money.js';
 import { formatPercent } from '../../utils/numbers.js';
+import { together } from '../../utils/together.js';
 import * as field from '../fields.js';
 import { sameUnit } from '../stock/materials.js';
 import { LINE, LINES } from './lines.js';
@@ -24,8 +25,7 @@ export const lastSupplier = (tx, { siteId, materialId }) =>
 
 /** A supplier's latest lines of each material, newest first, leaving out the challan `id`. */
 export async function lastLines(tx, { id = '', supplierId, materialIds, date = tx.today }) {
-  const found = {};
-  for (const materialId of materialIds) {
+  async function linesOf(materialId) {
     const rows = await tx.all(
       `SELECT ${LINE} AS line FROM ${LINES}
        WHERE supplierId = :supplierId AND materialId = :materialId AND kind = 'delivery'
@@ -33,9 +33,9 @@ export async function lastLines(tx, { id = '', supplierId, materialIds, date = t
        ORDER BY date DESC, seq DESC LIMIT ${RECENT_LINES}`,
       { id, supplierId, materialId, date },
     );
-    found[materialId] = rows.map(({ line }) => JSON.parse(line));
+    return rows.map(({ line }) => JSON.parse(line));
   }
-  return found;
+  return together(Object.fromEntries(materialIds.map((each) => [each, linesOf(each)])));
 }
 
 /** A line that still waits for its rate says nothing of GST, unless that was typed. */

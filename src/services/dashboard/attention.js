@@ -1,4 +1,5 @@
 // What at a site wants the contractor's eye today.
+import { together } from '../../utils/together.js';
 import { pendingCount } from '../khata/openChallans.js';
 import { lowStock } from '../stock/summaries.js';
 import { flaggedLately } from '../works/figures.js';
@@ -14,15 +15,19 @@ const TODAY_UNMARKED = `
       AND NOT EXISTS (SELECT 1 FROM attendance WHERE workerId = worker.id AND date = :today))`;
 
 export async function needsAttention(tx, { siteId }) {
-  const { unmarked, ahead } = await tx.get(
-    `SELECT ${TODAY_UNMARKED} AS unmarked, ${HAS_ENTRIES_AHEAD} AS ahead`,
-    { siteId, today: tx.today },
-  );
+  const { today, low, ...others } = await together({
+    today: tx.get(`SELECT ${TODAY_UNMARKED} AS unmarked, ${HAS_ENTRIES_AHEAD} AS ahead`, {
+      siteId,
+      today: tx.today,
+    }),
+    low: lowStock(tx, { siteId }),
+    flaggedWorks: flaggedLately(tx, { siteId }),
+    pendingRates: pendingCount(tx, { siteId }),
+  });
   return {
-    todayUnmarked: Boolean(unmarked),
-    entriesAhead: Boolean(ahead),
-    lowMaterials: (await lowStock(tx, { siteId })).map(({ material }) => material.name),
-    flaggedWorks: await flaggedLately(tx, { siteId }),
-    pendingRates: await pendingCount(tx, { siteId }),
+    todayUnmarked: Boolean(today.unmarked),
+    entriesAhead: Boolean(today.ahead),
+    lowMaterials: low.map(({ material }) => material.name),
+    ...others,
   };
 }

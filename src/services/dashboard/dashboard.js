@@ -1,4 +1,5 @@
 import { daysIn, FIRST_DAY, shiftDay } from '../../utils/dates.js';
+import { together } from '../../utils/together.js';
 import { siteSpend } from '../money/spend.js';
 import { siteTotals } from '../postings/totals.js';
 import { mustFind } from '../records.js';
@@ -30,12 +31,13 @@ async function firstSteps(tx, siteId) {
 }
 
 export async function dashboardFigures(tx, { siteId, from, to }) {
-  return {
-    ...(await siteSpend(tx, await mustFind(tx, 'sites', siteId), { from, to })),
-    headcount: await headcount(tx, siteId),
-    attention: await needsAttention(tx, { siteId }),
-    firstSteps: await firstSteps(tx, siteId),
-  };
+  const { spend, ...others } = await together({
+    spend: mustFind(tx, 'sites', siteId).then((site) => siteSpend(tx, site, { from, to })),
+    headcount: headcount(tx, siteId),
+    attention: needsAttention(tx, { siteId }),
+    firstSteps: firstSteps(tx, siteId),
+  });
+  return { ...spend, ...others };
 }
 
 export const dashboard = {

@@ -1,4 +1,5 @@
 import { CATEGORIES } from '../../constants/kinds.js';
+import { together } from '../../utils/together.js';
 import { dayLabourIn } from '../attendance/dayLabour.js';
 import { totalDay } from '../attendance/marks.js';
 import { sheet } from '../attendance/sheet.js';
@@ -12,10 +13,9 @@ const OF_THE_DAY = `materials material CROSS JOIN stockEntries entry
 /** Who worked at a site on a day, what came and what was used. */
 export async function dayReport(tx, { siteId, date }) {
   const day = { siteId, date, from: date, to: date };
-  const crew = await sheet(tx, day);
-  const hired = await dayLabourIn(tx, day);
-  return {
-    site: await mustFind(tx, 'sites', siteId),
+  const [crew, hired] = await together([sheet(tx, day), dayLabourIn(tx, day)]);
+  return together({
+    site: mustFind(tx, 'sites', siteId),
     date,
     ...totalDay(crew, hired),
     hired: hired.rows,
@@ -23,7 +23,7 @@ export async function dayReport(tx, { siteId, date }) {
       category,
       heads: totalDay(crew.filter((row) => row.category === category)).heads,
     })),
-    delivered: await tx.all(
+    delivered: tx.all(
       `SELECT material.name, unit, unitName, sum(amount) AS amount, sum(quantity) AS quantity,
          sum((SELECT sum(quantity) FROM stockEntries WHERE deliveryId = entry.id)) AS less,
          (SELECT name FROM suppliers WHERE id = supplierId) AS supplierName
@@ -31,13 +31,13 @@ export async function dayReport(tx, { siteId, date }) {
        GROUP BY materialId, supplierId ORDER BY min(seq)`,
       day,
     ),
-    consumed: await tx.all(
+    consumed: tx.all(
       `SELECT material.name, unit, unitName, ${WORK_NAME}, cause, sum(used) AS used,
          sum(iif(kind = 'waste', quantity, 0)) AS wasted
        FROM ${OF_THE_DAY} AND (used OR kind = 'waste')
        GROUP BY materialId, workId, cause ORDER BY min(seq)`,
       day,
     ),
-    cash: await cashTotals(tx, day),
-  };
+    cash: cashTotals(tx, day),
+  });
 }

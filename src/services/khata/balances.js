@@ -1,6 +1,6 @@
 import { FIRST_DAY, LAST_DAY, shiftDay } from '../../utils/dates.js';
 import { refuse } from '../../utils/refusal.js';
-import { sumPosted, totalUpTo } from '../postings/totals.js';
+import { owedOn } from '../postings/totals.js';
 
 export const KHATA = 'siteId = :siteId AND supplierId = :supplierId';
 
@@ -46,12 +46,6 @@ export async function supplierAccounts(tx, scope) {
 }
 
 export const supplierAccount = async (tx, scope) => (await supplierAccounts(tx, scope))[0];
-
-/** SQL for the balance of the row `account` on a `day`. Its opening balance is read without a walk back. */
-export const owedOn = (day, parameter) =>
-  day === FIRST_DAY
-    ? sumPosted('owed', 'account.number', `date = ${parameter}`)
-    : totalUpTo('owed', parameter);
 
 /** What a supplier was owed at the end of a day, at one site or with no `siteId` at all of them. */
 export const balanceOn = (tx, { siteId = null, supplierId, date }) =>

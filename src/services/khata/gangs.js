@@ -1,7 +1,7 @@
 // A gang is mostly paid long before it bills, often towards an amount agreed for the whole job.
 import { LAST_DAY } from '../../utils/dates.js';
-import { totalUpTo } from '../postings/totals.js';
-import { ACCOUNTS, eveOf, KHATA, owedOn } from './balances.js';
+import { owedOn, totalUpTo } from '../postings/totals.js';
+import { ACCOUNTS, eveOf, KHATA } from './balances.js';
 
 /**
  * The Workforce cost of each gang's advance: what it holds at the end of a range, less what it held

@@ -1,4 +1,5 @@
 import { sumOf } from '../../utils/numbers.js';
+import { together } from '../../utils/together.js';
 import { allSites, duesAcrossSites, payAcrossSites } from './acrossSites.js';
 import { bucketsOf } from './ageing.js';
 import { supplierAccount } from './balances.js';
@@ -12,27 +13,25 @@ import { latestTally } from './tallies.js';
 /** What stands at the head of a khata. */
 export async function summary(tx, scope) {
   const account = await supplierAccount(tx, scope);
-  return {
+  return together({
     ...account,
-    buckets: await bucketsOf(tx, account),
-    agreement: await agreementOf(tx, account),
-    pending: await pendingCount(tx, scope),
-    tally: await latestTally(tx, scope),
-  };
+    buckets: bucketsOf(tx, account),
+    agreement: agreementOf(tx, account),
+    pending: pendingCount(tx, scope),
+    tally: latestTally(tx, scope),
+  });
 }
 
 /** The same for all sites together. It lists those that have a khata, the one at `siteId` first. */
 export async function allSitesSummary(tx, { siteId, supplierId }) {
   const accounts = await allSites(tx, { siteId, supplierId });
-  const sites = [];
-  for (const site of accounts.filter(({ account }) => account))
-    sites.push({ ...site, pending: await pendingCount(tx, site) });
-  return {
+  const withPending = (site) => together({ ...site, pending: pendingCount(tx, site) });
+  return together({
     name: accounts[0].name,
     total: sumOf(accounts, 'balance'),
-    sites,
-    tally: await latestTally(tx, { supplierId }),
-  };
+    sites: together(accounts.filter(({ account }) => account).map(withPending)),
+    tally: latestTally(tx, { supplierId }),
+  });
 }
 
 export const khata = {

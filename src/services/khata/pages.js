@@ -1,5 +1,6 @@
 // A khata as it is read: at one site, or with no `siteId` at all sites together, as the supplier keeps it.
 import { LAST_DAY } from '../../utils/dates.js';
+import { together } from '../../utils/together.js';
 import { describeEntries } from '../postings/sources.js';
 import { readPage } from '../records.js';
 import { balanceOn, eveOf, supplierAccounts } from './balances.js';
@@ -20,13 +21,21 @@ export async function khataPage(tx, { siteId = null, supplierId, from, to, ...pa
   const range = { eve: eveOf(from), to: to || LAST_DAY };
   const accounts = await supplierAccounts(tx, scope);
   const sql = rowsOf(accounts);
-  const { rows, next } = await readPage(tx, sql, range, page);
-  const closing = await balanceOn(tx, { ...scope, date: range.to });
-  const passed = page.offset
-    ? await tx.value(`SELECT sum(owed) FROM (${sql} LIMIT :offset)`, { ...range, ...page })
-    : 0;
+  const {
+    found: { rows, next },
+    passed,
+    ...figures
+  } = await together({
+    found: readPage(tx, sql, range, page),
+    passed: page.offset
+      ? tx.value(`SELECT sum(owed) FROM (${sql} LIMIT :offset)`, { ...range, ...page })
+      : 0,
+    broughtForward: balanceOn(tx, { ...scope, date: range.eve }),
+    closing: balanceOn(tx, { ...scope, date: range.to }),
+    tallies: talliesIn(tx, { ...scope, from, to }),
+  });
   const siteNames = new Map(accounts.map(({ account, siteName }) => [account, siteName]));
-  let balanceBefore = closing - passed;
+  let balanceBefore = figures.closing - passed;
   const entries = rows.map(({ account, ...row }, index) => {
     const balance = balanceBefore;
     balanceBefore -= row.owed;
@@ -40,13 +49,7 @@ export async function khataPage(tx, { siteId = null, supplierId, from, to, ...pa
       siteName: siteId ? null : siteNames.get(account),
     };
   });
-  return {
-    rows: await describeEntries(tx, entries),
-    next,
-    broughtForward: await balanceOn(tx, { ...scope, date: range.eve }),
-    closing,
-    tallies: await talliesIn(tx, { ...scope, from, to }),
-  };
+  return { rows: await describeEntries(tx, entries), next, ...figures };
 }
 
 /** The rows read so far, with each tally drawn across them after the last entry of its day. */

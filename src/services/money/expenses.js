@@ -3,6 +3,7 @@ import { PAYMENT_MODES } from '../../constants/kinds.js';
 import { moneyText } from '../../utils/money.js';
 import { sumOf } from '../../utils/numbers.js';
 import { nameKeyOf } from '../../utils/text.js';
+import { together } from '../../utils/together.js';
 import { photosOf, setPhotos } from '../entryPhotos.js';
 import * as field from '../fields.js';
 import { costItem } from '../postings/items.js';
@@ -40,14 +41,15 @@ export async function expenseList(tx, input) {
        FROM ${OTHER_BILLS} AND ${OLDER_ROWS}`,
       { ...after, siteId: input.siteId, from: range.from },
     );
-  return {
-    ...(await pageOf({ ...input, ...range }, readRows, ({ name, note }) => [name, note])),
-    ...(!input.offset && (await totalsByCategory(tx, input))),
-    hasNone: !(await tx.get(
+  const [page, totals, any] = await together([
+    pageOf({ ...input, ...range }, readRows, ({ name, note }) => [name, note]),
+    !input.offset && totalsByCategory(tx, input),
+    tx.get(
       `SELECT 1 FROM expenses WHERE siteId = :siteId UNION ALL SELECT 1 FROM ${OTHER_BILLS} LIMIT 1`,
       input,
-    )),
-  };
+    ),
+  ]);
+  return { ...page, ...totals, hasNone: !any };
 }
 
 /** Every category with the head that it last had, the latest first. */

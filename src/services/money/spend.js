@@ -1,6 +1,7 @@
 import { COST_ITEMS, SPEND_HEADS } from '../../constants/entries.js';
 import { multiplyDivide, sumOf } from '../../utils/numbers.js';
 import { nameKeyOf } from '../../utils/text.js';
+import { together } from '../../utils/together.js';
 import { gangAdvanceCosts } from '../khata/gangs.js';
 import { costItem, readCostItem } from '../postings/items.js';
 import { siteTotals } from '../postings/totals.js';
@@ -15,10 +16,8 @@ export const gangTotals = async (tx, scope) =>
     received: 0,
   }));
 
-const totalsBy = async (tx, scope, columns) => [
-  ...(await siteTotals(tx, scope, columns)),
-  ...(await gangTotals(tx, scope)),
-];
+const totalsBy = async (tx, scope, columns) =>
+  (await together([siteTotals(tx, scope, columns), gangTotals(tx, scope)])).flat();
 
 async function spendIn(tx, scope) {
   const totals = await totalsBy(tx, scope, 'head');
@@ -73,10 +72,13 @@ export async function itemNamer(tx) {
 
 /** Each head's total and its items, largest first. */
 export async function spendBreakdown(tx, { siteId, from, to }) {
-  const describeItem = await itemNamer(tx);
+  const [describeItem, totals] = await together([
+    itemNamer(tx),
+    totalsBy(tx, { siteId, from, to }, 'head, item'),
+  ]);
   const items = new Map();
   // A category is typed, so two spellings of it are one item.
-  for (const { head, item, cost } of await totalsBy(tx, { siteId, from, to }, 'head, item')) {
+  for (const { head, item, cost } of totals) {
     const id = head + nameKeyOf(item);
     if (!items.has(id))
       items.set(id, { id, head, cost: 0, spellings: [], ...describeItem(item, cost) });

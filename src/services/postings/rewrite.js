@@ -1,6 +1,7 @@
 // Turns the entries that have changed into postings. Triggers queue the entries and keep the totals.
 import { earlierOf } from '../../utils/dates.js';
 import { mapRecords, SOURCES } from './sources.js';
+import { accountOf } from './totals.js';
 
 /**
  * A posting is on the account of its `workerId` or `supplierId` at the entry's site, or with neither
@@ -70,20 +71,18 @@ async function removePostings(tx, seqs) {
 async function addPostings(tx, postings) {
   if (!postings.length) return [];
   const accounts = mergeAccounts(postings.map(({ account }) => account));
-  // The idle update makes an account that exists already give its number too.
-  const opened = await tx.all(
+  await tx.run(
     `INSERT INTO accounts (siteId, holderId, workerId, supplierId)
      SELECT value ->> 'siteId', value ->> 'holderId', value ->> 'workerId', value ->> 'supplierId'
-     FROM json_each(:accounts) WHERE TRUE ON CONFLICT DO UPDATE SET postings = postings
-     RETURNING number, siteId, holderId`,
+     FROM json_each(:accounts) WHERE TRUE ON CONFLICT DO NOTHING`,
     { accounts },
   );
-  const numbers = new Map(opened.map((account) => [accountKey(account), account.number]));
-  const columns = ['account', 'date', 'seq', 'part', 'source', ...PARTS];
+  const columns = ['date', 'seq', 'part', 'source', ...PARTS];
   await tx.run(
-    `INSERT INTO postings (${columns})
-     SELECT ${columns.map((_, index) => `value ->> ${index}`)} FROM json_each(:rows)`,
-    { rows: postings.map(({ account, row }) => [numbers.get(accountKey(account)), ...row]) },
+    `INSERT INTO postings (account, ${columns})
+     SELECT ${accountOf('value ->> 1', 'value ->> 0')}, ${columns.map((_, index) => `value ->> ${index + 2}`)}
+     FROM json_each(:rows)`,
+    { rows: postings.map(({ account, row }) => [account.siteId, account.holderId, ...row]) },
   );
   return accounts;
 }

@@ -1,3 +1,4 @@
+import { together } from '../../utils/together.js';
 import { dayLabourSource, markSource } from '../attendance/postings.js';
 import { challanSource } from '../challans/postings.js';
 import { khataSource, openingBalanceSource, tallySource } from '../khata/postings.js';
@@ -27,16 +28,16 @@ export const SOURCES = {
 
 /** Calls `convert(record, source)` for the record behind each `{ source, seq }`, a table at a time. */
 export async function mapRecords(tx, rows, extraColumns, convert) {
-  const results = [];
-  for (const source of new Set(rows.map((row) => row.source))) {
+  async function convertAll(source) {
     const records = await tx.all(
       `SELECT ${['entry.*', SOURCES[source][extraColumns]].filter(Boolean)} FROM ${source} entry
        WHERE seq IN (SELECT value FROM json_each(:seqs))`,
       { seqs: rows.filter((row) => row.source === source).map(({ seq }) => seq) },
     );
-    results.push(records.map((record) => convert(record, source)));
+    return records.map((record) => convert(record, source));
   }
-  return results.flat();
+  const sources = [...new Set(rows.map(({ source }) => source))];
+  return (await together(sources.map(convertAll))).flat();
 }
 
 /** Adds to each `{ source, seq }` what its entry is: `id`, `kind`, `name`, `detail` and `note`. */

@@ -1,5 +1,6 @@
 import { earlierOf, shiftDay } from '../../utils/dates.js';
 import { sumOf } from '../../utils/numbers.js';
+import { together } from '../../utils/together.js';
 import { bounded } from '../records.js';
 import { levelsBefore } from './available.js';
 import { stockFigures } from './totals.js';
@@ -28,10 +29,13 @@ async function withRupees(tx, line, { siteId, eve, to }) {
   const worth = (date, quantity) =>
     lossWorth(tx, { siteId, materialId: line.material.id, date, quantity });
   const unrated = line.openingValue ? line.broughtForward : line.opening;
-  const openingWorth = line.openingValue + (await worth(eve, unrated));
-  const beforeOpeningWorth = await worth(eve, line.beforeOpening);
-  const surplusWorth = await worth(to, line.surplus);
-  const closingWorth = await worth(to, line.closing);
+  const [unratedWorth, beforeOpeningWorth, surplusWorth, closingWorth] = await together([
+    worth(eve, unrated),
+    worth(eve, line.beforeOpening),
+    worth(to, line.surplus),
+    worth(to, line.closing),
+  ]);
+  const openingWorth = line.openingValue + unratedWorth;
   const accountedFor = line.outValue + beforeOpeningWorth + line.loss + closingWorth;
   const rest = openingWorth + line.inValue + surplusWorth - accountedFor;
   const usedWorth = line.used && Math.max(0, rest);
@@ -55,19 +59,21 @@ export async function materialReport(tx, { siteId, ...range }) {
   const { from, to: last } = bounded(range);
   const to = earlierOf(last, tx.today);
   const eve = range.from ? shiftDay(from, -1) : from;
-  const figures = await stockFigures(tx, { siteId, from: range.from, to });
-  const rows = [];
-  for (const { material, level } of await levelsBefore(tx, { siteId, date: from })) {
+  const [figures, levels] = await together([
+    stockFigures(tx, { siteId, from: range.from, to }),
+    levelsBefore(tx, { siteId, date: from }),
+  ]);
+  const lines = levels.flatMap(({ material, level }) => {
     const moved = figures.find((row) => row.material.id === material.id);
-    if (!level && !moved.hasEntries) continue;
-    const line = {
+    if (!level && !moved.hasEntries) return [];
+    return {
       ...moved,
       broughtForward: level,
       opening: level + moved.opening,
       wentOut: moved.returned + moved.transferredOut,
       closing: level + moved.change,
     };
-    rows.push(await withRupees(tx, line, { siteId, eve, to }));
-  }
+  });
+  const rows = await together(lines.map((line) => withRupees(tx, line, { siteId, eve, to })));
   return { rows, ...Object.fromEntries(RUPEES.map((sum) => [sum, sumOf(rows, sum)])) };
 }

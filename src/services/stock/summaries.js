@@ -3,6 +3,7 @@ import { LOW_UNDER_DAYS } from '../../constants/stock.js';
 import { shiftDay } from '../../utils/dates.js';
 import { sumOf } from '../../utils/numbers.js';
 import { refuse } from '../../utils/refusal.js';
+import { together } from '../../utils/together.js';
 import { AT_SITE, stockFigures } from './totals.js';
 
 const PACE_DAYS = 14;
@@ -17,9 +18,12 @@ const USUAL_USE = `
 /** The figures of every material at a site, or of one. */
 export async function stockSummaries(tx, { siteId, materialId = null }) {
   const scope = { siteId, materialId, to: tx.today };
-  const usualUse = await tx.all(USUAL_USE, { ...scope, from: shiftDay(tx.today, 1 - PACE_DAYS) });
-  const lowLevels = await tx.all('SELECT * FROM lowStockLevels WHERE siteId = :siteId', scope);
-  return (await stockFigures(tx, scope)).map(({ change: onHand, ...figures }) => {
+  const { usualUse, lowLevels, materials } = await together({
+    usualUse: tx.all(USUAL_USE, { ...scope, from: shiftDay(tx.today, 1 - PACE_DAYS) }),
+    lowLevels: tx.all('SELECT * FROM lowStockLevels WHERE siteId = :siteId', scope),
+    materials: stockFigures(tx, scope),
+  });
+  return materials.map(({ change: onHand, ...figures }) => {
     const quantityIn = (rows) =>
       rows.find((row) => row.materialId === figures.material.id)?.quantity;
     const lowLevel = quantityIn(lowLevels) ?? null;

@@ -1,6 +1,7 @@
 // A site's stock figures for any dates. They start from the kept totals, so they cost what is recent.
 import { STOCK_KINDS } from '../../constants/stock.js';
 import { sumOf } from '../../utils/numbers.js';
+import { together } from '../../utils/together.js';
 import { listMaterials } from './materials.js';
 
 const SUMS = ['quantity', 'amount', 'gap', 'used', 'lost', 'loss'];
@@ -55,14 +56,17 @@ function figuresOf(totals) {
 
 /** Each `material` with its figures up to the day `to`, and from the day `from` if there is one. */
 export async function stockFigures(tx, { siteId, materialId = null, from = null, to }) {
-  const totals = await tx.all(
-    from
-      ? sumsOfEntries(`${AT_SITE} AND date BETWEEN :from AND :to`)
-      : `SELECT * FROM stockTotals WHERE ${AT_SITE}
+  const [materials, totals] = await together([
+    listMaterials(tx),
+    tx.all(
+      from
+        ? sumsOfEntries(`${AT_SITE} AND date BETWEEN :from AND :to`)
+        : `SELECT * FROM stockTotals WHERE ${AT_SITE}
          UNION ALL ${sumsOfEntries(`${AT_SITE} AND date > :to`, '-')}`,
-    { siteId, materialId, from, to },
-  );
-  return (await listMaterials(tx))
+      { siteId, materialId, from, to },
+    ),
+  ]);
+  return materials
     .filter(({ id }) => !materialId || id === materialId)
     .map((material) => ({
       material,

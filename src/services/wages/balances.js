@@ -1,5 +1,6 @@
 // Every sum of what a worker earned, was paid and is due. They add up postings and know no kinds.
 import { refuse } from '../../utils/refusal.js';
+import { together } from '../../utils/together.js';
 import { sumPosted, totalUpTo } from '../postings/totals.js';
 
 export const ACCOUNT = 'siteId = :siteId AND workerId = :workerId';
@@ -76,11 +77,12 @@ export const withWagesDue = (account) => ({ ...account, wagesDue: account.due + 
 
 /** A worker's account at one site, with their peshgi and what stands at other sites. */
 export async function workerAccount(tx, { siteId, workerId }) {
-  const [here] = await workerBalances(tx, { siteId, workerId });
+  const scope = { siteId, workerId };
+  const [[here], state, [{ elsewhere }]] = await together([
+    workerBalances(tx, scope),
+    tx.get(`SELECT ${ADVANCE_STATE} FROM (SELECT 1) ${joinAdvanceState(ACCOUNT)}`, scope),
+    withElsewhere(tx, siteId, [scope]),
+  ]);
   if (!here) refuse('This worker is no longer in the books');
-  const state = await tx.get(
-    `SELECT ${ADVANCE_STATE} FROM (SELECT 1) ${joinAdvanceState(ACCOUNT)}`,
-    here,
-  );
-  return (await withElsewhere(tx, siteId, [withWagesDue({ ...here, ...state })]))[0];
+  return withWagesDue({ ...here, ...state, elsewhere });
 }

@@ -1,7 +1,8 @@
 import { MARKS } from '../../constants/kinds.js';
 import { FIRST_DAY } from '../../utils/dates.js';
 import { sumOf } from '../../utils/numbers.js';
-import { sumPosted } from '../postings/totals.js';
+import { together } from '../../utils/together.js';
+import { owedOn } from '../postings/totals.js';
 import { bounded, readPage } from '../records.js';
 import { standingAdvance } from './advances.js';
 import { ACCOUNT, earnedBetween, THE_ACCOUNT, workerAccount } from './balances.js';
@@ -9,13 +10,12 @@ import { LAST_SEQ } from './standing.js';
 
 /** An account with all that its balance is made of: opening + earned + writtenOff − paid = due. */
 export async function summary(tx, scope) {
-  const account = await workerAccount(tx, scope);
+  const [account, opening, advance] = await together([
+    workerAccount(tx, scope),
+    tx.value(`SELECT ${owedOn(FIRST_DAY)} FROM ${THE_ACCOUNT}`, scope),
+    standingAdvance(tx, { ...scope, date: tx.today, seq: LAST_SEQ }),
+  ]);
   const { due, earned, paid } = account;
-  const opening = await tx.value(
-    `SELECT ${sumPosted('owed', 'account.number', `date = '${FIRST_DAY}'`)} FROM ${THE_ACCOUNT}`,
-    account,
-  );
-  const advance = await standingAdvance(tx, { ...account, date: tx.today, seq: LAST_SEQ });
   return {
     ...account,
     opening,

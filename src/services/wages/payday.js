@@ -57,11 +57,13 @@ export const modeWords = ({ byMode }, money) =>
 // A sheet that was paid a moment ago has other figures, so it cannot be paid twice.
 const fingerprint = ({ from, due, peshgi, payable }) => [from, due, peshgi, payable].join();
 
-/** The totals of a sheet with the user's `changes` by worker, and its `payments` as `payAll` takes them. */
+/** What each row of a sheet is paid, given the user's `changes` by worker. */
+export const chosenPayments = (rows, changes) =>
+  rows.map((row) => chosenPayment(row, changes[row.workerId])).filter(({ leftOut }) => !leftOut);
+
+/** The totals of those, and their `payments` as `payAll` takes them. */
 export function planPayday(rows, changes = {}) {
-  const chosen = rows
-    .map((row) => chosenPayment(row, changes[row.workerId]))
-    .filter(({ leftOut }) => !leftOut);
+  const chosen = chosenPayments(rows, changes);
   const payments = chosen.map((payment) => ({
     ...changes[payment.workerId],
     workerId: payment.workerId,

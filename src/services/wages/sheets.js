@@ -3,6 +3,7 @@ import { CATEGORIES } from '../../constants/kinds.js';
 import { FIRST_DAY, shiftDay } from '../../utils/dates.js';
 import { totalBalances } from '../../utils/money.js';
 import { sumOf } from '../../utils/numbers.js';
+import { together } from '../../utils/together.js';
 import { dayLabourIn } from '../attendance/dayLabour.js';
 import { tellApart, WORKER } from '../namesakes.js';
 import { mustFind } from '../records.js';
@@ -16,15 +17,21 @@ const AFTER_OPENING = shiftDay(FIRST_DAY, 1);
 
 export async function statement(tx, { siteId, workerId, from, to }) {
   const scope = { siteId, workerId, from: from ?? AFTER_OPENING, to: to ?? tx.today };
-  const { rows } = await entriesPage(tx, { ...scope, limit: Infinity });
+  const { page, days, figures, advance, ...parties } = await together({
+    site: mustFind(tx, 'sites', siteId),
+    worker: mustFind(tx, 'workers', workerId),
+    page: entriesPage(tx, { ...scope, limit: Infinity }),
+    days: markedDays(tx, scope),
+    figures: tx.get(`SELECT ${RANGE_FIGURES} FROM ${THE_ACCOUNT}`, scope),
+    advance: advanceBefore(tx, { ...scope, date: scope.to, seq: LAST_SEQ }),
+  });
   return {
-    site: await mustFind(tx, 'sites', siteId),
-    worker: await mustFind(tx, 'workers', workerId),
+    ...parties,
     period: { from, to: scope.to },
-    ...(await markedDays(tx, scope)),
-    ...(await tx.get(`SELECT ${RANGE_FIGURES} FROM ${THE_ACCOUNT}`, scope)),
-    entries: rows.reverse(),
-    peshgi: (await advanceBefore(tx, { ...scope, date: scope.to, seq: LAST_SEQ })).peshgi,
+    ...days,
+    ...figures,
+    entries: page.rows.reverse(),
+    peshgi: advance.peshgi,
   };
 }
 

@@ -20,7 +20,6 @@ export const dayUseDraft = async (tx, { siteId, workId }) => ({
   ...sheetDraft(tx, { siteId }),
   workId,
   workName: await workNameOf(tx, { workId }),
-  sheet: await allAvailable(tx, { siteId, date: tx.today }),
 });
 
 /** A material's use by its largest `works`, by all the `others`, and with no work named. */
@@ -75,6 +74,6 @@ async function saveAll(tx, input) {
 }
 
 export const consumption = {
-  reads: { draft, sheetDraft: dayUseDraft, byWork },
+  reads: { draft, sheetDraft: dayUseDraft, sheet: allAvailable, byWork },
   saves: { save, saveAll },
 };

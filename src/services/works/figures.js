@@ -4,6 +4,7 @@ import { ATTENTION_DAYS } from '../../constants/works.js';
 import { shiftDay } from '../../utils/dates.js';
 import { MOST_THOUSANDTHS, ONE_UNIT } from '../../utils/quantity.js';
 import { nameKeyOf } from '../../utils/text.js';
+import { together } from '../../utils/together.js';
 import * as field from '../fields.js';
 import { findEdited, mustFind, readPage } from '../records.js';
 import { levelsBefore } from '../stock/available.js';
@@ -15,17 +16,18 @@ const UNUSED = { used: 0, wasted: 0, value: 0, lastUsed: null };
 /** Gives each work its `extent`, and a line for each material that it took or should take. */
 async function withLines(tx, works) {
   if (!works.length) return [];
-  const materials = await listMaterials(tx);
-  const totals = await tx.all(
-    'SELECT * FROM workTotals WHERE workId IN (SELECT value FROM json_each(:ids))',
-    { ids: works.map(({ id }) => id) },
-  );
-  const norms = await tx.all(
-    `SELECT type.id, name, type.unit AS typeUnit, materialId, quantity AS norm, norms.unit AS normUnit
+  const { materials, totals, norms } = await together({
+    materials: listMaterials(tx),
+    totals: tx.all('SELECT * FROM workTotals WHERE workId IN (SELECT value FROM json_each(:ids))', {
+      ids: works.map(({ id }) => id),
+    }),
+    norms: tx.all(
+      `SELECT type.id, name, type.unit AS typeUnit, materialId, quantity AS norm, norms.unit AS normUnit
      FROM workTypes type LEFT JOIN norms ON typeId = type.id
      WHERE type.id IN (SELECT value FROM json_each(:ids))`,
-    { ids: works.map(({ typeId }) => typeId) },
-  );
+      { ids: works.map(({ typeId }) => typeId) },
+    ),
+  });
   return works.map((work) => {
     const ownTotals = totals.filter(({ workId }) => workId === work.id);
     const ownNorms = norms.filter(({ id }) => id === work.typeId);
@@ -54,8 +56,10 @@ function orderFor(lack, { unit }) {
 
 /** One work, each line with what it has `toGo`, what is `onHand`, and what is left `toOrder`. */
 async function besideStock(tx, sized) {
-  const [work] = await withLines(tx, [sized]);
-  const levels = await levelsBefore(tx, { siteId: work.siteId, date: shiftDay(tx.today, 1) });
+  const [[work], levels] = await together([
+    withLines(tx, [sized]),
+    levelsBefore(tx, { siteId: sized.siteId, date: shiftDay(tx.today, 1) }),
+  ]);
   const lines = work.lines.map((line) => {
     const onHand = levels.find(({ material }) => material.id === line.material.id).level;
     const toGo = Math.max(0, (line.expected ?? 0) - line.used);

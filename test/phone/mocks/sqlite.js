@@ -37,15 +37,19 @@ async function mockOpen(name, _, folder) {
     runAsync: jest.fn(async (sql, [target]) =>
       fileAt(target).write(readFileSync(await vacuumed())),
     ),
-    prepareAsync: async (sql) => ({
-      async executeAsync(values) {
-        const rows = await driver.all(asBound(sql, values), values);
-        return { getAllAsync: async () => rows };
-      },
-      finalizeAsync: async () => {
-        throw new Error('Error finalizing statement');
-      },
-    }),
+    async prepareAsync(sql) {
+      // A statement has one cursor, which its next run takes over.
+      let rows;
+      return {
+        async executeAsync(values) {
+          rows = await driver.all(asBound(sql, values), values);
+          return { getAllAsync: async () => rows };
+        },
+        finalizeAsync: async () => {
+          throw new Error('Error finalizing statement');
+        },
+      };
+    },
   };
 }
 
