@@ -1,11 +1,7 @@
-import iconFont from '@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf';
-import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { PaperProvider } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import regularFont from './assets/fonts/Hind-Regular.ttf';
-import strongFont from './assets/fonts/Hind-SemiBold.ttf';
 import { CrashGuard, CrashScreen } from './src/components/Crash.js';
 import { Icon } from './src/components/Icon.js';
 import { SplashContext } from './src/contexts/splash.js';
@@ -17,13 +13,6 @@ import { ServicesProvider } from './src/queries/ServicesProvider.js';
 import { UpgradeScreen } from './src/screens/backup/UpgradeScreen.js';
 import { LockGate } from './src/screens/lock/LockGate.js';
 import { ThemeContext, useSystemTheme } from './src/theme/makeStyles.js';
-import { FONT } from './src/theme/tokens.js';
-
-const FONT_FILES = {
-  [FONT.regular]: regularFont,
-  [FONT.strong]: strongFont,
-  MaterialDesignIcons: iconFont,
-};
 
 const PAPER_SETTINGS = { icon: (props) => <Icon {...props} /> };
 
@@ -62,13 +51,11 @@ function Screens({ services }) {
 
 export function App({ device }) {
   const { services, upgraded, error, retry } = useOpenedServices(device);
-  const [fontsLoaded, fontFailure] = useFonts(FONT_FILES);
-  const hasFonts = fontsLoaded || Boolean(fontFailure);
   return (
     <Themed device={device}>
       {error && <CrashScreen error={error} resetErrorBoundary={retry} />}
-      {upgraded !== undefined && hasFonts && <UpgradeScreen done={upgraded} />}
-      <Screens services={hasFonts ? services : null} />
+      {upgraded !== undefined && <UpgradeScreen done={upgraded} />}
+      <Screens services={services} />
     </Themed>
   );
 }

@@ -12,9 +12,13 @@ module.exports = {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/phone/*.test.js'],
-    setupFiles: ['react-native-gesture-handler/jestSetup', ...mocks],
+    setupFiles: [
+      'react-native-gesture-handler/jestSetup',
+      '@shopify/flash-list/jestSetup',
+      ...mocks,
+    ],
     transformIgnorePatterns: [
-      '/node_modules/(?!@?react-native|@?expo|@react-navigation|standard-navigation|gifted-charts-core|react-error-boundary)',
+      '/node_modules/(?!@?react-native|@?expo|@react-navigation|@shopify|standard-navigation|gifted-charts-core|react-error-boundary)',
     ],
   })),
 };

@@ -2,6 +2,7 @@ import { deleteDatabaseAsync } from 'expo-sqlite';
 import { DATABASE_NAME } from '../../src/device/sqliteDriver.js';
 import { openServices } from '../../src/services/services.js';
 import { fillWithSample, SAMPLES } from '../samples/index.js';
+import { addFonts } from './fonts.js';
 import { pickFile } from './pickers.js';
 import { addSamplePhotos } from './samplePhotos.js';
 import { phoneStore } from './stores.js';
@@ -59,6 +60,7 @@ export async function prepare(device) {
   );
   await becomeOnlyTab();
   clearTimeout(waiting);
+  addFonts();
   if (localStorage.getItem(WIPE_FLAG)) await wipe();
   const databaseFile = localStorage.getItem(DATABASE_FLAG);
   if (databaseFile) await installDatabase(device, databaseFile);

@@ -1,16 +1,21 @@
-import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons';
-import { useColors } from '../theme/makeStyles.js';
-import { size as sizes } from '../theme/tokens.js';
+import { StyleSheet, Text } from 'react-native';
+import glyphs from '../../assets/fonts/glyphs.json';
+import { useTones } from '../theme/makeStyles.js';
+import { FONT, size as sizes } from '../theme/tokens.js';
 
-/** Always decoration: the control around it carries the name. */
+const styles = StyleSheet.create({
+  icon: { fontFamily: FONT.icons, fontSize: sizes.icon, userSelect: 'none' },
+});
+
+/** Always decoration: the control around it carries the name. A new one needs `npm run icon-font`. */
 export function Icon({ name, tone = 'muted', color, size }) {
-  const colors = useColors();
   return (
-    <MaterialDesignIcons
+    <Text
       aria-hidden
-      name={name}
-      size={size ?? sizes.icon}
-      color={color ?? colors[tone]}
-    />
+      allowFontScaling={false}
+      style={[styles.icon, useTones()[tone], color && { color }, size && { fontSize: size }]}
+    >
+      {name in glyphs ? String.fromCodePoint(glyphs[name]) : '?'}
+    </Text>
   );
 }

@@ -1,9 +1,11 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { memo } from 'react';
-import { Dimensions, FlatList, View } from 'react-native';
+import { View } from 'react-native';
 import { makeStyles } from '../theme/makeStyles.js';
 import { size, space } from '../theme/tokens.js';
 import { FigureLine } from './Figures.js';
+import { Fill } from './Layout.js';
+import { RecycledRows, WindowedRows } from './Rows.js';
 import { Tap } from './Tap.js';
 import { Text } from './Text.js';
 
@@ -19,10 +21,6 @@ const Gap = () => <View style={useStyles().group} />;
 
 const idOf = ({ id }) => id;
 
-const SMALL_PHONE_HEIGHT = 640;
-const extraRows = () =>
-  Math.max(0, Math.ceil((Dimensions.get('window').height - SMALL_PHONE_HEIGHT) / size.row));
-
 // A new entry moves every row down one place. Those that read the same are not drawn again.
 const Drawn = memo(
   function DrawnRow({ row, renderRow }) {
@@ -36,19 +34,21 @@ const grouped = (rows, key) =>
   rows.map((row, index) => ({ ...row, startsGroup: row[key] !== rows[index - 1]?.[key] }));
 
 /**
- * A virtualised list, drawn by `renderRow(row)`. `empty` shows once `rows` is known to be. `fits` is
- * the most rows that a small phone shows under the header. With `groupBy`, a key, each row says
- * whether it `startsGroup`.
+ * A virtualised list, drawn by `renderRow(row)`. `empty` shows once `rows` is known to be. With `groupBy`,
+ * a key, each row says whether it `startsGroup`. It takes either `fits` or `kindOf`, for its Rows.
  */
-export function List({ rows, renderRow, rowKey = idOf, groupBy, fits = 8, ...rest }) {
-  const { header, footer, empty, onEnd, spaced } = rest;
+export function List({ rows, renderRow, rowKey = idOf, groupBy, ...rest }) {
+  const { header, footer, empty, onEnd, spaced, fits, kindOf } = rest;
   const styles = useStyles();
+  if (!rows && !header) return <Fill />;
+  const Rows = kindOf ? RecycledRows : WindowedRows;
   return (
-    <FlatList
+    <Rows
+      {...(kindOf ? { kindOf } : { fits })}
       data={rows && groupBy ? grouped(rows, groupBy) : rows}
       keyExtractor={rowKey}
       renderItem={({ item }) => <Drawn row={item} renderRow={renderRow} />}
-      strictMode
+
       ListHeaderComponent={
         <View style={(header || rows?.length === 0 || spaced) && styles.header}>{header}</View>
       }
@@ -60,9 +60,6 @@ export function List({ rows, renderRow, rowKey = idOf, groupBy, fits = 8, ...res
       onEndReachedThreshold={2}
       contentContainerStyle={styles.content}
       keyboardShouldPersistTaps="handled"
-      initialNumToRender={fits + extraRows()}
-      // Four screens each way stay ahead of a fast scroll. More would only slow a change to every row.
-      windowSize={9}
     />
   );
 }

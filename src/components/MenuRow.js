@@ -18,12 +18,12 @@ const styles = StyleSheet.create({
 });
 
 /** A row of a menu. Its words wrap, where Paper's own would be cut short. */
-export function MenuRow({ icon, leading, label, caption, captionTone, trailing, ...props }) {
+export function MenuRow({ icon, label, caption, captionTone, trailing, ...props }) {
   return (
     <List.Item
       role="button"
       {...props}
-      left={() => leading ?? (icon && <Icon name={icon} tone="primary" />)}
+      left={() => icon && <Icon name={icon} tone="primary" />}
       title={() => <Text>{label}</Text>}
       description={() =>
         Boolean(caption) && (

@@ -1,12 +1,13 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { use } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Appbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BehindContext, RestingContext } from '../contexts/shown.js';
 import { useHideSplash } from '../contexts/splash.js';
 import { makeStyles } from '../theme/makeStyles.js';
-import { radius, size, space } from '../theme/tokens.js';
+import { size, space } from '../theme/tokens.js';
+import { IconButton } from './Button.js';
 import { FieldOrder } from './form/FieldOrder.js';
 import { LongName } from './LongName.js';
 import { BarText, Text } from './Text.js';
@@ -15,11 +16,10 @@ const useStyles = makeStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   // The bar grows with large text.
   header: { height: 'auto', minHeight: size.field },
-  back: { width: size.target, height: size.target, margin: 0, borderRadius: radius.round },
   body: { flex: 1 },
   card: { backgroundColor: colors.card },
   outdated: { opacity: 0, pointerEvents: 'none' },
-  resting: { pointerEvents: 'none' },
+
   titles: { flex: 1, paddingTop: space.xs, paddingHorizontal: space.xs },
   alone: { paddingLeft: space.md - space.xs },
   footer: {
@@ -31,18 +31,28 @@ const useStyles = makeStyles((colors) => ({
   },
 }));
 
+const TapCatcher = () =>
+  use(RestingContext) && (
+    <View
+      collapsable={false}
+      onStartShouldSetResponder={() => true}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+
 /** Figures from before a save keep their place, but are neither seen nor touched. */
 function Body({ children }) {
   const styles = useStyles();
   const isBehind = use(BehindContext);
-  const isResting = use(RestingContext);
+
   return (
     <View
       collapsable={false}
       aria-hidden={isBehind}
-      style={[styles.body, isBehind && styles.outdated, isResting && styles.resting]}
+      style={[styles.body, isBehind && styles.outdated]}
     >
       <FieldOrder>{children}</FieldOrder>
+      <TapCatcher />
     </View>
   );
 }
@@ -69,16 +79,7 @@ export function Heading({ title, subtitle, onBack }) {
   const styles = useStyles();
   return (
     <>
-      {onBack && (
-        <Appbar.Action
-          isLeading
-          icon="arrow-left"
-          animated={false}
-          accessibilityLabel="Back"
-          onPress={onBack}
-          style={styles.back}
-        />
-      )}
+      {onBack && <IconButton icon="arrow-left" tone="text" label="Back" onPress={onBack} />}
       <View style={[styles.titles, !onBack && styles.alone]}>
         {Boolean(title) && (
           <Text variant="title" role="heading" numberOfLines={1}>

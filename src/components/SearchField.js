@@ -15,6 +15,7 @@ export function SearchField({ label, value, onChange, autoFocus }) {
       role="searchbox"
       aria-label={label}
       icon="magnify"
+      clearIcon="close"
       placeholder={label}
       placeholderTextColor={useColors().muted}
       autoCorrect={false}

@@ -1,17 +1,14 @@
 import { createContext, use } from 'react';
-import { Text as NativeText } from 'react-native';
-import { makeStyles } from '../theme/makeStyles.js';
+import { Text as NativeText, StyleSheet } from 'react-native';
+import { useTones } from '../theme/makeStyles.js';
 import { BAR_TEXT_SCALE, typeScale } from '../theme/tokens.js';
 
-const TONES = ['text', 'muted', 'primary', 'success', 'warning', 'error', 'onPrimary', 'onTint'];
-
-const useStyles = makeStyles((colors) => ({
+const styles = StyleSheet.create({
   ...typeScale,
-  ...Object.fromEntries(TONES.map((tone) => [tone, { color: colors[tone] }])),
   center: { textAlign: 'center' },
   right: { textAlign: 'right' },
   fill: { flex: 1, minWidth: 0 },
-}));
+});
 
 const MostScaleContext = createContext();
 
@@ -22,8 +19,7 @@ export const BarText = ({ children }) => (
 
 /** `fill` takes the rest of a row and wraps there, which leaves its neighbours whole. */
 export function Text({ variant = 'body', tone, align, fill, style, ...props }) {
-  const styles = useStyles();
-  const colour = styles[tone ?? (variant === 'caption' ? 'muted' : 'text')];
+  const colour = useTones()[tone ?? (variant === 'caption' ? 'muted' : 'text')];
   return (
     <NativeText
       maxFontSizeMultiplier={use(MostScaleContext)}

@@ -8,6 +8,7 @@ import { useServices } from '../contexts/services.js';
 import { useSite } from '../contexts/site.js';
 import { useUpkeep } from '../hooks/useUpkeep.js';
 import { UnopenedScreen } from '../screens/backup/UnopenedScreen.js';
+import { useFirstFigures } from '../screens/dashboard/DashboardScreen.js';
 import { ThemeContext } from '../theme/makeStyles.js';
 import { navigationThemeOf } from '../theme/tokens.js';
 import { screenLayout } from './screenLayout.js';
@@ -40,15 +41,14 @@ function Navigator({ screens, ...container }) {
 }
 
 function OpenBooks() {
-  const hasSite = Boolean(useSite());
+  const site = useSite();
+  const isReady = useFirstFigures(site);
   const resumeForm = usePhotoForms();
   useUpkeep();
+  if (!isReady) return null;
 
   return (
-    <Navigator
-      onReady={resumeForm}
-      screens={{ ...(hasSite && SITE_SCREENS), ...GENERAL_SCREENS }}
-    />
+    <Navigator onReady={resumeForm} screens={{ ...(site && SITE_SCREENS), ...GENERAL_SCREENS }} />
   );
 }
 

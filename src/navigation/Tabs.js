@@ -11,16 +11,20 @@ import { MaterialsScreen } from '../screens/materials/MaterialsScreen.js';
 import { MoreScreen } from '../screens/more/MoreScreen.js';
 import { SuppliersScreen } from '../screens/suppliers/SuppliersScreen.js';
 import { size } from '../theme/tokens.js';
+import { dropWaitingMove } from './moveWhenRead.js';
 import { tabLayout } from './tabLayout.js';
 
 const Tab = createBottomTabNavigator();
 
 const TABS = {
-  Dashboard: { screen: () => DashboardScreen, icon: 'view-dashboard' },
-  Attendance: { screen: () => AttendanceScreen, icon: 'account-check' },
-  Materials: { screen: () => MaterialsScreen, icon: 'truck' },
-  Suppliers: { screen: () => SuppliersScreen, icon: 'notebook' },
-  More: { screen: () => MoreScreen, icon: 'dots-horizontal-circle' },
+  Dashboard: { screen: () => DashboardScreen, icons: ['view-dashboard-outline', 'view-dashboard'] },
+  Attendance: { screen: () => AttendanceScreen, icons: ['account-check-outline', 'account-check'] },
+  Materials: { screen: () => MaterialsScreen, icons: ['truck-outline', 'truck'] },
+  Suppliers: { screen: () => SuppliersScreen, icons: ['notebook-outline', 'notebook'] },
+  More: {
+    screen: () => MoreScreen,
+    icons: ['dots-horizontal-circle-outline', 'dots-horizontal-circle'],
+  },
 };
 
 const styles = StyleSheet.create({ tab: { flex: 1, alignItems: 'center' } });
@@ -44,9 +48,10 @@ const OPTIONS = {
   ),
 };
 
-const screens = Object.entries(TABS).map(([name, { screen, icon }]) => {
+const screens = Object.entries(TABS).map(([name, { screen, icons }]) => {
+  const [outlined, filled] = icons;
   const tabBarIcon = ({ focused }) => (
-    <Icon name={focused ? icon : `${icon}-outline`} tone={toneOf(focused)} />
+    <Icon name={focused ? filled : outlined} tone={toneOf(focused)} />
   );
   return <Tab.Screen key={name} name={name} getComponent={screen} options={{ tabBarIcon }} />;
 });
@@ -54,12 +59,16 @@ const screens = Object.entries(TABS).map(([name, { screen, icon }]) => {
 export function Tabs() {
   const { touched } = useOverlays();
   const { bottom } = useSafeAreaInsets();
+  function tabPress() {
+    dropWaitingMove();
+    // The bar stays under the finger, so a second tap on it needs no shield.
+    touched(null);
+  }
   return (
     <Tab.Navigator
       screenOptions={{ ...OPTIONS, tabBarStyle: { height: size.row + bottom } }}
       screenLayout={tabLayout}
-      // The bar stays under the finger, so a second tap on it needs no shield.
-      screenListeners={{ tabPress: () => touched(null) }}
+      screenListeners={{ tabPress }}
     >
       {screens}
     </Tab.Navigator>

@@ -1,14 +1,30 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
-import { BehindContext, RestContext, RestingContext, ShownContext } from '../contexts/shown.js';
-import { caughtUp } from './client.js';
+import { useEffect, useImperativeHandle, useState } from 'react';
+import {
+  BehindContext,
+  ReadsContext,
+  RestContext,
+  RestingContext,
+  ShownContext,
+} from '../contexts/shown.js';
+import { caughtUp, renew } from './client.js';
 
-/** Around a screen: it reads only while it is `inView`, and is behind until it has read what it missed. */
-export function ReadWhile({ inView, children }) {
+/**
+ * Around a screen: it reads only while it is `inView`, and is behind until it has read what it missed.
+ * Its `ref` says whether it `isBehind`, and lets it `catchUp()` while it is still hidden.
+ */
+export function ReadWhile({ ref, inView, children }) {
   const client = useQueryClient();
   const [isBehind, setBehind] = useState(false);
   const [isResting, setResting] = useState(false);
+  const [reads] = useState(() => new Set());
   const shown = inView && !isResting;
+
+  async function catchUp() {
+    const hashes = [...reads].map(({ hash }) => hash);
+    if (await renew(client, hashes)) setBehind(false);
+  }
+  useImperativeHandle(ref, () => ({ isBehind, catchUp }));
 
   useEffect(() => {
     if (shown) return;
@@ -30,7 +46,9 @@ export function ReadWhile({ inView, children }) {
     <ShownContext value={shown}>
       <BehindContext value={shown && isBehind}>
         <RestContext value={setResting}>
-          <RestingContext value={isResting}>{children}</RestingContext>
+          <RestingContext value={isResting}>
+            <ReadsContext value={reads}>{children}</ReadsContext>
+          </RestingContext>
         </RestContext>
       </BehindContext>
     </ShownContext>

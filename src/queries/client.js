@@ -29,6 +29,19 @@ export function createReadClient() {
 export const caughtUp = (client) =>
   client.refetchQueries({ type: 'active', stale: true, ...BOOK_READS }, { cancelRefetch: false });
 
+/** Reads again whichever of some queries a save has outdated. Resolves to whether all are true now. */
+export async function renew(client, hashes) {
+  const predicate = ({ queryHash }) => hashes.includes(queryHash);
+  await client.refetchQueries({ stale: true, predicate }, { cancelRefetch: false });
+  return hashes.every((hash) => client.getQueryCache().get(hash)?.isStale() === false);
+}
+
+/** Marks every answer as old. A hidden screen's read that is under way would otherwise end as a true one. */
+export function outdate(client) {
+  client.cancelQueries({ type: 'inactive' });
+  client.invalidateQueries();
+}
+
 // A key must be plain data, and minifying does not keep a function's name apart from the others'.
 const numbers = new Map();
 

@@ -1,8 +1,8 @@
-import { hashKey, useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { useId, useState } from 'react';
+import { hashKey, useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
+import { use, useEffect, useId, useState } from 'react';
 import { useStore } from 'zustand';
 import { useServices } from '../contexts/services.js';
-import { useWhileShown } from '../contexts/shown.js';
+import { ReadsContext, useWhileShown } from '../contexts/shown.js';
 import { Refusal } from '../utils/refusal.js';
 import { queryOf } from './client.js';
 
@@ -13,6 +13,18 @@ function useReadOptions(read, input) {
   const subscribed = useWhileShown();
   const query = queryOf(useStore(useServices().store), read, input);
   return { ...query, subscribed, enabled: Boolean(input), throwOnError };
+}
+
+/** Tells the screen of one of its reads, so that it can catch up before it is shown again. */
+function useListed(queryKey, enabled) {
+  const reads = use(ReadsContext);
+  const hash = enabled && hashKey(queryKey);
+  useEffect(() => {
+    if (!hash) return;
+    const listing = { hash };
+    reads.add(listing);
+    return () => void reads.delete(listing);
+  }, [reads, hash]);
 }
 
 /**
@@ -38,6 +50,7 @@ function useTrueAnswer({ data, isStale }, { subscribed, enabled, queryKey }, kee
  */
 export function useRead(read, input = {}, { keep = false } = {}) {
   const options = useReadOptions(read, input);
+  useListed(options.queryKey, options.enabled);
   return useTrueAnswer(useQuery(options), options, keep);
 }
 
@@ -54,6 +67,17 @@ export function useReadOnce(read, input = {}) {
   return kept;
 }
 
+/** Reads once for a screen that is yet to be drawn, and says when that is over. The screen shows any failure. */
+export function useReadAhead(read, input) {
+  const client = useQueryClient();
+  const { store } = useServices();
+  const [waiting, setWaiting] = useState(() => input && queryOf(store.getState(), read, input));
+  useEffect(() => {
+    if (waiting) client.prefetchQuery(waiting).then(() => setWaiting(null));
+  }, [client, waiting]);
+  return !waiting;
+}
+
 const PAGED = { initialPageParam: 0, getNextPageParam: ({ next }) => next };
 
 async function addPage(fetchNextPage, count) {
@@ -68,6 +92,7 @@ export function usePages(read, input) {
   const options = useReadOptions(read, input);
   // Pages belong to the list that was scrolled. Opened again, it reads only its first.
   const queryKey = [...options.queryKey, useId()];
+  useListed(queryKey, options.enabled);
   const result = useInfiniteQuery({ ...options, ...PAGED, queryKey });
   const { fetchNextPage } = result;
   const pages = useTrueAnswer(result, options, true)?.pages;

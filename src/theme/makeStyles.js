@@ -22,3 +22,10 @@ export function makeStyles(describe) {
     return sheets.get(colors);
   };
 }
+
+const TONES = ['text', 'muted', 'primary', 'success', 'warning', 'error', 'onPrimary', 'onTint'];
+
+/** A style for each colour that words and icons take. */
+export const useTones = makeStyles((colors) =>
+  Object.fromEntries(TONES.map((tone) => [tone, { color: colors[tone] }])),
+);

@@ -18,7 +18,12 @@ export const size = {
 // A grey that shows on every ground, light or dark.
 export const RIPPLE_COLOR = '#80808050';
 
-export const FONT = { regular: 'Hind-Regular', strong: 'Hind-SemiBold' };
+// app.json builds these into the app. Android knows each by its file's name, and iOS by its own.
+export const FONT = {
+  regular: 'Hind-Regular',
+  strong: 'Hind-SemiBold',
+  icons: 'MaterialDesignIcons',
+};
 
 // Hind sets a decimal point so tight that 0.5 can read as 05. A little spacing opens it up.
 const face = (fontFamily, fontSize, lineHeight, letterSpacing = 0.2) => ({
@@ -132,7 +137,7 @@ export const THEMES = {
 
 export function navigationThemeOf({ dark, colors }) {
   const { primary, background, text, line, error } = colors;
-  const [regular, strong] = Object.values(FONT).map((fontFamily) => ({
+  const [regular, strong] = [FONT.regular, FONT.strong].map((fontFamily) => ({
     fontFamily,
     fontWeight: 'normal',
   }));

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
-import { existsSync, readFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { test } from 'node:test';
-import { exportForPhones, runExpo } from '../support/expo.js';
+import { namedIcons } from '../../scripts/iconNames.js';
+import { builtInFonts, exportForPhones, runExpo } from '../support/expo.js';
 
 test('both phone bundles compile, with the real adapters and nothing of dev/', () => {
   const { bundles } = exportForPhones(['android', 'ios']);
@@ -18,6 +19,17 @@ test('both phone bundles compile, with the real adapters and nothing of dev/', (
       [],
     );
   }
+});
+
+test('every font is built in, and the icon font has every icon that the app names', () => {
+  const fonts = readdirSync('assets/fonts').filter((name) => name.endsWith('.ttf'));
+  assert.deepEqual(
+    builtInFonts(),
+    fonts.map((name) => `./assets/fonts/${name}`),
+  );
+  const glyphs = JSON.parse(readFileSync('assets/fonts/glyphs.json'));
+  const missing = Object.keys(namedIcons()).filter((name) => !glyphs[name]);
+  assert.deepEqual(missing, [], `Run npm run icon-font, to add ${missing}`);
 });
 
 test('the app asks for these permissions and no others', () => {

@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import { firstSite, flow } from '../support/flows.js';
 
 flow(
@@ -59,4 +60,48 @@ flow(
     await app.tap('Suppliers');
     await app.see('₹1,800 due');
   },
+);
+
+flow(
+  'a row that was reused in a scroll marks the worker that it shows, also after the lock',
+  async (app) => {
+    const { page } = app;
+    const inSight = () =>
+      app.control(/^Absent, /).evaluateAll((letters) =>
+        letters
+          .map((letter) => ({ name: letter.ariaLabel, y: letter.getBoundingClientRect().y }))
+          .filter(({ y }) => y > 170 && y < 440)
+          .sort((a, b) => a.y - b.y)
+          .map(({ name }) => name),
+      );
+    async function scroll(distance) {
+      await page.mouse.move(100, 300);
+      const ended = page.evaluate(
+        () => new Promise((resolve) => addEventListener('scrollend', () => resolve(), true)),
+      );
+      await page.mouse.wheel(0, distance);
+      await ended;
+      await page.clock.runFor(1000);
+    }
+    await app.taps('More', 'Settings', 'App lock', 'Back', 'Attendance');
+    await app.see('Not marked');
+    const atTop = await inSight();
+    await scroll(5000);
+    const last = (await inSight()).at(-1);
+    await app.tap(last);
+    await app.see('0 half · 1 absent');
+
+    await app.standIn('unlock', 'cancelled');
+    await app.setShown(false);
+    await page.clock.fastForward('10:00');
+    await app.setShown(true);
+    await app.see('Sahul is locked.');
+    await app.standIn('unlock', 'passed');
+    await app.tap('Unlock');
+    await app.marked(last);
+    await scroll(-5000);
+    assert.deepEqual(await inSight(), atTop);
+    for (const name of atTop) await app.marked(name, false);
+  },
+  { query: '?sample=usual&photos=0' },
 );

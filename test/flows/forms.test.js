@@ -16,12 +16,13 @@ flow('a form takes no tap while it saves', async (app) => {
   await firstSite(app);
   await app.taps('More', 'Expenses', 'Add expense');
   await app.fill({ Category: 'Tea', Amount: '120' });
-  const touches = await app.control('Save').evaluate(async (save) => {
+  const isReached = await app.control('Save').evaluate(async (save) => {
     save.click();
     await Promise.resolve();
-    return getComputedStyle(save).pointerEvents;
+    const { x, y, width, height } = save.getBoundingClientRect();
+    return save.contains(document.elementFromPoint(x + width / 2, y + height / 2));
   });
-  assert.equal(touches, 'none');
+  assert.equal(isReached, false);
 });
 
 flow(

@@ -96,3 +96,19 @@ flow('a painted mark never gives way to the old one while it is saved', async (a
   );
   assert.deepEqual(changes, ['1 present · 1 half', '0 present · 2 half', '1 present · 1 half']);
 });
+
+flow(
+  'of two tabs pressed at once, the later one opens, whichever has more to read',
+  async (app) => {
+    await firstSite(app);
+    await app.tap('More');
+    await addCrew(app, ['Salim', 'Mistri', '900']);
+    await app.page
+      .getByRole('tab')
+      .evaluateAll((tabs) => [tabs[0], tabs[4]].map((tab) => tab.click()));
+    await app.see('Export to spreadsheet');
+    await app.page.clock.runFor(1000);
+    await app.tap('Workers');
+    await app.see('Salim');
+  },
+);

@@ -13,7 +13,10 @@ export const runExpo = (...args) =>
     stdio: 'pipe',
   });
 
-/** Compiles the release bundles. Gives their size with assets, and the source files in each. */
+export const builtInFonts = () =>
+  JSON.parse(readFileSync('app.json')).expo.plugins.find(([name]) => name === 'expo-font')[1].fonts;
+
+/** Compiles the release bundles. Gives their size with assets and fonts, and the source files in each. */
 export function exportForPhones(platforms) {
   const folder = mkdtempSync(join(tmpdir(), 'sahul-export-'));
   runExpo(
@@ -28,7 +31,7 @@ export function exportForPhones(platforms) {
     .filter((path) => statSync(path).isFile());
   const isMap = (path) => path.endsWith('.map');
   const exported = {
-    bytes: files
+    bytes: [...files, ...builtInFonts()]
       .filter((path) => !isMap(path))
       .reduce((total, path) => total + statSync(path).size, 0),
     bundles: files

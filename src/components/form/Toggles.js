@@ -1,18 +1,14 @@
-import { View } from 'react-native';
-import { Checkbox, Switch } from 'react-native-paper';
+import { Switch } from 'react-native-paper';
 import { MenuRow } from '../MenuRow.js';
+
+export const tickIcon = (isTicked) => (isTicked ? 'checkbox-marked' : 'checkbox-blank-outline');
 
 export function CheckField({ value, onChange, ...row }) {
   return (
     <MenuRow
       role="checkbox"
       aria-checked={Boolean(value)}
-      leading={
-        // The whole row is the control, so the box only shows its state.
-        <View aria-hidden style={{ pointerEvents: 'none' }}>
-          <Checkbox.Android role="none" tabIndex={null} status={value ? 'checked' : 'unchecked'} />
-        </View>
-      }
+      icon={tickIcon(value)}
       label={row.label}
       caption={row.hint}
       trailing={null}

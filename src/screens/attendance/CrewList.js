@@ -23,6 +23,11 @@ const linesOf = (rows, hired) => [
 
 const rowKey = ({ id, workerId }) => id ?? workerId;
 
+function kindOf({ heading, workerId }) {
+  if (heading) return 'heading';
+  return workerId ? 'worker' : 'hired';
+}
+
 function HiredRow({ entry }) {
   const link = useLink();
   const money = useMoney();
@@ -49,9 +54,9 @@ export function CrewList({ day, saved, hired, pending, actions }) {
   }
   return (
     <List
-      fits={7}
       rows={lines}
       rowKey={rowKey}
+      kindOf={kindOf}
       renderRow={renderLine}
       footer={lines.length > 0 && hiring}
       empty={

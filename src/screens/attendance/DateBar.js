@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { Button, IconButton } from '../../components/Button.js';
 import { Icon } from '../../components/Icon.js';
@@ -37,7 +38,7 @@ const useStyles = makeStyles((colors) => ({
   },
 }));
 
-function DayCell({ day, today, chosen, unmarked, onChange }) {
+const DayCell = memo(function Cell({ day, today, chosen, unmarked, onChange }) {
   const styles = useStyles();
   return (
     <Tap
@@ -57,7 +58,7 @@ function DayCell({ day, today, chosen, unmarked, onChange }) {
       {unmarked && !chosen && <View style={styles.dot} />}
     </Tap>
   );
-}
+});
 
 /** The week around the sheet's date. It turns amber, and says so, on any day but today. */
 export function DateBar({ siteId, date, onChange }) {

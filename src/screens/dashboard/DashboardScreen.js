@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { BudgetBar } from '../../components/BudgetBar.js';
 import { Button } from '../../components/Button.js';
 import { EmptyState } from '../../components/EmptyState.js';
@@ -7,12 +8,48 @@ import { TabScreen } from '../../components/TabScreen.js';
 import { useSite } from '../../contexts/site.js';
 import { useLink } from '../../hooks/useLink.js';
 import { dashboardFigures } from '../../queries/dashboard.js';
-import { useRead } from '../../queries/useRead.js';
+import { useRead, useReadAhead } from '../../queries/useRead.js';
 import { FirstSteps } from './FirstSteps.js';
 import { HeadcountChart } from './HeadcountChart.js';
 import { NeedsAttention } from './NeedsAttention.js';
 import { SpendDonut } from './SpendDonut.js';
 import { SpendFigures } from './SpendFigures.js';
+
+const SCROLL_EVENT_MS = 100;
+
+function Overview({ spend, filter }) {
+  const link = useLink();
+  const [isScrolled, setScrolled] = useState(false);
+  return (
+    <Page onScroll={() => setScrolled(true)} scrollEventThrottle={SCROLL_EVENT_MS}>
+      <NeedsAttention {...spend.attention} />
+      {spend.firstSteps && <FirstSteps done={spend.firstSteps} />}
+      {spend.firstSteps && !spend.firstSteps.figures && (
+        <EmptyState
+          icon="notebook-outline"
+          message="No records yet"
+          action="Mark attendance"
+          {...link('Attendance')}
+        >
+          <Button label="Add materials" {...link('Materials')} />
+        </EmptyState>
+      )}
+      {(!spend.firstSteps || filter.range.from) && <RangeFilter {...filter} />}
+      <SpendFigures spend={spend} range={filter.range} />
+      {spend.budget > 0 && (
+        <Card title="Budget against all spend">
+          <BudgetBar spend={spend} />
+        </Card>
+      )}
+      {!spend.firstSteps && (
+        <>
+          <SpendDonut isScrolled={isScrolled} spend={spend} range={filter.range} />
+          <HeadcountChart isScrolled={isScrolled} days={spend.headcount} />
+        </>
+      )}
+    </Page>
+  );
+}
 
 export function DashboardScreen() {
   const link = useLink();
@@ -21,35 +58,11 @@ export function DashboardScreen() {
   const spend = useRead(dashboardFigures, { siteId: site.id, ...filter.range }, { keep: true });
   return (
     <TabScreen actions={<Button label="Day report" {...link('DayReport')} />}>
-      {spend && (
-        <Page>
-          <NeedsAttention {...spend.attention} />
-          {spend.firstSteps && <FirstSteps done={spend.firstSteps} />}
-          {spend.firstSteps && !spend.firstSteps.figures && (
-            <EmptyState
-              icon="notebook-outline"
-              message="No records yet"
-              action="Mark attendance"
-              {...link('Attendance')}
-            >
-              <Button label="Add materials" {...link('Materials')} />
-            </EmptyState>
-          )}
-          {(!spend.firstSteps || filter.range.from) && <RangeFilter {...filter} />}
-          <SpendFigures spend={spend} range={filter.range} />
-          {spend.budget > 0 && (
-            <Card title="Budget against all spend">
-              <BudgetBar spend={spend} />
-            </Card>
-          )}
-          {!spend.firstSteps && (
-            <>
-              <SpendDonut spend={spend} range={filter.range} />
-              <HeadcountChart days={spend.headcount} />
-            </>
-          )}
-        </Page>
-      )}
+      {spend && <Overview spend={spend} filter={filter} />}
     </TabScreen>
   );
 }
+
+/** False until the figures that the app opens on are in, so that the splash lifts onto them. */
+export const useFirstFigures = (site) =>
+  useReadAhead(dashboardFigures, site && { siteId: site.id });

@@ -6,17 +6,29 @@ import { useLink } from '../../hooks/useLink.js';
 
 const STEPS = {
   figures: {
+    icon: 'numeric-1-circle-outline',
     label: 'Starting figures',
     caption: 'Spent and received so far',
     screen: 'EarlierForm',
   },
-  workers: { label: 'Your workers', caption: 'With what each is owed', screen: 'Workers' },
+  workers: {
+    icon: 'numeric-2-circle-outline',
+    label: 'Your workers',
+    caption: 'With what each is owed',
+    screen: 'Workers',
+  },
   suppliers: {
+    icon: 'numeric-3-circle-outline',
     label: 'Your suppliers and gangs',
     caption: 'With each opening balance',
     screen: 'Suppliers',
   },
-  stock: { label: 'Material on hand', caption: 'Count what is at the site', screen: 'CountSheet' },
+  stock: {
+    icon: 'numeric-4-circle-outline',
+    label: 'Material on hand',
+    caption: 'Count what is at the site',
+    screen: 'CountSheet',
+  },
 };
 
 /** The steps that bring a running site's notebook in. A site that starts from nothing needs none. */
@@ -26,10 +38,10 @@ export function FirstSteps({ done }) {
     <MoreDetails label="Already running? Bring in your notebook" open={done.figures}>
       <Card title="Bring in your notebook">
         <View>
-          {Object.entries(STEPS).map(([step, { screen, label, caption }], index) => (
+          {Object.entries(STEPS).map(([step, { icon, screen, label, caption }]) => (
             <MenuRow
               key={step}
-              icon={done[step] ? 'check-circle' : `numeric-${index + 1}-circle-outline`}
+              icon={done[step] ? 'check-circle' : icon}
               label={label}
               caption={done[step] ? 'Entered' : caption}
               {...link(screen)}

@@ -8,6 +8,7 @@ import { useLink } from '../../hooks/useLink.js';
 import { makeStyles, useColors } from '../../theme/makeStyles.js';
 import { FONT, size, space, typeScale } from '../../theme/tokens.js';
 import { formatDay, formatPeriod } from '../../utils/dates.js';
+import { useSeen } from './useSeen.js';
 
 const HEIGHT = 2 * size.field;
 
@@ -16,12 +17,9 @@ const useStyles = makeStyles((colors) => ({
   day: { ...typeScale.tag, fontFamily: FONT.regular, color: colors.muted },
 }));
 
-export function HeadcountChart({ days }) {
+function Bars({ days, width }) {
   const styles = useStyles();
   const colors = useColors();
-  const link = useLink();
-  const period = { from: days[0].date, to: days.at(-1).date };
-  const [width, setWidth] = useState(0);
   const bars = days.map(({ date, present }) => ({
     value: present,
     label: formatDay(date, 'd'),
@@ -32,11 +30,42 @@ export function HeadcountChart({ days }) {
         </Text>
       ),
   }));
+  return (
+    <BarChart
+      data={bars}
+      width={width}
+      height={HEIGHT}
+      maxValue={1.2 * Math.max(1, ...days.map(({ present }) => present))}
+      barWidth={width / days.length - size.outline}
+      spacing={size.outline}
+      initialSpacing={0}
+      endSpacing={0}
+      frontColor={colors.primary}
+      barBorderTopLeftRadius={space.xs}
+      barBorderTopRightRadius={space.xs}
+      xAxisColor={colors.outline}
+      xAxisLabelTextStyle={styles.day}
+      yAxisThickness={0}
+      yAxisLabelWidth={0}
+      hideYAxisText
+      hideRules
+      disableScroll
+      disablePress
+    />
+  );
+}
+
+export function HeadcountChart({ days, isScrolled }) {
+  const [isSeen, onLayout] = useSeen(isScrolled);
+  const styles = useStyles();
+  const link = useLink();
+  const period = { from: days[0].date, to: days.at(-1).date };
+  const [width, setWidth] = useState(0);
   const spoken = days
     .map(({ date, present }) => `${formatDay(date, 'd MMM')}: ${present}`)
     .join(', ');
   return (
-    <Card title="Workers present">
+    <Card title="Workers present" onLayout={onLayout}>
       <Row between wrap>
         <Text variant="caption">{formatPeriod(period)}</Text>
         <Button label="Muster" {...link('Muster', { period })} />
@@ -49,31 +78,7 @@ export function HeadcountChart({ days }) {
           nativeEvent.layout.width && setWidth(nativeEvent.layout.width)
         }
       >
-        <View style={styles.plot}>
-          {width > 0 && (
-            <BarChart
-              data={bars}
-              width={width}
-              height={HEIGHT}
-              maxValue={1.2 * Math.max(1, ...days.map(({ present }) => present))}
-              barWidth={width / days.length - size.outline}
-              spacing={size.outline}
-              initialSpacing={0}
-              endSpacing={0}
-              frontColor={colors.primary}
-              barBorderTopLeftRadius={space.xs}
-              barBorderTopRightRadius={space.xs}
-              xAxisColor={colors.outline}
-              xAxisLabelTextStyle={styles.day}
-              yAxisThickness={0}
-              yAxisLabelWidth={0}
-              hideYAxisText
-              hideRules
-              disableScroll
-              disablePress
-            />
-          )}
-        </View>
+        <View style={styles.plot}>{isSeen && width > 0 && <Bars days={days} width={width} />}</View>
       </View>
     </Card>
   );

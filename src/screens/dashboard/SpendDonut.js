@@ -12,11 +12,15 @@ import { size } from '../../theme/tokens.js';
 import { roundIfLarge } from '../../utils/money.js';
 import { formatPercent, sumOf } from '../../utils/numbers.js';
 import { dotted } from '../../utils/text.js';
+import { useSeen } from './useSeen.js';
 
-const useStyles = makeStyles(() => ({ donut: { alignItems: 'center', pointerEvents: 'none' } }));
+const useStyles = makeStyles(() => ({
+  donut: { height: 2 * size.emblem, alignItems: 'center', pointerEvents: 'none' },
+}));
 
 /** The legend is also the chart's text for screen readers. */
-export function SpendDonut({ spend, range }) {
+export function SpendDonut({ spend, range, isScrolled }) {
+  const [isSeen, onLayout] = useSeen(isScrolled);
   const link = useLink();
   const layout = useLayout();
   const styles = useStyles();
@@ -30,7 +34,7 @@ export function SpendDonut({ spend, range }) {
   // Returns can take a range's material cost below zero, which no slice can show.
   const slices = parts.filter(({ value }) => value > 0);
   return (
-    <Card title="Where the money went">
+    <Card title="Where the money went" onLayout={onLayout}>
       {slices.length ? (
         <View
           accessible
@@ -38,13 +42,15 @@ export function SpendDonut({ spend, range }) {
           aria-label="A chart of the amounts below"
           style={styles.donut}
         >
-          <PieChart
-            donut
-            data={slices}
-            radius={size.emblem}
-            innerRadius={size.target}
-            innerCircleColor={colors.card}
-          />
+          {isSeen && (
+            <PieChart
+              donut
+              data={slices}
+              radius={size.emblem}
+              innerRadius={size.target}
+              innerCircleColor={colors.card}
+            />
+          )}
         </View>
       ) : (
         <Text variant="caption">Nothing was spent on these dates.</Text>

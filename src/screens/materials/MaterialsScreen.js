@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { AddButton } from '../../components/AddButton.js';
 import { Button } from '../../components/Button.js';
@@ -40,11 +41,20 @@ function WorkActions() {
 
 const FOOTERS = { Stock: <StockActions />, Works: <WorkActions /> };
 
+/** A link can ask for a view. It is not kept in the route, where each change redraws both navigators. */
+function useView(navigation, asked) {
+  const [view, setView] = useState('Deliveries');
+  if (asked && asked !== view) setView(asked);
+  useEffect(() => {
+    if (asked) navigation.setParams({ view: undefined });
+  }, [navigation, asked]);
+  return [view, setView];
+}
+
 export function MaterialsScreen({ navigation, route }) {
   const link = useLink();
   const site = useSite();
-  const view = route.params?.view ?? 'Deliveries';
-  const setView = (next) => navigation.setParams({ view: next });
+  const [view, setView] = useView(navigation, route.params?.view);
   const Shown = LISTS[view];
   return (
     <TabScreen actions={<Button label="Day’s use" {...link('DayUse')} />} footer={FOOTERS[view]}>

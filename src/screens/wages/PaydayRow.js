@@ -1,6 +1,7 @@
 import { Button, IconButton } from '../../components/Button.js';
 import { FigureLine } from '../../components/Figures.js';
 import { ModeField } from '../../components/form/PickerField.js';
+import { tickIcon } from '../../components/form/Toggles.js';
 import { useOverlays } from '../../contexts/overlays.js';
 import { useMoney } from '../../contexts/services.js';
 import { FormDialog } from '../../dialogs/FormDialog.js';
@@ -63,7 +64,7 @@ export function PaydayRow({ siteId, row, change, onChange }) {
     <IconButton
       role="checkbox"
       aria-checked={!leftOut}
-      icon={leftOut ? 'checkbox-blank-outline' : 'checkbox-marked'}
+      icon={tickIcon(!leftOut)}
       tone="primary"
       label={`Include ${row.label}`}
       onPress={() => onChange(row.workerId, { ...change, leftOut: !leftOut })}

@@ -1,0 +1,45 @@
+// The two ways in which a list keeps only some of its rows drawn.
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { Dimensions, FlatList } from 'react-native';
+import { size } from '../theme/tokens.js';
+
+const SMALL_PHONE_HEIGHT = 640;
+const extraRows = () =>
+  Math.max(0, Math.ceil((Dimensions.get('window').height - SMALL_PHONE_HEIGHT) / size.row));
+
+// Most lists are left without a scroll, so the rows for a long one are drawn only once one begins.
+const SCREENS_EACH_WAY = { atRest: 2, scrolled: 4 };
+
+/** The quicker to open. `fits` is the most rows that a small phone shows under the header. */
+export function WindowedRows({ fits = 8, ...list }) {
+  const [state, setState] = useState('atRest');
+  return (
+    <FlatList
+      {...list}
+      strictMode
+      initialNumToRender={fits + extraRows()}
+      windowSize={2 * SCREENS_EACH_WAY[state] + 1}
+      onScroll={() => setState('scrolled')}
+    />
+  );
+}
+
+// A new row at the top must push the rest down, or it would arrive out of sight.
+const UNANCHORED = { disabled: true };
+// By default the screen fills two rows at a time, and is measured after each pair.
+const WHOLE_SCREEN = { initialDrawBatchSize: 12 };
+
+/**
+ * The quicker to scroll, for rows of many controls. One that scrolls away is reused for another of its
+ * `kindOf(row)`, so a row may hold no state and no text field.
+ */
+export const RecycledRows = ({ kindOf, ...list }) => (
+  <FlashList
+    {...list}
+    getItemType={kindOf}
+    drawDistance={4 * size.row}
+    maintainVisibleContentPosition={UNANCHORED}
+    overrideProps={WHOLE_SCREEN}
+  />
+);
