@@ -36,6 +36,10 @@ export function useRange(start) {
   return { range: custom ?? named[kind], kind, choose, proposal: custom ?? named.month };
 }
 
+/** The range that `useRange(start)` begins with. */
+export const firstRange = (today, start = 'all') =>
+  typeof start === 'string' ? namedRanges(today)[start] : { from: start.from, to: start.to };
+
 export function RangeFilter({ range, kind, choose, proposal }) {
   const { chooseRange } = useOverlays();
   async function change(next) {

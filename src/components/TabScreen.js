@@ -1,9 +1,13 @@
+import { use } from 'react';
 import { StyleSheet } from 'react-native';
 import { SITE_STATUSES } from '../constants/kinds.js';
 import { useOverlays } from '../contexts/overlays.js';
+import { ReadsContext } from '../contexts/shown.js';
 import { useSites } from '../contexts/site.js';
 import { useAttempt } from '../hooks/useAction.js';
 import { useLink } from '../hooks/useLink.js';
+import { briefly } from '../queries/moveWhenRead.js';
+import { useReadAhead } from '../queries/useReadAhead.js';
 import { space } from '../theme/tokens.js';
 import { Badge } from './Badge.js';
 import { Icon } from './Icon.js';
@@ -22,11 +26,27 @@ const styles = StyleSheet.create({
   },
 });
 
+/** Reads for the other site what the tab shows of this one, so that its figures change in place. */
+function useSwitch() {
+  const { switchTo } = useSites();
+  const attempt = useAttempt();
+  const readAhead = useReadAhead();
+  const shown = use(ReadsContext);
+  return async (siteId) => {
+    const reads = [...shown].map(({ read, input }) => [
+      read,
+      'siteId' in input && { ...input, siteId },
+    ]);
+    await briefly(readAhead(reads));
+    await attempt(() => switchTo(siteId), 'Could not switch');
+  };
+}
+
 function SiteSwitcher() {
   const link = useLink();
-  const { site, sites, switchTo } = useSites();
+  const { site, sites } = useSites();
   const { menu } = useOverlays();
-  const attempt = useAttempt();
+  const switchTo = useSwitch();
   const open = () =>
     menu('Switch site', [
       ...sites
@@ -34,7 +54,7 @@ function SiteSwitcher() {
         .map(({ id, name }) => ({
           icon: id === site.id ? 'radiobox-marked' : 'radiobox-blank',
           label: name,
-          onPress: () => attempt(() => switchTo(id), 'Could not switch'),
+          onPress: () => switchTo(id),
         })),
       {
         icon: 'office-building-cog-outline',

@@ -14,5 +14,5 @@ export const RestingContext = createContext(false);
 /** Whether a screen that has come back into view still holds figures from before a save. */
 export const BehindContext = createContext(false);
 
-/** The reads that a screen follows, each as the `hash` of its query. */
+/** The reads that a screen follows, each a `{ read, input, queryKey }`. */
 export const ReadsContext = createContext(new Set());

@@ -1,15 +1,19 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { ENTRY_KINDS } from '../constants/entries.js';
-import { navigationRef } from '../contexts/navigation.js';
+import { navigationRef, openerRef } from '../contexts/navigation.js';
 
 /** `link(screen, params)` gives the props of a control that opens a screen. */
 export function useLink() {
   const navigation = useNavigation();
-  return (screen, params) => ({ onPress: () => navigation.navigate(screen, params) });
+  return (screen, params) => ({
+    onPress: () => openerRef.current(screen, params, () => navigation.navigate(screen, params)),
+  });
 }
 
-export const openEntry = ({ kind, id, params = { id } }) =>
-  navigationRef.dispatch(StackActions.push(ENTRY_KINDS[kind].form, params));
+export function openEntry({ kind, id, params = { id } }) {
+  const { form } = ENTRY_KINDS[kind];
+  openerRef.current(form, params, () => navigationRef.dispatch(StackActions.push(form, params)));
+}
 
 export const openEntryLabel = ({ kind }) => `Open ${ENTRY_KINDS[kind].label.toLowerCase()}`;
 

@@ -7,29 +7,37 @@ import { useOverlays } from '../contexts/overlays.js';
 import { useServices } from '../contexts/services.js';
 import { useSite } from '../contexts/site.js';
 import { useUpkeep } from '../hooks/useUpkeep.js';
+import { dropWaitingMove } from '../queries/moveWhenRead.js';
 import { UnopenedScreen } from '../screens/backup/UnopenedScreen.js';
-import { useFirstFigures } from '../screens/dashboard/DashboardScreen.js';
 import { ThemeContext } from '../theme/makeStyles.js';
 import { navigationThemeOf } from '../theme/tokens.js';
 import { screenLayout } from './screenLayout.js';
 import { GENERAL_SCREENS, SITE_SCREENS } from './screens.js';
 import { SiteProvider } from './SiteProvider.js';
+import { useFirstFigures } from './useFirstFigures.js';
+import { useOpener } from './useOpener.js';
 import { usePhotoForms } from './usePhotoForms.js';
 
 const Stack = createStackNavigator();
 
+const ALL_SCREENS = { ...SITE_SCREENS, ...GENERAL_SCREENS };
 const UNOPENED_SCREENS = { Unopened: () => UnopenedScreen, Restore: GENERAL_SCREENS.Restore };
 const STACK_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
 
-function Navigator({ screens, ...container }) {
+function Navigator({ screens, siteId, onReady }) {
   const { screenChanged } = useOverlays();
+  useOpener(screens, siteId);
+  function moved() {
+    dropWaitingMove();
+    screenChanged();
+  }
   return (
     <NavigationContainer
       ref={navigationRef}
       theme={navigationThemeOf(use(ThemeContext))}
       documentTitle={{ enabled: false }}
-      onStateChange={screenChanged}
-      {...container}
+      onStateChange={moved}
+      onReady={onReady}
     >
       <Stack.Navigator screenOptions={STACK_OPTIONS} screenLayout={screenLayout}>
         {Object.entries(screens).map(([name, getComponent]) => (
@@ -48,7 +56,11 @@ function OpenBooks() {
   if (!isReady) return null;
 
   return (
-    <Navigator onReady={resumeForm} screens={{ ...(site && SITE_SCREENS), ...GENERAL_SCREENS }} />
+    <Navigator
+      onReady={resumeForm}
+      siteId={site?.id}
+      screens={site ? ALL_SCREENS : GENERAL_SCREENS}
+    />
   );
 }
 

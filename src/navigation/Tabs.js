@@ -5,13 +5,13 @@ import { Icon } from '../components/Icon.js';
 import { Tap } from '../components/Tap.js';
 import { Text } from '../components/Text.js';
 import { useOverlays } from '../contexts/overlays.js';
+import { dropWaitingMove } from '../queries/moveWhenRead.js';
 import { AttendanceScreen } from '../screens/attendance/AttendanceScreen.js';
 import { DashboardScreen } from '../screens/dashboard/DashboardScreen.js';
 import { MaterialsScreen } from '../screens/materials/MaterialsScreen.js';
 import { MoreScreen } from '../screens/more/MoreScreen.js';
 import { SuppliersScreen } from '../screens/suppliers/SuppliersScreen.js';
 import { size } from '../theme/tokens.js';
-import { dropWaitingMove } from './moveWhenRead.js';
 import { tabLayout } from './tabLayout.js';
 
 const Tab = createBottomTabNavigator();

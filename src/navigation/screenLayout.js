@@ -1,12 +1,18 @@
 import { useNavigation, useNavigationState } from '@react-navigation/native';
+import { useQueryErrorResetBoundary } from '@tanstack/react-query';
 import { Button } from '../components/Button.js';
 import { crashGuard, CrashScreen } from '../components/Crash.js';
 import { ReadWhile } from '../queries/ReadWhile.js';
 
-function ScreenCrash(props) {
+function ScreenCrash({ error, resetErrorBoundary }) {
   const navigation = useNavigation();
+  const failedReads = useQueryErrorResetBoundary();
+  function retry() {
+    failedReads.reset();
+    resetErrorBoundary();
+  }
   return (
-    <CrashScreen {...props}>
+    <CrashScreen error={error} resetErrorBoundary={retry}>
       {navigation.canGoBack() && <Button label="Go back" onPress={navigation.goBack} />}
       <Button label="Restore…" onPress={() => navigation.navigate('Restore')} />
     </CrashScreen>

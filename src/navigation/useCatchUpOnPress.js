@@ -1,6 +1,6 @@
 import { TabActions, useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
-import { moveWhenRead } from './moveWhenRead.js';
+import { moveWhenRead } from '../queries/moveWhenRead.js';
 
 /** A tab that has missed a save reads before it comes to the front. Returns the ref for its ReadWhile. */
 export function useCatchUpOnPress() {

@@ -21,8 +21,8 @@ export function ReadWhile({ ref, inView, children }) {
   const shown = inView && !isResting;
 
   async function catchUp() {
-    const hashes = [...reads].map(({ hash }) => hash);
-    if (await renew(client, hashes)) setBehind(false);
+    const keys = [...reads].map(({ queryKey }) => queryKey);
+    if (await renew(client, keys)) setBehind(false);
   }
   useImperativeHandle(ref, () => ({ isBehind, catchUp }));
 

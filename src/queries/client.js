@@ -1,6 +1,6 @@
 // How the books' reads are keyed and run in react-query.
 
-import { notifyManager, QueryClient } from '@tanstack/react-query';
+import { hashKey, notifyManager, QueryClient } from '@tanstack/react-query';
 
 // An answer holds until the books change, however long that is.
 const DEFAULTS = { networkMode: 'always', retry: false, staleTime: Infinity, gcTime: 0 };
@@ -30,7 +30,8 @@ export const caughtUp = (client) =>
   client.refetchQueries({ type: 'active', stale: true, ...BOOK_READS }, { cancelRefetch: false });
 
 /** Reads again whichever of some queries a save has outdated. Resolves to whether all are true now. */
-export async function renew(client, hashes) {
+export async function renew(client, keys) {
+  const hashes = keys.map(hashKey);
   const predicate = ({ queryHash }) => hashes.includes(queryHash);
   await client.refetchQueries({ stale: true, predicate }, { cancelRefetch: false });
   return hashes.every((hash) => client.getQueryCache().get(hash)?.isStale() === false);

@@ -15,16 +15,15 @@ function useReadOptions(read, input) {
   return { ...query, subscribed, enabled: Boolean(input), throwOnError };
 }
 
-/** Tells the screen of one of its reads, so that it can catch up before it is shown again. */
-function useListed(queryKey, enabled) {
+/** Tells the screen of one of its reads, so that it can read ahead for its return, or for another site. */
+function useListed(read, input, queryKey) {
   const reads = use(ReadsContext);
-  const hash = enabled && hashKey(queryKey);
   useEffect(() => {
-    if (!hash) return;
-    const listing = { hash };
+    if (!input) return;
+    const listing = { read, input, queryKey };
     reads.add(listing);
     return () => void reads.delete(listing);
-  }, [reads, hash]);
+  }, [reads, read, input, queryKey]);
 }
 
 /**
@@ -50,7 +49,7 @@ function useTrueAnswer({ data, isStale }, { subscribed, enabled, queryKey }, kee
  */
 export function useRead(read, input = {}, { keep = false } = {}) {
   const options = useReadOptions(read, input);
-  useListed(options.queryKey, options.enabled);
+  useListed(read, input, options.queryKey);
   return useTrueAnswer(useQuery(options), options, keep);
 }
 
@@ -67,18 +66,12 @@ export function useReadOnce(read, input = {}) {
   return kept;
 }
 
-/** Reads once for a screen that is yet to be drawn, and says when that is over. The screen shows any failure. */
-export function useReadAhead(read, input) {
-  const client = useQueryClient();
-  const { store } = useServices();
-  const [waiting, setWaiting] = useState(() => input && queryOf(store.getState(), read, input));
-  useEffect(() => {
-    if (waiting) client.prefetchQuery(waiting).then(() => setWaiting(null));
-  }, [client, waiting]);
-  return !waiting;
-}
-
 const PAGED = { initialPageParam: 0, getNextPageParam: ({ next }) => next };
+
+function pageReadAhead(client, queryKey) {
+  const { data, isInvalidated } = client.getQueryState(queryKey) ?? {};
+  return data && !isInvalidated ? { pages: [data], pageParams: [0] } : undefined;
+}
 
 async function addPage(fetchNextPage, count) {
   const result = await fetchNextPage({ cancelRefetch: false });
@@ -92,8 +85,10 @@ export function usePages(read, input) {
   const options = useReadOptions(read, input);
   // Pages belong to the list that was scrolled. Opened again, it reads only its first.
   const queryKey = [...options.queryKey, useId()];
-  useListed(queryKey, options.enabled);
-  const result = useInfiniteQuery({ ...options, ...PAGED, queryKey });
+  useListed(read, input, queryKey);
+  const client = useQueryClient();
+  const initialData = () => pageReadAhead(client, options.queryKey);
+  const result = useInfiniteQuery({ ...options, ...PAGED, queryKey, initialData });
   const { fetchNextPage } = result;
   const pages = useTrueAnswer(result, options, true)?.pages;
   if (!pages) return undefined;

@@ -12,19 +12,20 @@ import { FormProblem, MarkedErrors } from './FormProblem.js';
 const NO_PARAMS = {};
 
 /**
- * Makes a screen of a form. Its `draft` is read once, for the site and the route's params. The hook
- * `useOtherReads(siteId)` says whether anything else that it cannot open without is in.
+ * Makes a screen of a form. Its `draft` is read once, for the site and the route's params.
+ * `fieldReads(draft)` lists what its fields then read.
  */
-export function withDraft(readDraft, DraftForm, useOtherReads = () => true) {
+export function withDraft(readDraft, DraftForm, fieldReads) {
   const Form = memo(DraftForm);
-  return function DraftLoader({ route }) {
+  function DraftLoader({ route }) {
     'use no memo';
     // The form keeps the site that it opened at, even if saving it changes the current one.
     const [siteId] = useState(useSite()?.id);
     const draft = useReadOnce(readDraft, { siteId, ...route.params });
-    const isRead = useOtherReads(siteId) && draft;
-    return isRead ? <Form draft={draft} params={route.params ?? NO_PARAMS} /> : <Screen />;
-  };
+    return draft ? <Form draft={draft} params={route.params ?? NO_PARAMS} /> : <Screen />;
+  }
+  DraftLoader.opensWith = (scope) => [[readDraft, scope, fieldReads]];
+  return DraftLoader;
 }
 
 /**

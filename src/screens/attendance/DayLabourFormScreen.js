@@ -10,6 +10,7 @@ import { CATEGORIES, optionsOf } from '../../constants/kinds.js';
 import { useBooks, useMoney } from '../../contexts/services.js';
 import { useForm } from '../../hooks/useForm.js';
 import { dayLabourDraft } from '../../queries/attendance.js';
+import { supplierNames } from '../../queries/khata.js';
 import { lastAlike, previewCost } from '../../services/attendance/dayLabour.js';
 import { formatDay } from '../../utils/dates.js';
 import { dotted } from '../../utils/text.js';
@@ -75,4 +76,6 @@ function DayLabourForm({ draft }) {
   );
 }
 
-export const DayLabourFormScreen = withDraft(dayLabourDraft, DayLabourForm);
+export const DayLabourFormScreen = withDraft(dayLabourDraft, DayLabourForm, () => [
+  [supplierNames],
+]);

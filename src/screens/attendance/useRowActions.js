@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import { useOverlays } from '../../contexts/overlays.js';
 import { useBooks } from '../../contexts/services.js';
 import { useToday } from '../../contexts/today.js';
 import { useAttempt } from '../../hooks/useAction.js';
+import { useLink } from '../../hooks/useLink.js';
 import { usePickDay } from '../../hooks/usePickDay.js';
 import { alreadyMarked, cleared, marked } from '../../services/attendance/marks.js';
 import { earlierOf, formatDay } from '../../utils/dates.js';
@@ -21,7 +21,7 @@ const moveQuestion = ({ before, after }, date) => ({
 
 /** What the controls on a worker's row do. `day` is `{ siteId, date }`. */
 export function useRowActions(day, sheet) {
-  const navigation = useNavigation();
+  const link = useLink();
   const { attendance } = useBooks();
   const { present, notify, ask, menu } = useOverlays();
   const attempt = useAttempt();
@@ -31,7 +31,7 @@ export function useRowActions(day, sheet) {
   const date = earlierOf(day.date, today);
 
   const pay = ({ workerId }, kind) =>
-    navigation.navigate('WagePaymentForm', { siteId: day.siteId, date, workerId, kind });
+    link('WagePaymentForm', { siteId: day.siteId, date, workerId, kind }).onPress();
 
   async function mark(row, status) {
     const moveHere = Boolean(row.elsewhere);
@@ -80,8 +80,7 @@ export function useRowActions(day, sheet) {
       {
         icon: 'book-account-outline',
         label: 'Open passbook',
-        onPress: () =>
-          navigation.navigate('Worker', { siteId: day.siteId, workerId: row.workerId }),
+        ...link('Worker', { siteId: day.siteId, workerId: row.workerId }),
       },
       isMarkedHere && {
         icon: 'calendar-arrow-right',

@@ -4,6 +4,7 @@ import { NoteField } from '../../components/form/PaymentDetails.js';
 import { ModeField } from '../../components/form/PickerField.js';
 import { MoneyField, TextField } from '../../components/form/TextField.js';
 import { Card, Row } from '../../components/Layout.js';
+import { Screen } from '../../components/Screen.js';
 import { CHALLAN_SOURCES } from '../../constants/challans.js';
 import { useBooks } from '../../contexts/services.js';
 import { useSites } from '../../contexts/site.js';
@@ -110,10 +111,13 @@ function DeliveryForm({ draft, params }) {
 }
 
 /** A line has no unit until the materials are read, and a sum typed before that would look outdated. */
-function useLists() {
+function Delivery(props) {
   const materials = useReadOnce(materialList);
   const suppliers = useReadOnce(supplierNames);
-  return Boolean(materials && suppliers);
+  return materials && suppliers ? <DeliveryForm {...props} /> : <Screen />;
 }
 
-export const DeliveryFormScreen = withDraft(challanDraft, DeliveryForm, useLists);
+export const DeliveryFormScreen = withDraft(challanDraft, Delivery, () => [
+  [materialList],
+  [supplierNames],
+]);

@@ -104,3 +104,9 @@ export function DeliveryList({ siteId }) {
     />
   );
 }
+
+DeliveryList.opensWith = ({ siteId }) => [
+  [challanList, { siteId, search: '' }],
+  [materialList],
+  [pendingCount, { siteId }],
+];

@@ -6,9 +6,10 @@ import { Card, Page } from '../../components/Layout.js';
 import { RangeFilter, useRange } from '../../components/RangeFilter.js';
 import { TabScreen } from '../../components/TabScreen.js';
 import { useSite } from '../../contexts/site.js';
+import { overdueRead } from '../../hooks/useBackupAlerts.js';
 import { useLink } from '../../hooks/useLink.js';
 import { dashboardFigures } from '../../queries/dashboard.js';
-import { useRead, useReadAhead } from '../../queries/useRead.js';
+import { useRead } from '../../queries/useRead.js';
 import { FirstSteps } from './FirstSteps.js';
 import { HeadcountChart } from './HeadcountChart.js';
 import { NeedsAttention } from './NeedsAttention.js';
@@ -63,6 +64,7 @@ export function DashboardScreen() {
   );
 }
 
-/** False until the figures that the app opens on are in, so that the splash lifts onto them. */
-export const useFirstFigures = (site) =>
-  useReadAhead(dashboardFigures, site && { siteId: site.id });
+export const dashboardReads = (siteId, settings, today) => [
+  [dashboardFigures, { siteId }],
+  overdueRead(settings, today),
+];

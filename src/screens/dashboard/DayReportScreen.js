@@ -57,3 +57,5 @@ export function DayReportScreen() {
     </Screen>
   );
 }
+
+DayReportScreen.opensWith = ({ siteId }, date) => [[dayReport, { siteId, date }]];

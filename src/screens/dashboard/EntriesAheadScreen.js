@@ -63,3 +63,5 @@ export function EntriesAheadScreen() {
     </Screen>
   );
 }
+
+EntriesAheadScreen.opensWith = () => [[entriesAhead]];

@@ -7,6 +7,8 @@ import { Segments } from '../../components/Segments.js';
 import { TabScreen } from '../../components/TabScreen.js';
 import { useSite } from '../../contexts/site.js';
 import { useLink } from '../../hooks/useLink.js';
+import { moveWhenRead } from '../../queries/moveWhenRead.js';
+import { useReadAhead } from '../../queries/useReadAhead.js';
 import { DeliveryList } from '../challans/DeliveryList.js';
 import { StockList } from '../stock/StockList.js';
 import { WorkList } from '../works/WorkList.js';
@@ -55,11 +57,14 @@ export function MaterialsScreen({ navigation, route }) {
   const link = useLink();
   const site = useSite();
   const [view, setView] = useView(navigation, route.params?.view);
+  const readAhead = useReadAhead();
+  const show = (next) =>
+    moveWhenRead(readAhead(LISTS[next].opensWith({ siteId: site.id })), () => setView(next));
   const Shown = LISTS[view];
   return (
     <TabScreen actions={<Button label="Day’s use" {...link('DayUse')} />} footer={FOOTERS[view]}>
       <View style={useLayout().inset}>
-        <Segments label="View" options={VIEWS} value={view} onChange={setView} />
+        <Segments label="View" options={VIEWS} value={view} onChange={show} />
       </View>
       <Shown key={site.id} siteId={site.id} />
       {view === 'Deliveries' && <AddButton label="Add delivery" {...link('DeliveryForm')} />}

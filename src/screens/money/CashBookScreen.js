@@ -133,3 +133,5 @@ export function CashBookScreen() {
     </Screen>
   );
 }
+
+CashBookScreen.opensWith = ({ siteId }) => [[cashBookPage, { siteId, ...UNFILTERED }]];

@@ -71,3 +71,5 @@ export function ClientScreen() {
     </Screen>
   );
 }
+
+ClientScreen.opensWith = ({ siteId }) => [[clientAccount, { siteId }]];

@@ -71,3 +71,5 @@ export function DuesScreen() {
     </Screen>
   );
 }
+
+DuesScreen.opensWith = () => [[allDues]];

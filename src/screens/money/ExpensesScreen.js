@@ -81,3 +81,5 @@ export function ExpensesScreen() {
     </Screen>
   );
 }
+
+ExpensesScreen.opensWith = ({ siteId }) => [[expenseList, { siteId, search: '' }]];

@@ -1,6 +1,6 @@
 import { FigureCard } from '../../components/Figures.js';
 import { EntryRow, List } from '../../components/List.js';
-import { RangeFilter, useRange } from '../../components/RangeFilter.js';
+import { firstRange, RangeFilter, useRange } from '../../components/RangeFilter.js';
 import { Screen } from '../../components/Screen.js';
 import { ENTRY_KINDS } from '../../constants/entries.js';
 import { useMoney } from '../../contexts/services.js';
@@ -44,3 +44,7 @@ export function SpendEntriesScreen({ route: { params } }) {
     </Screen>
   );
 }
+
+SpendEntriesScreen.opensWith = ({ siteId, head, spellings, range }, today) => [
+  [spendEntries, { siteId, head, spellings, ...firstRange(today, range) }],
+];

@@ -2,7 +2,7 @@ import { DocumentButtons } from '../../components/DocumentButtons.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { FigureCard } from '../../components/Figures.js';
 import { EntryRow, GroupHeading, List } from '../../components/List.js';
-import { RangeFilter, useRange } from '../../components/RangeFilter.js';
+import { firstRange, RangeFilter, useRange } from '../../components/RangeFilter.js';
 import { Screen } from '../../components/Screen.js';
 import { SPEND_HEADS } from '../../constants/entries.js';
 import { useBooks, useMoney } from '../../contexts/services.js';
@@ -75,3 +75,7 @@ export function SpendScreen({ route: { params = {} } }) {
     </Screen>
   );
 }
+
+SpendScreen.opensWith = ({ siteId, range }, today) => [
+  [spendBreakdown, { siteId, ...firstRange(today, range) }],
+];

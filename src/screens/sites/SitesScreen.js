@@ -120,3 +120,5 @@ export function SitesScreen({ navigation }) {
     </Screen>
   );
 }
+
+SitesScreen.opensWith = () => [[siteCards]];

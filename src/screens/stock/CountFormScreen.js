@@ -4,7 +4,7 @@ import { Card } from '../../components/Layout.js';
 import { Text } from '../../components/Text.js';
 import { useBooks, useMoney } from '../../contexts/services.js';
 import { useForm } from '../../hooks/useForm.js';
-import { countDraft, expectedAtCount } from '../../queries/stock.js';
+import { countDraft, expectedAtCount, materialList } from '../../queries/stock.js';
 import { useRead } from '../../queries/useRead.js';
 import { gapFinding } from '../../reports/stockWording.js';
 import { dotted } from '../../utils/text.js';
@@ -28,12 +28,16 @@ function Finding({ form, expected: { material, gap, worth } }) {
   );
 }
 
+const expectedRead = ({ id, siteId, materialId, date, quantity }) => [
+  expectedAtCount,
+  { id, siteId, materialId, date, quantity },
+];
+
 function CountForm({ draft }) {
   const { counts, stock } = useBooks();
   const form = useForm(draft);
-  const { id, siteId, materialId, date, quantity } = form.values;
-  const typed = { id, siteId, materialId, date, quantity };
-  const expected = useRead(expectedAtCount, typed, { keep: true });
+  const { id } = draft;
+  const expected = useRead(...expectedRead(form.values), { keep: true });
   const what = draft.kind === 'opening' ? 'opening stock' : 'count';
   return (
     <FormScreen
@@ -65,4 +69,7 @@ function CountForm({ draft }) {
   );
 }
 
-export const CountFormScreen = withDraft(countDraft, CountForm);
+export const CountFormScreen = withDraft(countDraft, CountForm, (draft) => [
+  [materialList],
+  expectedRead(draft),
+]);

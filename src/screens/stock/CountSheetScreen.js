@@ -4,10 +4,9 @@ import { MoreDetails } from '../../components/form/MoreDetails.js';
 import { Card } from '../../components/Layout.js';
 import { useBooks } from '../../contexts/services.js';
 import { useSite } from '../../contexts/site.js';
-import { useToday } from '../../contexts/today.js';
 import { useForm } from '../../hooks/useForm.js';
 import { countSheet, sheetDraft } from '../../queries/stock.js';
-import { useRead, useReadOnce } from '../../queries/useRead.js';
+import { useRead } from '../../queries/useRead.js';
 import { gapFinding } from '../../reports/stockWording.js';
 import { gapAtCount } from '../../services/stock/countSheet.js';
 import { formatQuantity } from '../../utils/quantity.js';
@@ -81,6 +80,6 @@ function CountSheet({ draft }) {
   );
 }
 
-const useSheet = (siteId) => useReadOnce(countSheet, { siteId, date: useToday() });
-
-export const CountSheetScreen = withDraft(sheetDraft, CountSheet, useSheet);
+export const CountSheetScreen = withDraft(sheetDraft, CountSheet, ({ siteId, date }) => [
+  [countSheet, { siteId, date }],
+]);

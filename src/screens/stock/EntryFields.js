@@ -6,7 +6,7 @@ import { NumberField } from '../../components/form/TextField.js';
 import { CheckField } from '../../components/form/Toggles.js';
 import { Fill, Row, useLayout } from '../../components/Layout.js';
 import { Text } from '../../components/Text.js';
-import { stockAvailable } from '../../queries/stock.js';
+import { materialList, stockAvailable } from '../../queries/stock.js';
 import { useRead } from '../../queries/useRead.js';
 import { isTextLarge } from '../../theme/makeStyles.js';
 import { formatQuantity, unitWord } from '../../utils/quantity.js';
@@ -82,14 +82,16 @@ export function QuantityField({ form, label = 'Quantity', beside, level }) {
   );
 }
 
+export const availableRead = ({ id, siteId, materialId, date, beforeCount }) => [
+  stockAvailable,
+  Boolean(siteId && materialId) && { id, siteId, materialId, date, beforeCount },
+];
+
+export const outgoingReads = (draft) => [[materialList], availableRead(draft)];
+
 /** What, when and how much, for stock that goes out. */
 export function OutgoingFields({ form }) {
-  const { id, siteId, materialId, date, beforeCount } = form.values;
-  const availability = useRead(
-    stockAvailable,
-    Boolean(siteId && materialId) && { id, siteId, materialId, date, beforeCount },
-    { keep: true },
-  );
+  const availability = useRead(...availableRead(form.values), { keep: true });
   return (
     <>
       <MaterialAndDate form={form} />

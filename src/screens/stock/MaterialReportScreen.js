@@ -117,3 +117,5 @@ export function MaterialReportScreen() {
     </Screen>
   );
 }
+
+MaterialReportScreen.opensWith = ({ siteId }) => [[materialReport, { siteId }]];

@@ -57,4 +57,6 @@ function MaterialForm({ draft }) {
   );
 }
 
-export const MaterialFormScreen = withDraft(materialDraft, MaterialForm);
+export const MaterialFormScreen = withDraft(materialDraft, MaterialForm, () => [[materialList]]);
+
+MaterialListScreen.opensWith = () => [[materialList]];

@@ -118,3 +118,5 @@ export function RegisterScreen({ route }) {
     </Screen>
   );
 }
+
+RegisterScreen.opensWith = ({ siteId, materialId }) => [[stockRegister, { siteId, materialId }]];

@@ -8,7 +8,7 @@ import { useBooks } from '../../contexts/services.js';
 import { useForm } from '../../hooks/useForm.js';
 import { returnDraft, returnPreview, returnTakers } from '../../queries/stock.js';
 import { useRead } from '../../queries/useRead.js';
-import { OutgoingFields, QuantityField } from './EntryFields.js';
+import { OutgoingFields, outgoingReads, QuantityField } from './EntryFields.js';
 import { useMaterial } from './MaterialField.js';
 import { ValueField } from './ValueField.js';
 
@@ -17,9 +17,15 @@ const UNPRICED_HINTS = {
   none: 'There is no price to go by. Type the value, if it has one.',
 };
 
+const takersRead = ({ id, siteId, materialId }) => [returnTakers, { id, siteId, materialId }];
+
+const previewRead = ({ siteId, materialId, deliveryId, supplierId, date, quantity }) => [
+  returnPreview,
+  { siteId, materialId, deliveryId, supplierId, date, quantity },
+];
+
 function TakerField({ form }) {
-  const { id, siteId, materialId } = form.values;
-  const takers = useRead(returnTakers, { id, siteId, materialId });
+  const takers = useRead(...takersRead(form.values));
   if (!takers?.length)
     return <FieldNote hint={takers && 'No supplier has delivered this material here.'} />;
   return (
@@ -35,13 +41,9 @@ function TakerField({ form }) {
 function ReturnForm({ draft }) {
   const { returns, stock } = useBooks();
   const form = useForm(draft);
-  const { siteId, materialId, deliveryId, supplierId, date, quantity } = form.values;
+  const { materialId, deliveryId, supplierId } = form.values;
   const material = useMaterial(materialId);
-  const preview = useRead(
-    returnPreview,
-    { siteId, materialId, deliveryId, supplierId, date, quantity },
-    { keep: true },
-  );
+  const preview = useRead(...previewRead(form.values), { keep: true });
   const effect = supplierId
     ? 'This comes off the supplier’s khata'
     : 'This is money that came back';
@@ -79,4 +81,8 @@ function ReturnForm({ draft }) {
   );
 }
 
-export const ReturnFormScreen = withDraft(returnDraft, ReturnForm);
+export const ReturnFormScreen = withDraft(returnDraft, ReturnForm, (draft) => [
+  ...outgoingReads(draft),
+  takersRead(draft),
+  previewRead(draft),
+]);

@@ -95,3 +95,5 @@ export function StockList({ siteId }) {
     />
   );
 }
+
+StockList.opensWith = ({ siteId }) => [[stockOverview, { siteId }]];

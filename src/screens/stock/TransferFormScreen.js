@@ -6,25 +6,27 @@ import { Segments } from '../../components/Segments.js';
 import { useBooks } from '../../contexts/services.js';
 import { useSites } from '../../contexts/site.js';
 import { useForm } from '../../hooks/useForm.js';
-import { stockAvailable, transferDraft, transferPreview } from '../../queries/stock.js';
+import { transferDraft, transferPreview } from '../../queries/stock.js';
 import { useRead } from '../../queries/useRead.js';
 import { otherSite } from '../../reports/wording.js';
-import { CountTick, OutgoingFields } from './EntryFields.js';
+import { availableRead, CountTick, OutgoingFields, outgoingReads } from './EntryFields.js';
 import { ValueField } from './ValueField.js';
+
+const previewRead = ({ id, siteId, materialId, date, quantity }) => [
+  transferPreview,
+  { id, siteId, materialId, date, quantity },
+];
+
+const arrivalRead = ({ arrivalId, toSiteId, toBeforeCount, ...sent }) =>
+  availableRead({ ...sent, id: arrivalId, siteId: toSiteId, beforeCount: toBeforeCount });
 
 function TransferForm({ draft }) {
   const { transfers, stock } = useBooks();
   const { sites } = useSites();
   const form = useForm(draft);
-  const { id, arrivalId, siteId, toSiteId, materialId, date, quantity } = form.values;
-  const typed = { id, siteId, materialId, date, quantity };
-  const preview = useRead(transferPreview, typed, { keep: true });
-  const beforeCount = form.values.toBeforeCount;
-  const arrival = useRead(
-    stockAvailable,
-    Boolean(toSiteId) && { id: arrivalId, siteId: toSiteId, materialId, date, beforeCount },
-    { keep: true },
-  );
+  const { id, siteId, toSiteId, quantity } = form.values;
+  const preview = useRead(...previewRead(form.values), { keep: true });
+  const arrival = useRead(...arrivalRead(form.values), { keep: true });
   const nameOf = (wanted) =>
     otherSite({ otherSiteName: sites.find((site) => site.id === wanted)?.name });
   const lostItsOtherHalf = id && !(draft.siteId && draft.toSiteId);
@@ -73,4 +75,8 @@ function TransferForm({ draft }) {
   );
 }
 
-export const TransferFormScreen = withDraft(transferDraft, TransferForm);
+export const TransferFormScreen = withDraft(transferDraft, TransferForm, (draft) => [
+  ...outgoingReads(draft),
+  previewRead(draft),
+  arrivalRead(draft),
+]);

@@ -1,7 +1,9 @@
 import { TextField } from '../../components/form/TextField.js';
 import { Segments } from '../../components/Segments.js';
-import { useRead, useReadOnce } from '../../queries/useRead.js';
+import { useRead } from '../../queries/useRead.js';
 import { offeredWorks } from '../../queries/works.js';
+
+export const worksRead = ({ siteId }, search = '') => [offeredWorks, { siteId, search }];
 
 /** Names a work, new or old, with the latest ones a tap away. `path` leads to a line of a sheet. */
 export function WorkField({ form, path = '', ...input }) {
@@ -9,7 +11,7 @@ export function WorkField({ form, path = '', ...input }) {
   const name = form.field(namePath);
   const picked = form.field(idPath).value;
   const search = picked ? '' : (name.value ?? '');
-  const works = useRead(offeredWorks, { siteId: form.values.siteId, search }, { keep: true });
+  const works = useRead(...worksRead(form.values, search), { keep: true });
   const set = (workId, workName) => form.set({ [idPath]: workId, [namePath]: workName });
   const toggle = (id) =>
     id === picked ? set(null, '') : set(id, works.find((work) => work.id === id).name);
@@ -34,6 +36,3 @@ export function WorkField({ form, path = '', ...input }) {
     </>
   );
 }
-
-/** For `withDraft`. Read any later, the works on offer would push down what is under the thumb. */
-export const useWorksOnOffer = (siteId) => useReadOnce(offeredWorks, { siteId, search: '' });

@@ -8,7 +8,12 @@ import { Card } from '../../components/Layout.js';
 import { HAND_ENTRIES } from '../../constants/khata.js';
 import { useBooks, useMoney } from '../../contexts/services.js';
 import { useForm } from '../../hooks/useForm.js';
-import { khataEntryDraft, khataStanding } from '../../queries/khata.js';
+import {
+  khataEntryDraft,
+  khataStanding,
+  openChallans,
+  supplierNames,
+} from '../../queries/khata.js';
 import { useRead } from '../../queries/useRead.js';
 import { outcomeOf } from '../../services/khata/outcome.js';
 import { formatDay } from '../../utils/dates.js';
@@ -102,4 +107,11 @@ function KhataEntry({ draft, params }) {
   return <KhataEntryForm draft={draft} params={params} />;
 }
 
-export const KhataEntryFormScreen = withDraft(khataEntryDraft, KhataEntry);
+export const KhataEntryFormScreen = withDraft(
+  khataEntryDraft,
+  KhataEntry,
+  ({ id, siteId, supplierId, mayBeForChallans }) => [
+    [openChallans, mayBeForChallans && { siteId, supplierId }],
+    [supplierNames, Boolean(id) && {}],
+  ],
+);

@@ -43,11 +43,17 @@ function OpeningBalance({ scope: { siteId, supplierId }, amount }) {
 const renderRow = (row) =>
   row.kind === 'tally' ? <TallyRow tally={row} /> : <KhataRow entry={row} />;
 
+export const khataReads = (input) => [
+  [khataPage, input],
+  [suppliedQuantities, Boolean(input.from) && input],
+];
+
 /** A khata's entries under its `summary` and the date filter. */
 export function KhataList({ scope, filter, summary, whenNew }) {
   const { range } = filter;
-  const khata = usePages(khataPage, { ...scope, ...range });
-  const quantities = useRead(suppliedQuantities, Boolean(range.from) && { ...scope, ...range });
+  const [pageRead, quantitiesRead] = khataReads({ ...scope, ...range });
+  const khata = usePages(...pageRead);
+  const quantities = useRead(...quantitiesRead);
   const isRead = Boolean(khata && summary);
   const header = isRead && (
     <>

@@ -122,4 +122,4 @@ function SupplierForm({ draft }) {
   );
 }
 
-export const SupplierFormScreen = withDraft(supplierDraft, SupplierForm);
+export const SupplierFormScreen = withDraft(supplierDraft, SupplierForm, () => [[supplierNames]]);

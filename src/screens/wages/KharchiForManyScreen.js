@@ -125,3 +125,7 @@ export function KharchiForManyScreen({ route }) {
     </MarkedErrors>
   );
 }
+
+KharchiForManyScreen.opensWith = ({ siteId, date }, today) => [
+  [kharchiSheet, { siteId, date: date ?? today }],
+];

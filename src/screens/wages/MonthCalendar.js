@@ -57,6 +57,8 @@ function Day({ day, mark, monthName, disabled, onOpen }) {
   );
 }
 
+export const monthRead = (scope, day) => [markedDays, { ...scope, ...monthOf(day) }];
+
 /** The state of a MonthCalendar. Its screen holds it, so that the month is read with the rest. */
 export function useMonth(scope) {
   const [shown, setShown] = useState(useToday());
@@ -66,7 +68,7 @@ export function useMonth(scope) {
     shown,
     setShown,
     month,
-    worked: useRead(markedDays, { ...scope, ...month }, { keep: true }),
+    worked: useRead(...monthRead(scope, shown), { keep: true }),
   };
 }
 

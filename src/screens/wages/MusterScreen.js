@@ -110,3 +110,7 @@ export function MusterScreen({ route }) {
     </Screen>
   );
 }
+
+MusterScreen.opensWith = ({ siteId, period }, today) => [
+  [musterOfPeriod, { siteId, ...(period ?? PERIOD_OF.week(today)) }],
+];

@@ -17,7 +17,7 @@ import { ratesWords } from '../../reports/wording.js';
 import { dotted } from '../../utils/text.js';
 import { WorkerBadges } from '../workers/WorkerBadges.js';
 import { BalanceElsewhere } from './BalanceElsewhere.js';
-import { MonthCalendar, useMonth } from './MonthCalendar.js';
+import { MonthCalendar, monthRead, useMonth } from './MonthCalendar.js';
 import { WageEntryRow } from './WageEntryRow.js';
 
 function Summary({ worker, account, entry }) {
@@ -126,3 +126,10 @@ export function PassbookScreen({ route }) {
     </Screen>
   );
 }
+
+PassbookScreen.opensWith = ({ siteId, workerId }, today) => [
+  [workerDetails, { id: workerId }],
+  [passbookSummary, { siteId, workerId }],
+  [passbookPage, { siteId, workerId }],
+  monthRead({ siteId, workerId }, today),
+];

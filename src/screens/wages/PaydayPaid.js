@@ -119,3 +119,5 @@ export function LastPaydayScreen({ navigation, route }) {
     </Screen>
   );
 }
+
+LastPaydayScreen.opensWith = ({ siteId }) => [[lastPayday, { siteId }]];

@@ -117,3 +117,7 @@ export function PaydayScreen({ route }) {
     <PaydaySheet site={site} days={days} onPaid={setOutcome} />
   );
 }
+
+PaydayScreen.opensWith = ({ siteId }, today) => [
+  [paydaySheet, { siteId, to: today, paidOn: today }],
+];

@@ -3,7 +3,7 @@ import { DocumentButtons } from '../../components/DocumentButtons.js';
 import { FigureLines } from '../../components/Figures.js';
 import { Card } from '../../components/Layout.js';
 import { EntryRow, List } from '../../components/List.js';
-import { RangeFilter, useRange } from '../../components/RangeFilter.js';
+import { firstRange, RangeFilter, useRange } from '../../components/RangeFilter.js';
 import { Screen } from '../../components/Screen.js';
 import { Segments } from '../../components/Segments.js';
 import { Text } from '../../components/Text.js';
@@ -84,3 +84,7 @@ export function WageStatementScreen({ route }) {
     </Screen>
   );
 }
+
+WageStatementScreen.opensWith = ({ siteId, workerId, range = 'month' }, today) => [
+  [statementOfWorker, { siteId, workerId, ...firstRange(today, range) }],
+];

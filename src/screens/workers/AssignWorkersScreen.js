@@ -108,3 +108,5 @@ export function AssignWorkersScreen({ navigation, route }) {
     <WorkerFormScreen route={route} />
   );
 }
+
+AssignWorkersScreen.opensWith = ({ siteId }) => [[workerList, { siteId }]];

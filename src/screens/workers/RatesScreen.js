@@ -54,3 +54,8 @@ export function RatesScreen({ route }) {
     </Screen>
   );
 }
+
+RatesScreen.opensWith = ({ workerId }) => [
+  [workerDetails, { id: workerId }],
+  [rateHistory, { workerId }],
+];

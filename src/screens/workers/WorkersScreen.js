@@ -54,3 +54,5 @@ export function WorkersScreen() {
     </Screen>
   );
 }
+
+WorkersScreen.opensWith = ({ siteId }) => [[workerList, { siteId }]];

@@ -3,8 +3,8 @@ import { Card } from '../../components/Layout.js';
 import { useBooks } from '../../contexts/services.js';
 import { useForm } from '../../hooks/useForm.js';
 import { consumptionDraft } from '../../queries/works.js';
-import { OutgoingFields } from '../stock/EntryFields.js';
-import { useWorksOnOffer, WorkField } from '../stock/WorkField.js';
+import { OutgoingFields, outgoingReads } from '../stock/EntryFields.js';
+import { WorkField, worksRead } from '../stock/WorkField.js';
 import { FateFields } from './FateFields.js';
 
 function ConsumptionForm({ draft }) {
@@ -26,4 +26,7 @@ function ConsumptionForm({ draft }) {
   );
 }
 
-export const ConsumptionFormScreen = withDraft(consumptionDraft, ConsumptionForm, useWorksOnOffer);
+export const ConsumptionFormScreen = withDraft(consumptionDraft, ConsumptionForm, (draft) => [
+  ...outgoingReads(draft),
+  worksRead(draft),
+]);

@@ -4,24 +4,26 @@ import { MoreDetails } from '../../components/form/MoreDetails.js';
 import { Card } from '../../components/Layout.js';
 import { useBooks } from '../../contexts/services.js';
 import { useSite } from '../../contexts/site.js';
-import { useToday } from '../../contexts/today.js';
 import { useForm } from '../../hooks/useForm.js';
 import { useLink } from '../../hooks/useLink.js';
-import { useRead, useReadOnce } from '../../queries/useRead.js';
+import { useRead } from '../../queries/useRead.js';
 import { dayUseDraft, dayUseSheet } from '../../queries/works.js';
 import { formatQuantity } from '../../utils/quantity.js';
 import { CountTick } from '../stock/EntryFields.js';
 import { SheetDate, SheetLine } from '../stock/SheetFields.js';
-import { useWorksOnOffer, WorkField } from '../stock/WorkField.js';
+import { WorkField, worksRead } from '../stock/WorkField.js';
 import { FateFields } from './FateFields.js';
+
+const sheetRead = ({ siteId, date, beforeCount }) => [dayUseSheet, { siteId, date, beforeCount }];
 
 function DayUse({ draft }) {
   const { consumption } = useBooks();
   const link = useLink();
   const site = useSite();
   const form = useForm(draft);
-  const { siteId, date, beforeCount, wasted, lines } = form.values;
-  const sheet = useRead(dayUseSheet, { siteId, date, beforeCount }, { keep: true }) ?? [];
+  const { wasted, lines } = form.values;
+  const answer = useRead(...sheetRead(form.values), { keep: true });
+  const sheet = answer ?? [];
   // A quantity stays in sight even if another date leaves none of its material on hand.
   const shown = sheet.filter(({ material, available }) => available > 0 || lines[material.id]);
   return (
@@ -60,7 +62,7 @@ function DayUse({ draft }) {
           </MoreDetails>
         </Card>
       )}
-      {shown.length === 0 && (
+      {answer && shown.length === 0 && (
         <EmptyState
           icon="warehouse"
           message="Nothing is on hand on this day. Add a delivery first, or count what is there."
@@ -72,9 +74,7 @@ function DayUse({ draft }) {
   );
 }
 
-function useSheetAndWorks(siteId) {
-  const sheet = useReadOnce(dayUseSheet, { siteId, date: useToday() });
-  return useWorksOnOffer(siteId) && sheet;
-}
-
-export const DayUseScreen = withDraft(dayUseDraft, DayUse, useSheetAndWorks);
+export const DayUseScreen = withDraft(dayUseDraft, DayUse, (draft) => [
+  sheetRead(draft),
+  worksRead(draft),
+]);

@@ -50,3 +50,5 @@ export function NormsScreen() {
     </Screen>
   );
 }
+
+NormsScreen.opensWith = () => [[workTypeList]];

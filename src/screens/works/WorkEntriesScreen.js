@@ -2,6 +2,7 @@ import { EmptyState } from '../../components/EmptyState.js';
 import { EntryRow, List } from '../../components/List.js';
 import { Screen } from '../../components/Screen.js';
 import { entryLink, useLink } from '../../hooks/useLink.js';
+import { materialList } from '../../queries/stock.js';
 import { usePages, useRead } from '../../queries/useRead.js';
 import { workEntries, workFigures } from '../../queries/works.js';
 import { formatDay } from '../../utils/dates.js';
@@ -45,3 +46,9 @@ export function WorkEntriesScreen({ route }) {
     </Screen>
   );
 }
+
+WorkEntriesScreen.opensWith = ({ id, materialId }) => [
+  [workFigures, { id }],
+  [materialList],
+  [workEntries, { id, materialId }],
+];

@@ -79,12 +79,16 @@ function Estimate({ extent, lines }) {
   );
 }
 
+function estimateRead({ id, siteId, typeId, unit, bySides, size, length, breadth, thickness }) {
+  const sizing = { unit: unit ?? USUAL_UNIT, bySides, size, length, breadth, thickness };
+  return [workEstimate, Boolean(typeId) && { id, siteId, typeId, ...sizing }];
+}
+
 function WorkForm({ draft: { types, ...draft } }) {
   const { works } = useBooks();
   const form = useForm({ ...draft, unit: draft.unit ?? USUAL_UNIT });
-  const { id, siteId, typeId, unit, bySides, size, length, breadth, thickness } = form.values;
-  const sizing = { id, siteId, typeId, unit, bySides, size, length, breadth, thickness };
-  const estimate = useRead(workEstimate, Boolean(typeId) && sizing, { keep: true });
+  const { id, typeId } = form.values;
+  const estimate = useRead(...estimateRead(form.values), { keep: true });
   const typeTable = {
     '': { label: 'Not chosen' },
     ...Object.fromEntries(types.map((type) => [type.id, { label: type.name }])),
@@ -123,4 +127,4 @@ function WorkForm({ draft: { types, ...draft } }) {
   );
 }
 
-export const WorkFormScreen = withDraft(workDraft, WorkForm);
+export const WorkFormScreen = withDraft(workDraft, WorkForm, (draft) => [estimateRead(draft)]);

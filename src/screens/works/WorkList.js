@@ -100,3 +100,5 @@ export function WorkList({ siteId }) {
     />
   );
 }
+
+WorkList.opensWith = ({ siteId }) => [[workList, { siteId, search: '', order: 'worst' }]];

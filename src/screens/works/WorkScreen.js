@@ -115,3 +115,5 @@ export function WorkScreen({ route }) {
     </Screen>
   );
 }
+
+WorkScreen.opensWith = ({ id }) => [[workFigures, { id }]];

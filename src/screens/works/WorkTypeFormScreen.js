@@ -76,4 +76,4 @@ function WorkTypeForm({ draft }) {
   );
 }
 
-export const WorkTypeFormScreen = withDraft(workTypeDraft, WorkTypeForm);
+export const WorkTypeFormScreen = withDraft(workTypeDraft, WorkTypeForm, () => [[materialList]]);

@@ -15,7 +15,6 @@ export async function draft(tx, input) {
   return { ...entry, wasted: entry.kind === 'waste', workName: await workNameOf(tx, entry) };
 }
 
-/** The form of a day's use, with today's `sheet` of what is on hand. */
 export const dayUseDraft = async (tx, { siteId, workId }) => ({
   ...sheetDraft(tx, { siteId }),
   workId,
