@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { BudgetBar } from '../../components/BudgetBar.js';
 import { Button } from '../../components/Button.js';
 import { EmptyState } from '../../components/EmptyState.js';
@@ -15,14 +14,13 @@ import { HeadcountChart } from './HeadcountChart.js';
 import { NeedsAttention } from './NeedsAttention.js';
 import { SpendDonut } from './SpendDonut.js';
 import { SpendFigures } from './SpendFigures.js';
-
-const SCROLL_EVENT_MS = 100;
+import { useScroll } from './useSeen.js';
 
 function Overview({ spend, filter }) {
   const link = useLink();
-  const [isScrolled, setScrolled] = useState(false);
+  const [scroll, scrolling] = useScroll();
   return (
-    <Page onScroll={() => setScrolled(true)} scrollEventThrottle={SCROLL_EVENT_MS}>
+    <Page {...scrolling}>
       <NeedsAttention {...spend.attention} />
       {spend.firstSteps && <FirstSteps done={spend.firstSteps} />}
       {spend.firstSteps && !spend.firstSteps.figures && (
@@ -44,8 +42,8 @@ function Overview({ spend, filter }) {
       )}
       {!spend.firstSteps && (
         <>
-          <SpendDonut isScrolled={isScrolled} spend={spend} range={filter.range} />
-          <HeadcountChart isScrolled={isScrolled} days={spend.headcount} />
+          <SpendDonut scroll={scroll} spend={spend} range={filter.range} />
+          <HeadcountChart scroll={scroll} days={spend.headcount} />
         </>
       )}
     </Page>

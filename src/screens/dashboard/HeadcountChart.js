@@ -55,8 +55,8 @@ function Bars({ days, width }) {
   );
 }
 
-export function HeadcountChart({ days, isScrolled }) {
-  const [isSeen, onLayout] = useSeen(isScrolled);
+export function HeadcountChart({ days, scroll }) {
+  const [isSeen, card] = useSeen(scroll, days);
   const styles = useStyles();
   const link = useLink();
   const period = { from: days[0].date, to: days.at(-1).date };
@@ -65,7 +65,7 @@ export function HeadcountChart({ days, isScrolled }) {
     .map(({ date, present }) => `${formatDay(date, 'd MMM')}: ${present}`)
     .join(', ');
   return (
-    <Card title="Workers present" onLayout={onLayout}>
+    <Card title="Workers present" ref={card}>
       <Row between wrap>
         <Text variant="caption">{formatPeriod(period)}</Text>
         <Button label="Muster" {...link('Muster', { period })} />

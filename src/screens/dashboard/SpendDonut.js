@@ -19,8 +19,8 @@ const useStyles = makeStyles(() => ({
 }));
 
 /** The legend is also the chart's text for screen readers. */
-export function SpendDonut({ spend, range, isScrolled }) {
-  const [isSeen, onLayout] = useSeen(isScrolled);
+export function SpendDonut({ spend, range, scroll }) {
+  const [isSeen, card] = useSeen(scroll, spend);
   const link = useLink();
   const layout = useLayout();
   const styles = useStyles();
@@ -34,7 +34,7 @@ export function SpendDonut({ spend, range, isScrolled }) {
   // Returns can take a range's material cost below zero, which no slice can show.
   const slices = parts.filter(({ value }) => value > 0);
   return (
-    <Card title="Where the money went" onLayout={onLayout}>
+    <Card title="Where the money went" ref={card}>
       {slices.length ? (
         <View
           accessible

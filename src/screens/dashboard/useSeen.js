@@ -1,14 +1,29 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Dimensions } from 'react-native';
+import { createStore } from 'zustand';
+
+/** A page's `scroll`, kept where a change does not redraw the page, and the props that follow it. */
+export function useScroll() {
+  const [scroll] = useState(() => createStore(() => ({ offset: 0 })));
+  const onScroll = ({ nativeEvent }) => scroll.setState({ offset: nativeEvent.contentOffset.y });
+  return [scroll, { onScroll, scrollEventThrottle: 16 }];
+}
 
 /**
  * A chart costs more to draw than all the figures above it, and most looks at the dashboard never reach
- * one. This says whether a card can be seen, and gives the `onLayout` by which it finds out.
+ * one. This says whether a card has come into view with these `figures`, and gives the card's ref.
  */
-export function useSeen(pageIsScrolled) {
-  const [startsInView, setInView] = useState(false);
-  function onLayout({ nativeEvent: { layout } }) {
-    if (layout.height && layout.y < Dimensions.get('window').height) setInView(true);
-  }
-  return [startsInView || pageIsScrolled, onLayout];
+export function useSeen(scroll, figures) {
+  const card = useRef(null);
+  const [seen, setSeen] = useState(null);
+  useEffect(() => {
+    if (seen === figures) return;
+    const look = () =>
+      card.current.measureInWindow(
+        (left, top) => top < Dimensions.get('window').height && setSeen(figures),
+      );
+    look();
+    return scroll.subscribe(look);
+  }, [scroll, seen, figures]);
+  return [seen === figures, card];
 }

@@ -19,7 +19,7 @@ import {
 } from './payments.js';
 import { standingOfAll } from './standing.js';
 
-export async function sheet(tx, input) {
+async function standings(tx, input) {
   const { siteId } = input;
   const day = field.dayUpTo(tx.today);
   const days = field.read(input, { to: day, paidOn: field.optional(day, tx.today) });
@@ -27,7 +27,16 @@ export async function sheet(tx, input) {
   const rows = tellApart(await standingOfAll(tx, { siteId, ...days })).filter(
     (row) => row.marked || row.payable > 0,
   );
-  return { ...days, total: sumOf(rows, 'payable'), rows: await withElsewhere(tx, siteId, rows) };
+  return { ...days, rows };
+}
+
+export async function sheet(tx, input) {
+  const { rows, ...days } = await standings(tx, input);
+  return {
+    ...days,
+    total: sumOf(rows, 'payable'),
+    rows: await withElsewhere(tx, input.siteId, rows),
+  };
 }
 
 /** What the user typed for one row, as `planPayday` takes it. Amounts left alone follow the sheet. */
@@ -111,7 +120,7 @@ const entryOf = ({ siteId, to, paidOn }, payment) => ({
 /** Saves every payment or none, and returns who got what. */
 async function payAll(tx, input) {
   const { siteId } = input;
-  const { rows, to, paidOn } = await sheet(tx, input);
+  const { rows, to, paidOn } = await standings(tx, input);
   const open = new Map(rows.map((row) => [row.workerId, row]));
   const payments = input.payments
     .map(({ workerId, seen, settlesOdd, typedAgainst, ...typed }) => {
