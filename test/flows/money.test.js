@@ -1,5 +1,12 @@
 import assert from 'node:assert/strict';
-import { addCrew, anotherSite, fillDelivery, firstSite, flow } from '../support/flows.js';
+import {
+  addCrew,
+  anotherSite,
+  fillDelivery,
+  firstSite,
+  flow,
+  switchSite,
+} from '../support/flows.js';
 import { SATURDAY } from '../support/preview.js';
 
 flow('a running site is brought in, and its cash book follows a corrected receipt', async (app) => {
@@ -106,3 +113,17 @@ flow('entries made under a wrong clock are found from the dashboard and mended',
   await app.taps('More', 'Dues');
   await app.see('You owe nobody');
 });
+
+flow(
+  'a chart is drawn as it comes into view, and again for another site',
+  async (app) => {
+    const donut = app.page.getByRole('figure', { name: 'A chart of the amounts below' });
+    const slice = donut.locator('path').first();
+    await donut.scrollIntoViewIfNeeded();
+    const shape = await slice.getAttribute('d');
+    await switchSite(app, 'Neem Villa');
+    await app.page.clock.runFor(1000);
+    assert.notEqual(await slice.getAttribute('d'), shape);
+  },
+  { query: '?sample=usual&photos=0' },
+);

@@ -2,6 +2,7 @@
 import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
 import { createServer } from 'node:http';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import { chromium } from 'playwright-core';
 import serve from 'serve-handler';
@@ -13,10 +14,31 @@ const PHONE = {
   timezoneId: 'Asia/Kolkata',
   locale: 'en-IN',
 };
+const LONGEST_OPENING_MS = 500;
 const TAPPABLE = ['button', 'tab', 'radio', 'checkbox', 'switch'];
 
 /** Saturday 14 March 2026, mid-morning in India. */
 export const SATURDAY = '2026-03-14T10:00+05:30';
+
+/** Runs in the page. `whenRead()` resolves once SQLite's worker has answered all that it was asked. */
+function watchSqlite() {
+  const { postMessage } = Worker.prototype;
+  const unanswered = new Set();
+  const waiting = [];
+  // The app's own listener runs first, so a read that goes on has already asked again.
+  function answered({ data }) {
+    unanswered.delete(data.id);
+    if (!unanswered.size) waiting.splice(0).forEach((resolve) => resolve());
+  }
+  Worker.prototype.postMessage = function (message, ...rest) {
+    if ('isSync' in message) {
+      unanswered.add(message.id);
+      this.addEventListener('message', answered);
+    }
+    postMessage.call(this, message, ...rest);
+  };
+  window.whenRead = () => unanswered.size && new Promise((resolve) => waiting.push(resolve));
+}
 
 function handsOn(page) {
   const control = (name) =>
@@ -28,7 +50,14 @@ function handsOn(page) {
   // Screens beneath the top one stay in the page, hidden from assistive technology.
   const text = (words) =>
     page.getByText(words).and(page.locator(':not([aria-hidden=true] *):visible'));
-  const tap = (name, options) => control(name).first().click(options);
+  async function tap(name, options) {
+    await control(name).first().click(options);
+    // A screen opens once it has read. No hand is quick enough to tap the old one again, but a script is.
+    await Promise.race([
+      page.evaluate(() => window.whenRead()).catch(() => {}),
+      sleep(LONGEST_OPENING_MS),
+    ]);
+  }
   const type = (name, value) => input(name).fill(value);
 
   return {
@@ -116,6 +145,7 @@ export async function startPreview() {
         !request.url().startsWith(address) &&
         problems.push(request.url()),
     );
+    await page.addInitScript(watchSqlite);
     if (time) await page.clock.install({ time });
     if (largeText) await page.addInitScript(() => localStorage.setItem('standIn.text', 'large'));
     await beforeLoad?.(page);

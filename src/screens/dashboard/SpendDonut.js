@@ -7,10 +7,10 @@ import { Tap } from '../../components/Tap.js';
 import { Text } from '../../components/Text.js';
 import { useMoney } from '../../contexts/services.js';
 import { useLink } from '../../hooks/useLink.js';
+import { shareOfSpend } from '../../services/money/spend.js';
 import { makeStyles, useColors } from '../../theme/makeStyles.js';
 import { size } from '../../theme/tokens.js';
 import { roundIfLarge } from '../../utils/money.js';
-import { formatPercent, sumOf } from '../../utils/numbers.js';
 import { dotted } from '../../utils/text.js';
 import { useSeen } from './useSeen.js';
 
@@ -61,7 +61,7 @@ export function SpendDonut({ spend, range, scroll }) {
             <Icon name="circle" color={color} size={size.smallIcon} />
             <Fill>
               <FigureLine
-                label={dotted(label, value > 0 && formatPercent(value, sumOf(slices, 'value')))}
+                label={dotted(label, shareOfSpend(spend, head))}
                 value={money(roundIfLarge(value))}
               />
             </Fill>

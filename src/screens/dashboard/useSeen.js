@@ -16,6 +16,7 @@ export function useScroll() {
 export function useSeen(scroll, figures) {
   const card = useRef(null);
   const [seen, setSeen] = useState(null);
+  if (seen && seen !== figures) setSeen(null);
   useEffect(() => {
     if (seen === figures) return;
     const look = () =>

@@ -1,5 +1,5 @@
 import { COST_ITEMS, SPEND_HEADS } from '../../constants/entries.js';
-import { multiplyDivide, sumOf } from '../../utils/numbers.js';
+import { formatPercent, multiplyDivide, sumOf } from '../../utils/numbers.js';
 import { nameKeyOf } from '../../utils/text.js';
 import { together } from '../../utils/together.js';
 import { gangAdvanceCosts } from '../khata/gangs.js';
@@ -33,6 +33,12 @@ async function spendIn(tx, scope) {
     total: sumOf(totals, 'cost'),
     received: sumOf(totals, 'received'),
   };
+}
+
+/** A head's percentage of those that are above zero, where returns have not taken it below. */
+export function shareOfSpend(figures, head) {
+  const whole = Object.keys(SPEND_HEADS).reduce((sum, each) => sum + Math.max(0, figures[each]), 0);
+  return figures[head] > 0 ? formatPercent(figures[head], whole) : null;
 }
 
 function judgeBudget(budget, spent) {

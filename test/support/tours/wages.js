@@ -24,8 +24,9 @@ export async function full(stop, app) {
   await fromMenu('extra-pay', 'Extra pay', 'Piece work');
   await fromMenu('worker-opening', 'Opening balance', 'before the first entry');
   await fromMenu('wage-statement', 'Wage statement', 'Closing balance');
-  await app.taps('Back', 'More', 'Dues', 'Advances', /^Harpreet Oraon/);
-  await stop('passbook-peshgi', [], 'Apart from the peshgi');
+  await app.taps('Back', 'More', 'Workers');
+  await app.type('Search workers', 'Harpreet Oraon');
+  await stop('passbook-peshgi', [/^Harpreet Oraon/], 'Apart from the peshgi');
   await stop('instalment', [/^Peshgi left/], 'Type 0 to pause', 'Back', 'Back', 'Back');
 }
 
