@@ -1,7 +1,9 @@
 // The two ways in which a list keeps only some of its rows drawn.
 import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
+import { use, useRef, useState } from 'react';
 import { Dimensions, FlatList } from 'react-native';
+import { createStore } from 'zustand';
+import { LockedContext } from '../contexts/shown.js';
 import { size } from '../theme/tokens.js';
 
 const SMALL_PHONE_HEIGHT = 640;
@@ -30,16 +32,29 @@ const UNANCHORED = { disabled: true };
 // By default the screen fills two rows at a time, and is measured after each pair.
 const WHOLE_SCREEN = { initialDrawBatchSize: 12 };
 
+function Recycler({ kindOf, place, ...list }) {
+  const rows = useRef(null);
+  const [{ firstRow }] = useState(place.getState);
+  return (
+    <FlashList
+      {...list}
+      ref={rows}
+      getItemType={kindOf}
+      drawDistance={4 * size.row}
+      maintainVisibleContentPosition={UNANCHORED}
+      overrideProps={WHOLE_SCREEN}
+      initialScrollIndex={firstRow > 0 && firstRow < list.data.length ? firstRow : undefined}
+      onScroll={() => place.setState({ firstRow: rows.current?.getFirstVisibleIndex() })}
+    />
+  );
+}
+
 /**
  * The quicker to scroll, for rows of many controls. One that scrolls away is reused for another of its
  * `kindOf(row)`, so a row may hold no state and no text field.
  */
-export const RecycledRows = ({ kindOf, ...list }) => (
-  <FlashList
-    {...list}
-    getItemType={kindOf}
-    drawDistance={4 * size.row}
-    maintainVisibleContentPosition={UNANCHORED}
-    overrideProps={WHOLE_SCREEN}
-  />
-);
+export function RecycledRows(list) {
+  const [place] = useState(() => createStore(() => ({ firstRow: 0 })));
+  // Behind the lock every row measures nothing, so all would seem to fit and be drawn for good.
+  return !use(LockedContext) && <Recycler {...list} place={place} />;
+}

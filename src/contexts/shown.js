@@ -16,3 +16,6 @@ export const BehindContext = createContext(false);
 
 /** The reads that a screen follows, each a `{ read, input, queryKey }`. */
 export const ReadsContext = createContext(new Set());
+
+/** Whether the lock hides the app, which then has no layout. */
+export const LockedContext = createContext(false);

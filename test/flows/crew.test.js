@@ -99,6 +99,7 @@ flow(
     await app.standIn('unlock', 'passed');
     await app.tap('Unlock');
     await app.marked(last);
+    assert.equal(await app.control(atTop[0]).count(), 0, 'Only the rows in reach are drawn');
     await scroll(-5000);
     assert.deepEqual(await inSight(), atTop);
     for (const name of atTop) await app.marked(name, false);

@@ -6,29 +6,34 @@ import { Card, Row } from '../../components/Layout.js';
 import { Text } from '../../components/Text.js';
 import { useLink } from '../../hooks/useLink.js';
 import { makeStyles, useColors } from '../../theme/makeStyles.js';
-import { FONT, size, space, typeScale } from '../../theme/tokens.js';
+import { size, space } from '../../theme/tokens.js';
 import { formatDay, formatPeriod } from '../../utils/dates.js';
 import { useSeen } from './useSeen.js';
 
 const HEIGHT = 2 * size.field;
 
-const useStyles = makeStyles((colors) => ({
+const useStyles = makeStyles(() => ({
   plot: { minHeight: HEIGHT + space.xl, overflow: 'hidden', pointerEvents: 'none' },
-  day: { ...typeScale.tag, fontFamily: FONT.regular, color: colors.muted },
 }));
 
+// A bar is no wider with large text.
+const BarLabel = (props) => (
+  <Text
+    variant="tag"
+    align="center"
+    allowFontScaling={false}
+    numberOfLines={1}
+    ellipsizeMode="clip"
+    {...props}
+  />
+);
+
 function Bars({ days, width }) {
-  const styles = useStyles();
   const colors = useColors();
   const bars = days.map(({ date, present }) => ({
     value: present,
-    label: formatDay(date, 'd'),
-    topLabelComponent: () =>
-      present > 0 && (
-        <Text variant="tag" allowFontScaling={false} numberOfLines={1} ellipsizeMode="clip">
-          {present}
-        </Text>
-      ),
+    labelComponent: () => <BarLabel tone="muted">{formatDay(date, 'd')}</BarLabel>,
+    topLabelComponent: () => present > 0 && <BarLabel>{present}</BarLabel>,
   }));
   return (
     <BarChart
@@ -44,7 +49,7 @@ function Bars({ days, width }) {
       barBorderTopLeftRadius={space.xs}
       barBorderTopRightRadius={space.xs}
       xAxisColor={colors.outline}
-      xAxisLabelTextStyle={styles.day}
+
       yAxisThickness={0}
       yAxisLabelWidth={0}
       hideYAxisText

@@ -6,6 +6,7 @@ import { Page, useLayout } from '../../components/Layout.js';
 import { Frame, Heading } from '../../components/Screen.js';
 import { Text } from '../../components/Text.js';
 import { useServices, useSetting } from '../../contexts/services.js';
+import { LockedContext } from '../../contexts/shown.js';
 
 function Cover({ children }) {
   return (
@@ -63,7 +64,7 @@ export function LockGate({ children }) {
     <>
       {/* Flattened away, this view would let a dialog rise above the cover. */}
       <View collapsable={false} style={hidden ? layout.hidden : layout.fill}>
-        {children}
+        <LockedContext value={hidden}>{children}</LockedContext>
       </View>
       {(hidden || covered) && (
         <Cover>

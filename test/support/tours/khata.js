@@ -17,6 +17,7 @@ export async function full(stop, app) {
   await app.tap('Pay across sites');
   await app.type('Amount', '90,000');
   await stop('pay-across-sites', [], 'The oldest bills', 'Back', 'Discard', 'Back', 'Back');
+  await app.type('Search suppliers', 'Mohan');
   await stop('gang', [starting('Mohan')], 'Agreed for the job');
   await stop('gang-bill', ['Add bill'], 'Quantity', 'Back', 'Back');
 }

@@ -9,7 +9,7 @@ export async function full(stop, app) {
   await stop('expenses', ['Expenses', 'Totals by category'], 'Total expenses');
   await stop('expense-form', ['Add expense'], 'Transport', 'Back', 'Back');
   await stop('cash-book', ['Cash book'], 'Money out');
-  await stop('cash-filter', ['Search and filter', 'Bank'], 'Running bill');
+  await stop('cash-filter', ['Search and filter', 'Bank'], /· Bank$/);
   await stop('cash-entry', ['Add money in or out'], 'What the client paid', 'Back', 'Back');
   await stop('dues', ['Dues'], 'Total due', 'Back');
   await stop('export', ['Export to spreadsheet'], 'one zip', 'Back');
