@@ -48,7 +48,6 @@ export function List({ rows, renderRow, rowKey = idOf, groupBy, ...rest }) {
       data={rows && groupBy ? grouped(rows, groupBy) : rows}
       keyExtractor={rowKey}
       renderItem={({ item }) => <Drawn row={item} renderRow={renderRow} />}
-
       ListHeaderComponent={
         <View style={(header || rows?.length === 0 || spaced) && styles.header}>{header}</View>
       }

@@ -19,7 +19,6 @@ const useStyles = makeStyles((colors) => ({
   body: { flex: 1 },
   card: { backgroundColor: colors.card },
   outdated: { opacity: 0, pointerEvents: 'none' },
-
   titles: { flex: 1, paddingTop: space.xs, paddingHorizontal: space.xs },
   alone: { paddingLeft: space.md - space.xs },
   footer: {
@@ -44,7 +43,6 @@ const TapCatcher = () =>
 function Body({ children }) {
   const styles = useStyles();
   const isBehind = use(BehindContext);
-
   return (
     <View
       collapsable={false}

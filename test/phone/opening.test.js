@@ -1,12 +1,12 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { navigationRef, openerRef } from '../../src/contexts/navigation.js';
 import { GENERAL_SCREENS, SITE_SCREENS } from '../../src/navigation/screens.js';
 import { ServicesProvider } from '../../src/queries/ServicesProvider.js';
 import { openWithSample, press, see, settled } from './entry.js';
 
 const propsOf = (Provider) => screen.UNSAFE_getByType(Provider).props;
-const openBooks = () => propsOf(ServicesProvider).services.store.getState().books;
+const opened = () => propsOf(ServicesProvider).services.store.getState();
 
 // These are whole without them: they follow what is typed, or what is saved while the screen is open.
 const FOLLOWED = {
@@ -20,7 +20,7 @@ const FOLLOWED = {
 
 test('a screen that says what it opens with reads nothing more as it opens', async () => {
   const scope = await openWithSample();
-  const books = openBooks();
+  const { books } = opened();
   const [{ id: siteId }] = await books.sites.list();
   const [{ id }] = (await books.works.list({ siteId })).rows;
   const own = {
@@ -56,7 +56,9 @@ test('while the books are busy a screen opens all the same, and a read that fail
   await openWithSample();
   await press('tab', 'More');
   let fail;
-  jest.spyOn(openBooks(), 'read').mockReturnValueOnce(new Promise((_, reject) => (fail = reject)));
+  jest
+    .spyOn(opened().books, 'read')
+    .mockReturnValueOnce(new Promise((_, reject) => (fail = reject)));
   await press('button', 'Dues');
   expect(navigationRef.getCurrentRoute().name).toBe('Dues');
 
@@ -66,4 +68,18 @@ test('while the books are busy a screen opens all the same, and a read that fail
   console.error.mockClear();
   await press('button', 'Try again');
   see('Total due');
+});
+
+test('a day sheet that was left while its saves waited comes back with all of them', async () => {
+  await openWithSample();
+  await press('tab', 'Attendance');
+  await press('button', 'Mark all present');
+  let release;
+  opened().database.withDriver(() => new Promise((resolve) => (release = resolve)));
+  await press('button', 'Undo');
+  await settled(() => fireEvent.press(screen.getAllByRole('radio', { name: /^Absent, / })[0]));
+  await press('tab', 'More');
+  await settled(release);
+  await press('tab', 'Attendance');
+  see('0 present · 0 half · 1 absent');
 });

@@ -56,6 +56,8 @@ export function useDayRows(day) {
       const asKept = (row) =>
         kept.has(row.workerId) ? { ...row, ...kept.get(row.workerId) } : row;
       client.setQueryData(key(), (all) => all?.map(asKept));
+      // That marks the rows as true, though a hidden sheet has not read what other saves changed.
+      client.invalidateQueries({ queryKey: key(), type: 'inactive' });
       return changes;
     }
     pending.setState(({ taps }) => ({ taps: [...taps, tap] }));

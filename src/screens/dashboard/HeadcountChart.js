@@ -1,20 +1,20 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
 import { Button } from '../../components/Button.js';
 import { Card, Row } from '../../components/Layout.js';
 import { Text } from '../../components/Text.js';
 import { useLink } from '../../hooks/useLink.js';
-import { makeStyles, useColors } from '../../theme/makeStyles.js';
+import { useColors } from '../../theme/makeStyles.js';
 import { size, space } from '../../theme/tokens.js';
 import { formatDay, formatPeriod } from '../../utils/dates.js';
 import { useSeen } from './useSeen.js';
 
 const HEIGHT = 2 * size.field;
 
-const useStyles = makeStyles(() => ({
+const styles = StyleSheet.create({
   plot: { minHeight: HEIGHT + space.xl, overflow: 'hidden', pointerEvents: 'none' },
-}));
+});
 
 // A bar is no wider with large text.
 const BarLabel = (props) => (
@@ -49,7 +49,6 @@ function Bars({ days, width }) {
       barBorderTopLeftRadius={space.xs}
       barBorderTopRightRadius={space.xs}
       xAxisColor={colors.outline}
-
       yAxisThickness={0}
       yAxisLabelWidth={0}
       hideYAxisText
@@ -62,7 +61,6 @@ function Bars({ days, width }) {
 
 export function HeadcountChart({ days, scroll }) {
   const [isSeen, card] = useSeen(scroll, days);
-  const styles = useStyles();
   const link = useLink();
   const period = { from: days[0].date, to: days.at(-1).date };
   const [width, setWidth] = useState(0);
