@@ -39,6 +39,7 @@ const withoutStops = (key) => key.replace(/(?<=\D)[.'-]/g, '');
 /** Whether a search is in any of the texts. Initials and phone numbers are found however they were written. */
 export function matches(search, ...texts) {
   const wanted = nameKeyOf(search);
+  if (!wanted) return true;
   const letters = withoutStops(wanted);
   const digits = PHONE.test(wanted) && localDigits(wanted).slice(-10);
   return texts

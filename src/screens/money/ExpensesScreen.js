@@ -61,7 +61,7 @@ export function ExpensesScreen() {
   return (
     <Screen title="Expenses" subtitle={site.name}>
       <Directory
-        fits={7}
+        fits={6}
         rows={list?.rows}
         onEnd={list?.more}
         isEmpty={list?.hasNone}

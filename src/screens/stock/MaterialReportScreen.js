@@ -1,4 +1,3 @@
-import { View } from 'react-native';
 import { DocumentButtons } from '../../components/DocumentButtons.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { FigureLines } from '../../components/Figures.js';
@@ -42,14 +41,16 @@ function Step({ label, quantity, paise, variant }) {
       <Text variant={variant} style={styles.label}>
         {label}
       </Text>
-      <Text variant="label">{quantity !== undefined && quantityText(quantity)}</Text>
-      <View style={isTextLarge() ? styles.rupeesBelow : styles.rupees}>
-        {paise > 0 && (
-          <Text variant={variant} align="right">
-            {money(paise)}
-          </Text>
-        )}
-      </View>
+      {quantity !== undefined && <Text variant="label">{quantityText(quantity)}</Text>}
+      {(paise > 0 || !isTextLarge()) && (
+        <Text
+          variant={variant}
+          align="right"
+          style={isTextLarge() ? styles.rupeesBelow : styles.rupees}
+        >
+          {paise > 0 && money(paise)}
+        </Text>
+      )}
     </Row>
   );
 }
@@ -100,7 +101,7 @@ export function MaterialReportScreen() {
       footer={<DocumentButtons make={make} disabled={!hasRows} />}
     >
       <List
-        fits={3}
+        fits={2}
         rows={report?.rows}
         rowKey={rowKey}
         header={header}

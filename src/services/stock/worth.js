@@ -23,7 +23,7 @@ function createHistory(tx, rows, { siteId, materialId, date }) {
       `SELECT seq, date, kind, quantity, amount FROM ${rows} AND ${REGISTER} AND date < :date
        ORDER BY date DESC, turn DESC`,
       { siteId, materialId, date },
-      { offset, limit: 10 + 3 * offset },
+      { offset, limit: 20 + 3 * offset },
     );
     older.push(...page.rows);
     offset = page.next;
