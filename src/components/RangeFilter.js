@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useOverlays } from '../contexts/overlays.js';
 import { useToday } from '../contexts/today.js';
+import { useRefilter } from '../queries/useReadAhead.js';
 import { formatPeriod, monthOf, shiftDay } from '../utils/dates.js';
 import { Stack } from './Layout.js';
 import { Segments } from './Segments.js';
@@ -13,39 +14,40 @@ const OPTIONS = [
   { value: 'custom', label: 'Custom' },
 ];
 
+// Both ends are named, so that a read's input always shows that it takes dates.
+const ALL_TIME = { from: undefined, to: undefined };
+
 function namedRanges(today) {
   const { from } = monthOf(today);
-  return { all: {}, month: { from, to: today }, lastMonth: monthOf(shiftDay(from, -1)) };
+  return { all: ALL_TIME, month: { from, to: today }, lastMonth: monthOf(shiftDay(from, -1)) };
 }
 
-function choiceOf(start, named) {
-  if (typeof start === 'string') return { kind: start };
-  const { from, to } = start;
-  const kind = Object.keys(named).find((one) => named[one].from === from && named[one].to === to);
-  return kind ? { kind } : { kind: 'custom', custom: { from, to } };
+/** The days of one of the filter's options, or of a `{ from, to }`. All time is open at both ends. */
+export const rangeOf = (today, choice = 'all') =>
+  typeof choice === 'string' ? namedRanges(today)[choice] : { from: choice.from, to: choice.to };
+
+function asOption(today, choice) {
+  const { from, to } = rangeOf(today, choice);
+  const named = Object.entries(namedRanges(today));
+  return named.find(([, range]) => range.from === from && range.to === to)?.[0] ?? choice;
 }
 
-/**
- * A `range` of days, open at both ends for all time, and the state behind its RangeFilter. It starts
- * from one of the filter's options, or from a `{ from, to }` that another screen handed over.
- */
+/** A `range` of days, and the state behind its RangeFilter. It starts from anything that `rangeOf` takes. */
 export function useRange(start) {
   const today = useToday();
-  const named = namedRanges(today);
-  const [{ kind, custom }, choose] = useState(() => choiceOf(start ?? 'all', named));
-  return { range: custom ?? named[kind], kind, choose, proposal: custom ?? named.month };
+  const [choice, choose] = useState(() => asOption(today, start));
+  const kind = typeof choice === 'string' ? choice : 'custom';
+  return { range: rangeOf(today, choice), kind, choose };
 }
 
-/** The range that `useRange(start)` begins with. */
-export const firstRange = (today, start = 'all') =>
-  typeof start === 'string' ? namedRanges(today)[start] : { from: start.from, to: start.to };
-
-export function RangeFilter({ range, kind, choose, proposal }) {
+export function RangeFilter({ range, kind, choose }) {
   const { chooseRange } = useOverlays();
-  async function change(next) {
-    if (next !== 'custom') return choose({ kind: next });
-    const custom = await chooseRange(proposal);
-    if (custom) choose({ kind: next, custom });
+  const today = useToday();
+  const refilter = useRefilter();
+  async function change(option) {
+    const proposal = kind === 'custom' ? range : rangeOf(today, 'month');
+    const choice = option === 'custom' ? await chooseRange(proposal) : option;
+    if (choice) refilter(rangeOf(today, choice), () => choose(choice));
   }
   return (
     <Stack>

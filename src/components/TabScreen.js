@@ -1,13 +1,11 @@
-import { use } from 'react';
 import { StyleSheet } from 'react-native';
 import { SITE_STATUSES } from '../constants/kinds.js';
 import { useOverlays } from '../contexts/overlays.js';
-import { ReadsContext } from '../contexts/shown.js';
 import { useSites } from '../contexts/site.js';
 import { useAttempt } from '../hooks/useAction.js';
 import { useLink } from '../hooks/useLink.js';
 import { briefly } from '../queries/moveWhenRead.js';
-import { useReadAhead } from '../queries/useReadAhead.js';
+import { useReadAheadWith } from '../queries/useReadAhead.js';
 import { space } from '../theme/tokens.js';
 import { Badge } from './Badge.js';
 import { Icon } from './Icon.js';
@@ -30,14 +28,9 @@ const styles = StyleSheet.create({
 function useSwitch() {
   const { switchTo } = useSites();
   const attempt = useAttempt();
-  const readAhead = useReadAhead();
-  const shown = use(ReadsContext);
+  const readAheadWith = useReadAheadWith();
   return async (siteId) => {
-    const reads = [...shown].map(({ read, input }) => [
-      read,
-      'siteId' in input && { ...input, siteId },
-    ]);
-    await briefly(readAhead(reads));
+    await briefly(readAheadWith({ siteId }));
     await attempt(() => switchTo(siteId), 'Could not switch');
   };
 }

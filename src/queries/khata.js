@@ -7,8 +7,7 @@ export {
 } from '../services/khata/khata.js';
 export { openChallans } from '../services/khata/openChallans.js';
 export { standingOf as khataStanding } from '../services/khata/outcome.js';
-export { khataPage } from '../services/khata/pages.js';
-export { quantityTotals as suppliedQuantities } from '../services/khata/statement.js';
+export { pageWithQuantities as khataPage } from '../services/khata/statement.js';
 export {
   draft as supplierDraft,
   list as supplierList,

@@ -26,15 +26,19 @@ function useListed(read, input, queryKey) {
   }, [reads, read, input, queryKey]);
 }
 
+// A kept answer never stands in for that of another site or supplier, nor a list for other dates.
+const subjectOf = ({ siteId, supplierId }) => [siteId, supplierId];
+const listOf = (input) => [subjectOf(input), input.from, input.to, input.mode];
+
 /**
  * The latest answer that was true as it reached this screen, so none opens on one that a save has
  * outdated. It stays up until the next, for as long as it is `about` the same thing.
  */
-function useTrueAnswer({ data, isStale }, { subscribed, enabled, queryKey }, keep) {
+function useTrueAnswer({ data, isStale }, { subscribed, enabled, queryKey }, keptFor) {
   const [edition, read, input] = queryKey;
-  const about = hashKey(keep ? [edition, read, input?.siteId] : queryKey);
   const [drawn, setDrawn] = useState({});
   if (!enabled) return undefined;
+  const about = hashKey(keptFor ? [edition, read, keptFor(input)] : queryKey);
   if (subscribed && !isStale) {
     if (drawn.data !== data || drawn.about !== about) setDrawn({ about, data });
     return data;
@@ -44,13 +48,12 @@ function useTrueAnswer({ data, isStale }, { subscribed, enabled, queryKey }, kee
 
 /**
  * What a read answers, read again after every save. It is undefined until the answer is in, and
- * while `input` is false or null. With `keep`, figures stay up while a filter changes, though never
- * across sites.
+ * while `input` is false or null. With `keep`, a form's figures stay up while its fields change.
  */
 export function useRead(read, input = {}, { keep = false } = {}) {
   const options = useReadOptions(read, input);
   useListed(read, input, options.queryKey);
-  return useTrueAnswer(useQuery(options), options, keep);
+  return useTrueAnswer(useQuery(options), options, keep && subjectOf);
 }
 
 /** A read that a form starts from. Later saves, its own included, do not change it. */
@@ -90,7 +93,7 @@ export function usePages(read, input) {
   const initialData = () => pageReadAhead(client, options.queryKey);
   const result = useInfiniteQuery({ ...options, ...PAGED, queryKey, initialData });
   const { fetchNextPage } = result;
-  const pages = useTrueAnswer(result, options, true)?.pages;
+  const pages = useTrueAnswer(result, options, listOf)?.pages;
   if (!pages) return undefined;
   const more = () => pages.at(-1).next !== null && addPage(fetchNextPage, pages.length);
   return {

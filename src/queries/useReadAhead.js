@@ -1,6 +1,9 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { use } from 'react';
 import { useServices } from '../contexts/services.js';
+import { ReadsContext } from '../contexts/shown.js';
 import { queryOf } from './client.js';
+import { moveWhenRead } from './moveWhenRead.js';
 
 function readAll(client, edition, reads) {
   async function readOne([read, input = {}, following]) {
@@ -20,4 +23,22 @@ export function useReadAhead() {
   const client = useQueryClient();
   const { store } = useServices();
   return (reads) => readAll(client, store.getState(), reads);
+}
+
+/** The same for what a screen already shows, with some `changes` to its inputs: another site, or other dates. */
+export function useReadAheadWith() {
+  const readAhead = useReadAhead();
+  const shown = use(ReadsContext);
+  return (changes) =>
+    readAhead(
+      [...shown]
+        .filter(({ input }) => Object.keys(changes).every((name) => name in input))
+        .map(({ read, input }) => [read, { ...input, ...changes }]),
+    );
+}
+
+/** `refilter(changes, move)` moves a filter once its figures are read, so that both change together. */
+export function useRefilter() {
+  const readAheadWith = useReadAheadWith();
+  return (changes, move) => moveWhenRead(readAheadWith(changes), move);
 }

@@ -4,6 +4,7 @@ import { registerRootComponent } from 'expo';
 import { openDatabaseAsync } from 'expo-sqlite';
 import '../../index.js';
 import { fillWithSample, SAMPLES } from '../../dev/samples/index.js';
+import { ServicesProvider } from '../../src/queries/ServicesProvider.js';
 import { openServices } from '../../src/services/services.js';
 import { dayOf } from '../../src/utils/dates.js';
 
@@ -27,6 +28,9 @@ export const press = (role, name) =>
   settled(() => fireEvent.press(screen.getByRole(role, { name })));
 export const type = (label, text) =>
   settled(() => fireEvent.changeText(screen.getByLabelText(label), text));
+
+export const propsOf = (Provider) => screen.UNSAFE_getByType(Provider).props;
+export const opened = () => propsOf(ServicesProvider).services.store.getState();
 
 export async function start() {
   render(<Entry />);

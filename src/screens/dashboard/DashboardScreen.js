@@ -54,7 +54,7 @@ export function DashboardScreen() {
   const link = useLink();
   const site = useSite();
   const filter = useRange();
-  const spend = useRead(dashboardFigures, { siteId: site.id, ...filter.range }, { keep: true });
+  const spend = useRead(dashboardFigures, { siteId: site.id, ...filter.range });
   return (
     <TabScreen actions={<Button label="Day report" {...link('DayReport')} />}>
       {spend && <Overview spend={spend} filter={filter} />}

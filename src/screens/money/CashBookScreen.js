@@ -14,6 +14,7 @@ import { useMoney } from '../../contexts/services.js';
 import { useSite } from '../../contexts/site.js';
 import { entryLink, useLink } from '../../hooks/useLink.js';
 import { cashBookPage } from '../../queries/money.js';
+import { useRefilter } from '../../queries/useReadAhead.js';
 import { formatDay } from '../../utils/dates.js';
 import { dotted } from '../../utils/text.js';
 import { NothingFound } from './NothingFound.js';
@@ -80,6 +81,7 @@ export function CashBookScreen() {
   const link = useLink();
   const site = useSite();
   const dates = useRange();
+  const refilter = useRefilter();
   const [filter, setFilter] = useState(null);
   const { search, mode } = filter ?? UNFILTERED;
   const book = useSearchedPages(cashBookPage, { siteId: site.id, ...dates.range, search, mode });
@@ -94,7 +96,7 @@ export function CashBookScreen() {
             label="Mode"
             options={MODES}
             value={mode}
-            onChange={(next) => setFilter({ search, mode: next })}
+            onChange={(next) => refilter({ mode: next }, () => setFilter({ search, mode: next }))}
           />
           <SearchField
             label="Search entries"
@@ -111,7 +113,7 @@ export function CashBookScreen() {
       icon={filter ? 'filter-off-outline' : 'magnify'}
       label={filter ? 'Show everything' : 'Search and filter'}
       tone="primary"
-      onPress={() => setFilter(filter ? null : UNFILTERED)}
+      onPress={() => refilter(UNFILTERED, () => setFilter(filter ? null : UNFILTERED))}
     />
   );
   return (

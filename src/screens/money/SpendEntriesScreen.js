@@ -1,6 +1,6 @@
 import { FigureCard } from '../../components/Figures.js';
 import { EntryRow, List } from '../../components/List.js';
-import { firstRange, RangeFilter, useRange } from '../../components/RangeFilter.js';
+import { rangeOf, RangeFilter, useRange } from '../../components/RangeFilter.js';
 import { Screen } from '../../components/Screen.js';
 import { ENTRY_KINDS } from '../../constants/entries.js';
 import { useMoney } from '../../contexts/services.js';
@@ -46,5 +46,5 @@ export function SpendEntriesScreen({ route: { params } }) {
 }
 
 SpendEntriesScreen.opensWith = ({ siteId, head, spellings, range }, today) => [
-  [spendEntries, { siteId, head, spellings, ...firstRange(today, range) }],
+  [spendEntries, { siteId, head, spellings, ...rangeOf(today, range) }],
 ];

@@ -2,7 +2,7 @@ import { DocumentButtons } from '../../components/DocumentButtons.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { FigureCard } from '../../components/Figures.js';
 import { EntryRow, GroupHeading, List } from '../../components/List.js';
-import { firstRange, RangeFilter, useRange } from '../../components/RangeFilter.js';
+import { rangeOf, RangeFilter, useRange } from '../../components/RangeFilter.js';
 import { Screen } from '../../components/Screen.js';
 import { SPEND_HEADS } from '../../constants/entries.js';
 import { useBooks, useMoney } from '../../contexts/services.js';
@@ -35,7 +35,7 @@ export function SpendScreen({ route: { params = {} } }) {
   const money = useMoney();
   const filter = useRange(params.range);
   const scope = { siteId: site.id, ...filter.range };
-  const spend = useRead(spendBreakdown, scope, { keep: true });
+  const spend = useRead(spendBreakdown, scope);
   const only = spend?.heads.find(({ head }) => head === params.head);
   const figure = params.head ? `${SPEND_HEADS[params.head].label} cost` : 'Total spend';
 
@@ -77,5 +77,5 @@ export function SpendScreen({ route: { params = {} } }) {
 }
 
 SpendScreen.opensWith = ({ siteId, range }, today) => [
-  [spendBreakdown, { siteId, ...firstRange(today, range) }],
+  [spendBreakdown, { siteId, ...rangeOf(today, range) }],
 ];

@@ -80,10 +80,10 @@ export function MaterialReportScreen() {
   const money = useMoney();
   const today = useToday();
   const dates = useRange('all');
-  const report = useRead(materialReport, { siteId: site.id, ...dates.range }, { keep: true });
+  const report = useRead(materialReport, { siteId: site.id, ...dates.range });
   const hasRows = report?.rows.length > 0;
-  const make = () =>
-    materialReportPage({ site, period: { to: today, ...dates.range }, report }, money);
+  const { from, to = today } = dates.range;
+  const make = () => materialReportPage({ site, period: { from, to }, report }, money);
   const header = (
     <>
       <RangeFilter {...dates} />

@@ -1,13 +1,13 @@
 import { Button, IconButton } from '../../components/Button.js';
 import { FigureLines, useBalance } from '../../components/Figures.js';
 import { Card, Row } from '../../components/Layout.js';
-import { firstRange, useRange } from '../../components/RangeFilter.js';
+import { rangeOf, useRange } from '../../components/RangeFilter.js';
 import { Screen } from '../../components/Screen.js';
 import { Text } from '../../components/Text.js';
 import { useLink } from '../../hooks/useLink.js';
-import { khataAtAllSites } from '../../queries/khata.js';
+import { khataAtAllSites, khataPage } from '../../queries/khata.js';
 import { useRead } from '../../queries/useRead.js';
-import { KhataList, khataReads } from './KhataList.js';
+import { KhataList } from './KhataList.js';
 import { PendingNotice, TalliedLine, TallyNotice } from './KhataNotices.js';
 import { useStatementMenu } from './useStatementMenu.js';
 
@@ -81,5 +81,5 @@ export function AllSitesScreen({ route }) {
 
 AllSitesScreen.opensWith = ({ range, ...origin }, today) => [
   [khataAtAllSites, origin],
-  ...khataReads({ supplierId: origin.supplierId, ...firstRange(today, range) }),
+  [khataPage, { supplierId: origin.supplierId, ...rangeOf(today, range) }],
 ];

@@ -6,8 +6,8 @@ import { RangeFilter } from '../../components/RangeFilter.js';
 import { Tap } from '../../components/Tap.js';
 import { Text } from '../../components/Text.js';
 import { useLink } from '../../hooks/useLink.js';
-import { khataPage, suppliedQuantities } from '../../queries/khata.js';
-import { usePages, useRead } from '../../queries/useRead.js';
+import { khataPage } from '../../queries/khata.js';
+import { usePages } from '../../queries/useRead.js';
 import { withTallies } from '../../services/khata/pages.js';
 import { formatQuantity } from '../../utils/quantity.js';
 import { KhataHead, KhataRow, TallyRow } from './KhataRow.js';
@@ -17,7 +17,7 @@ const quantityLine = (material) => [
   formatQuantity(material.net, material),
 ];
 
-function RangeFigures({ khata: { broughtForward, closing }, quantities = [] }) {
+function RangeFigures({ khata: { broughtForward, closing, quantities } }) {
   const balance = useBalance();
   return (
     <View>
@@ -43,24 +43,17 @@ function OpeningBalance({ scope: { siteId, supplierId }, amount }) {
 const renderRow = (row) =>
   row.kind === 'tally' ? <TallyRow tally={row} /> : <KhataRow entry={row} />;
 
-export const khataReads = (input) => [
-  [khataPage, input],
-  [suppliedQuantities, Boolean(input.from) && input],
-];
-
 /** A khata's entries under its `summary` and the date filter. */
 export function KhataList({ scope, filter, summary, whenNew }) {
   const { range } = filter;
-  const [pageRead, quantitiesRead] = khataReads({ ...scope, ...range });
-  const khata = usePages(...pageRead);
-  const quantities = useRead(...quantitiesRead);
+  const khata = usePages(khataPage, { ...scope, ...range });
   const isRead = Boolean(khata && summary);
   const header = isRead && (
     <>
       {summary}
       <RangeFilter {...filter} />
       {range.from ? (
-        <RangeFigures khata={khata} quantities={quantities} />
+        <RangeFigures khata={khata} />
       ) : (
         khata.broughtForward !== 0 && <OpeningBalance scope={scope} amount={khata.broughtForward} />
       )}

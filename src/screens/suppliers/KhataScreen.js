@@ -1,7 +1,7 @@
 import { Button, IconButton } from '../../components/Button.js';
 import { FigureLines, useBalance } from '../../components/Figures.js';
 import { Card, Row } from '../../components/Layout.js';
-import { firstRange, useRange } from '../../components/RangeFilter.js';
+import { rangeOf, useRange } from '../../components/RangeFilter.js';
 import { Screen } from '../../components/Screen.js';
 import { Text } from '../../components/Text.js';
 import { AGE_BUCKETS } from '../../constants/khata.js';
@@ -10,9 +10,9 @@ import { useMoney } from '../../contexts/services.js';
 import { useSites } from '../../contexts/site.js';
 import { useLink } from '../../hooks/useLink.js';
 import { useRouteSite } from '../../hooks/useRouteSite.js';
-import { khataSummary } from '../../queries/khata.js';
+import { khataPage, khataSummary } from '../../queries/khata.js';
 import { useRead } from '../../queries/useRead.js';
-import { KhataList, khataReads } from './KhataList.js';
+import { KhataList } from './KhataList.js';
 import { PendingNotice, TalliedLine, TallyNotice } from './KhataNotices.js';
 import { useStatementMenu } from './useStatementMenu.js';
 
@@ -125,5 +125,5 @@ export function KhataScreen({ route }) {
 
 KhataScreen.opensWith = ({ siteId, supplierId, range }, today) => [
   [khataSummary, { siteId, supplierId }],
-  ...khataReads({ siteId, supplierId, ...firstRange(today, range) }),
+  [khataPage, { siteId, supplierId, ...rangeOf(today, range) }],
 ];

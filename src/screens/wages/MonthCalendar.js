@@ -68,7 +68,7 @@ export function useMonth(scope) {
     shown,
     setShown,
     month,
-    worked: useRead(...monthRead(scope, shown), { keep: true }),
+    worked: useRead(...monthRead(scope, shown)),
   };
 }
 

@@ -13,6 +13,7 @@ import { useToday } from '../../contexts/today.js';
 import { useLink } from '../../hooks/useLink.js';
 import { useRouteSite } from '../../hooks/useRouteSite.js';
 import { useRead } from '../../queries/useRead.js';
+import { useRefilter } from '../../queries/useReadAhead.js';
 import { musterOfPeriod } from '../../queries/wages.js';
 import { musterFigures, musterSheet } from '../../reports/musterSheet.js';
 import { workedWords } from '../../reports/wording.js';
@@ -53,19 +54,24 @@ export function MusterScreen({ route }) {
   const site = useRouteSite(route);
   const money = useMoney();
   const { chooseRange } = useOverlays();
+  const refilter = useRefilter();
   const [custom, setCustom] = useState(route.params?.period);
   const [span, setSpan] = useState('week');
   const today = useToday();
   const [day, setDay] = useState(today);
   const period = custom ?? PERIOD_OF[span](day);
-  const muster = useRead(musterOfPeriod, { siteId: site.id, ...period }, { keep: true });
+  const muster = useRead(musterOfPeriod, { siteId: site.id, ...period });
   const hasFigures = muster?.rows.length > 0 || muster?.dayLabour.heads > 0;
 
   async function changeSpan(next) {
-    if (next === 'custom')
-      return setCustom((await chooseRange(custom ?? { from: period.from, to: today })) ?? custom);
-    setCustom(undefined);
-    setSpan(next);
+    if (next === 'custom') {
+      const chosen = await chooseRange(custom ?? { from: period.from, to: today });
+      return chosen && refilter(chosen, () => setCustom(chosen));
+    }
+    return refilter(PERIOD_OF[next](day), () => {
+      setCustom(undefined);
+      setSpan(next);
+    });
   }
   const header = (
     <>

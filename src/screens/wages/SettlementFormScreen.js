@@ -64,15 +64,17 @@ function SettlementForm({ draft }) {
   const shareSlip = useShareSlip(account.siteName);
   const form = useForm(id ? draft : { ...draft, paid: undefined, recovered: undefined });
   const { from, to, paidOn } = form.values;
-  const figures =
-    useRead(settlementFigures, { id, siteId, workerId, kind, from, to, paidOn }, { keep: true }) ??
-    draft.figures;
+  const terms = { id, siteId, workerId, kind, from, to, paidOn };
+  const figures = useRead(settlementFigures, terms, { keep: true }) ?? draft.figures;
+  // While the books are busy, the figures on screen can still be those of other dates.
+  const save = async (typed) =>
+    settlements.save({ ...typed, ...proposeAmounts(await settlements.figures(terms), typed) });
   return (
     <FormScreen
       title={titles[id ? 1 : 0]}
       subtitle={accountTitle(account)}
       form={form}
-      save={(typed) => settlements.save({ ...typed, ...proposeAmounts(figures, typed) })}
+      save={save}
       removal={{ ...removal, remove: wages.remove }}
     >
       <Working form={form} figures={figures} />

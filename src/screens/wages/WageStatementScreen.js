@@ -3,7 +3,7 @@ import { DocumentButtons } from '../../components/DocumentButtons.js';
 import { FigureLines } from '../../components/Figures.js';
 import { Card } from '../../components/Layout.js';
 import { EntryRow, List } from '../../components/List.js';
-import { firstRange, RangeFilter, useRange } from '../../components/RangeFilter.js';
+import { rangeOf, RangeFilter, useRange } from '../../components/RangeFilter.js';
 import { Screen } from '../../components/Screen.js';
 import { Segments } from '../../components/Segments.js';
 import { Text } from '../../components/Text.js';
@@ -45,7 +45,7 @@ export function WageStatementScreen({ route }) {
   const [part, setPart] = useState('marks');
   const site = useRouteSite(route);
   const account = { siteId: site.id, workerId: route.params.workerId };
-  const statement = useRead(statementOfWorker, { ...account, ...filter.range }, { keep: true });
+  const statement = useRead(statementOfWorker, { ...account, ...filter.range });
   const header = (
     <>
       <RangeFilter {...filter} />
@@ -86,5 +86,5 @@ export function WageStatementScreen({ route }) {
 }
 
 WageStatementScreen.opensWith = ({ siteId, workerId, range = 'month' }, today) => [
-  [statementOfWorker, { siteId, workerId, ...firstRange(today, range) }],
+  [statementOfWorker, { siteId, workerId, ...rangeOf(today, range) }],
 ];

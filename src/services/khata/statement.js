@@ -1,4 +1,5 @@
 import { sumOf } from '../../utils/numbers.js';
+import { together } from '../../utils/together.js';
 import { bounded, findEdited, mustFind } from '../records.js';
 import { balanceOn, supplierAccounts } from './balances.js';
 import { khataPage } from './pages.js';
@@ -16,6 +17,15 @@ export const quantityTotals = (tx, { siteId = null, supplierId, from, to }) =>
        GROUP BY material.id ORDER BY material.nameKey)`,
     { siteId, supplierId, ...bounded({ from, to }) },
   );
+
+/** A page for the screen. The first of a range also has its `quantities`. */
+export async function pageWithQuantities(tx, input) {
+  const [page, quantities] = await together([
+    khataPage(tx, input),
+    input.from && !input.offset ? quantityTotals(tx, input) : [],
+  ]);
+  return { ...page, quantities };
+}
 
 /** Every entry of a range, for paper. With no `siteId` it is for all sites, and gives each one's closing balance. */
 export async function statement(tx, { siteId, supplierId, from, to }) {
