@@ -25,3 +25,14 @@ export function tellApart(rows) {
     return { ...row, label: `${row.name} (${tell(row)})` };
   });
 }
+
+/** The `label`, by id, of each worker who has an account at a site and shares a name. */
+export async function namesakesAt(tx, { siteId }) {
+  const workers = await tx.all(
+    `SELECT ${WORKER} FROM accounts CROSS JOIN workers worker ON worker.id = holderId
+     WHERE siteId = :siteId
+       AND EXISTS (SELECT 1 FROM workers WHERE nameKey = worker.nameKey AND rowid <> worker.rowid)`,
+    { siteId },
+  );
+  return new Map(tellApart(workers).map(({ workerId, label }) => [workerId, label]));
+}

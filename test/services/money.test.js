@@ -5,7 +5,7 @@ import { ENTRY_KINDS } from '../../src/constants/entries.js';
 import { clientStatement, moneyWentPaper } from '../../src/reports/clientPapers.js';
 import { suggestedHead } from '../../src/services/money/expenses.js';
 import { sumOf } from '../../src/utils/numbers.js';
-import { edit, fullBooks, newBooks, rupees } from '../support/books.js';
+import { agreed, edit, fullBooks, march, newBooks, rupees } from '../support/books.js';
 import { createPhone } from '../support/phone.js';
 
 async function allPages(read, input) {
@@ -150,4 +150,32 @@ test('the client’s statement carries no cost, and both papers keep names as te
   );
   assert.ok(costs.includes(rupees(spend.total)));
   for (const html of [statement, costs]) assert.doesNotMatch(html, /<i>|undefined|null|false|NaN/);
+});
+
+test('the cash book tells apart two workers of one name, and finds each by what differs', async () => {
+  const { books, siteId } = await newBooks();
+  for (const [name, trade] of [
+    ['Raju', 'Mason'],
+    ['Raju', 'Painter'],
+    ['Mohan', 'Mason'],
+  ]) {
+    const workerId = await agreed(books.workers.save, {
+      name,
+      trade,
+      category: 'mistri',
+      dailyRate: '900',
+      siteIds: [siteId],
+    });
+    await agreed(books.wages.save, {
+      siteId,
+      workerId,
+      kind: 'advance',
+      date: march(9),
+      amount: '500',
+    });
+  }
+  const names = async (search) =>
+    (await books.cashBook.page({ siteId, search })).rows.map(({ name }) => name);
+  assert.deepEqual(await names(''), ['Mohan', 'Raju (Painter)', 'Raju (Mason)']);
+  assert.deepEqual(await names('painter'), ['Raju (Painter)']);
 });

@@ -1,6 +1,8 @@
 import { ENTRY_KINDS } from '../../constants/entries.js';
 import { earlierOf } from '../../utils/dates.js';
 import { sumOf } from '../../utils/numbers.js';
+import { together } from '../../utils/together.js';
+import { namesakesAt } from '../namesakes.js';
 import { describeEntries } from '../postings/sources.js';
 import { siteTotals } from '../postings/totals.js';
 import { bounded } from '../records.js';
@@ -24,7 +26,7 @@ export async function cashBookPage(tx, input) {
   const { siteId, mode = null, offset } = input;
   const range = bounded(input);
   // A refund alone does not make a balance mean anything. The site's own span spares other sites' rows.
-  const { firstDay, lastDay, isFunded, hasAny } = await tx.get(
+  const span = tx.get(
     `SELECT (SELECT min(date) FROM dayTotals WHERE siteId = :siteId AND date >= :from) AS firstDay,
        (SELECT max(date) FROM dayTotals WHERE siteId = :siteId) AS lastDay,
        EXISTS (SELECT 1 FROM cashEntries WHERE siteId = :siteId AND kind <> 'takenOut'
@@ -32,11 +34,15 @@ export async function cashBookPage(tx, input) {
        EXISTS (SELECT 1 FROM siteTotals WHERE siteId = :siteId AND moneyIn + moneyOut > 0) AS hasAny`,
     { siteId, mode, ...range },
   );
-  const totals = !offset && (await cashTotals(tx, input));
+  const [{ firstDay, lastDay, isFunded, hasAny }, totals, namesakes] = await together([
+    span,
+    !offset && cashTotals(tx, input),
+    namesakesAt(tx, input),
+  ]);
 
   async function readRows(after) {
     const rows = await tx.all(
-      `SELECT source, seq, date, cash, abs(cash) AS amount, mode
+      `SELECT source, seq, date, cash, abs(cash) AS amount, mode, workerId
        FROM postings INDEXED BY cashInOrder CROSS JOIN accounts ON number = account
        WHERE cash <> 0 AND siteId = :siteId AND mode = coalesce(:mode, mode) AND ${OLDER_ROWS}`,
       { ...after, siteId, mode, from: firstDay },
@@ -46,7 +52,10 @@ export async function cashBookPage(tx, input) {
       row.balance = balance;
       balance -= row.cash;
     }
-    return describeEntries(tx, rows);
+    return (await describeEntries(tx, rows)).map((row) => ({
+      ...row,
+      name: namesakes.get(row.workerId) ?? row.name,
+    }));
   }
 
   const page = await pageOf(
