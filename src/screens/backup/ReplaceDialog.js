@@ -4,7 +4,7 @@ import { Row } from '../../components/Layout.js';
 import { Notice } from '../../components/Notice.js';
 import { Text } from '../../components/Text.js';
 import { Dialog } from '../../dialogs/Dialog.js';
-import { makeStyles } from '../../theme/makeStyles.js';
+import { isTextLarge, makeStyles } from '../../theme/makeStyles.js';
 import { formatMoment } from '../../utils/dates.js';
 import { formatScaled } from '../../utils/numbers.js';
 import { counted } from '../../utils/text.js';
@@ -18,17 +18,29 @@ const COUNTS = {
   photos: 'Photos',
 };
 
-const useStyles = makeStyles(() => ({ figure: { minWidth: '24%' } }));
+const useStyles = makeStyles(() => ({
+  line: { justifyContent: 'flex-end', rowGap: 0 },
+  label: { flexGrow: 1 },
+  figure: { minWidth: '24%' },
+  above: { width: '100%' },
+  beneath: { minWidth: '45%' },
+}));
 
 function Line({ label, figures, ...text }) {
   const styles = useStyles();
   return (
-    <Row accessible>
-      <Text variant="caption" fill>
+    <Row accessible wrap style={styles.line}>
+      <Text variant="caption" style={isTextLarge() ? styles.above : styles.label}>
         {label}
       </Text>
       {figures.map((figure, column) => (
-        <Text key={column} variant="label" align="right" style={styles.figure} {...text}>
+        <Text
+          key={column}
+          variant="label"
+          align="right"
+          style={isTextLarge() ? styles.beneath : styles.figure}
+          {...text}
+        >
           {figure}
         </Text>
       ))}
