@@ -5,16 +5,17 @@ import { parseQuantity } from '../utils/quantity.js';
 import { Refusal, refuse } from '../utils/refusal.js';
 import { nameKeyOf, tidy, toLatinDigits } from '../utils/text.js';
 
-function applyRules(input, rules) {
+function applyRules(input, rules, errors = {}, path = '') {
   const values = {};
-  const errors = {};
   for (const [field, rule] of Object.entries(rules)) {
+    // A list of rules is for a list of lines, whose errors go by a path: 'lines.2.rate'.
+    const ofLine = (own, at) => applyRules(input[field][at], own, errors, `${field}.${at}.`).values;
     try {
-      values[field] = rule(input[field]);
+      values[field] = Array.isArray(rule) ? rule.map(ofLine) : rule(input[field]);
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
       values[field] = null;
-      errors[field] = error.message;
+      errors[path + field] = error.message;
     }
   }
   return { values, errors };
@@ -33,12 +34,15 @@ export const peek = (input, rules) => applyRules(input, rules).values;
 
 export const peekOne = (typed, rule) => peek({ typed }, { typed: rule }).typed;
 
-const required = (rule, message) => (typed) => (nameKeyOf(typed) ? rule(typed) : refuse(message));
+// Most fields are untouched or hold a plain figure, and need no cleaning to tell.
+const isFilled = (typed) => /\w/.test(typed ?? '') || Boolean(typed && nameKeyOf(typed));
+
+const required = (rule, message) => (typed) => (isFilled(typed) ? rule(typed) : refuse(message));
 
 export const optional =
   (rule, whenEmpty = null) =>
   (typed) =>
-    nameKeyOf(typed) ? rule(typed) : whenEmpty;
+    isFilled(typed) ? rule(typed) : whenEmpty;
 
 const aboveZero = (rule) => (typed) => rule(typed) || refuse('This must be more than zero');
 

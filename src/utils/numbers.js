@@ -8,13 +8,17 @@ const SHORTENED = /(र[ुू])[०॰]/g;
 const BEFORE = new RegExp(`^(?:(?:rs|inr|रु|रू) ?\\.|${CURRENCY}(?: ?\\.(?= |[\\d,]{3}))?) ?`, 'i');
 const AFTER = new RegExp(` ?(?:/ ?[-–=])? ?(?:${CURRENCY}\\.?)?$`, 'i');
 const GROUPED = /^(?:[1-9]\d{0,2}|[1-9]\d*(?:[, ]\d{2,3})+)[, ]\d{3}$/;
+const BARE = /^[\d.,]+$/;
 
-/** Reads a typed number as an integer count of 10^-places, or refuses with the cause. */
-export function parseScaled(typed, places, tooFine) {
-  const text = toLatinDigits(tidy(typed).replace(SHORTENED, '$1.'))
+const stripped = (typed) =>
+  toLatinDigits(tidy(typed).replace(SHORTENED, '$1.'))
     .replace(BEFORE, '')
     .replace(AFTER, '')
     .replace(/ ?([.,]) ?/g, '$1');
+
+/** Reads a typed number as an integer count of 10^-places, or refuses with the cause. */
+export function parseScaled(typed, places, tooFine) {
+  const text = BARE.test(typed) ? String(typed) : stripped(typed);
   if (/[-−–—]|^\(.*\)$/.test(text)) refuse('Leave out the minus sign: this cannot be below zero');
   if (/[^\d., ]/.test(text)) refuse('Use digits only, with no letters or signs');
   if (!/\d/.test(text)) refuse('Enter a number');

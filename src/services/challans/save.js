@@ -112,8 +112,9 @@ export async function save(tx, input) {
   const lost = before && (await lostWith(tx, before, { ...row, lines }));
   const challanId = await tx.putEntry('challans', before?.id, row);
   const challan = { ...row, id: challanId, lines };
-  await setPhotos(tx, { challanId }, input.photos);
-  await putPaidNow(tx, input, { ...row, challanId, formerDate: before?.date }, { paidNow, mode });
+  if (before || input.photos?.length) await setPhotos(tx, { challanId }, input.photos);
+  if (before || paidNow)
+    await putPaidNow(tx, input, { ...row, challanId, formerDate: before?.date }, { paidNow, mode });
   await putLines(tx, input, challan, before);
   if (lost?.line) warnOfLostReturns(input, lost.line);
   if (lost?.payment) warnOfLostPayment(tx, input, lost.payment);

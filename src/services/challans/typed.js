@@ -15,11 +15,9 @@ export const TOO_MANY_LINES = `A challan takes at most ${MOST_LINES} lines`;
 
 export const lineField = (index, name) => `lines.${index}.${name}`;
 
-/** A line's values or rules, under the names of its fields. */
+/** A line's values, under the names of its fields. */
 export const lineFields = (line, index) =>
   Object.fromEntries(Object.entries(line).map(([name, value]) => [lineField(index, name), value]));
-
-const byLineField = (lines) => Object.assign({}, ...lines.map(lineFields));
 
 export const optionalMoney = field.optional(field.money);
 
@@ -58,22 +56,22 @@ function withMaterial(line, materials) {
   return { ...line, material, unit, unitName };
 }
 
-function lineTerms({ id, material, inverted }, valueOf) {
-  const [typedQuantity, unit, unitName, per] = ['quantity', 'unit', 'unitName', 'per'].map(valueOf);
+function lineTerms({ id, material, inverted }, values) {
+  const { quantity: typedQuantity, unit = null, unitName = null, per = null } = values;
   const ratio = unit && ratioOf({ unit, unitName, per, inverted }, material);
   return {
     id,
     material,
-    materialId: valueOf('materialId'),
+    materialId: values.materialId,
     quantity: typedQuantity && ratio && multiplyDivide(typedQuantity, ...ratio),
     typedQuantity,
     unit,
     unitName,
     perNumerator: ratio?.[0],
     perDenominator: ratio?.[1],
-    unitRate: valueOf('rate'),
-    typedAmount: valueOf('amount'),
-    gst: valueOf('gst') ?? 0,
+    unitRate: values.rate,
+    typedAmount: values.amount,
+    gst: values.gst ?? 0,
   };
 }
 
@@ -82,10 +80,10 @@ function termsOf(input, materials, take, ownRules) {
   const source = input.source || 'supplier';
   const lines = input.lines.map((line) => withMaterial(line, materials));
   const values = take(
-    { ...input, ...byLineField(lines) },
+    { ...input, lines },
     {
       ...ownRules,
-      ...byLineField(lines.map((line) => lineRules(line, source))),
+      lines: lines.map((line) => lineRules(line, source)),
       ...totalRules(source),
     },
   );
@@ -94,7 +92,7 @@ function termsOf(input, materials, take, ownRules) {
     source,
     charges: values.charges ?? 0,
     typedTotal: values.total,
-    lines: lines.map((line, at) => lineTerms(line, (name) => values[lineField(at, name)] ?? null)),
+    lines: lines.map((line, at) => lineTerms(line, values.lines[at])),
   });
 }
 
