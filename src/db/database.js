@@ -1,7 +1,7 @@
 import { Semaphore } from 'async-mutex';
 import { refuse } from '../utils/refusal.js';
 import { migrate } from './migrations.js';
-import { createStatements } from './statements.js';
+import { createStatements, notingWrites } from './statements.js';
 
 const PRAGMAS = 'PRAGMA synchronous = FULL; PRAGMA cache_size = -32000';
 const READS_AT_ONCE = 8;
@@ -24,10 +24,10 @@ export async function connect(driver, { now, newId }, prepare) {
   const alone = (work) => queue.runExclusive(work, READS_AT_ONCE);
   const inTurn = (work) => alone(whileOpen(work));
 
-  async function transact(begin, work) {
+  async function transact(begin, work, tx = statements) {
     try {
       await driver.exec(begin);
-      const result = await work(statements);
+      const result = await work(tx);
       await driver.exec('COMMIT');
       return result;
     } catch (error) {
@@ -40,8 +40,10 @@ export async function connect(driver, { now, newId }, prepare) {
   const database = {
     read: (work) => queue.runExclusive(whileOpen(() => work(statements))),
     async write(work) {
-      const result = await inTurn(() => transact(BEGIN_CHANGE, work));
-      listeners.forEach((listener) => listener());
+      const written = new Set();
+      const tx = createStatements(notingWrites(driver, written), { now, newId });
+      const result = await inTurn(() => transact(BEGIN_CHANGE, work, tx));
+      listeners.forEach((listener) => listener(written));
       return result;
     },
     /** For what is no change to the books: no screen reads again, and no backup falls due. */
@@ -54,6 +56,7 @@ export async function connect(driver, { now, newId }, prepare) {
         isOpen = false;
         await driver.close();
       }),
+    /** `listener(written)` gets the set of tables that a save wrote by name. */
     onChange(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

@@ -11,6 +11,17 @@ function bind(sql, values) {
   return [text, list];
 }
 
+const WRITTEN_TABLE = /\b(?:INTO|UPDATE|DELETE\s+FROM)\s+(\w+)/g;
+
+/** A driver that adds to `tables` each one that its SQL writes by name, so not by a trigger or a cascade. */
+export function notingWrites(driver, tables) {
+  const noting = (method) => (sql, values) => {
+    for (const [, table] of sql.matchAll(WRITTEN_TABLE)) tables.add(table);
+    return driver[method](sql, values);
+  };
+  return { exec: noting('exec'), run: noting('run'), all: noting('all') };
+}
+
 /** What a service can say to the database. Table and column names come from code, never from users. */
 export function createStatements(driver, { now, newId }) {
   const all = (sql, values) => driver.all(...bind(sql, values));

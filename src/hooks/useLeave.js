@@ -1,16 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { useQueryClient } from '@tanstack/react-query';
 import { use, useEffect, useRef } from 'react';
 import { useOverlays } from '../contexts/overlays.js';
 import { RestContext } from '../contexts/shown.js';
-import { caughtUp } from '../queries/client.js';
+import { withNewAnswers } from '../queries/client.js';
 import { useOnce } from './useAction.js';
 import { DISCARD } from './useForm.js';
 
 /** Asks before a changed form is left. `leave` does not ask, and `leaveAfter(work)` leaves once it has saved. */
 export function useLeave(isChanged) {
   const navigation = useNavigation();
-  const client = useQueryClient();
   const setResting = use(RestContext);
   const { ask } = useOverlays();
   const once = useOnce();
@@ -42,10 +40,13 @@ export function useLeave(isChanged) {
     setResting(true);
     const outcome = await work();
     stage.current = outcome.saved ? 'saved' : 'typing';
+    function finish() {
+      if (!outcome.saved || !navigation.isFocused()) setResting(false);
+      if (outcome.saved) leave(screens);
+    }
     // The save has set the screen beneath reading. Waiting for it spares a frame of old figures.
-    if (outcome.saved && screens === 1) await caughtUp(client);
-    if (!outcome.saved || !navigation.isFocused()) setResting(false);
-    if (outcome.saved) leave(screens);
+    if (outcome.saved && screens === 1) await withNewAnswers(finish);
+    else finish();
     return outcome;
   }
 

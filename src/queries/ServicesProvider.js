@@ -7,7 +7,7 @@ import { createReadClient, outdate } from './client.js';
 export function ServicesProvider({ services, children }) {
   const [client] = useState(createReadClient);
   const database = useStore(services.store, (state) => state.database);
-  useEffect(() => database?.onChange(() => outdate(client)), [database, client]);
+  useEffect(() => database?.onChange((written) => outdate(client, written)), [database, client]);
 
   // Some answers hold amounts as words.
   useEffect(

@@ -7,7 +7,6 @@ const DEFAULTS = { networkMode: 'always', retry: false, staleTime: Infinity, gcT
 // A hidden screen is not subscribed, so this is all that keeps its answers for its return.
 const KEEP_MS = 10 * 60_000;
 
-const OF_BOOKS = { ofBooks: true };
 const BOOK_READS = { predicate: ({ meta }) => Boolean(meta?.ofBooks) };
 
 export function createReadClient() {
@@ -25,6 +24,10 @@ export function createReadClient() {
   return client;
 }
 
+/** Makes a `change` in the frame that draws the reads now under way. */
+export const withNewAnswers = (change) =>
+  new Promise((resolve) => notifyManager.schedule(() => resolve(change())));
+
 /** Resolves once every screen that is shown has read what the last save changed. */
 export const caughtUp = (client) =>
   client.refetchQueries({ type: 'active', stale: true, ...BOOK_READS }, { cancelRefetch: false });
@@ -37,10 +40,12 @@ export async function renew(client, keys) {
   return hashes.every((hash) => client.getQueryCache().get(hash)?.isStale() === false);
 }
 
-/** Marks every answer as old. A hidden screen's read that is under way would otherwise end as a true one. */
-export function outdate(client) {
-  client.cancelQueries({ type: 'inactive' });
-  client.invalidateQueries();
+/** Marks answers as old, all but those of one table that is not among the `written`. */
+export function outdate(client, written = new Set()) {
+  const predicate = ({ meta }) => !meta?.table || written.has(meta.table);
+  // A hidden screen's read that is under way would otherwise end as a true one.
+  client.cancelQueries({ type: 'inactive', predicate });
+  client.invalidateQueries({ predicate });
 }
 
 // A key must be plain data, and minifying does not keep a function's name apart from the others'.
@@ -53,6 +58,6 @@ export function queryOf({ edition, books }, read, input = {}) {
     queryKey: [edition, numbers.get(read), input],
     queryFn: ({ pageParam }) => books.read(read, { ...input, offset: pageParam }),
     gcTime: KEEP_MS,
-    meta: OF_BOOKS,
+    meta: { ofBooks: true, table: read.table },
   };
 }

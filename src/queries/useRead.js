@@ -1,5 +1,5 @@
 import { hashKey, useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
-import { use, useEffect, useId, useState } from 'react';
+import { use, useEffect, useId, useRef, useState } from 'react';
 import { useStore } from 'zustand';
 import { useServices } from '../contexts/services.js';
 import { ReadsContext, useWhileShown } from '../contexts/shown.js';
@@ -50,10 +50,18 @@ function useTrueAnswer({ data, isStale }, { subscribed, enabled, queryKey }, kep
  * What a read answers, read again after every save. It is undefined until the answer is in, and
  * while `input` is false or null. With `keep`, a form's figures stay up while its fields change.
  */
-export function useRead(read, input = {}, { keep = false } = {}) {
+export function useRead(read, input = {}, { keep = false, initialData } = {}) {
   const options = useReadOptions(read, input);
   useListed(read, input, options.queryKey);
-  return useTrueAnswer(useQuery(options), options, keep && subjectOf);
+  return useTrueAnswer(useQuery({ ...options, initialData }), options, keep && subjectOf);
+}
+
+/** An answer that is `known` as the screen opens, and is read only after a later save. */
+export function useReadAfterSaves(read, input, known) {
+  // An answer can be dropped while its screen is hidden, and `known` may be old by then.
+  const opening = useRef(known);
+  useEffect(() => void (opening.current = undefined), []);
+  return useRead(read, input, { initialData: () => opening.current }) ?? known;
 }
 
 /** A read that a form starts from. Later saves, its own included, do not change it. */

@@ -3,6 +3,10 @@ import { FIRST_DAY, LAST_DAY } from '../utils/dates.js';
 import { refuse, warn } from '../utils/refusal.js';
 import { nameKeyOf } from '../utils/text.js';
 
+/** A read of one table that no trigger or cascade writes. Its answer outlasts saves to any other. */
+export const listOfNames = (table, columns, order) =>
+  Object.assign((tx) => tx.all(`SELECT ${columns} FROM ${table} ORDER BY ${order}`), { table });
+
 export async function mustFind(tx, table, id) {
   const record = await tx.get(`SELECT * FROM ${table} WHERE id = :id`, { id: id ?? null });
   return record ?? refuse('This is no longer in the books');
@@ -67,7 +71,7 @@ export const sqlCaseOf = (column, table, key) =>
     .map(([kind, row]) => `WHEN '${kind}' THEN ${row[key]}`)
     .join(' ')} END`;
 
-const PAGE_SIZE = 30;
+export const PAGE_SIZE = 20;
 
 /** One page of a query, and the offset of the next. A `limit` of Infinity gives every row. */
 export async function readPage(tx, sql, values, { offset = 0, limit = PAGE_SIZE }) {

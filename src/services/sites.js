@@ -6,12 +6,11 @@ import * as field from './fields.js';
 import { supplierBalances } from './khata/balances.js';
 import { readContract } from './money/earlier.js';
 import { siteSpend } from './money/spend.js';
-import { mustFind, warnOfNamesake } from './records.js';
+import { listOfNames, mustFind, warnOfNamesake } from './records.js';
 import { stockSummaries } from './stock/summaries.js';
 import { workerBalances } from './wages/balances.js';
 
-export const list = (tx) =>
-  tx.all("SELECT * FROM sites ORDER BY status <> 'active', status DESC, nameKey");
+export const list = listOfNames('sites', '*', "status <> 'active', status DESC, nameKey");
 
 export async function cards(tx) {
   const withSpend = async (site) => ({ ...site, spend: await siteSpend(tx, site) });

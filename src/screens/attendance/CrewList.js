@@ -1,3 +1,5 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { memo } from 'react';
 import { Button } from '../../components/Button.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { Page } from '../../components/Layout.js';
@@ -17,7 +19,11 @@ const linesOf = (rows, hired) => [
   ...group('Day labour', hired.heads, hired.rows),
   ...Object.entries(CATEGORIES).flatMap(([category, names]) => {
     const members = rows.filter((row) => row.category === category);
-    return group(names.group, members.length, members);
+    return group(
+      names.group,
+      members.length,
+      members.map(({ workerId }) => ({ workerId })),
+    );
   }),
 ];
 
@@ -43,13 +49,12 @@ function HiredRow({ entry }) {
   );
 }
 
-export function CrewList({ day, saved, hired, pending, actions }) {
+function Lines({ day, lines, pending, actions }) {
   const link = useLink();
   const hiring = <Button icon="plus" label="Add day labour" {...link('DayLabourForm', day)} />;
-  const lines = linesOf(saved, hired);
   function renderLine(line) {
     if (line.heading) return <GroupHeading>{line.heading}</GroupHeading>;
-    if (line.workerId) return <WorkerRow saved={line} pending={pending} actions={actions} />;
+    if (line.workerId) return <WorkerRow {...line} pending={pending} actions={actions} />;
     return <HiredRow entry={line} />;
   }
   return (
@@ -73,12 +78,18 @@ export function CrewList({ day, saved, hired, pending, actions }) {
   );
 }
 
+// A list measures all its rows whenever it is drawn, so a save redraws it only if its lines change.
+const SteadyLines = memo(Lines, (before, now) => replaceEqualDeep(before, now) === before);
+
+export const CrewList = ({ saved, hired, ...list }) => (
+  <SteadyLines {...list} lines={linesOf(saved, hired)} />
+);
+
 export function OneWorker({ workerId, saved, pending, actions, onShowAll }) {
-  const row = saved.find((one) => one.workerId === workerId);
   return (
     <Page>
-      {row ? (
-        <WorkerRow saved={row} pending={pending} actions={actions} />
+      {saved.some((row) => row.workerId === workerId) ? (
+        <WorkerRow workerId={workerId} pending={pending} actions={actions} />
       ) : (
         <Notice message="No mark here on this day. A worker must be active and assigned to this site to take one." />
       )}

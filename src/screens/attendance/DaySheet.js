@@ -9,6 +9,7 @@ import { DayFooter } from './DayFooter.js';
 import { useCrewActions } from './useCrewActions.js';
 import { useDayRows } from './useDayRows.js';
 import { useRowActions } from './useRowActions.js';
+import { SavedRows } from './WorkerRow.js';
 
 function Crew({ siteId, date, workerId, onShowAll }) {
   const day = { siteId, date };
@@ -18,16 +19,19 @@ function Crew({ siteId, date, workerId, onShowAll }) {
   const crewActions = useCrewActions(day, sheet);
   if (!saved || !hired) return <Fill />;
   const rows = { saved, pending, actions };
-  if (workerId) return <OneWorker {...rows} workerId={workerId} onShowAll={onShowAll} />;
   return (
-    <>
-      <CrewList {...rows} day={day} hired={hired} />
-      {saved.length + hired.heads > 0 && (
+    <SavedRows saved={saved}>
+      {workerId ? (
+        <OneWorker {...rows} workerId={workerId} onShowAll={onShowAll} />
+      ) : (
+        <CrewList {...rows} day={day} hired={hired} />
+      )}
+      {!workerId && saved.length + hired.heads > 0 && (
         <BarText>
           <DayFooter saved={saved} pending={pending} hired={hired} actions={crewActions} />
         </BarText>
       )}
-    </>
+    </SavedRows>
   );
 }
 

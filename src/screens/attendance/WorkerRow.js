@@ -1,5 +1,5 @@
 // Each part takes only the values that it shows, so that a tap redraws one letter and one wage.
-import { memo } from 'react';
+import { createContext, memo, use } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { Tap } from '../../components/Tap.js';
@@ -94,7 +94,18 @@ const Row = memo(function MarkRow({
   );
 });
 
-export const WorkerRow = memo(function TappedRow({ saved, pending, actions }) {
-  const row = useStore(pending, ({ taps }) => asTapped(saved, taps));
-  return <Row {...row} actions={actions} />;
-});
+const SavedRowsContext = createContext();
+
+/** Around WorkerRows, which take their `saved` figures from here. */
+export const SavedRows = ({ saved, children }) => (
+  <SavedRowsContext value={new Map(saved.map((row) => [row.workerId, row]))}>
+    {children}
+  </SavedRowsContext>
+);
+
+export function WorkerRow({ workerId, pending, actions }) {
+  const saved = use(SavedRowsContext).get(workerId);
+  // A list can hold on to the row of someone who has left the sheet, to use it again.
+  const row = useStore(pending, ({ taps }) => saved && asTapped(saved, taps));
+  return row && <Row {...row} actions={actions} />;
+}

@@ -1,12 +1,12 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { notifyManager, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { useCallback, useRef, useState } from 'react';
 import { createStore } from 'zustand';
 import { useOverlays } from '../../contexts/overlays.js';
 import { useBooks, useServices } from '../../contexts/services.js';
 import { useAttempt, useUndo } from '../../hooks/useAction.js';
 import { daySheet } from '../../queries/attendance.js';
-import { queryOf } from '../../queries/client.js';
+import { queryOf, withNewAnswers } from '../../queries/client.js';
 import { useRead } from '../../queries/useRead.js';
 
 const rowsAfter = (changes) => new Map(changes.map(({ after }) => [after.workerId, after]));
@@ -62,7 +62,7 @@ export function useDayRows(day) {
     }
     pending.setState(({ taps }) => ({ taps: [...taps, tap] }));
     // Lifted in the frame that draws the saved rows, so that the old ones never show in between.
-    return saving.then(keep).finally(() => notifyManager.schedule(lift));
+    return saving.then(keep).finally(() => void withNewAnswers(lift));
   }
 
   /** Runs one of the sheet's saves, and resolves to the changes that it made. */
@@ -78,8 +78,9 @@ export function useDayRows(day) {
       showUndo(message, (confirmed) => attendance.undo({ ...day, changes, confirmed }));
   }
 
-  const rows = () =>
-    client.getQueryData(key()).map((row) => asTapped(row, pending.getState().taps));
+  const asShown = (one) => asTapped(one, pending.getState().taps);
+  const rows = () => client.getQueryData(key()).map(asShown);
+  const row = (id) => asShown(client.getQueryData(key()).find(({ workerId }) => workerId === id));
 
-  return { saved, pending, sheet: { rows, save, offerUndo } };
+  return { saved, pending, sheet: { rows, row, save, offerUndo } };
 }

@@ -91,10 +91,6 @@ export function useRowActions(day, sheet) {
     ]);
   }
 
-  const onRow = (action) => (workerId, status) =>
-    action(
-      sheet.rows().find((row) => row.workerId === workerId),
-      status,
-    );
+  const onRow = (action) => (workerId, status) => action(sheet.row(workerId), status);
   return { mark: onRow(mark), overtime: onRow(overtime), more: onRow(more) };
 }

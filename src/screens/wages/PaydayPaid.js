@@ -10,7 +10,7 @@ import { useBooks, useMoney } from '../../contexts/services.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useLink } from '../../hooks/useLink.js';
 import { useRouteSite } from '../../hooks/useRouteSite.js';
-import { useRead, useReadOnce } from '../../queries/useRead.js';
+import { useReadAfterSaves, useReadOnce } from '../../queries/useRead.js';
 import { lastPayday, paydayOf } from '../../queries/wages.js';
 import { outcomeWords, workingWords } from '../../reports/paySlip.js';
 import { modeWords } from '../../services/wages/payday.js';
@@ -57,7 +57,7 @@ export function PaydayPaid({ site, outcome, onUndone }) {
   const [act] = useAction();
   const shareSlip = useShareSlip(site.name);
   const scope = { siteId: site.id, ids: outcome.ids, paidOn: outcome.period.to };
-  const payday = useRead(paydayOf, scope) ?? outcome;
+  const payday = useReadAfterSaves(paydayOf, scope, outcome);
   const { ids, paid, count, total, byMode, period } = payday;
 
   async function undo() {

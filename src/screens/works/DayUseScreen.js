@@ -16,13 +16,11 @@ import { FateFields } from './FateFields.js';
 
 const sheetRead = ({ siteId, date, beforeCount }) => [dayUseSheet, { siteId, date, beforeCount }];
 
-function DayUse({ draft }) {
+function DayUseForm({ form, answer }) {
   const { consumption } = useBooks();
   const link = useLink();
   const site = useSite();
-  const form = useForm(draft);
   const { wasted, lines } = form.values;
-  const answer = useRead(...sheetRead(form.values), { keep: true });
   const sheet = answer ?? [];
   // A quantity stays in sight even if another date leaves none of its material on hand.
   const shown = sheet.filter(({ material, available }) => available > 0 || lines[material.id]);
@@ -72,6 +70,13 @@ function DayUse({ draft }) {
       )}
     </FormScreen>
   );
+}
+
+// Its read stops as the save starts, which need not redraw a line for every material.
+function DayUse({ draft }) {
+  const form = useForm(draft);
+  const answer = useRead(...sheetRead(form.values), { keep: true });
+  return <DayUseForm form={form} answer={answer} />;
 }
 
 export const DayUseScreen = withDraft(dayUseDraft, DayUse, (draft) => [

@@ -2,11 +2,11 @@ import { moneyText, totalBalances } from '../../utils/money.js';
 import { refuse } from '../../utils/refusal.js';
 import { nameKeyOf } from '../../utils/text.js';
 import * as field from '../fields.js';
-import { findEdited, hasAccount, mustFind, refuseNamesake } from '../records.js';
+import { findEdited, hasAccount, listOfNames, mustFind, refuseNamesake } from '../records.js';
 import { withOldestUnpaid } from './ageing.js';
 import { KHATA, supplierAccount, supplierBalances } from './balances.js';
 
-export const names = (tx) => tx.all('SELECT id, name, gang FROM suppliers ORDER BY nameKey');
+export const names = listOfNames('suppliers', 'id, name, gang', 'nameKey');
 
 /** Every supplier's balance at a site, largest first. */
 export async function list(tx, { siteId }) {

@@ -1,8 +1,8 @@
 import { moneyText } from '../../utils/money.js';
 import { matches } from '../../utils/text.js';
 import * as field from '../fields.js';
+import { PAGE_SIZE } from '../records.js';
 
-const SHOWN_AT_ONCE = 30;
 // A search reads the books a stretch at a time, so that typing and saving can come in between.
 const SEARCHED_AT_ONCE = 400;
 
@@ -15,7 +15,7 @@ export const OLDER_ROWS = `${IS_OLDER} ORDER BY date DESC, seq DESC LIMIT :limit
  * amount. `readRows(after)` gets the last row of the stretch before, which travels as `offset`.
  */
 export async function pageOf({ search, offset, to }, readRows, wordsOf) {
-  const limit = search ? SEARCHED_AT_ONCE : SHOWN_AT_ONCE;
+  const limit = search ? SEARCHED_AT_ONCE : PAGE_SIZE;
   const rows = await readRows({ ...(offset || { date: to, seq: Number.MAX_SAFE_INTEGER }), limit });
   const amount = field.peekOne(search, field.money);
   const isFound = (row) =>

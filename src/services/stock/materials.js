@@ -3,7 +3,7 @@ import { unitWord } from '../../utils/quantity.js';
 import { refuse, warn } from '../../utils/refusal.js';
 import { counted, nameKeyOf } from '../../utils/text.js';
 import * as field from '../fields.js';
-import { findEdited, hasEntries, mustFind, refuseNamesake } from '../records.js';
+import { findEdited, hasEntries, listOfNames, mustFind, refuseNamesake } from '../records.js';
 
 /** Only the unit "other" takes a name. */
 export const unitRules = ({ unit }) => ({
@@ -25,8 +25,7 @@ const inUse = (tx, id) => hasEntries(tx, 'materialId', id, ['stockTotals']);
 
 export const MATERIAL_ORDER = 'isPreset DESC, iif(isPreset, id, nameKey)';
 
-export const listMaterials = (tx) =>
-  tx.all(`SELECT id, name, unit, unitName FROM materials ORDER BY ${MATERIAL_ORDER}`);
+export const listMaterials = listOfNames('materials', 'id, name, unit, unitName', MATERIAL_ORDER);
 
 export async function draft(tx, { id }) {
   if (!id) return { unit: 'bag' };
