@@ -11,16 +11,18 @@ const extraRows = () =>
   Math.max(0, Math.ceil((Dimensions.get('window').height - SMALL_PHONE_HEIGHT) / size.row));
 
 // Most lists are left without a scroll, so the rows for a long one are drawn only once one begins.
-const SCREENS_EACH_WAY = { atRest: 2, scrolled: 4 };
+const SCREENS_EACH_WAY = { atRest: 1, scrolled: 4 };
 
 /** The quicker to open. `fits` is the most rows that a small phone shows under the header. */
 export function WindowedRows({ fits = 8, ...list }) {
   const [state, setState] = useState('atRest');
+  const screenful = fits + extraRows();
   return (
     <FlatList
       {...list}
       strictMode
-      initialNumToRender={fits + extraRows()}
+      initialNumToRender={screenful}
+      maxToRenderPerBatch={state === 'atRest' ? screenful : undefined}
       windowSize={2 * SCREENS_EACH_WAY[state] + 1}
       onScroll={() => setState('scrolled')}
     />

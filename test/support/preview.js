@@ -70,6 +70,14 @@ function handsOn(page) {
     async taps(...names) {
       for (const name of names) await tap(name);
     },
+    /** A list draws its further rows only as it is scrolled. */
+    async scrollTo(name) {
+      await page.mouse.move(180, 400);
+      for (let swipe = 0; swipe < 50 && !(await control(name).count()); swipe += 1) {
+        await page.mouse.wheel(0, 200);
+        await sleep(100);
+      }
+    },
     async fill(fields) {
       for (const [name, value] of Object.entries(fields)) await type(name, value);
     },

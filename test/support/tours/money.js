@@ -1,5 +1,6 @@
 export async function full(stop, app) {
   await stop('spend', ['Dashboard', /^Total spend/], 'Daily wages');
+  await app.scrollTo(/^Cement/);
   await stop('spend-entries', [/^Cement/], /^Delivery/, 'Back', 'Back');
   await stop('spend-head', [/^Workforce cost/], 'Daily wages', 'Back');
   await stop('client', [/^Received/], 'Running bill');
