@@ -42,7 +42,7 @@ function Recycler({ kindOf, place, ...list }) {
       {...list}
       ref={rows}
       getItemType={kindOf}
-      drawDistance={4 * size.row}
+      drawDistance={3 * size.row}
       maintainVisibleContentPosition={UNANCHORED}
       overrideProps={WHOLE_SCREEN}
       initialScrollIndex={firstRow > 0 && firstRow < list.data.length ? firstRow : undefined}

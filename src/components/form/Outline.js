@@ -17,9 +17,14 @@ const useStyles = makeStyles((colors) => ({
     borderWidth: size.hairline,
     borderColor: colors.outline,
   },
-  // The border thickens outwards, so that nothing moves.
-  focused: { margin: -size.hairline, borderWidth: size.outline, borderColor: colors.primary },
-  wrong: { borderColor: colors.error },
+  // A thicker border would have the whole form laid out again at each change of field.
+  focused: {
+    borderColor: colors.primary,
+    outlineColor: colors.primary,
+    outlineStyle: 'solid',
+    outlineWidth: size.hairline,
+  },
+  wrong: { borderColor: colors.error, outlineColor: colors.error },
   // However large or long, the label grows upwards: only its foot reaches into the box.
   label: {
     zIndex: 1,

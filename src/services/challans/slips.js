@@ -1,6 +1,7 @@
 // Questions before a likely slip. What a challan was already saved with is not asked about again.
 import { formatDay } from '../../utils/dates.js';
 import { warn } from '../../utils/refusal.js';
+import { together } from '../../utils/together.js';
 import { warnIfBeforeSite } from '../slips.js';
 
 function warnOfZeroRate(input, { source, lines }, formerLines) {
@@ -36,9 +37,11 @@ async function warnOfRepeat(tx, input, { id, supplierId, challanKey }) {
 export async function warnOfSlips(tx, input, challan, before) {
   const changed = (...names) => names.some((name) => challan[name] !== before?.[name]);
   warnOfZeroRate(input, challan, before?.lines ?? []);
-  if (changed('date')) await warnIfBeforeSite(tx, input, challan);
-  if (challan.challanKey && challan.supplierId && changed('challanKey', 'supplierId'))
-    await warnOfRepeat(tx, input, challan);
+  const mayRepeat = challan.challanKey && challan.supplierId && changed('challanKey', 'supplierId');
+  await together([
+    changed('date') && warnIfBeforeSite(tx, input, challan),
+    mayRepeat && warnOfRepeat(tx, input, challan),
+  ]);
 }
 
 export function warnOfLostPayment(tx, input, payment) {
