@@ -15,11 +15,11 @@ const WRITTEN_TABLE = /\b(?:INTO|UPDATE|DELETE\s+FROM)\s+(\w+)/g;
 
 /** A driver that adds to `tables` each one that its SQL writes by name, so not by a trigger or a cascade. */
 export function notingWrites(driver, tables) {
-  const noting = (method) => (sql, values) => {
+  const noting = (send) => (sql, values) => {
     for (const [, table] of sql.matchAll(WRITTEN_TABLE)) tables.add(table);
-    return driver[method](sql, values);
+    return send(sql, values);
   };
-  return { exec: noting('exec'), run: noting('run'), all: noting('all') };
+  return { exec: noting(driver.exec), run: noting(driver.run), all: noting(driver.all) };
 }
 
 /** What a service can say to the database. Table and column names come from code, never from users. */
